@@ -1,0 +1,38 @@
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from couplet import VERSION, health
+from couplet.alerts.router import router as alert_router
+from couplet.context import Context
+from couplet.error_handlers import add_error_handlers
+from couplet.layers.features.router import router as feature_router
+from couplet.layers.grids.router import router as grid_router
+from couplet.lightning.router import router as lightning_router
+from couplet.radar.router import router as radar_router
+from couplet.schemas import ErrorBody
+from couplet.soundings.router import router as sounding_router
+
+# feature_router precedes grid_router: its fixed /layer/ paths must match before /layer/{kind}.
+ROUTERS = [radar_router, alert_router, feature_router, grid_router, lightning_router, sounding_router]
+
+
+def create_api() -> FastAPI:
+    """Build the routes without their dependencies, which is enough for the OpenAPI document."""
+    api = FastAPI(
+        title="Couplet",
+        version=VERSION,
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+        generate_unique_id_function=lambda route: route.name,
+        docs=None,
+    )
+    api.add_middleware(GZipMiddleware, compresslevel=5)
+    add_error_handlers(api)
+    for router in [*ROUTERS, health.router]:
+        api.include_router(router)
+    return api
+
+
+def create_app(context: Context) -> FastAPI:
+    app = create_api()
+    app.state.context = context
+    return app

@@ -1,0 +1,50 @@
+from dataclasses import dataclass
+from typing import Annotated
+
+from celery import Celery
+from fastapi import Depends, Request
+from redis import Redis
+from redis.asyncio import Redis as AsyncRedis
+from sqlalchemy import Engine
+
+from couplet.clock import Clock
+from couplet.database import create_database_engine
+from couplet.settings import Settings
+from couplet.sources import Sources
+from couplet.task_queue import create_task_queue
+
+REDIS_TIMEOUT_S = 3
+
+
+@dataclass(frozen=True)
+class Context:
+    """The dependencies of routes and tasks. Every Redis key starts with `couplet:`."""
+
+    settings: Settings
+    get_time: Clock
+    sources: Sources
+    database: Engine
+    redis: Redis
+    async_redis: AsyncRedis
+    task_queue: Celery
+
+
+def create_context(settings: Settings, clock: Clock, sources: Sources) -> Context:
+    """Build the clients. None of them connects before its first use."""
+    return Context(
+        settings=settings,
+        get_time=clock,
+        sources=sources,
+        database=create_database_engine(settings.database_url),
+        redis=Redis.from_url(settings.redis_url, socket_timeout=REDIS_TIMEOUT_S),
+        async_redis=AsyncRedis.from_url(settings.redis_url, socket_timeout=REDIS_TIMEOUT_S),
+        task_queue=create_task_queue(settings.redis_url),
+    )
+
+
+async def get_context(request: Request) -> Context:
+    context: Context = request.app.state.context
+    return context
+
+
+ContextDependency = Annotated[Context, Depends(get_context)]

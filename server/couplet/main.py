@@ -1,0 +1,15 @@
+"""Production entry: `uvicorn couplet.main:app` and `celery --app couplet.main:worker`."""
+
+from couplet.app import create_app
+from couplet.clock import get_system_time
+from couplet.context import create_context
+from couplet.settings import load_settings
+from couplet.sources import create_upstream_sources
+from couplet.upstream.http import create_http_client
+from couplet.worker import create_worker
+
+settings = load_settings()
+sources = create_upstream_sources(create_http_client(settings.operator_contact), get_system_time)
+context = create_context(settings, get_system_time, sources)
+app = create_app(context)
+worker = create_worker(context)

@@ -1,0 +1,31 @@
+from dataclasses import dataclass
+
+import httpx
+
+from couplet.alerts.sources import AlertSources, create_alert_sources
+from couplet.clock import Clock
+from couplet.layers.features.sources import FeatureSources, create_feature_sources
+from couplet.layers.grids.sources import GridSources, create_grid_sources
+from couplet.radar.sources import RadarSources, create_radar_sources
+from couplet.soundings.sources import SoundingSources, create_sounding_sources
+
+
+@dataclass(frozen=True)
+class Sources:
+    """Where each domain gets its weather data. The entry point chooses the implementations."""
+
+    radar: RadarSources
+    alerts: AlertSources
+    grids: GridSources
+    features: FeatureSources
+    soundings: SoundingSources
+
+
+def create_upstream_sources(http: httpx.Client, clock: Clock) -> Sources:
+    return Sources(
+        radar=create_radar_sources(http, clock),
+        alerts=create_alert_sources(http, clock),
+        grids=create_grid_sources(http, clock),
+        features=create_feature_sources(http, clock),
+        soundings=create_sounding_sources(http, clock),
+    )

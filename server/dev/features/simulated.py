@@ -1,0 +1,6 @@
+from couplet.clock import Clock
+from couplet.layers.features.sources import FeatureSources
+
+
+def create_simulated_feature_sources(clock: Clock) -> FeatureSources:
+    return FeatureSources()

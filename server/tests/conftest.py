@@ -1,0 +1,118 @@
+import os
+import subprocess
+import tempfile
+import time
+import uuid
+from datetime import UTC, datetime, timedelta
+from pathlib import Path
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import make_url
+
+from couplet.app import create_app
+from couplet.billing.tokens import issue_tier_token
+from couplet.context import create_context
+from couplet.sources import create_upstream_sources
+from couplet.upstream.http import create_http_client
+from couplet.worker import create_worker
+from dev.database import create_database, drop_database
+from dev.fake_upstream import FakeUpstream
+from dev.settings import DevSettings
+
+
+class ManualClock:
+    def __init__(self, time):
+        self.time = time
+
+    def __call__(self):
+        return self.time
+
+    def advance(self, **duration):
+        self.time += timedelta(**duration)
+
+
+class RecordingUpstream(FakeUpstream):
+    def __init__(self):
+        super().__init__()
+        self.requests = []
+
+    def handle_request(self, request):
+        self.requests.append(request)
+        return super().handle_request(request)
+
+
+@pytest.fixture(scope="session")
+def samples_directory():
+    if "SAMPLES_DIR" not in os.environ:
+        pytest.skip("SAMPLES_DIR is not set")
+    return Path(os.environ["SAMPLES_DIR"])
+
+
+@pytest.fixture(scope="session")
+def redis_url():
+    """A private redis-server, so that tests never flush a developer's data."""
+    with tempfile.TemporaryDirectory() as directory:
+        socket_path = Path(directory) / "redis.sock"
+        arguments = ["redis-server", "--port", "0", "--unixsocket", socket_path, "--save", ""]
+        with subprocess.Popen(arguments, stdout=subprocess.DEVNULL) as process:
+            while not socket_path.exists():
+                assert process.poll() is None, "redis-server exited"
+                time.sleep(0.01)
+            yield f"unix://{socket_path}"
+            process.terminate()
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """A migrated temporary database in the cluster of DATABASE_URL."""
+    url = make_url(DevSettings().database_url).set(database=f"couplet_test_{uuid.uuid4().hex}")
+    url_text = url.render_as_string(hide_password=False)
+    create_database(url_text)
+    yield url_text
+    drop_database(url_text)
+
+
+@pytest.fixture
+def clock():
+    return ManualClock(datetime(2026, 5, 20, 21, 0, tzinfo=UTC))
+
+
+@pytest.fixture
+def upstream():
+    return RecordingUpstream()
+
+
+@pytest.fixture
+def http(upstream):
+    return create_http_client("tests", upstream)
+
+
+@pytest.fixture
+def sources(http, clock):
+    """The production sources over the fake upstream. Override this fixture to use others."""
+    return create_upstream_sources(http, clock)
+
+
+@pytest.fixture
+def context(database_url, redis_url, tmp_path, clock, sources):
+    """Real PostgreSQL and Redis. Tasks that are started with `apply_async` or `delay` run inline."""
+    settings = DevSettings(database_url=database_url, redis_url=redis_url, cache_directory=tmp_path / "cache")
+    context = create_context(settings, clock, sources)
+    create_worker(context).conf.update(
+        broker_url="memory://", task_always_eager=True, task_eager_propagates=True
+    )
+    context.redis.flushall()
+    yield context
+    context.database.dispose()
+
+
+@pytest.fixture
+def client(context):
+    with TestClient(create_app(context)) as client:
+        yield client
+
+
+@pytest.fixture
+def create_tier_headers(context):
+    return lambda tier: {"Authorization": f"Bearer {issue_tier_token(context, tier).token}"}
