@@ -8,6 +8,7 @@ from couplet.radar.schemas import ProductCode
 
 NO_DATA_CODE = 0
 RANGE_FOLDED_CODE = 1
+FIRST_VALUE_CODE = 2
 
 
 @dataclass(frozen=True)
