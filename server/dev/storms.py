@@ -70,7 +70,10 @@ def get_site_storms(site: RadarSite, time: datetime) -> list[Storm]:
     return [create_storm(site, index, epoch + index * STORM_INTERVAL) for index in (newest - 1, newest)]
 
 
+def get_storm_sites() -> list[RadarSite]:
+    return [site for site in get_bundled_sites() if site.network != "TDWR" and site.valid_until is None]
+
+
 def get_storms(time: datetime) -> list[Storm]:
     """Return every storm that is alive at `time`."""
-    sites = [site for site in get_bundled_sites() if site.network != "TDWR" and site.valid_until is None]
-    return [storm for site in sites for storm in get_site_storms(site, time)]
+    return [storm for site in get_storm_sites() for storm in get_site_storms(site, time)]

@@ -1,0 +1,84 @@
+"""Selects frames from the cuts of one site."""
+
+from collections.abc import Collection, Iterable
+from datetime import datetime, timedelta
+
+from couplet.radar.provider import CutEntry
+from couplet.radar.schemas import ProductCode
+
+# Longer than the slowest scan pattern, so the window holds every current tilt.
+CURRENT_PATTERN_WINDOW = timedelta(minutes=12)
+# Measured angles of one tilt differ by a tenth of a degree; distinct tilts by at least two tenths.
+TILT_TOLERANCE_DEG = 0.15
+MAX_SPLIT_CUT_INTERVAL = timedelta(minutes=2)
+
+# The start time of the newest cut, by product and tilt.
+NewestTimes = dict[ProductCode, dict[float, datetime]]
+
+
+def is_same_tilt(first_deg: float, second_deg: float) -> bool:
+    return abs(first_deg - second_deg) < TILT_TOLERANCE_DEG
+
+
+def find_nearest_tilt(tilts_deg: Collection[float], tilt_deg: float | None) -> float | None:
+    """Return the tilt nearest to `tilt_deg`, or the lowest when it is None."""
+    if tilt_deg is None:
+        return min(tilts_deg, default=None)
+    return min(tilts_deg, key=lambda candidate: (abs(candidate - tilt_deg), candidate), default=None)
+
+
+class Catalog:
+    def __init__(self, cuts: Iterable[CutEntry]) -> None:
+        # A cut that was read both from chunks and from the archive is one frame.
+        unique_cuts = {(cut.start_time, cut.product_codes): cut for cut in cuts}
+        self.cuts = sorted(unique_cuts.values(), key=lambda cut: cut.start_time, reverse=True)
+        self.newest_times = self._collect_newest_times()
+
+    def find_tilt(self, product_code: ProductCode, tilt_deg: float | None) -> float | None:
+        return find_nearest_tilt(self.newest_times.get(product_code, {}), tilt_deg)
+
+    def has_tilt(self, product_code: ProductCode, tilt_deg: float | None) -> bool:
+        nearest_deg = self.find_tilt(product_code, tilt_deg)
+        return nearest_deg is not None and (tilt_deg is None or is_same_tilt(nearest_deg, tilt_deg))
+
+    def select_cuts(self, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
+        """Return the frames of the tilt that `find_tilt` chooses, newest first."""
+        nearest_deg = self.find_tilt(product_code, tilt_deg)
+        if nearest_deg is None:
+            return []
+        return [
+            cut
+            for cut in self.cuts
+            if product_code in cut.product_codes and is_same_tilt(cut.tilt_deg, nearest_deg)
+        ]
+
+    def select_split_cut(self, time: datetime, tilt_deg: float | None) -> list[CutEntry]:
+        """Return the cut that began at `time`, and its other half when it is part of a split cut."""
+        for index, cut in enumerate(self.cuts):
+            is_match = abs(cut.start_time - time) < timedelta(seconds=1)
+            if is_match and (tilt_deg is None or is_same_tilt(cut.tilt_deg, tilt_deg)):
+                # The surveillance half has the reflectivity and precedes the Doppler half.
+                other_index = index - 1 if "REF" in cut.product_codes else index + 1
+                if 0 <= other_index < len(self.cuts) and is_split_cut(cut, self.cuts[other_index]):
+                    return [cut, self.cuts[other_index]]
+                return [cut]
+        return []
+
+    def _collect_newest_times(self) -> NewestTimes:
+        newest_times: NewestTimes = {}
+        for cut in self.cuts:
+            if self.cuts[0].start_time - cut.start_time > CURRENT_PATTERN_WINDOW:
+                break
+            for product_code in cut.product_codes:
+                times = newest_times.setdefault(product_code, {})
+                if not any(is_same_tilt(tilt_deg, cut.tilt_deg) for tilt_deg in times):
+                    times[cut.tilt_deg] = cut.start_time
+        return newest_times
+
+
+def is_split_cut(first: CutEntry, second: CutEntry) -> bool:
+    return (
+        is_same_tilt(first.tilt_deg, second.tilt_deg)
+        and abs(first.start_time - second.start_time) < MAX_SPLIT_CUT_INTERVAL
+        and set(first.product_codes).isdisjoint(second.product_codes)
+    )

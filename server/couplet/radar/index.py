@@ -1,0 +1,163 @@
+"""The cuts of one site in Redis: polled forward for live data and extended backward for the loop."""
+
+import logging
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from pydantic import BaseModel
+
+from couplet.cache.locks import load_once
+from couplet.context import Context
+from couplet.errors import DecodeError, NotFoundError, UpstreamUnavailableError
+from couplet.radar.catalog import Catalog, NewestTimes
+from couplet.radar.provider import CutEntry, RadarFeed, VolumeEntry
+
+logger = logging.getLogger(__name__)
+
+# Holds 50 frames of the slowest scan pattern.
+HISTORY_WINDOW = timedelta(hours=10)
+# Radar clocks drift, and replay publishes a whole volume at its start time.
+MAX_FUTURE_OFFSET = timedelta(minutes=10)
+# A request polls by itself when the worker has not done so for this long.
+MAX_POLL_AGE = timedelta(seconds=10)
+# After a longer pause it is faster to start at the newest volume than to catch up.
+MAX_CURSOR_AGE = timedelta(minutes=2)
+# More than the cuts of the catalog's current-pattern window, duplicates included.
+RECENT_CUT_COUNT = 150
+UPSTREAM_ERRORS = (UpstreamUnavailableError, DecodeError, NotFoundError)
+
+
+class PollState(BaseModel):
+    attempt_time: datetime
+    cursor: str = ""
+    # Polling has seen every cut since this time.
+    restart_time: datetime
+    newest_times: NewestTimes = {}
+    error_message: str | None = None
+    is_decode_error: bool = False
+
+    def is_fresh(self, time: datetime) -> bool:
+        return time - self.attempt_time < MAX_POLL_AGE
+
+    def check_success(self) -> None:
+        if self.error_message is not None:
+            raise (DecodeError if self.is_decode_error else UpstreamUnavailableError)(self.error_message)
+
+
+def get_poll_state_key(site_id: str) -> str:
+    return f"couplet:radar:{site_id}:poll"
+
+
+@dataclass(frozen=True)
+class CutIndex:
+    context: Context
+    site_id: str
+    feed: RadarFeed
+
+    def read_catalog(self, max_cut_count: int | None = None) -> Catalog:
+        stop = -1 if max_cut_count is None else max_cut_count - 1
+        members = self.context.redis.zrevrange(self._get_key("cuts"), 0, stop)
+        cuts = (CutEntry.model_validate_json(member) for member in members)
+        window_start = self._get_window_start()
+        return Catalog(cut for cut in cuts if cut.start_time >= window_start)
+
+    def remove_cut(self, cut: CutEntry) -> None:
+        self.context.redis.zrem(self._get_key("cuts"), cut.model_dump_json())
+
+    def poll(self, max_age: timedelta = MAX_POLL_AGE) -> PollState:
+        """Poll the feed unless another caller did so within `max_age`. The state records a failure."""
+        oldest_time = self.context.get_time() - max_age
+
+        def read_recent_state() -> PollState | None:
+            state = self._read_state()
+            if state is None:
+                return None
+            is_backing_off = state.error_message is not None and state.is_fresh(self.context.get_time())
+            return state if state.attempt_time > oldest_time or is_backing_off else None
+
+        return load_once(self.context.redis, f"radar:{self.site_id}:poll", read_recent_state, self._poll_feed)
+
+    def get_history_start(self, state: PollState) -> datetime:
+        """Return the time since which no cut is missing from the index."""
+        stored = self.context.redis.get(self._get_history_key(state))
+        return state.restart_time if stored is None else datetime.fromisoformat(stored.decode())
+
+    def is_history_exhausted(self, history_start: datetime) -> bool:
+        return history_start <= self._get_window_start()
+
+    def extend_history(self, state: PollState, history_start: datetime) -> None:
+        """Index the volume that precedes `history_start`, unless another caller already has."""
+
+        def read_earlier_start() -> datetime | None:
+            current_start = self.get_history_start(state)
+            return current_start if current_start < history_start else None
+
+        def index_previous_volume() -> datetime:
+            window_start = self._get_window_start()
+            volume = next(self.feed.list_volumes(window_start, history_start), None)
+            if volume is not None:
+                self._index_volume(volume)
+            new_start = window_start if volume is None else volume.start_time
+            self.context.redis.set(self._get_history_key(state), new_start.isoformat(), ex=HISTORY_WINDOW)
+            return new_start
+
+        lock_key = f"radar:{self.site_id}:history:{history_start.isoformat()}"
+        load_once(self.context.redis, lock_key, read_earlier_start, index_previous_volume)
+
+    def _index_volume(self, volume: VolumeEntry) -> None:
+        marker_key = self._get_key(f"volume:{volume.locator}")
+        if self.context.redis.exists(marker_key):
+            return
+        try:
+            self._add_cuts(self.feed.list_cuts(volume))
+        except (DecodeError, NotFoundError) as error:
+            logger.warning("Skipped volume %s: %s", volume.locator, error)
+        self.context.redis.set(marker_key, 1, ex=HISTORY_WINDOW)
+
+    def _poll_feed(self) -> PollState:
+        now = self.context.get_time()
+        previous = self._read_state()
+        if previous is None or now - previous.attempt_time > MAX_CURSOR_AGE:
+            previous = PollState(attempt_time=now, restart_time=now)
+        state = PollState(attempt_time=now, cursor=previous.cursor, restart_time=previous.restart_time)
+        try:
+            result = self.feed.poll_cuts(previous.cursor)
+        except UPSTREAM_ERRORS as error:
+            logger.warning("Polling %s failed: %s", self.site_id, error)
+            state.error_message, state.is_decode_error = str(error), isinstance(error, DecodeError)
+        else:
+            self._add_cuts(result.cuts)
+            state.cursor, state.restart_time = result.cursor, result.restart_time or previous.restart_time
+        state.attempt_time = self.context.get_time()
+        state.newest_times = self.read_catalog(RECENT_CUT_COUNT).newest_times
+        self.context.redis.set(get_poll_state_key(self.site_id), state.model_dump_json(), ex=MAX_CURSOR_AGE)
+        return state
+
+    def _add_cuts(self, cuts: list[CutEntry]) -> None:
+        window_start, latest_time = self._get_window_start(), self.context.get_time() + MAX_FUTURE_OFFSET
+        scores = {}
+        for cut in cuts:
+            if window_start <= cut.start_time <= latest_time:
+                scores[cut.model_dump_json()] = cut.start_time.timestamp()
+            else:
+                logger.warning("Rejected a cut of %s with start_time %s", self.site_id, cut.start_time)
+        if scores:
+            key = self._get_key("cuts")
+            with self.context.redis.pipeline() as pipeline:
+                pipeline.zadd(key, scores)
+                pipeline.zremrangebyscore(key, "-inf", f"({window_start.timestamp()}")
+                pipeline.expire(key, HISTORY_WINDOW)
+                pipeline.execute()
+
+    def _read_state(self) -> PollState | None:
+        stored = self.context.redis.get(get_poll_state_key(self.site_id))
+        return None if stored is None else PollState.model_validate_json(stored)
+
+    def _get_window_start(self) -> datetime:
+        return self.context.get_time() - HISTORY_WINDOW
+
+    def _get_history_key(self, state: PollState) -> str:
+        return self._get_key(f"history:{state.restart_time.isoformat()}")
+
+    def _get_key(self, name: str) -> str:
+        return f"couplet:radar:{self.site_id}:{name}"

@@ -1,0 +1,19 @@
+from functools import cache
+
+from pydantic import PositiveFloat, PositiveInt
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class RadarSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_prefix="RADAR_")
+
+    archive_url: str = "https://unidata-nexrad-level2.s3.amazonaws.com"
+    chunks_url: str = "https://unidata-nexrad-level2-chunks.s3.amazonaws.com"
+    poll_interval_s: PositiveFloat = 2
+    frame_cache_mib: PositiveInt = 4096
+    download_cache_mib: PositiveInt = 4096
+
+
+@cache
+def get_radar_settings() -> RadarSettings:
+    return RadarSettings()
