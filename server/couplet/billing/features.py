@@ -7,6 +7,7 @@ from couplet.schemas import ApiModel
 Tier = Literal[0, 1, 2]
 Feature = Literal[
     "lightning",
+    "statement",
     "satellite",
     "mosaic",
     "analysis",
@@ -26,6 +27,7 @@ class FeatureTable(ApiModel):
 FEATURE_TABLE = FeatureTable(
     required_tiers={
         "lightning": 1,
+        "statement": 1,
         "satellite": 2,
         "mosaic": 2,
         "analysis": 2,
