@@ -5,7 +5,7 @@ import pytest
 
 from couplet.errors import DecodeError
 from couplet.lightning.glm import decode_flashes
-from tests.lightning.lightning_files import create_glm_file
+from dev.features.glm_file import create_glm_file
 
 ORIGIN = datetime.fromisoformat("2026-05-20T20:59:20Z").timestamp()
 

@@ -6,7 +6,8 @@ import pytest
 from couplet.layers.features.layers import LIGHTNING_LAYER
 from couplet.layers.features.settings import FeatureSettings
 from couplet.lightning import ground_networks, router
-from tests.lightning.lightning_files import create_dmi_response, create_fmi_response, create_glm_file
+from dev.features.glm_file import create_glm_file
+from tests.lightning.lightning_files import create_dmi_response, create_fmi_response
 
 SETTINGS = FeatureSettings()
 WEST_AND_EAST = "-112.5,31.95,-90,40.98"
