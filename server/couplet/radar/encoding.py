@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 from numpy.typing import NDArray
 
+from couplet.radar.dealias import dealias_sweep
 from couplet.radar.schemas import Scan
 from couplet.radar.sweep import FIRST_VALUE_CODE, Sweep
 
@@ -67,6 +68,8 @@ def quantize_sweep(sweep: Sweep) -> Sweep:
 
 
 def encode_sweep(sweep: Sweep, *, keep_raw_velocity: bool = False) -> EncodedScan:
+    if not keep_raw_velocity:
+        sweep = dealias_sweep(sweep)
     if sweep.codes.dtype != np.uint8:
         sweep = quantize_sweep(sweep)
     value_table = sweep.value_table[:TABLE_SIZE]

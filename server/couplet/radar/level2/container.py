@@ -25,6 +25,14 @@ RECORD_PREFIX_SIZE = RECORD_SIZE.size + len(BZIP2_MAGIC)
 Decompressor = bz2.BZ2Decompressor | igzip_lib.IgzipDecompressor
 
 
+def is_level2(content: bytes) -> bool:
+    """True for the start of a volume or a chunk, with or without a whole-file wrapper."""
+    file = FileStream()
+    file.feed(content)
+    start = file.peek(VOLUME_HEADER_SIZE)
+    return start.startswith(VOLUME_HEADER_MAGICS) or start.startswith(BZIP2_MAGIC, RECORD_SIZE.size)
+
+
 def decompress_block(decompressor: Decompressor, data: bytes | bytearray, max_byte_count: int) -> bytes:
     try:
         return decompressor.decompress(data, max_byte_count)

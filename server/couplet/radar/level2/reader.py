@@ -51,6 +51,8 @@ class Level2Reader:
         self.position: SitePosition | None = None
         self.coverage_pattern: messages.CoveragePattern | None = None
         self.has_ended = False
+        # The cuts that `read_sweeps` passed over because their first or last radial is missing.
+        self.incomplete_cuts: list[Cut] = []
         self._container = Container()
         self._messages = messages.MessageBuffer()
         self._radials: list[Radial] = []
@@ -79,6 +81,8 @@ class Level2Reader:
             if cut.is_complete:
                 products = self._split_cut_filter.select_products(cut)
                 self._unread_sweeps.extend((cut, product) for product in products)
+            else:
+                self.incomplete_cuts.append(cut)
 
     def read_cut(self) -> Cut | None:
         """Return the next cut that has ended, or None at the end of the input or of the volume."""
