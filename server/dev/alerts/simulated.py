@@ -1,6 +1,32 @@
+from dataclasses import dataclass
+
+import shapely
+
+from couplet.alerts.messages import FeedSnapshot
+from couplet.alerts.nws.decoder import decode_feed
 from couplet.alerts.sources import AlertSources
 from couplet.clock import Clock
+from couplet.errors import NotFoundError
+from dev.alerts.area_alerts import create_area_alerts, create_watch_text
+from dev.alerts.features import create_feature, encode_feed
+from dev.alerts.storm_warnings import create_storm_warnings
+
+
+@dataclass(frozen=True)
+class SimulatedFeed:
+    get_time: Clock
+    id: str = "simulated"
+    country: str = "US"
+
+    def fetch_snapshot(self) -> FeedSnapshot:
+        time = self.get_time()
+        messages = [*create_storm_warnings(time), *create_area_alerts(time)]
+        return decode_feed(encode_feed([create_feature(message) for message in messages], time), time)
+
+
+def reject_zone_request(zone_id: str) -> shapely.MultiPolygon:
+    raise NotFoundError(f"zone {zone_id} is not simulated: every simulated alert has a polygon")
 
 
 def create_simulated_alert_sources(clock: Clock) -> AlertSources:
-    return AlertSources()
+    return AlertSources([SimulatedFeed(clock)], reject_zone_request, create_watch_text)
