@@ -5,6 +5,7 @@ from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 
+import shapely
 from pydantic import BaseModel
 
 from couplet.alerts.geometry import convert_to_area, convert_to_coordinates, merge_areas
@@ -81,10 +82,10 @@ def create_alert(messages: list[AlertMessage], supplements: Supplements) -> Aler
 
 
 def get_area_ratio(alert: Alert, earlier: Alert) -> float | None:
-    earlier_area = convert_to_area(earlier.polygon).area
+    earlier_area = float(shapely.area(convert_to_area(earlier.polygon)))
     if not (alert.is_polygon_complete and earlier.is_polygon_complete and earlier_area):
         return None
-    return round(convert_to_area(alert.polygon).area / earlier_area, 2)
+    return round(float(shapely.area(convert_to_area(alert.polygon))) / earlier_area, 2)
 
 
 def add_history(alert: Alert, earlier: Alert) -> Alert:

@@ -62,7 +62,9 @@ def load_poll_record(context: Context, feed: AlertFeed) -> PollRecord:
         record = AlertStore(context.redis).read_poll_record(feed.id)
         return record if record and abs(context.get_time() - record.attempted) <= MAX_ATTEMPT_AGE else None
 
-    return load_once(context.redis, f"alerts:poll:{feed.id}", read_recent_record, lambda: poll_feed(context, feed))
+    return load_once(
+        context.redis, f"alerts:poll:{feed.id}", read_recent_record, lambda: poll_feed(context, feed)
+    )
 
 
 def fetch_watch_text(context: Context, watch_number: int) -> str:

@@ -34,7 +34,9 @@ def read_messages(context: Context) -> list[AlertMessage]:
     return [message for snapshot in snapshots if snapshot for message in snapshot.messages]
 
 
-def read_supplements(context: Context, messages: list[AlertMessage]) -> tuple[Supplements, MissingSupplements]:
+def read_supplements(
+    context: Context, messages: list[AlertMessage]
+) -> tuple[Supplements, MissingSupplements]:
     store = AlertStore(context.redis)
     areas, watch_texts, missing = {}, {}, MissingSupplements({}, set())
     for event_messages in group_by_event(messages):

@@ -26,7 +26,9 @@ def list_alerts(
     context: ContextDependency,
     includes_statements: Annotated[bool, Depends(check_statement_access)],
     bbox: Annotated[str | None, Query(description="west,south,east,north")] = None,
-    since: Annotated[int | None, Query(ge=0, description="`version` of the list that the caller has.")] = None,
+    since: Annotated[
+        int | None, Query(ge=0, description="`version` of the list that the caller has.")
+    ] = None,
     if_none_match: Annotated[str, Header()] = "",
 ) -> Response:
     """Return every active warning. `bbox` adds that area's watches and, from tier 1, its statements."""

@@ -56,7 +56,10 @@ AREA_ALERTS = (
 def create_ring(alert: AreaAlert, site_position: Position) -> list[Position]:
     center = offset_position(site_position, 90, alert.east_km, 0)
     corners = ((1.1, 0.7), (0.9, -0.8), (-0.3, -0.9), (-1.1, -0.6), (-1.0, 0.8))
-    ring = [offset_position(center, 35, forward * alert.radius_km, left * alert.radius_km) for forward, left in corners]
+    ring = [
+        offset_position(center, 35, forward * alert.radius_km, left * alert.radius_km)
+        for forward, left in corners
+    ]
     if not alert.event.endswith("Watch"):
         return ring
     # A watch follows county lines, which a grid imitates.

@@ -58,10 +58,12 @@ TORNADO = WarningType(
         create_tornado_threat("a storm capable of producing a tornado", "Radar indicated rotation", "1.50"),
         create_tornado_threat("a confirmed tornado", "Weather spotters confirmed tornado", "1.75"),
         create_tornado_threat("a confirmed large tornado", "Radar confirmed tornado", "2.00", "CONSIDERABLE"),
-        create_tornado_threat("a large and destructive tornado", "Radar confirmed tornado", "2.75", "CATASTROPHIC"),
+        create_tornado_threat(
+            "a large and destructive tornado", "Radar confirmed tornado", "2.75", "CATASTROPHIC"
+        ),
     ),
     impact="Flying debris will be dangerous to anyone without shelter. Roofs and vehicles will be damaged.",
-    instruction="TAKE COVER NOW! Go to a basement or an interior room on the lowest floor of a sturdy building.",
+    instruction="TAKE COVER NOW! Go to a basement or an interior room on the lowest floor.",
     rear_offsets=((-6, -5), (-6, 6)),
     front_offsets=((4, 11), (5, -9)),
 )
@@ -101,10 +103,15 @@ def describe_storm(storm: Storm, warning_type: WarningType, threat: Threat, time
     return "\n\n".join(textwrap.fill(paragraph, 69) for paragraph in paragraphs)
 
 
-def create_ring(storm: Storm, warning_type: WarningType, issued: datetime, expires: datetime) -> list[Position]:
+def create_ring(
+    storm: Storm, warning_type: WarningType, issued: datetime, expires: datetime
+) -> list[Position]:
     return [
         offset_position(
-            storm.get_position(time), storm.heading_deg, forward_km * storm.size_factor, left_km * storm.size_factor
+            storm.get_position(time),
+            storm.heading_deg,
+            forward_km * storm.size_factor,
+            left_km * storm.size_factor,
         )
         for time, offsets in ((issued, warning_type.rear_offsets), (expires, warning_type.front_offsets))
         for forward_km, left_km in offsets
@@ -145,7 +152,9 @@ def create_storm_warnings(time: datetime) -> Iterator[SimulatedMessage]:
     """Yield each warning's newest message and the message that it supersedes."""
     for storm in filter(is_in_outbreak, get_storms(time)):
         for warning_index in (1, 2):
-            first_issued = (storm.start_time + warning_index * WARNING_INTERVAL).replace(second=0, microsecond=0)
+            first_issued = (storm.start_time + warning_index * WARNING_INTERVAL).replace(
+                second=0, microsecond=0
+            )
             if not first_issued <= time <= first_issued + WARNING_DURATION:
                 continue
             newest_index = min((time - first_issued) // UPDATE_INTERVAL, LAST_UPDATE_INDEX)

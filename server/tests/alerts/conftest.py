@@ -30,9 +30,13 @@ class FakeNws:
         self.zones = {"OKC027": create_box(-98, 35, -97, 36), "OKC109": create_box(-97, 35, -96, 36)}
         self.watch_text = "ERROR: Could not Find"
         self.serve()
-        upstream.add_handler(f"{API_URL}/alerts/active", lambda _: httpx.Response(self.status, content=self.body))
+        upstream.add_handler(
+            f"{API_URL}/alerts/active", lambda _: httpx.Response(self.status, content=self.body)
+        )
         upstream.add_handler(f"{API_URL}/zones/", self.handle_zone_request)
-        upstream.add_handler(NwsSettings().watch_text_url, lambda _: httpx.Response(200, text=self.watch_text))
+        upstream.add_handler(
+            NwsSettings().watch_text_url, lambda _: httpx.Response(200, text=self.watch_text)
+        )
 
     def handle_zone_request(self, request):
         geometry = self.zones.get(request.url.path.split("/")[-1])
@@ -42,12 +46,21 @@ class FakeNws:
         self.status, self.body = 200, encode_feed(features, updated or self.clock())
 
     def create_message(
-        self, event="Tornado Warning", action="NEW", office="KOUN", number=1, zones=("OKC027",), tags=(), **overrides
+        self,
+        event="Tornado Warning",
+        action="NEW",
+        office="KOUN",
+        number=1,
+        zones=("OKC027",),
+        tags=(),
+        **overrides,
     ):
         self.message_count += 1
         code = EVENT_TYPES[event].code if event in EVENT_TYPES else "XX.Y"
         vtec = {"VTEC": f"/O.{action}.{office}.{code}.{number:04}.000000T0000Z-260520T2200Z/"} if code else {}
-        geometry = overrides.pop("geometry", None if "Watch" in event else create_box(-97.6, 35.2, -97.2, 35.4))
+        geometry = overrides.pop(
+            "geometry", None if "Watch" in event else create_box(-97.6, 35.2, -97.2, 35.4)
+        )
         properties = {
             "id": f"urn:oid:{self.message_count}",
             "event": event,

@@ -22,10 +22,14 @@ def get_expected_number(text):
 def select_current_references(references, time_text):
     """Return the newest reference of each storm-based warning, unless it is cancelled or expired."""
     references_by_id = {}
-    for reference in sorted(references, key=lambda item: (item["effective"], item["messageType"] != "Cancel")):
+    for reference in sorted(
+        references, key=lambda item: (item["effective"], item["messageType"] != "Cancel")
+    ):
         if reference["event"].endswith("Warning"):
             vtec = find_vtec(reference["VTEC"], EVENT_TYPES[reference["event"]].code)
-            references_by_id[f"US-{vtec.office}-{vtec.code.replace('.', '-')}-{vtec.event_number}"] = reference
+            references_by_id[f"US-{vtec.office}-{vtec.code.replace('.', '-')}-{vtec.event_number}"] = (
+                reference
+            )
     return {
         alert_id: reference
         for alert_id, reference in references_by_id.items()
@@ -39,7 +43,18 @@ def test_prints_the_fields_of_an_alert(nws, clock, tmp_path):
 
     [alert] = decode_alerts(tmp_path / "feed.json", clock().isoformat())
 
-    assert alert.keys() >= {"id", "kind", "event", "office", "issued", "expires", "polygon", "text", "hazards", "country"}
+    assert alert.keys() >= {
+        "id",
+        "kind",
+        "event",
+        "office",
+        "issued",
+        "expires",
+        "polygon",
+        "text",
+        "hazards",
+        "country",
+    }
 
 
 def test_time_without_a_zone_is_refused(tmp_path):
@@ -66,14 +81,20 @@ def test_sample_warnings_match_the_reference(samples_directory, name):
     alerts = decode_alerts(directory / "nws-api" / name, time_text)
 
     assert expected == {
-        alert["id"]: (alert["issued"], alert["expires"], *map(alert["hazards"].get, ("hailIn", "windMph", "tornado")))
+        alert["id"]: (
+            alert["issued"],
+            alert["expires"],
+            *map(alert["hazards"].get, ("hailIn", "windMph", "tornado")),
+        )
         for alert in alerts
         if alert["kind"] == "warning"
     }
 
 
 def test_sample_office_messages_form_four_watches(samples_directory):
-    alerts = decode_alerts(samples_directory / "alerts/nws-api/active-2023-01-12.json", "2023-01-12T19:06:00Z")
+    alerts = decode_alerts(
+        samples_directory / "alerts/nws-api/active-2023-01-12.json", "2023-01-12T19:06:00Z"
+    )
 
     titles = sorted(alert["title"] for alert in alerts if alert["kind"] == "watch")
     assert titles == [f"Tornado Watch {number}" for number in (17, 19, 20, 21)]

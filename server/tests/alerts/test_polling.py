@@ -41,7 +41,9 @@ def test_correction_in_the_same_minute_replaces_the_message_that_it_references(p
     original = nws.create_message(id="urn:oid:z")
     references = [{"identifier": "urn:oid:z", "sent": original["properties"]["effective"]}]
 
-    [alert] = poll_alerts(original, nws.create_message(action="COR", tags=EMERGENCY_TAGS, references=references))
+    [alert] = poll_alerts(
+        original, nws.create_message(action="COR", tags=EMERGENCY_TAGS, references=references)
+    )
 
     assert alert["title"] == "Tornado Emergency"
 

@@ -48,7 +48,9 @@ def test_statements_require_tier_1(client, nws, create_tier_headers, tier, expec
 def test_invalid_token_does_not_block_warnings(client, nws):
     nws.serve(nws.create_message())
 
-    assert get_events(client.get("/alerts", headers={"Authorization": "Bearer invalid"})) == ["Tornado Warning"]
+    assert get_events(client.get("/alerts", headers={"Authorization": "Bearer invalid"})) == [
+        "Tornado Warning"
+    ]
 
 
 def test_bbox_across_the_antimeridian_selects_a_watch_there(client, nws):
@@ -92,7 +94,10 @@ def test_since_omits_unchanged_alerts(poll_alerts, client, nws, clock):
 
     response = client.get("/alerts", params={"since": version})
 
-    assert (get_events(response), response.json()["unchangedIds"]) == (["Flash Flood Warning"], [unchanged["id"]])
+    assert (get_events(response), response.json()["unchangedIds"]) == (
+        ["Flash Flood Warning"],
+        [unchanged["id"]],
+    )
 
 
 def test_since_from_the_future_returns_every_alert(client, nws):
@@ -116,7 +121,9 @@ def test_feed_that_never_answered_is_unavailable(client, nws):
 
 
 @pytest.mark.parametrize(("status", "body"), [(503, b""), (200, b"<html>"), (200, b"")])
-def test_failed_feed_keeps_its_alerts_and_reports_its_last_update(poll_alerts, client, nws, clock, status, body):
+def test_failed_feed_keeps_its_alerts_and_reports_its_last_update(
+    poll_alerts, client, nws, clock, status, body
+):
     poll_alerts(nws.create_message())
     nws.status, nws.body = status, body
     clock.advance(minutes=2)

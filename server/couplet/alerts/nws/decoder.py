@@ -11,11 +11,11 @@ from pydantic import ValidationError
 
 from couplet.alerts.geometry import convert_to_coordinates, parse_geometry
 from couplet.alerts.messages import AlertMessage, FeedSnapshot
+from couplet.alerts.nws.documents import Feature, FeatureCollection, FeatureHeader, Properties, Zone
 from couplet.alerts.nws.events import ENDING_ACTIONS, EVENT_TYPES, TROPICAL_PHENOMENA, Vtec, find_vtec
 from couplet.alerts.nws.hazards import parse_hazards
 from couplet.alerts.schemas import MultiPolygonCoordinates
 from couplet.errors import DecodeError, SizeLimitError
-from couplet.alerts.nws.documents import Feature, FeatureCollection, FeatureHeader, Properties, Zone
 from couplet.upstream.http import MEBIBYTE
 
 logger = logging.getLogger(__name__)
@@ -61,7 +61,9 @@ def decode_feature(feature: Feature) -> AlertMessage | None:
     vtec = find_vtec(parameters.get("VTEC", ""), event_type.code)
     if properties.status != "Actual" or (vtec and not vtec.is_operational):
         return None
-    zone_ids = [match[1] for url in properties.affected_zones or [] if (match := ZONE_URL_PATTERN.search(url))]
+    zone_ids = [
+        match[1] for url in properties.affected_zones or [] if (match := ZONE_URL_PATTERN.search(url))
+    ]
     references = properties.references or []
     watch_number = vtec.event_number if vtec and vtec.is_national_watch else None
     is_east_longitude = vtec is not None and vtec.office == GUAM_OFFICE

@@ -46,7 +46,9 @@ def test_statement_update_has_the_id_of_its_original(decode_messages, nws, clock
     original = nws.create_message("Special Weather Statement", id="original")
     references = [{"identifier": "original", "sent": clock()}]
 
-    messages = decode_messages(original, nws.create_message("Special Weather Statement", references=references))
+    messages = decode_messages(
+        original, nws.create_message("Special Weather Statement", references=references)
+    )
 
     assert messages[0].event_id == messages[1].event_id
 
@@ -88,7 +90,9 @@ def test_guam_longitudes_are_east(decode_messages, nws, sign):
     assert convert_to_area(message.polygon).bounds == (145.7, 15.0, 145.8, 15.16)
 
 
-@pytest.mark.parametrize("content", [b"", b"[]", b'{"features": [{"prop', b'{"title": "Bad Request"}', b"\xff\x00"])
+@pytest.mark.parametrize(
+    "content", [b"", b"[]", b'{"features": [{"prop', b'{"title": "Bad Request"}', b"\xff\x00"]
+)
 def test_foreign_or_truncated_file_is_a_decode_error(clock, content):
     with pytest.raises(DecodeError):
         decode_feed(content, clock())

@@ -9,7 +9,9 @@ from dev.alerts.replay import add_alert_samples
     ("time", "expected_count"),
     [(datetime(2023, 1, 12, 19, 6, tzinfo=UTC), 10), (datetime(2013, 5, 20, 20, 16, tzinfo=UTC), 0)],
 )
-def test_recorded_warnings_are_served_only_at_their_time(client, upstream, samples_directory, clock, time, expected_count):
+def test_recorded_warnings_are_served_only_at_their_time(
+    client, upstream, samples_directory, clock, time, expected_count
+):
     clock.time = time
     add_alert_samples(upstream, samples_directory, clock)
 

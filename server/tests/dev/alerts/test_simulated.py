@@ -15,7 +15,11 @@ def get_alerts(clock):
 @pytest.mark.parametrize("elapsed_min", range(0, 80, 13))
 def test_mature_ktlx_storm_is_inside_two_warnings_and_a_watch(clock, elapsed_min):
     clock.advance(minutes=elapsed_min)
-    [storm] = [storm for storm in get_storms(clock()) if storm.site.id == "KTLX" and storm.get_intensity(clock()) == 1]
+    [storm] = [
+        storm
+        for storm in get_storms(clock())
+        if storm.site.id == "KTLX" and storm.get_intensity(clock()) == 1
+    ]
     position = shapely.Point(storm.get_position(clock()))
 
     events = {alert.event for alert in get_alerts(clock) if convert_to_area(alert.polygon).contains(position)}

@@ -1,0 +1,21 @@
+"""Add alert zones"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "33d98f50515b"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "alert_zones",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("geometry_wkb", sa.LargeBinary(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("alert_zones")
