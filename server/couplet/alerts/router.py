@@ -5,9 +5,11 @@ from fastapi import APIRouter, Depends, Header, Query, Response
 from couplet.alerts.schemas import AlertList
 from couplet.alerts.service import AlertQuery, get_alert_list
 from couplet.bbox import parse_bbox
-from couplet.billing.access import BearerCredentials, check_feature, get_tier
+from couplet.billing.access import BearerCredentials, get_tier
 from couplet.context import ContextDependency
 from couplet.errors import CoupletError
+
+STATEMENT_TIER = 1
 
 router = APIRouter(tags=["alerts"])
 
@@ -15,10 +17,9 @@ router = APIRouter(tags=["alerts"])
 async def check_statement_access(context: ContextDependency, credentials: BearerCredentials) -> bool:
     """An expired or invalid token only removes statements: it must never block warnings."""
     try:
-        check_feature("statement", await get_tier(context, credentials))
+        return await get_tier(context, credentials) >= STATEMENT_TIER
     except CoupletError:
         return False
-    return True
 
 
 @router.get("/alerts", response_model=AlertList, responses={304: {"description": "Nothing has changed."}})

@@ -6,12 +6,14 @@ from couplet.task_queue import LIVE_QUEUE
 def register_alert_tasks(context: Context) -> None:
     feeds_by_id = {feed.id: feed for feed in context.sources.alerts.feeds}
     interval_s = POLL_INTERVAL.total_seconds()
+    configuration = context.task_queue.conf
+    configuration.task_routes = {**(configuration.task_routes or {}), "alerts.*": {"queue": LIVE_QUEUE}}
 
-    @context.task_queue.task(name="alerts.poll_feed", queue=LIVE_QUEUE, shared=False)
+    @context.task_queue.task(name="alerts.poll_feed", shared=False)
     def run_feed_poll(feed_id: str) -> None:
         poll_feed(context, feeds_by_id[feed_id])
 
-    @context.task_queue.task(name=SUPPLEMENT_TASK_NAME, queue=LIVE_QUEUE, shared=False)
+    @context.task_queue.task(name=SUPPLEMENT_TASK_NAME, shared=False)
     def run_supplement_load() -> None:
         load_supplements(context)
 

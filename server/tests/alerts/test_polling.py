@@ -130,4 +130,5 @@ def test_feed_is_polled_every_15_seconds_on_the_live_queue(context):
     context.task_queue.finalize()
     entry = context.task_queue.conf.beat_schedule["alerts.poll_feed.nws"]
 
-    assert (entry["schedule"], context.task_queue.tasks[entry["task"]].queue) == (15, LIVE_QUEUE)
+    queue = context.task_queue.amqp.router.route({}, entry["task"])["queue"]
+    assert (entry["schedule"], queue.name) == (15, LIVE_QUEUE)
