@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
+import numpy as np
 import shapely
 
 from couplet.alerts.schemas import Position
@@ -63,13 +64,9 @@ def create_ring(alert: AreaAlert, site_position: Position) -> list[Position]:
     if not alert.event.endswith("Watch"):
         return ring
     # A watch follows county lines, which a grid imitates.
-    offsets_deg = [index * COUNTY_SIZE_DEG for index in range(-8, 9)]
-    counties = [
-        shapely.Point(center[0] + lon, center[1] + lat).buffer(COUNTY_SIZE_DEG * 0.501, cap_style="square")
-        for lon in offsets_deg
-        for lat in offsets_deg
-    ]
-    outline = shapely.union_all(list(filter(shapely.Polygon(ring).intersects, counties))).simplify(0.01)
+    lons, lats = (origin + np.arange(-8, 9) * COUNTY_SIZE_DEG for origin in center)
+    counties = shapely.box(lons[:-1, None], lats[:-1], lons[1:, None], lats[1:])
+    outline = shapely.union_all(counties[shapely.intersects(counties, shapely.Polygon(ring))]).simplify(0)
     return [(lon, lat) for lon, lat in shapely.get_coordinates(outline.boundary).tolist()[:-1]]
 
 

@@ -1,10 +1,10 @@
-"""Add alert zones"""
+"""Create the alert_zones table"""
 
 import sqlalchemy as sa
 from alembic import op
 
-revision = "33d98f50515b"
-down_revision = None
+revision = "0002"
+down_revision = "0001"
 
 
 def upgrade() -> None:
