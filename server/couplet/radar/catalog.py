@@ -30,7 +30,7 @@ def find_nearest_tilt(tilts_deg: Collection[float], tilt_deg: float | None) -> f
 class Catalog:
     def __init__(self, cuts: Iterable[CutEntry]) -> None:
         # A cut that was read both from chunks and from the archive is one frame.
-        unique_cuts = {(cut.start_time, cut.product_codes): cut for cut in cuts}
+        unique_cuts = {cut.start_time: cut for cut in cuts}
         self.cuts = sorted(unique_cuts.values(), key=lambda cut: cut.start_time, reverse=True)
         self.newest_times = self._collect_newest_times()
 

@@ -10,14 +10,12 @@ from couplet.cache.locks import load_once
 from couplet.context import Context
 from couplet.errors import DecodeError, NotFoundError, UpstreamUnavailableError
 from couplet.radar.catalog import Catalog, NewestTimes
-from couplet.radar.provider import CutEntry, RadarFeed, VolumeEntry
+from couplet.radar.provider import MAX_FUTURE_OFFSET, CutEntry, RadarFeed, VolumeEntry
 
 logger = logging.getLogger(__name__)
 
 # Holds 50 frames of the slowest scan pattern.
 HISTORY_WINDOW = timedelta(hours=10)
-# Radar clocks drift, and replay publishes a whole volume at its start time.
-MAX_FUTURE_OFFSET = timedelta(minutes=10)
 # A request polls by itself when the worker has not done so for this long.
 MAX_POLL_AGE = timedelta(seconds=10)
 # After a longer pause it is faster to start at the newest volume than to catch up.
@@ -90,7 +88,8 @@ class CutIndex:
 
         def read_earlier_start() -> datetime | None:
             current_start = self.get_history_start(state)
-            return current_start if current_start < history_start else None
+            is_done = current_start < history_start or self.is_history_exhausted(current_start)
+            return current_start if is_done else None
 
         def index_previous_volume() -> datetime:
             window_start = self._get_window_start()

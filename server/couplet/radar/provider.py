@@ -6,7 +6,7 @@ products and tilts that nobody watches are never encoded.
 
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Protocol
 
 from pydantic import BaseModel
@@ -14,6 +14,11 @@ from pydantic import BaseModel
 from couplet.cache.disk import DiskCache
 from couplet.radar.schemas import ProductCode, RadarSite
 from couplet.radar.sweep import Sweep
+
+# A site whose newest cut is older has no recent data.
+MAX_DATA_AGE = timedelta(hours=3)
+# A later time is implausible. The margin allows for a radar whose clock has drifted.
+MAX_FUTURE_OFFSET = timedelta(minutes=10)
 
 
 class CutEntry(BaseModel, frozen=True):

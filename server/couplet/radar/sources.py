@@ -4,6 +4,7 @@ from dataclasses import dataclass
 import httpx
 
 from couplet.clock import Clock
+from couplet.radar.noaa.feed import create_noaa_provider
 from couplet.radar.provider import RadarProvider
 
 
@@ -14,4 +15,4 @@ class RadarSources:
 
 
 def create_radar_sources(http: httpx.Client, clock: Clock) -> RadarSources:
-    return RadarSources({})
+    return RadarSources({"noaa": create_noaa_provider(http, clock)})

@@ -10,7 +10,7 @@ from couplet.errors import DecodeError, InvalidParameterError, NotFoundError
 from couplet.radar.catalog import Catalog
 from couplet.radar.frames import FrameStore
 from couplet.radar.index import RECENT_CUT_COUNT, CutIndex, PollState
-from couplet.radar.provider import CutEntry
+from couplet.radar.provider import MAX_DATA_AGE, CutEntry
 from couplet.radar.schemas import ProductCode, RadarSite, Scan
 from couplet.radar.settings import get_radar_settings
 from couplet.radar.sites import is_operating, load_site
@@ -19,8 +19,6 @@ from couplet.upstream.http import MEBIBYTE
 
 logger = logging.getLogger(__name__)
 
-# A site whose newest cut is older has no recent data.
-MAX_DATA_AGE = timedelta(hours=3)
 DOWNLOAD_LIFETIME = timedelta(hours=2)
 
 

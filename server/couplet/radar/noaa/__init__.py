@@ -1,0 +1,1 @@
+"""Level II from the NOAA open data buckets: real-time chunks and archived volumes."""
