@@ -3,6 +3,7 @@
 import csv
 import math
 import re
+from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -87,23 +88,23 @@ def parse_report(row: dict[str, str], clouds: list[CloudLayer]) -> ObservationFe
     return create_observation_feature(float(row["longitude"]), float(row["latitude"]), report)
 
 
-def decode_metars(content: bytes) -> list[ObservationFeature]:
+def decode_metars(content: bytes) -> Iterator[ObservationFeature]:
     """Skips each row that is malformed or has no position (empty, or -99.99)."""
     lines = decompress_file(content, MAX_FILE_BYTE_COUNT).decode(errors="replace").splitlines()
     rows = csv.reader(dropwhile(lambda line: not line.startswith("raw_text,"), lines))
-    features = []
+    report_count = 0
     try:
         header = next(rows, [])
         cover_indexes = [index for index, name in enumerate(header) if name == "sky_cover"]
         for cells in rows:
             with suppress(ValueError):
                 row = dict(zip(header, cells, strict=True))
-                features.append(parse_report(row, parse_clouds(cells, cover_indexes)))
+                yield parse_report(row, parse_clouds(cells, cover_indexes))
+                report_count += 1
     except (csv.Error, LookupError) as error:
         raise DecodeError(f"the METAR file does not have the expected columns: {error!r}") from error
-    if not features:
+    if report_count == 0:
         raise DecodeError("the METAR file has no readable report")
-    return features
 
 
 def list_snapshots(hour: datetime, now: datetime) -> list[Segment]:

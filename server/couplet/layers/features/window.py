@@ -2,7 +2,8 @@
 
 import time
 from collections.abc import Callable, Hashable, Mapping
-from concurrent.futures import FIRST_COMPLETED, ThreadPoolExecutor, wait
+from concurrent.futures import ThreadPoolExecutor, as_completed, wait
+from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import partial
@@ -18,7 +19,7 @@ Key = TypeVar("Key", bound=Hashable)
 Value = TypeVar("Value")
 
 THREAD_COUNT = 8
-# A step returns what it has after PARTIAL_RESULT_TIMEOUT_S, or waits for a first result until the deadline.
+# A step returns what it has after PARTIAL_RESULT_TIMEOUT_S, or waits for a first success until the deadline.
 PARTIAL_RESULT_TIMEOUT_S = 3.0
 WINDOW_TIMEOUT_S = 8.5
 
@@ -47,7 +48,10 @@ def run_jobs(jobs: Mapping[Key, Callable[[], Value]], deadline: float) -> dict[K
     executor = ThreadPoolExecutor(THREAD_COUNT)
     futures = {key: executor.submit(job) for key, job in jobs.items()}
     wait(futures.values(), min(PARTIAL_RESULT_TIMEOUT_S, deadline - time.monotonic()))
-    wait(futures.values(), deadline - time.monotonic(), FIRST_COMPLETED)
+    with suppress(TimeoutError):
+        for future in as_completed(futures.values(), deadline - time.monotonic()):
+            if future.exception() is None:
+                break
     finished = {key: future for key, future in futures.items() if future.done()}
     executor.shutdown(wait=False, cancel_futures=True)
     return {

@@ -9,7 +9,7 @@ from tests.layers.features.feature_files import create_metar_file, create_metar_
 
 
 def decode_report(**fields):
-    return decode_metars(create_metar_file(create_metar_row(**fields)))[0].properties
+    return next(decode_metars(create_metar_file(create_metar_row(**fields)))).properties
 
 
 def test_converts_values_to_api_units():
@@ -70,7 +70,7 @@ def test_skips_an_unusable_row(row):
 )
 def test_rejects_a_malformed_file(content):
     with pytest.raises(DecodeError):
-        decode_metars(content)
+        list(decode_metars(content))
 
 
 def test_decodes_the_worldwide_sample(samples_directory):

@@ -191,3 +191,15 @@ def test_stalled_upstream_gets_a_typed_error(get_layer, block_download, monkeypa
     monkeypatch.setattr(window, "WINDOW_TIMEOUT_S", 0.5)
     block_download(SETTINGS.metar_url)
     assert get_error(get_layer("observation")) == (502, "upstream_unavailable")
+
+
+def test_missing_history_does_not_end_the_wait_for_the_current_snapshot(get_layer, upstream, monkeypatch):
+    monkeypatch.setattr(window, "PARTIAL_RESULT_TIMEOUT_S", 0.2)
+
+    def serve_slowly(_):
+        threading.Event().wait(0.6)
+        return httpx.Response(200, content=create_metar_file(create_metar_row()))
+
+    upstream.add_handler(SETTINGS.metar_url, serve_slowly)
+    get_layer("observation", start="2026-05-20T20:00:00Z", time="2026-05-20T20:30:00Z")
+    assert get_times(get_layer("observation", start="2026-05-20T20:30:00Z")) == ["20:52"]
