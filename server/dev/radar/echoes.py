@@ -45,7 +45,7 @@ class ClearAirEcho:
         clutter_db = 22 * np.maximum(
             gates.draw_speckle() + 0.7 * patches - 2.4 - gates.ground_range_km / 22, 0
         )
-        insects_dbz = -1 - 6 * gates.height_km - 0.16 * gates.ground_range_km + 3 * patches
+        insects_dbz = 4 - 6 * gates.height_km - 0.2 * gates.ground_range_km + 3 * patches
         self.dbz: Field = insects_dbz + 3.2 * gates.draw_speckle() + np.minimum(clutter_db, 30)
 
     def measure(self, product_code: ProductCode) -> Field:
@@ -75,12 +75,12 @@ class SupercellEcho:
         # Small-scale structure streams downwind through the storm.
         self.texture = self._sample_noise(0.16, 0, drift_km_per_min=0.3)
         self.tornado_strength = max(0.0, 4 * self.intensity - 3) if storm.is_tornadic else 0.0
-        debris_shape = np.exp(-(np.minimum(self.distance_km / DEBRIS_RADIUS_KM, 2) ** 4))
+        debris_shape = np.exp(-(np.minimum(self.distance_km / DEBRIS_RADIUS_KM + 0.2 * self.texture, 2) ** 4))
         self.debris_fraction = self.tornado_strength * debris_shape * np.clip(2.5 - gates.height_km / 2, 0, 1)
         precipitation_dbz = self._compute_precipitation_dbz()
         self.mean_dbz = precipitation_dbz + self.debris_fraction * (66 - precipitation_dbz)
         self.weakness = np.clip((22 - self.mean_dbz) / 22, 0, 1)
-        self.dbz: Field = self.mean_dbz + (1.7 + 1.8 * self.weakness) * gates.draw_speckle()
+        self.dbz: Field = self.mean_dbz + (2.1 + 1.4 * self.weakness) * gates.draw_speckle()
 
     def measure(self, product_code: ProductCode) -> Field:
         speckle = self.gates.draw_speckle()
@@ -89,7 +89,9 @@ class SupercellEcho:
             case "REF":
                 return self.dbz
             case "VEL":
-                return self._compute_radial_velocity() + 1.3 * self.texture + (0.6 + self.weakness) * speckle
+                turbulence = 1 + 2.5 * self.intensity / (1 + (self.distance_km / 5) ** 2)
+                gusts_mps = 1.5 * self.texture + 0.7 * self._sample_noise(0.05, 3, 0.3) + 0.6 * speckle
+                return self._compute_radial_velocity() + turbulence * gusts_mps + self.weakness * speckle
             case "SW":
                 shear_mps = 9 * self.intensity / (1 + (self.distance_km / 2.6) ** 2)
                 return 2 + shear_mps + 0.6 * self.texture + (0.8 + self.weakness) * speckle
@@ -100,7 +102,7 @@ class SupercellEcho:
             case "CC":
                 melting_fraction = np.clip(1 - np.abs(self.gates.height_km - 3.6) / 0.5, 0, 1)
                 loss = 0.009 + 0.05 * hail_fraction + 0.035 * melting_fraction + 0.52 * self.debris_fraction
-                return 1 - loss + (0.003 + 0.2 * loss + 0.06 * self.weakness**2) * speckle
+                return 1 - loss + (0.005 + 0.25 * loss + 0.06 * self.weakness**2) * speckle
             case "PHI":
                 return (
                     self._compute_phase_deg()
@@ -128,7 +130,7 @@ class SupercellEcho:
             sample_template("body", east, north), sample_template("hook", east, north) - hook_loss_db
         )
         cells_dbz = sample_template("cells", east, north) - 16 + 15 * np.minimum(north_warp, 2.4)
-        dbz = np.maximum(dbz, cells_dbz) + 2.8 * self.texture
+        dbz = np.maximum(dbz, cells_dbz) + 2.8 * self.texture - 1.5
         return dbz - 62 * (1 - self.intensity) ** 3 - 0.55 * np.maximum(height_km - 4, 0) ** 2
 
     def _compute_radial_velocity(self) -> Field:

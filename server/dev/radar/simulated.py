@@ -10,7 +10,8 @@ from couplet.radar.provider import CutEntry, PollResult, RadarProvider, VolumeEn
 from couplet.radar.schemas import ProductCode, RadarSite
 from couplet.radar.sources import RadarSources
 from couplet.radar.sweep import Sweep
-from dev.radar.rendering import Geometry, render_sweep
+from dev.radar.canvas import Geometry
+from dev.radar.rendering import render_sweep
 from dev.storms import EPOCH
 
 CUT_DURATION = timedelta(seconds=18.75)
