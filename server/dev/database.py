@@ -1,3 +1,4 @@
+import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -32,3 +33,8 @@ def create_database(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     with connect_to_cluster(database_url) as (connection, quoted_name):
         connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+
+
+if __name__ == "__main__":
+    # The browser tests call this to remove their temporary database.
+    drop_database(sys.argv[1])

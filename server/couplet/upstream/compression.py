@@ -17,7 +17,7 @@ def decompress_file(content: bytes, max_byte_count: int) -> bytes:
     try:
         with open_stream(io.BytesIO(content)) as stream:
             decompressed: bytes = stream.read(max_byte_count + 1)
-    except (OSError, EOFError, isal_zlib.IsalError) as error:
+    except (OSError, EOFError, isal_zlib.error) as error:  # type: ignore[misc]
         raise DecodeError(f"the compressed stream is truncated or corrupt: {error}") from error
     if len(decompressed) > max_byte_count:
         raise SizeLimitError(f"the file decompresses to more than {max_byte_count} bytes")

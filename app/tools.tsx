@@ -1,0 +1,1 @@
+export { ToolsSheet as default } from '@/ui/menu/ToolsSheet';

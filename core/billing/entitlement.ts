@@ -1,0 +1,27 @@
+import featureTable from '../generated/features.json';
+
+export type Tier = 0 | 1 | 2;
+export type Feature = keyof typeof featureTable.requiredTiers;
+export type BillingPeriod = 'annual' | 'monthly';
+
+export interface Entitlement {
+  tier: Tier;
+  period: BillingPeriod | null;
+  expiresAt: string | null;
+  source: 'store' | 'family' | 'shared';
+}
+
+export const BASE_ENTITLEMENT: Entitlement = { tier: 0, period: null, expiresAt: null, source: 'store' };
+export const FEATURES = Object.keys(featureTable.requiredTiers) as Feature[];
+
+export function getRequiredTier(feature: Feature): Tier {
+  return featureTable.requiredTiers[feature] as Tier;
+}
+
+export function getFrameCap(tier: Tier): number {
+  return featureTable.frameCaps[tier];
+}
+
+export function getActiveTier({ tier, expiresAt }: Entitlement, nowMs: number): Tier {
+  return expiresAt !== null && Date.parse(expiresAt) <= nowMs ? 0 : tier;
+}

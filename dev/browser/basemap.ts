@@ -1,0 +1,3 @@
+import type { BasemapService } from '@/services/basemap';
+
+export const browserBasemap: BasemapService = {};

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { disconnectedBilling } from '@/services/billing';
+import { createDeviceServices } from '@/services/createDeviceServices';
+import { createDeviceFileStore } from '@/services/fileStore';
+import { DatePicker } from '@/ui/primitives/DatePicker';
+import { Root } from '@/ui/root/Root';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+
+const services = createDeviceServices(apiUrl, disconnectedBilling, createDeviceFileStore('weather'));
+const host = { services, DatePicker };
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(Root, { host }));

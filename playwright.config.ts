@@ -1,0 +1,30 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  outputDir: '.cache/playwright',
+  reporter: 'list',
+  workers: 1,
+  forbidOnly: true,
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: { executablePath },
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'flows', testMatch: '**/*.flow.ts' },
+    { name: 'screenshots', testMatch: '**/*.scenes.ts', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testMatch: '**/*.bench.ts', timeout: 300_000 },
+  ],
+});

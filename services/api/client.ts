@@ -1,0 +1,97 @@
+import { type AxiosRequestConfig, type AxiosResponse, create as createAxios, isAxiosError } from 'axios';
+
+import type { Billing } from '../billing';
+import type { FileCache } from '../fileCache';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface ApiRequest extends Pick<AxiosRequestConfig, 'params' | 'signal' | 'responseType'> {
+  url: string;
+  headers?: Record<string, string>;
+  /** Sends the tier token. Base features leave it out, so they work while the store is unreachable. */
+  requiresTier?: boolean;
+}
+
+export interface ApiClient {
+  /** Resolves for 2xx and 304. Pass a rejection to `toApiFailure`. */
+  get<Body>(request: ApiRequest): Promise<AxiosResponse<Body>>;
+  /** Called whenever the server answers 403. */
+  onLocked(listener: () => void): () => void;
+}
+
+const hasStatus = (error: unknown, status: number) =>
+  isAxiosError(error) && error.response?.status === status;
+
+export function createApiClient(
+  baseURL: string,
+  billing: Billing,
+  // The default XHR adapter passes binary bodies through base64.
+  adapter: AxiosRequestConfig['adapter'] = 'fetch',
+): ApiClient {
+  const validateStatus = (status: number) => status < 300 || status === 304;
+  const http = createAxios({
+    baseURL,
+    adapter,
+    validateStatus,
+    timeout: REQUEST_TIMEOUT_MS,
+    allowAbsoluteUrls: false,
+    // A body that is not JSON, such as a captive portal's page, must reject instead of arriving as a string.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+  });
+  const lockedListeners = new Set<() => void>();
+  let sharedToken: Promise<string> | null = null;
+  billing.onEntitlementChange(() => (sharedToken = null));
+
+  async function sendWithToken<Body>(request: ApiRequest, canRetry: boolean): Promise<AxiosResponse<Body>> {
+    const token = (sharedToken ??= billing.fetchTierToken());
+    const discardToken = () => {
+      if (sharedToken === token) sharedToken = null;
+    };
+    token.catch(discardToken);
+    try {
+      const headers = { ...request.headers, Authorization: `Bearer ${await token}` };
+      return await http.request<Body>({ ...request, headers });
+    } catch (error) {
+      if (!hasStatus(error, 401) || !canRetry) throw error;
+      discardToken();
+      return sendWithToken(request, false);
+    }
+  }
+
+  return {
+    async get<Body>(request: ApiRequest) {
+      try {
+        return await (request.requiresTier
+          ? sendWithToken<Body>(request, true)
+          : http.request<Body>(request));
+      } catch (error) {
+        if (hasStatus(error, 403)) lockedListeners.forEach((listener) => listener());
+        throw error;
+      }
+    },
+    onLocked(listener) {
+      lockedListeners.add(listener);
+      return () => lockedListeners.delete(listener);
+    },
+  };
+}
+
+/** Reads an immutable binary resource from the file cache, or downloads and caches it. */
+export async function loadImmutableBytes(
+  { api, fileCache }: { api: ApiClient; fileCache: FileCache },
+  request: ApiRequest,
+  expectedByteCount: number,
+): Promise<Uint8Array> {
+  const cached = await fileCache.read(request.url);
+  if (cached?.length === expectedByteCount) return cached;
+  const bytes = new Uint8Array(
+    (await api.get<ArrayBuffer>({ ...request, responseType: 'arraybuffer' })).data,
+  );
+  // A captive portal answers 200 with its own page.
+  if (bytes.length !== expectedByteCount) {
+    throw new Error(`${request.url} has ${bytes.length} bytes; expected ${expectedByteCount}`);
+  }
+  void fileCache.write(request.url, bytes);
+  return bytes;
+}

@@ -1,0 +1,5 @@
+export interface BasemapService {
+  readBytes?(offset: number, byteCount: number): Promise<Uint8Array>;
+}
+
+export const bundledBasemap: BasemapService = {};

@@ -1,0 +1,38 @@
+import type { BillingPeriod, Entitlement, Tier } from '@/core/billing/entitlement';
+
+export interface StoreProduct {
+  id: string;
+  tier: Tier;
+  period: BillingPeriod;
+  /** Formatted by the store, in the user's currency. */
+  price: string;
+}
+
+export type BillingFailure = 'refused' | 'timeout' | 'unreachable';
+
+export class BillingError extends Error {
+  constructor(readonly failure: BillingFailure) {
+    super(`The billing request failed: ${failure}`);
+  }
+}
+
+export interface Billing {
+  getProducts(): Promise<StoreProduct[]>;
+  purchase(tierId: StoreProduct['id']): Promise<void>;
+  restore(): Promise<void>;
+  /** Called at launch, and after each change, when the store can be reached. */
+  onEntitlementChange(listener: (entitlement: Entitlement) => void): () => void;
+  /** Requests a new short-lived JWT that proves the tier to the server. */
+  fetchTierToken(): Promise<string>;
+}
+
+const rejectAsUnreachable = () => Promise.reject(new BillingError('unreachable'));
+
+/** Billing for a build that has no connection to an app store: every paid feature stays locked. */
+export const disconnectedBilling: Billing = {
+  getProducts: rejectAsUnreachable,
+  purchase: rejectAsUnreachable,
+  restore: rejectAsUnreachable,
+  fetchTierToken: rejectAsUnreachable,
+  onEntitlementChange: () => () => {},
+};

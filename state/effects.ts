@@ -1,0 +1,30 @@
+import type { Services } from '@/services/types';
+
+import { startAlertEffects } from './alerts';
+import { startDeviceEffects } from './device';
+import { startEntitlementEffects } from './entitlement';
+import { startFeatureEffects } from './features';
+import { startGridEffects } from './grids';
+import { startLocationEffects } from './location';
+import { startRadarEffects } from './radar';
+import { startSiteEffects } from './sites';
+import { startSoundingEffects } from './sounding';
+import type { AppStore } from './store';
+import { combineSubscriptions, type Unsubscribe } from './subscriptions';
+
+const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
+  startDeviceEffects,
+  startEntitlementEffects,
+  startRadarEffects,
+  startAlertEffects,
+  startLocationEffects,
+  startSiteEffects,
+  startGridEffects,
+  startFeatureEffects,
+  startSoundingEffects,
+];
+
+/** Starts every timer, poll and device subscription. */
+export function startEffects(store: AppStore, services: Services): Unsubscribe {
+  return combineSubscriptions(...EFFECTS.map((startEffect) => startEffect(store, services)));
+}

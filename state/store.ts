@@ -1,0 +1,65 @@
+import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { persistStore, type Storage } from 'redux-persist';
+
+import type { Services } from '@/services/types';
+
+import { createAlertReducers } from './alerts';
+import { api } from './api';
+import { deviceSlice, setTime } from './device';
+import { entitlementSlice } from './entitlement';
+import { createFeatureReducers } from './features';
+import { createGridReducers } from './grids';
+import { layersSlice } from './layers';
+import { createLocationReducers } from './location';
+import { mapSlice } from './map';
+import { persistSlice } from './persistence';
+import { createRadarReducers } from './radar';
+import { settingsSlice } from './settings';
+import { createSiteReducers } from './sites';
+import { createSoundingReducers } from './sounding';
+
+function createRootReducer(storage: Storage) {
+  return combineReducers({
+    api: api.reducer,
+    device: deviceSlice.reducer,
+    entitlement: persistSlice(storage, entitlementSlice, { version: 1, keys: ['cached'] }),
+    layers: persistSlice(storage, layersSlice, { version: 1, keys: ['enabled', 'opacities'] }),
+    map: persistSlice(storage, mapSlice, { version: 1, keys: ['camera'] }),
+    settings: persistSlice(storage, settingsSlice, {
+      version: 1,
+      keys: ['units', 'frames', 'loopMs', 'smoothing', 'mapStyle', 'appearance', 'timeDisplay'],
+    }),
+    ...createSiteReducers(storage),
+    ...createLocationReducers(storage),
+    ...createRadarReducers(storage),
+    ...createAlertReducers(storage),
+    ...createGridReducers(storage),
+    ...createFeatureReducers(storage),
+    ...createSoundingReducers(storage),
+  });
+}
+
+function configureAppStore(services: Services) {
+  return configureStore({
+    reducer: createRootReducer(services.storage),
+    // Both development checks walk the whole state, with its polygons, on every loop step.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(api.middleware),
+  });
+}
+
+/** Resolves once the persisted state has been read. `startEffects` then begins polling. */
+export async function createStore(services: Services): Promise<AppStore> {
+  const store = configureAppStore(services);
+  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  store.dispatch(setTime(services.getTime()));
+  return store;
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type AppStore = ReturnType<typeof configureAppStore>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

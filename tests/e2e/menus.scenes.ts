@@ -1,0 +1,6 @@
+import { defineScene } from './support/scenes';
+
+defineScene('tools', async (app) => {
+  await app.launch();
+  await app.pressButton('Tools');
+});

@@ -1,0 +1,1 @@
+module.exports = require('./withCanvasKit')(require('jest-environment-node').TestEnvironment);

@@ -1,0 +1,5 @@
+import type { MapLayerFactory } from '../map/mapLayer';
+
+export const baseLayers: MapLayerFactory[] = [];
+export const lineLayers: MapLayerFactory[] = [];
+export const labelLayers: MapLayerFactory[] = [];

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LayerStatus } from '@/core/layers/status';
+import type { PaidLayerId } from '@/state/layers';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
+
+import { FloatingSurface } from '../primitives/FloatingSurface';
+import { Glyph } from '../primitives/Glyph';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
+import { openLayerOptions } from './PaidLayerRow';
+import { useLayerStatusText } from './useLayerStatusText';
+
+const LEGEND_WIDTH = 270;
+
+interface LayerStatusChipProps {
+  id: PaidLayerId;
+  title: string;
+  status: LayerStatus;
+  legend?: ReactNode;
+}
+
+/** Names an active layer on the map, with its valid time or problem and its legend. It opens the options. */
+export function LayerStatusChip({ id, title, status, legend }: LayerStatusChipProps) {
+  const statusText = useLayerStatusText(status);
+  return (
+    <Touchable testID={`layer-status-${id}`} onPress={() => openLayerOptions(id)}>
+      <FloatingSurface style={[styles.chip, legend ? styles.withLegend : null]}>
+        <View style={styles.heading}>
+          <Glyph icon={FEATURE_DESCRIPTIONS[id].icon} size={18} color="accent" />
+          <View style={styles.text}>
+            <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {title}
+            </Text>
+            <Text variant="caption" color={statusText.color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {statusText.text}
+            </Text>
+          </View>
+        </View>
+        {legend}
+      </FloatingSurface>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs + 2,
+    borderRadius: RADIUS.control,
+  },
+  withLegend: { width: LEGEND_WIDTH },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,25 @@
+import { AlertLayerRows } from '../alerts/slots';
+import { LightningRow, ObservationRow, ProbabilityRow } from '../features/slots';
+import { GridLayerRow } from '../grids/slots';
+import { Section } from '../primitives/Section';
+import { Sheet } from '../primitives/Sheet';
+
+export function LayersSheet() {
+  return (
+    <Sheet title="Layers">
+      <Section title="Severe weather">
+        <AlertLayerRows />
+        <LightningRow />
+      </Section>
+      <Section title="Environment">
+        <GridLayerRow kind="satellite" />
+        <GridLayerRow kind="mosaic" />
+        <GridLayerRow kind="analysis" />
+        <GridLayerRow kind="model" />
+        <ObservationRow />
+        <ProbabilityRow />
+        <GridLayerRow kind="contour" />
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
+
+import { useAppDispatch } from '@/state/hooks';
+import { inspectMapCenter } from '@/state/map';
+
+import { ListRow } from '../primitives/ListRow';
+import { Section } from '../primitives/Section';
+import { returnToMap, Sheet } from '../primitives/Sheet';
+import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
+import { GatedRow } from '../store/GatedRow';
+
+export function ToolsSheet() {
+  const dispatch = useAppDispatch();
+  const { title, summary, icon } = FEATURE_DESCRIPTIONS.sounding;
+  return (
+    <Sheet title="Tools">
+      <Section>
+        <ListRow
+          title="Inspector"
+          subtitle="Read values at a point, or press and hold the map"
+          icon={CrosshairIcon}
+          onPress={() => {
+            dispatch(inspectMapCenter());
+            returnToMap();
+          }}
+        />
+        <GatedRow
+          feature="sounding"
+          title={title}
+          subtitle={summary}
+          icon={icon}
+          onPress={() => router.replace('/sounding')}
+        />
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Icon } from 'phosphor-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@/theme/ThemeContext';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
+
+import type { Tone } from './Badge';
+import { Glyph } from './Glyph';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  title: string;
+  message?: string;
+  icon: Icon;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  /** A control at the trailing edge, such as a close button. */
+  control?: ReactNode;
+}
+
+export function Banner({ title, message, icon, tone = 'caution', action, control }: BannerProps) {
+  const colors = useColors();
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Muted`] }]}>
+      <Glyph icon={icon} size={20} color={tone} />
+      <View style={styles.text}>
+        <Text variant="label">{title}</Text>
+        {message && (
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" color={tone}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+  text: { flex: 1, paddingVertical: SPACING.sm },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm },
+});

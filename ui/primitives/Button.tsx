@@ -1,0 +1,51 @@
+import type { Icon } from 'phosphor-react-native';
+import { ActivityIndicator } from 'react-native';
+
+import { createThemedStyles, useColors } from '@/theme/ThemeContext';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { Glyph } from './Glyph';
+import { PrimaryFill } from './PrimaryFill';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ButtonProps extends TouchableProps {
+  label: string;
+  icon?: Icon;
+  variant?: 'primary' | 'secondary';
+  isBusy?: boolean;
+}
+
+export function Button({ label, icon, variant = 'primary', isBusy, style, ...props }: ButtonProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const color = variant === 'primary' ? 'onPrimary' : 'accent';
+  return (
+    <Touchable aria-busy={isBusy} style={[styles.button, style]} {...props}>
+      {variant === 'primary' && <PrimaryFill />}
+      {isBusy ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        icon && <Glyph icon={icon} size={20} color={color} />
+      )}
+      <Text variant="bodyStrong" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accentMuted,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+}));

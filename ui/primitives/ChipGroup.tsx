@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/tokens';
+
+import { Chip } from './Chip';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChipGroupProps<Value> {
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** A single choice. The chips share the width and wrap. Use it on a card. */
+export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={options.length <= 4 && styles.stretched}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  stretched: { flexGrow: 1 },
+});

@@ -1,0 +1,58 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorStop, formatColor, getScaleColor } from '@/core/palettes/colorScale';
+import { getLegendTicks } from '@/core/palettes/legendTicks';
+import type { DisplayUnit } from '@/core/units';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { Text } from './Text';
+
+const TICK_WIDTH = 48;
+
+interface ColorLegendProps {
+  stops: readonly ColorStop[];
+  unit: DisplayUnit;
+  /** In API units. The default is the range of the stops. */
+  range?: readonly [number, number];
+}
+
+export function ColorLegend({ stops, unit, range }: ColorLegendProps) {
+  const [min, max] = range ?? [stops[0]?.value ?? 0, stops.at(-1)?.value ?? 1];
+  const innerStops = stops.filter((stop) => stop.value > min && stop.value < max);
+  const getColor = (value: number) => formatColor(getScaleColor(stops, value));
+  const ticks = getLegendTicks(min, max, unit);
+  return (
+    <View accessible aria-label={`Legend, ${ticks[0]?.label} to ${ticks.at(-1)?.label} ${unit.symbol}`}>
+      <LinearGradient
+        colors={[getColor(min), getColor(min), ...innerStops.map((stop) => stop.rgba), getColor(max)]}
+        locations={[0, 0, ...innerStops.map((stop) => (stop.value - min) / (max - min)), 1]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.bar}
+      />
+      <View>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+          {unit.symbol || ' '}
+        </Text>
+        {ticks.map(({ label, fraction }) => (
+          <Text
+            key={label}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.tick, fraction > 0.96 ? styles.lastTick : { left: `${fraction * 100}%` }]}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 8, marginBottom: SPACING.xs, borderRadius: RADIUS.pill },
+  tick: { position: 'absolute', width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2, textAlign: 'center' },
+  lastTick: { right: 0, textAlign: 'right' },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/tokens';
+
+import { Text } from './Text';
+
+export interface TitleBarProps {
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps) {
+  return (
+    <View style={styles.bar}>
+      {leading}
+      <View style={styles.text}>
+        <Text role="heading" variant={subtitle || leading ? 'heading' : 'title'} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});
