@@ -3,11 +3,12 @@
 A phase is a velocity in Nyquist intervals: from -0.5 to 0.5 as measured, and one fold adds 1.
 """
 
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
 import numpy as np
 from numpy.typing import NDArray
 
+from couplet.radar.dealias_background import Gates, find_group_offsets, limit_speckle_folds
 from couplet.radar.dealias_regions import Borders, Floats, Indexes, merge_regions
 from couplet.radar.sweep import FIRST_VALUE_CODE, Sweep
 
@@ -18,9 +19,6 @@ BAND_COUNT = 3
 GATES_PER_DEGREE = 12
 MAX_DISTANCE_GATE_COUNT = 400
 MIN_CONTINUITY = 0.01
-RING_GATE_COUNT = 40
-# Where a ring covers too narrow a sector to determine its wind, this favours the weaker wind.
-WIND_REGULARIZATION = 0.05
 
 # Nyquist velocities are stated in cm/s, so this table holds every dealiased value.
 CODES_PER_MPS = 100
@@ -28,30 +26,22 @@ ZERO_CODE = 2**15
 VELOCITY_TABLE = ((np.arange(2**16) - ZERO_CODE) / CODES_PER_MPS).astype(np.float32)
 
 
-@dataclass(frozen=True)
-class Gates:
-    """The gates that hold a velocity, ordered by azimuth and then by range."""
+def label_areas(mask: NDArray[np.bool_]) -> Indexes:
+    """Return the number, from 0, of the connected area of each true element."""
+    # SciPy is slow to import, and only velocity needs it.
+    from scipy import ndimage
 
-    rows: Indexes
-    columns: Indexes
-    phases: Floats
+    return np.asarray(ndimage.label(mask)[0][mask] - 1, np.intp)
 
 
 def label_regions(phases: Floats, is_valid: NDArray[np.bool_]) -> Indexes:
     """Number the connected areas of gates whose phases share a band."""
-    # SciPy is slow to import, and only velocity needs it.
-    from scipy import ndimage
-
     gate_bands = np.clip((phases + 0.5) * BAND_COUNT, 0, BAND_COUNT - 1).astype(np.int8)
     bands = np.full(is_valid.shape, -1, np.int8)
     bands[is_valid] = gate_bands
-    regions = np.empty(len(phases), np.intp)
-    region_count = 0
+    regions = np.full(len(phases), -1, np.intp)
     for band in range(BAND_COUNT):
-        is_in_band = bands == band
-        labels, label_count = ndimage.label(is_in_band)
-        regions[gate_bands == band] = labels[is_in_band] + (region_count - 1)
-        region_count += label_count
+        regions[gate_bands == band] = label_areas(bands == band) + (regions.max() + 1)
     return regions
 
 
@@ -88,35 +78,6 @@ def find_borders(gates: Gates, regions: Indexes, azimuths_deg: Floats, radial_wi
     return Borders(regions[first], regions[second], folds, continuities / distances)
 
 
-def find_group_offsets(gates: Gates, groups: Indexes, azimuths_deg: Floats) -> Floats:
-    """Return the whole folds by which each group exceeds a uniform wind in every range ring.
-
-    Continuity fixes only relative fold counts. This fits `offset + u sin(azimuth) + v cos(azimuth)` by least
-    squares, with one wind per ring and one offset per group; unlike a zero mean, it suits one-sided echoes.
-    """
-    ring_count = gates.columns.max() // RING_GATE_COUNT + 1
-    rings = groups * ring_count + gates.columns // RING_GATE_COUNT
-
-    def sum_rings(values: Floats | None) -> Floats:
-        sums = np.bincount(rings, values, (groups.max() + 1) * ring_count)
-        return sums.astype(np.float64).reshape(-1, ring_count)
-
-    sines, cosines = (function(np.radians(azimuths_deg))[gates.rows] for function in (np.sin, np.cos))
-    counts, sine_sums, cosine_sums = sum_rings(None), sum_rings(sines), sum_rings(cosines)
-    ridge = WIND_REGULARIZATION * np.maximum(counts, 1)
-    sine_squares, products = sum_rings(sines * sines), sum_rings(sines * cosines)
-    sine_terms, cosine_terms = sine_squares + ridge, counts - sine_squares + ridge
-    determinants = sine_terms * cosine_terms - products**2
-    # The wind that best imitates an offset of 1. What it leaves unexplained determines the offset.
-    u = (cosine_terms * sine_sums - products * cosine_sums) / determinants
-    v = (sine_terms * cosine_sums - products * sine_sums) / determinants
-    phases = gates.phases
-    phase_residuals = sum_rings(phases) - u * sum_rings(phases * sines) - v * sum_rings(phases * cosines)
-    unit_residuals = counts - u * sine_sums - v * cosine_sums
-    offsets: Floats = np.rint(phase_residuals.sum(axis=1) / unit_residuals.sum(axis=1))
-    return offsets
-
-
 def dealias_sweep(sweep: Sweep) -> Sweep:
     """Add whole Nyquist intervals to the gates of a velocity sweep. Any other sweep is returned as it is."""
     if sweep.nyquist_velocities_mps is None:
@@ -134,11 +95,12 @@ def dealias_sweep(sweep: Sweep) -> Sweep:
 
     regions = label_regions(gates.phases, is_valid)
     borders = find_borders(gates, regions, azimuths_deg, sweep.radial_width_deg)
-    region_groups, fold_counts = merge_regions(borders, int(regions.max()) + 1)
-    gates, groups = replace(gates, phases=gates.phases + fold_counts[regions]), region_groups[regions]
-    phases = gates.phases - find_group_offsets(gates, groups, azimuths_deg)[groups]
+    region_groups, region_fold_counts = merge_regions(borders, int(regions.max()) + 1)
+    groups, fold_counts = region_groups[regions], region_fold_counts[regions]
+    fold_counts -= find_group_offsets(gates, fold_counts, groups, azimuths_deg)[groups]
+    fold_counts = limit_speckle_folds(gates, fold_counts, label_areas(is_valid), azimuths_deg)
 
-    velocity_codes = np.rint(phases * intervals_mps * CODES_PER_MPS) + ZERO_CODE
+    velocity_codes = np.rint((gates.phases + fold_counts) * intervals_mps * CODES_PER_MPS) + ZERO_CODE
     codes[is_valid] = np.clip(velocity_codes, FIRST_VALUE_CODE, len(VELOCITY_TABLE) - 1)
     codes = codes[np.argsort(order)]
     return replace(sweep, codes=codes, value_table=VELOCITY_TABLE, nyquist_velocities_mps=None)

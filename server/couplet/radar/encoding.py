@@ -13,6 +13,8 @@ from couplet.radar.sweep import FIRST_VALUE_CODE, Sweep
 TABLE_SIZE = 256
 LEVEL_COUNT = TABLE_SIZE - FIRST_VALUE_CODE
 GZIP_WINDOW_BITS = 31
+# A low level gives short deflate blocks, whose Huffman codes follow the change of values with azimuth.
+DEFLATE_MEMORY_LEVEL = 6
 
 
 @dataclass(frozen=True)
@@ -76,7 +78,7 @@ def encode_sweep(sweep: Sweep, *, keep_raw_velocity: bool = False) -> EncodedSca
     sweep = replace(sweep, value_table=np.pad(value_table, (0, TABLE_SIZE - len(value_table)), "edge"))
     parts = (sweep.value_table.astype("<f4"), sweep.azimuths_deg.astype("<f4"), sweep.codes)
     # Gates are noise between runs of no data: matching only runs is both smaller and faster than LZ77.
-    compressor = zlib.compressobj(wbits=GZIP_WINDOW_BITS, strategy=zlib.Z_RLE)
+    compressor = zlib.compressobj(wbits=GZIP_WINDOW_BITS, memLevel=DEFLATE_MEMORY_LEVEL, strategy=zlib.Z_RLE)
     data = b"".join(compressor.compress(part.tobytes()) for part in parts) + compressor.flush()
     return EncodedScan(sweep, data)
 

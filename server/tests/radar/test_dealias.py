@@ -65,6 +65,13 @@ def test_unaliased_echoes_on_opposite_sides_are_unchanged():
     assert compute_restored_share(keep_sectors(create_wind(22), (0, 20), (180, 200))) == 1
 
 
+def test_speckle_in_calm_air_is_not_unfolded():
+    velocities_mps = create_wind(2)
+    velocities_mps[100:109, 50:75] = np.nan
+    velocities_mps[104, 55:70] = np.arange(15) * 7 % 52 - 26
+    assert compute_restored_share(velocities_mps) == 1
+
+
 def test_range_folded_gates_are_kept():
     sweep = create_aliased_sweep(create_wind(40), AZIMUTHS_DEG, 26)
     sweep.codes[:, 50:60] = RANGE_FOLDED_CODE

@@ -48,7 +48,10 @@ def build_sweep(cut: Cut, product_code: ProductCode) -> Sweep:
     moments = [radial.moments.get(product_code) for radial in cut.radials]
     moment_format = Counter(moment[0] for moment in moments if moment).most_common(1)[0][0]
     # A radial in another format would be drawn at the wrong range or value, so it stays empty.
-    rows = [moment[1] if moment and moment[0] == moment_format else b"" for moment in moments]
+    rows = [
+        radial.body[moment[1]] if moment and moment[0] == moment_format else b""
+        for radial, moment in zip(cut.radials, moments, strict=True)
+    ]
     row_size = max(map(len, rows))
     data = b"".join(row.ljust(row_size, b"\0") for row in rows)
     codes = (

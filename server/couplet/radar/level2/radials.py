@@ -1,17 +1,19 @@
-"""The radial messages: type 31 (since 2008) and type 1. A body that is too short raises `struct.error`."""
+"""The radial message since 2008, type 31. A body that is too short raises `struct.error`."""
 
 import struct
 from dataclasses import dataclass
-from functools import lru_cache
+from operator import itemgetter
 from typing import NamedTuple
 
 from couplet.errors import DecodeError
-from couplet.radar.level2.messages import DEGREES_PER_ANGLE_CODE, decode_site_id, normalize_elevation
+from couplet.radar.level2.messages import decode_site_id, normalize_elevation
 from couplet.radar.schemas import ProductCode
 
 MAX_GATE_COUNT = 4096
 MAX_BLOCK_COUNT = 32
 STATUS_MASK = 0x0F
+BLOCK_COUNT_OFFSET = 30
+BLOCK_NAME_SIZE = 4
 
 # Time; date; azimuth; azimuth spacing code; status; cut number; elevation; block count.
 RADIAL_HEADER = struct.Struct(">4xIH2xf4xBBBxf2xH")
@@ -21,12 +23,8 @@ MOMENT_HEADER = struct.Struct(">8xHhH5xBff")
 VOLUME_BLOCK = struct.Struct(">8xffhH")
 # Nyquist velocity in cm/s.
 RADIAL_BLOCK = struct.Struct(">16xH")
-# Time; date; azimuth; status; elevation; cut number; then first gate centre, gate size and gate count,
-# each for reflectivity and Doppler; three data pointers; velocity resolution code; Nyquist velocity.
-LEGACY_HEADER = struct.Struct(">IH2xH2xHHHhhHHHH6xHHHH16xH")
 
 HALF_DEGREE_SPACING_CODE = 1
-WHOLE_MPS_RESOLUTION_CODE = 4
 PRODUCT_BY_BLOCK_NAME: dict[bytes, ProductCode] = {
     b"DREF": "REF",
     b"DVEL": "VEL",
@@ -47,6 +45,10 @@ class MomentFormat(NamedTuple):
     offset: float
 
 
+# The format of each moment, and the position of its gates in the message body.
+Moments = dict[ProductCode, tuple[MomentFormat, slice]]
+
+
 @dataclass(slots=True)
 class Radial:
     day: int
@@ -57,7 +59,8 @@ class Radial:
     elevation_deg: float
     width_deg: float
     nyquist_velocity_mps: float
-    moments: dict[ProductCode, tuple[MomentFormat, bytes]]
+    moments: Moments
+    body: bytes
 
 
 @dataclass(frozen=True)
@@ -77,48 +80,65 @@ def read_block_offsets(body: bytes) -> tuple[int, ...]:
     return struct.unpack_from(f">{block_count}I", body, RADIAL_HEADER.size)
 
 
-@lru_cache(maxsize=256)
-def decode_moment_header(header: bytes) -> tuple[MomentFormat, int]:
-    """Return the format and the gate count. The radials of a cut repeat the same headers."""
-    gate_count, first_gate_center_m, gate_size_m, bit_count, scale, offset = MOMENT_HEADER.unpack(header)
-    moment_format = MomentFormat(first_gate_center_m, gate_size_m, bit_count // 8, scale, offset)
-    if gate_count and not (bit_count in (8, 16) and 1e-3 <= scale <= 1e5 and abs(offset) <= 1e5):
-        raise DecodeError(f"a moment has word size {bit_count}, scale {scale} and offset {offset}")
-    return moment_format, gate_count
-
-
-def add_moment(
-    radial: Radial, product: ProductCode, body: bytes, start: int, layout: tuple[MomentFormat, int]
-) -> None:
-    moment_format, gate_count = layout
+def locate_moment(
+    product: ProductCode, body: bytes, start: int, gate_count: int, moment_format: MomentFormat
+) -> Moments:
+    """Return the moment as a mapping, which is empty for a moment without gates."""
     if gate_count == 0:
-        return
-    end = start + gate_count * moment_format.word_size
-    if gate_count > MAX_GATE_COUNT or end > len(body) or moment_format.gate_size_m == 0:
+        return {}
+    _, gate_size_m, word_size, scale, offset = moment_format
+    end = start + gate_count * word_size
+    is_scale_valid = word_size in (1, 2) and 1e-3 <= scale <= 1e5 and abs(offset) <= 1e5
+    if not is_scale_valid or gate_size_m == 0 or gate_count > MAX_GATE_COUNT or end > len(body):
         raise DecodeError(
-            f"{product} has {gate_count} gates of {moment_format.gate_size_m} m"
-            f" at offset {start} of a {len(body)}-byte radial"
+            f"{product} is invalid: {gate_count} gates at byte {start} of {len(body)}, {moment_format}"
         )
-    radial.moments[product] = (moment_format, body[start:end])
+    return {product: (moment_format, slice(start, end))}
 
 
-def decode_radial(body: bytes) -> Radial:
+class BlockLayout:
+    """The data blocks of a type 31 message. The radials of a cut share one, so it is parsed once."""
+
+    def __init__(self, body: bytes) -> None:
+        self.moments: Moments = {}
+        self.radial_block_offset: int | None = None
+        offsets = read_block_offsets(body)
+        block_table_end = RADIAL_HEADER.size + 4 * len(offsets)
+        parsed_fields = [slice(BLOCK_COUNT_OFFSET, block_table_end)]
+        for offset in offsets:
+            end = offset + BLOCK_NAME_SIZE
+            if product := PRODUCT_BY_BLOCK_NAME.get(body[offset:end]):
+                end = offset + MOMENT_HEADER.size
+                gate_count, center_m, size_m, bit_count, scale, zero = MOMENT_HEADER.unpack_from(body, offset)
+                moment_format = MomentFormat(center_m, size_m, bit_count // 8, scale, zero)
+                self.moments |= locate_moment(product, body, end, gate_count, moment_format)
+            elif body[offset:end] == b"RRAD":
+                self.radial_block_offset = offset
+            parsed_fields.append(slice(offset, end))
+        self._get_parsed_fields = itemgetter(*parsed_fields)
+        self._signature = (len(body), self._get_parsed_fields(body))
+
+    def matches(self, body: bytes) -> bool:
+        return (len(body), self._get_parsed_fields(body)) == self._signature
+
+
+def decode_radial(body: bytes, layout: BlockLayout) -> Radial:
     time_ms, day, azimuth_deg, spacing, status, cut_number, elevation_deg, _ = RADIAL_HEADER.unpack_from(body)
     if not (0 <= azimuth_deg <= 360 and -90 <= elevation_deg <= 360):
         raise DecodeError(f"a radial has azimuth {azimuth_deg} and elevation {elevation_deg}")
-    width_deg = 0.5 if spacing == HALF_DEGREE_SPACING_CODE else 1.0
-    elevation_deg = normalize_elevation(elevation_deg)
-    radial = Radial(
-        day, time_ms, status & STATUS_MASK, cut_number, azimuth_deg % 360, elevation_deg, width_deg, 0, {}
+    offset = layout.radial_block_offset
+    return Radial(
+        day=day,
+        time_ms=time_ms,
+        status=status & STATUS_MASK,
+        cut_number=cut_number,
+        azimuth_deg=azimuth_deg % 360,
+        elevation_deg=normalize_elevation(elevation_deg),
+        width_deg=0.5 if spacing == HALF_DEGREE_SPACING_CODE else 1,
+        nyquist_velocity_mps=0 if offset is None else RADIAL_BLOCK.unpack_from(body, offset)[0] / 100,
+        moments=layout.moments,
+        body=body,
     )
-    for offset in read_block_offsets(body):
-        name = body[offset : offset + 4]
-        if product := PRODUCT_BY_BLOCK_NAME.get(name):
-            start = offset + MOMENT_HEADER.size
-            add_moment(radial, product, body, start, decode_moment_header(body[offset:start]))
-        elif name == b"RRAD":
-            radial.nyquist_velocity_mps = RADIAL_BLOCK.unpack_from(body, offset)[0] / 100
-    return radial
 
 
 def decode_radial_site(body: bytes) -> tuple[str | None, SitePosition | None]:
@@ -136,25 +156,3 @@ def decode_radial_site(body: bytes) -> tuple[str | None, SitePosition | None]:
             antenna_height_m = ground_height_m + feedhorn_height_m
             return site_id, SitePosition(lat, lon, antenna_height_m, ground_height_m, feedhorn_height_m)
     return site_id, None
-
-
-def decode_legacy_radial(body: bytes) -> Radial:
-    fields = LEGACY_HEADER.unpack_from(body)
-    time_ms, day, azimuth_code, status, elevation_code, cut_number = fields[:6]
-    ref_center_m, doppler_center_m, ref_size_m, doppler_size_m, ref_count, doppler_count = fields[6:12]
-    ref_start, vel_start, sw_start, resolution_code, nyquist_cmps = fields[12:]
-    azimuth_deg = azimuth_code * DEGREES_PER_ANGLE_CODE
-    elevation_deg = normalize_elevation(elevation_code * DEGREES_PER_ANGLE_CODE)
-    radial = Radial(
-        day, time_ms, status & STATUS_MASK, cut_number, azimuth_deg, elevation_deg, 1, nyquist_cmps / 100, {}
-    )
-    vel_scale = 1 if resolution_code == WHOLE_MPS_RESOLUTION_CODE else 2
-    moments: list[tuple[ProductCode, int, MomentFormat, int]] = [
-        ("REF", ref_start, MomentFormat(ref_center_m, ref_size_m, 1, 2, 66), ref_count),
-        ("VEL", vel_start, MomentFormat(doppler_center_m, doppler_size_m, 1, vel_scale, 129), doppler_count),
-        ("SW", sw_start, MomentFormat(doppler_center_m, doppler_size_m, 1, 2, 129), doppler_count),
-    ]
-    for product, start, moment_format, gate_count in moments:
-        if start:
-            add_moment(radial, product, body, start, (moment_format, gate_count))
-    return radial

@@ -17,13 +17,8 @@ from couplet.radar.level2.cuts import (
     build_sweep,
     compute_median_elevation,
 )
-from couplet.radar.level2.radials import (
-    Radial,
-    SitePosition,
-    decode_legacy_radial,
-    decode_radial,
-    decode_radial_site,
-)
+from couplet.radar.level2.legacy_radials import decode_legacy_radial
+from couplet.radar.level2.radials import BlockLayout, Radial, SitePosition, decode_radial, decode_radial_site
 from couplet.radar.schemas import ProductCode
 from couplet.radar.sweep import Sweep
 
@@ -55,6 +50,7 @@ class Level2Reader:
         self.incomplete_cuts: list[Cut] = []
         self._container = Container()
         self._messages = messages.MessageBuffer()
+        self._layout: BlockLayout | None = None
         self._radials: list[Radial] = []
         self._cut_tilts_deg: list[float] = []
         self._split_cut_filter = SplitCutFilter()
@@ -134,7 +130,9 @@ class Level2Reader:
                 if self.position is None:
                     site_id, self.position = decode_radial_site(body)
                     self.site_id = self.site_id or site_id
-                return decode_radial(body)
+                if self._layout is None or not self._layout.matches(body):
+                    self._layout = BlockLayout(body)
+                return decode_radial(body, self._layout)
             if message_type == messages.LEGACY_RADIAL_MESSAGE:
                 return decode_legacy_radial(body)
             if message_type == messages.COVERAGE_PATTERN_MESSAGE:

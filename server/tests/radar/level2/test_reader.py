@@ -187,3 +187,19 @@ def test_legacy_sweep_of_367_radials_keeps_each_azimuth():
     volume = VolumeSpec([CutSpec(moments=["REF"], azimuths_deg=azimuths_deg)], is_legacy=True)
     [sweep] = read_level2_sweeps(gzip.compress(build_uncompressed_volume(volume)))
     assert sweep.azimuths_deg == pytest.approx(azimuths_deg, abs=0.01)
+
+
+def read_spliced_sweep(first_cut, second_cut):
+    """Radials 0 to 7 follow `first_cut` and radials 8 to 11 follow `second_cut`."""
+    first, second = (build_chunks(VolumeSpec([cut]), chunks_per_cut=3) for cut in (first_cut, second_cut))
+    return next(read_level2_sweeps(b"".join([*first[:3], second[3]])))
+
+
+def test_shorter_radials_are_padded_with_no_data():
+    sweep = read_spliced_sweep(CutSpec(gate_count=2), CutSpec(gate_count=1))
+    assert sweep.codes[7:9].tolist() == [[140, 140], [140, NO_DATA_CODE]]
+
+
+def test_radials_with_another_gate_size_stay_empty():
+    sweep = read_spliced_sweep(CutSpec(gate_size_m=250), CutSpec(gate_size_m=1000))
+    assert sweep.codes.any(axis=1).tolist() == [True] * 8 + [False] * 4

@@ -1,0 +1,75 @@
+"""Checks fold counts against the large-scale wind, where continuity between gates cannot decide them."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.lib.stride_tricks import sliding_window_view
+
+from couplet.radar.dealias_regions import Floats, Indexes
+
+RING_GATE_COUNT = 40
+# Where a ring covers too narrow a sector to determine its wind, this favours the weaker wind.
+WIND_REGULARIZATION = 0.05
+SECTOR_COUNT = 36
+MAX_SPECKLE_GATE_COUNT = 100
+
+
+@dataclass(frozen=True)
+class Gates:
+    """The gates that hold a velocity, ordered by azimuth and then by range."""
+
+    rows: Indexes
+    columns: Indexes
+    phases: Floats
+
+
+def find_group_offsets(gates: Gates, fold_counts: Floats, groups: Indexes, azimuths_deg: Floats) -> Floats:
+    """Return the whole folds by which each group exceeds a uniform wind in every range ring.
+
+    Continuity fixes only relative fold counts. This fits `offset + u sin(azimuth) + v cos(azimuth)` by least
+    squares, with one wind per ring and one offset per group; unlike a zero mean, it suits one-sided echoes.
+    """
+    ring_count = gates.columns.max() // RING_GATE_COUNT + 1
+    rings = groups * ring_count + gates.columns // RING_GATE_COUNT
+
+    def sum_rings(values: Floats | None) -> Floats:
+        sums = np.bincount(rings, values, (groups.max() + 1) * ring_count)
+        return sums.astype(np.float64).reshape(-1, ring_count)
+
+    sines, cosines = (function(np.radians(azimuths_deg))[gates.rows] for function in (np.sin, np.cos))
+    counts, sine_sums, cosine_sums = sum_rings(None), sum_rings(sines), sum_rings(cosines)
+    ridge = WIND_REGULARIZATION * np.maximum(counts, 1)
+    sine_squares, products = sum_rings(sines * sines), sum_rings(sines * cosines)
+    sine_terms, cosine_terms = sine_squares + ridge, counts - sine_squares + ridge
+    determinants = sine_terms * cosine_terms - products**2
+    # The wind that best imitates an offset of 1. What it leaves unexplained determines the offset.
+    u = (cosine_terms * sine_sums - products * cosine_sums) / determinants
+    v = (sine_terms * cosine_sums - products * sine_sums) / determinants
+    phases = gates.phases + fold_counts
+    phase_residuals = sum_rings(phases) - u * sum_rings(phases * sines) - v * sum_rings(phases * cosines)
+    unit_residuals = counts - u * sine_sums - v * cosine_sums
+    offsets: Floats = np.rint(phase_residuals.sum(axis=1) / unit_residuals.sum(axis=1))
+    return offsets
+
+
+def limit_speckle_folds(gates: Gates, fold_counts: Floats, echoes: Indexes, azimuths_deg: Floats) -> Floats:
+    """Return fold counts in which small detached echoes are folded no further than their surroundings need.
+
+    Clutter and noise are continuous only by chance, and following them builds up false extreme velocities.
+    """
+    ring_count = gates.columns.max() // RING_GATE_COUNT + 1
+    sectors = (azimuths_deg * SECTOR_COUNT / 360).astype(np.intp) % SECTOR_COUNT
+    cells = sectors[gates.rows] * ring_count + gates.columns // RING_GATE_COUNT
+    speckles = np.flatnonzero(np.bincount(echoes)[echoes] <= MAX_SPECKLE_GATE_COUNT)
+
+    def sum_surroundings(values: Floats | None) -> Floats:
+        sums = np.bincount(cells, values, SECTOR_COUNT * ring_count).reshape(SECTOR_COUNT, ring_count)
+        padded = np.pad(np.pad(sums, ((1, 1), (0, 0)), "wrap"), ((0, 0), (1, 1)))
+        totals: Floats = sliding_window_view(padded, (3, 3)).sum(axis=(2, 3)).ravel()[cells[speckles]]
+        return totals
+
+    background = sum_surroundings(gates.phases + fold_counts) / sum_surroundings(None)
+    needed, proposed = np.rint(background - gates.phases[speckles]), fold_counts[speckles]
+    limited = fold_counts.copy()
+    limited[speckles] = np.clip(needed, np.minimum(proposed, 0), np.maximum(proposed, 0))
+    return limited
