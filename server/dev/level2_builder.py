@@ -45,7 +45,7 @@ class CutSpec:
     def get_row(self, moment: str, radial_index: int) -> bytes:
         shape = (len(self.azimuths_deg), self.gate_count)
         row = np.broadcast_to(self.codes.get(moment, DEFAULT_CODE), shape)[radial_index]
-        return row.astype(f">u{MOMENT_ENCODINGS[moment][0] // 8}").tobytes()
+        return bytes(row.astype(f">u{MOMENT_ENCODINGS[moment][0] // 8}").data)
 
 
 @dataclass(frozen=True)

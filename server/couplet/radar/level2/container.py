@@ -5,7 +5,7 @@ import struct
 from collections import deque
 from concurrent.futures import Future, ThreadPoolExecutor
 
-from isal import igzip_lib
+from isal import igzip_lib, isal_zlib
 
 from couplet.errors import DecodeError, SizeLimitError
 from couplet.upstream.compression import BZIP2_MAGIC, GZIP_MAGIC
@@ -36,7 +36,7 @@ def is_level2(content: bytes) -> bool:
 def decompress_block(decompressor: Decompressor, data: bytes | bytearray, max_byte_count: int) -> bytes:
     try:
         return decompressor.decompress(data, max_byte_count)
-    except (OSError, igzip_lib.IsalError) as error:
+    except (OSError, isal_zlib.IsalError) as error:
         raise DecodeError(f"the Level II compressed stream is corrupt: {error}") from error
 
 

@@ -63,11 +63,12 @@ class MessageBuffer:
     """Splits blocks of the message stream, which may end inside a message, into messages."""
 
     def __init__(self) -> None:
-        self._data = b""
+        self._data = bytearray()
         self._offset = 0
 
     def extend(self, block: bytes) -> None:
-        self._data = self._data[self._offset :] + block
+        del self._data[: self._offset]
+        self._data += block
         self._offset = 0
 
     def is_empty(self) -> bool:
@@ -86,4 +87,4 @@ class MessageBuffer:
         if self._offset + size > len(self._data):
             return None
         self._offset += size
-        return message_type, self._data[body_offset : self._offset]
+        return message_type, bytes(self._data[body_offset : self._offset])

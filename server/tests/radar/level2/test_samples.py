@@ -6,10 +6,12 @@ from datetime import datetime
 
 import numpy as np
 import pytest
+from pyproj import Geod
 
 from couplet.radar.encoding import encode_sweep
 from couplet.radar.level2.cuts import Cut, build_sweep, compute_median_elevation
 from couplet.radar.level2.reader import Level2Reader
+from couplet.radar.sites import get_bundled_sites
 
 SAMPLE_NAMES = [
     "KDMX20220305_232324_V06",
@@ -111,3 +113,11 @@ def test_encoding_error_is_within_half_a_level(sample):
         tolerance = 0 if sweep.codes.dtype == np.uint8 else (field["max"] - field["min"]) / 508
         encoded = encode_sweep(sweep, keep_raw_velocity=True).sweep
         assert np.nanmax(np.abs(encoded.decode_values() - sweep.decode_values())) <= tolerance
+
+
+@pytest.mark.parametrize("name", ["TDAL20191021021543V08.raw.gz", "Level2_TSTL_20220213_2357.ar2v"])
+def test_tdwr_position_is_within_1_km_of_the_listed_site(samples_directory, name):
+    reader = Level2Reader((samples_directory / "radar/level2" / name).read_bytes())
+    reader.read_cut()
+    [site] = [site for site in get_bundled_sites() if site.id == reader.site_id]
+    assert Geod(ellps="WGS84").inv(site.lon, site.lat, reader.position.lon, reader.position.lat)[2] < 1000
