@@ -66,6 +66,11 @@ module.exports = [
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' } },
   },
   {
+    // The base map builder has its own packages.
+    files: ['scripts/basemap/**'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
     // Playwright names its fixture callback `use`.
     files: ['tests/e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },

@@ -28,7 +28,7 @@ export function getServerArguments(
     '--without-gossip',
   ];
   return {
-    api: ['-m', 'uvicorn', 'dev.main:app', '--host', host, '--port', String(port), '--no-access-log'],
+    api: ['-m', 'uvicorn', 'dev.main:app', '--host', host, '--port', String(port), '--log-level', 'warning'],
     live: [
       ...worker,
       '-Q',
@@ -38,7 +38,7 @@ export function getServerArguments(
       '-P',
       'threads',
       '-c',
-      '8',
+      '32',
       '--beat',
       '-s',
       beatSchedulePath,

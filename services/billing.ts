@@ -36,3 +36,8 @@ export const disconnectedBilling: Billing = {
   fetchTierToken: rejectAsUnreachable,
   onEntitlementChange: () => () => {},
 };
+
+/** Anything that is not a BillingError, such as a failed native call, counts as an unreachable store. */
+export function getBillingFailure(error: unknown): BillingFailure {
+  return error instanceof BillingError ? error.failure : 'unreachable';
+}

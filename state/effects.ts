@@ -8,7 +8,6 @@ import { startGridEffects } from './grids';
 import { startLocationEffects } from './location';
 import { startRadarEffects } from './radar';
 import { startSiteEffects } from './sites';
-import { startSoundingEffects } from './sounding';
 import type { AppStore } from './store';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
 
@@ -21,7 +20,6 @@ const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
   startSiteEffects,
   startGridEffects,
   startFeatureEffects,
-  startSoundingEffects,
 ];
 
 /** Starts every timer, poll and device subscription. */

@@ -22,6 +22,10 @@ export function getFrameCap(tier: Tier): number {
   return featureTable.frameCaps[tier];
 }
 
+export function getTierForFrameCount(frameCount: number): Tier {
+  return ([0, 1] as const).find((tier) => frameCount <= getFrameCap(tier)) ?? 2;
+}
+
 export function getActiveTier({ tier, expiresAt }: Entitlement, nowMs: number): Tier {
   return expiresAt !== null && Date.parse(expiresAt) <= nowMs ? 0 : tier;
 }

@@ -20,6 +20,7 @@ function getFailureKind(status: number): FailureKind {
 
 export function toApiFailure(error: unknown): ApiFailure {
   const response = isAxiosError<Partial<Schemas['ErrorBody']> | null>(error) ? error.response : undefined;
-  if (!response) return { kind: 'offline', code: null };
+  // A success status with an unreadable body comes from a captive portal or a cut connection.
+  if (!response || response.status < 400) return { kind: 'offline', code: null };
   return { kind: getFailureKind(response.status), code: response.data?.code ?? null };
 }

@@ -18,7 +18,7 @@ export function ToolsSheet() {
       <Section>
         <ListRow
           title="Inspector"
-          subtitle="Read values at a point, or press and hold the map"
+          subtitle="Or press and hold the map"
           icon={CrosshairIcon}
           onPress={() => {
             dispatch(inspectMapCenter());

@@ -1,3 +1,4 @@
+import type { Icon } from 'phosphor-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
@@ -7,6 +8,7 @@ import { Chip } from './Chip';
 export interface ChipOption<Value> {
   value: Value;
   label: string;
+  icon?: Icon;
 }
 
 export interface ChipGroupProps<Value> {
@@ -26,9 +28,10 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
           role="radio"
           aria-checked={option.value === value}
           label={option.label}
+          icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={options.length <= 4 && styles.stretched}
+          style={styles.stretched}
         />
       ))}
     </View>
@@ -36,6 +39,6 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
   stretched: { flexGrow: 1 },
 });

@@ -36,5 +36,5 @@ export const FEATURE_DESCRIPTIONS: Record<Feature, FeatureDescription> = {
     summary: 'Contours and swaths, 30 days back',
     icon: CirclesThreeIcon,
   },
-  sounding: { title: 'Soundings', summary: 'Skew-T, hodograph and storm indices', icon: WaveSineIcon },
+  sounding: { title: 'Soundings', summary: 'Skew-T, hodograph, indices', icon: WaveSineIcon },
 };

@@ -46,6 +46,7 @@ export async function startApiServer({ mode, time }: Weather) {
     REDIS_URL: `redis://127.0.0.1:${redisPort}`,
     CACHE_DIRECTORY: directory,
     WEATHER_MODE: mode,
+    PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
     CLOCK_OFFSET_MS: String(clockOffsetMs),
   };
   const startProcess = (command: string, commandArguments: string[]) =>
@@ -62,6 +63,7 @@ export async function startApiServer({ mode, time }: Weather) {
   const killProcesses = () =>
     processes
       .splice(0)
+      .reverse()
       .forEach(({ pid, exitCode }) => pid && exitCode === null && process.kill(-pid, 'SIGKILL'));
   process.once('exit', killProcesses);
   if (!prepareServer(env)) throw new Error('dev.prepare failed');

@@ -1,0 +1,1 @@
+export { MoreSheet as default } from '@/ui/menu/MoreSheet';

@@ -1,0 +1,42 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { selectTier } from '@/state/entitlement';
+import { StorePage } from '@/ui/store/StorePage';
+
+import { createFakeServices } from '../../support/fakeServices';
+import { renderScreen } from '../../support/renderScreen';
+
+async function pressAndWait(text: string, durationMs = 100) {
+  fireEvent.press(screen.getByText(text));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+test('a purchase unlocks its tier', async () => {
+  const { store } = await renderScreen(<StorePage initialTier={2} />);
+  await pressAndWait('Subscribe for $14.99 a month');
+  expect(selectTier(store.getState())).toBe(2);
+});
+
+test.each([
+  ['refused', 'The purchase was declined'],
+  ['timeout', 'The store took too long to answer'],
+  ['unreachable', 'The store cannot be reached'],
+] as const)(
+  'a purchase that fails as %s shows its cause and keeps the tier',
+  async (failure, expectedText) => {
+    const { store, services } = await renderScreen(
+      <StorePage initialTier={2} />,
+      createFakeServices({ tier: 1 }),
+    );
+    act(() => services.billing.update({ failure }));
+    await pressAndWait('Subscribe for $99.99 a year', 10_000);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(selectTier(store.getState())).toBe(1);
+  },
+);
+
+test('a restore without a subscription says so', async () => {
+  await renderScreen(<StorePage initialTier={1} />);
+  await pressAndWait('Restore');
+  expect(screen.getByText('No active subscription was found')).toBeOnTheScreen();
+});
