@@ -2,7 +2,8 @@
 
 import logging
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+from typing import cast
 
 from pydantic import BaseModel
 
@@ -54,7 +55,7 @@ class CutIndex:
 
     def read_catalog(self, max_cut_count: int | None = None) -> Catalog:
         stop = -1 if max_cut_count is None else max_cut_count - 1
-        members = self.context.redis.zrevrange(self._get_key("cuts"), 0, stop)
+        members = cast(list[bytes], self.context.redis.zrange(self._get_key("cuts"), 0, stop, desc=True))
         cuts = (CutEntry.model_validate_json(member) for member in members)
         window_start = self._get_window_start()
         return Catalog(cut for cut in cuts if cut.start_time >= window_start)
@@ -78,7 +79,7 @@ class CutIndex:
     def get_history_start(self, state: PollState) -> datetime:
         """Return the time since which no cut is missing from the index."""
         stored = self.context.redis.get(self._get_history_key(state))
-        return state.restart_time if stored is None else datetime.fromisoformat(stored.decode())
+        return state.restart_time if stored is None else datetime.fromtimestamp(float(stored), UTC)
 
     def is_history_exhausted(self, history_start: datetime) -> bool:
         return history_start <= self._get_window_start()
@@ -97,7 +98,7 @@ class CutIndex:
             if volume is not None:
                 self._index_volume(volume)
             new_start = window_start if volume is None else volume.start_time
-            self.context.redis.set(self._get_history_key(state), new_start.isoformat(), ex=HISTORY_WINDOW)
+            self.context.redis.set(self._get_history_key(state), new_start.timestamp(), ex=HISTORY_WINDOW)
             return new_start
 
         lock_key = f"radar:{self.site_id}:history:{history_start.isoformat()}"

@@ -1,6 +1,7 @@
 """Which sites, products and tilts clients requested recently. The worker polls only those."""
 
 from datetime import timedelta
+from typing import cast
 
 from pydantic import BaseModel
 
@@ -32,7 +33,7 @@ def add_member(context: Context, key: str, member: str, duration: timedelta) -> 
 
 def list_members(context: Context, key: str) -> list[str]:
     context.redis.zremrangebyscore(key, "-inf", context.get_time().timestamp())
-    return [member.decode() for member in context.redis.zrange(key, 0, -1)]
+    return [member.decode() for member in cast(list[bytes], context.redis.zrange(key, 0, -1))]
 
 
 def watch_site(context: Context, site_id: str) -> None:

@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from datetime import datetime
 from functools import partial
 
+import numpy as np
 from pyproj import Geod
 
 from couplet.radar.schemas import ProductCode, RadarSite
@@ -52,7 +53,7 @@ def render_sweep(
         product_code=product_code,
         tilt_deg=tilt_deg,
         start_time=time,
-        azimuths_deg=canvas.azimuths_deg,
+        azimuths_deg=canvas.azimuths_deg.astype(np.float32),
         radial_width_deg=360 / geometry.radial_count,
         gate_start_m=geometry.gate_start_m,
         gate_size_m=geometry.gate_size_m,

@@ -2,11 +2,12 @@
 
 from functools import cache
 from itertools import pairwise
+from typing import Any
 
 import numpy as np
 from numpy.typing import NDArray
 
-Field = NDArray[np.float32]
+Field = NDArray[np.floating[Any]]
 
 NOISE_SIZE = 1024
 SPECKLE_COUNT = 1 << 20
@@ -72,7 +73,7 @@ def create_noise() -> Field:
     """Return tileable fractal noise with unit variance, whose largest features span about 50 cells."""
     frequencies = np.hypot(np.fft.fftfreq(NOISE_SIZE)[:, None], np.fft.rfftfreq(NOISE_SIZE)[None, :])
     white_noise = np.random.default_rng(1).standard_normal((NOISE_SIZE, NOISE_SIZE))
-    noise = np.fft.irfft2(np.fft.rfft2(white_noise) / (frequencies**2 + 0.011**2) ** 0.95)
+    noise: Field = np.fft.irfft2(np.fft.rfft2(white_noise) / (frequencies**2 + 0.011**2) ** 0.95)
     return (noise / noise.std()).astype(np.float32)
 
 
@@ -80,7 +81,8 @@ def sample_noise(east_km: Field, north_km: Field, cell_km: float, column: float,
     """Sample the noise with the origin at (`column`, `row`)."""
     rows = (north_km / cell_km + (row % NOISE_SIZE + 4 * NOISE_SIZE)).astype(np.intp) & (NOISE_SIZE - 1)
     columns = (east_km / cell_km + (column % NOISE_SIZE + 4 * NOISE_SIZE)).astype(np.intp) & (NOISE_SIZE - 1)
-    return create_noise().take(rows * NOISE_SIZE + columns)
+    noise: Field = create_noise().take(rows * NOISE_SIZE + columns)
+    return noise
 
 
 @cache
