@@ -1,13 +1,18 @@
 """Answers the most frequent request, a poll with nothing new, without a thread or the database."""
 
-from datetime import datetime
+from collections.abc import AsyncIterator, Callable, Coroutine
+from contextlib import asynccontextmanager, suppress
+from typing import Any
 
 from cachetools import TTLCache
+from fastapi import FastAPI, Request, Response
+from fastapi.routing import APIRoute
+from pydantic import ValidationError
 
 from couplet.context import Context
 from couplet.radar.catalog import find_nearest_tilt
 from couplet.radar.index import PollState, get_poll_state_key
-from couplet.radar.schemas import ProductCode
+from couplet.radar.queries import ScanQuery
 from couplet.radar.watches import SITE_WATCH_DURATION, WATCHED_SITES_KEY
 
 # Delays a new sweep by at most this long, and bounds the Redis reads of a busy site.
@@ -24,16 +29,14 @@ class FreshnessChecker:
             MAX_CACHED_SITE_COUNT, STATE_CACHE_TTL_S, timer=lambda: context.get_time().timestamp()
         )
 
-    async def is_unchanged(
-        self, site_id: str, product_code: ProductCode, tilt_deg: float | None, since: datetime
-    ) -> bool:
-        """Return True when a recent, successful poll found no frame newer than `since`."""
-        state = self.states.get(site_id) or await self._fetch_state(site_id)
-        if state is None:
+    async def is_unchanged(self, query: ScanQuery) -> bool:
+        """Return True when a recent, successful poll found no frame newer than `query.since`."""
+        if query.since is None:
             return False
-        times = state.newest_times.get(product_code, {})
-        nearest_deg = find_nearest_tilt(times, tilt_deg)
-        return nearest_deg is not None and times[nearest_deg] <= since
+        state = self.states.get(query.site) or await self._fetch_state(query.site)
+        times = state.newest_times.get(query.product, {}) if state else {}
+        nearest_deg = find_nearest_tilt(times, query.tilt)
+        return nearest_deg is not None and times[nearest_deg] <= query.since
 
     async def _fetch_state(self, site_id: str) -> PollState | None:
         now = self.context.get_time()
@@ -48,3 +51,25 @@ class FreshnessChecker:
             return None
         self.states[site_id] = state
         return state
+
+
+@asynccontextmanager
+async def provide_freshness_checker(app: FastAPI) -> AsyncIterator[dict[str, FreshnessChecker]]:
+    yield {"freshness_checker": FreshnessChecker(app.state.context)}
+
+
+class UnchangedScanRoute(APIRoute):
+    """Answers 204 before FastAPI resolves the parameters, which costs more than the rest of the request."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        call_endpoint = super().get_route_handler()
+
+        async def handle_request(request: Request) -> Response:
+            # The endpoint reports an invalid query.
+            with suppress(ValidationError):
+                query = ScanQuery.model_validate(dict(request.query_params))
+                if await request.state.freshness_checker.is_unchanged(query):
+                    return Response(status_code=204)
+            return await call_endpoint(request)
+
+        return handle_request

@@ -1,80 +1,58 @@
 import hashlib
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Header, Query, Request, Response
-from fastapi.concurrency import run_in_threadpool
+from fastapi import APIRouter, Header, Query, Response
 from pydantic import TypeAdapter
 
 from couplet.billing.access import TierDependency, check_frame_count
 from couplet.context import ContextDependency
 from couplet.errors import NotFoundError
 from couplet.radar.frames import DATA_PATH_PREFIX, get_frame_cache
-from couplet.radar.freshness import FreshnessChecker
+from couplet.radar.freshness import UnchangedScanRoute, provide_freshness_checker
 from couplet.radar.products import describe_products
-from couplet.radar.schemas import Product, ProductCode, RadarSite, Scan
+from couplet.radar.queries import LoopQuery, MomentsQuery, ScanQuery, SiteQuery
+from couplet.radar.schemas import Product, RadarSite, Scan
 from couplet.radar.sites import load_sites
 from couplet.radar.store import open_store
 from couplet.radar.tasks import start_loop_fill
 from couplet.responses import create_immutable_response
-from couplet.schemas import UtcTime
 
-DEFAULT_FRAME_COUNT = 10
 LOOP_RETRY_AFTER_S = 1
 SITE_LIST = TypeAdapter(list[RadarSite])
 
-SiteId = Annotated[str, Query(pattern=r"^[A-Za-z0-9]{3,8}$")]
-Tilt = Annotated[float | None, Query(ge=-2, le=90, description="Degrees. The default is the lowest tilt.")]
-
-
-@asynccontextmanager
-async def provide_freshness_checker(app: FastAPI) -> AsyncIterator[dict[str, FreshnessChecker]]:
-    yield {"freshness_checker": FreshnessChecker(app.state.context)}
-
-
 router = APIRouter(tags=["radar"], lifespan=provide_freshness_checker)
+poll_router = APIRouter(route_class=UnchangedScanRoute)
 
 
-@router.get("/scan", response_model=Scan, responses={204: {"description": "No scan is newer than `since`."}})
-async def get_scan(
-    request: Request, site: SiteId, product: ProductCode, tilt: Tilt = None, since: UtcTime | None = None
-) -> Scan | Response:
+@poll_router.get(
+    "/scan", response_model=Scan, responses={204: {"description": "No scan is newer than `since`."}}
+)
+def get_scan(context: ContextDependency, query: Annotated[ScanQuery, Query()]) -> Scan | Response:
     """Return the newest scan at the available tilt nearest to `tilt`."""
-    checker: FreshnessChecker = request.state.freshness_checker
-    if since is not None and await checker.is_unchanged(site, product, tilt, since):
-        return Response(status_code=204)
-    scan = await run_in_threadpool(
-        lambda: open_store(checker.context, site).load_newest_scan(product, tilt, since)
-    )
+    scan = open_store(context, query.site).load_newest_scan(query.product, query.tilt, query.since)
     return scan or Response(status_code=204)
+
+
+router.include_router(poll_router)
 
 
 @router.get("/scans")
 def get_scans(
-    context: ContextDependency,
-    tier: TierDependency,
-    response: Response,
-    site: SiteId,
-    product: ProductCode,
-    tilt: Tilt = None,
-    count: Annotated[int, Query(ge=1)] = DEFAULT_FRAME_COUNT,
+    context: ContextDependency, tier: TierDependency, response: Response, query: Annotated[LoopQuery, Query()]
 ) -> list[Scan]:
     """Return the frames that are ready, newest first. `Retry-After` means that more are being loaded."""
-    check_frame_count(count, tier)
-    loop = open_store(context, site).read_loop(product, tilt, count)
+    check_frame_count(query.count, tier)
+    loop = open_store(context, query.site).read_loop(query.product, query.tilt, query.count)
     if not loop.is_complete:
-        start_loop_fill(context, site, product, loop.scans[0].tilt, count)
+        start_loop_fill(context, query.site, query.product, loop.tilt_deg, query.count)
         response.headers["Retry-After"] = str(LOOP_RETRY_AFTER_S)
     return loop.scans
 
 
 @router.get("/scan/moments")
-def get_scan_moments(
-    context: ContextDependency, site: SiteId, time: UtcTime, tilt: Tilt = None
-) -> list[Scan]:
-    """Return one scan of each product from the cut, or split cut, of the frame whose `scanTime` is `time`."""
-    return open_store(context, site).load_moments(time, tilt)
+def get_scan_moments(context: ContextDependency, query: Annotated[MomentsQuery, Query()]) -> list[Scan]:
+    """Return one scan of each product from the cut, or split cut, of one frame."""
+    return open_store(context, query.site).load_moments(query.time, query.tilt)
 
 
 @router.get(
@@ -91,9 +69,9 @@ async def get_scan_data(context: ContextDependency, name: str) -> Response:
 
 
 @router.get("/products")
-def get_products(context: ContextDependency, site: SiteId) -> list[Product]:
+def get_products(context: ContextDependency, query: Annotated[SiteQuery, Query()]) -> list[Product]:
     """Return the products and tilts of the site's current scan pattern."""
-    return describe_products(open_store(context, site).load_full_catalog())
+    return describe_products(open_store(context, query.site).load_full_catalog())
 
 
 @router.get("/sites", response_model=list[RadarSite], responses={304: {"description": "The ETag matches."}})

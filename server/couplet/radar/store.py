@@ -29,6 +29,7 @@ def get_download_cache(context: Context) -> DiskCache:
 
 @dataclass(frozen=True)
 class Loop:
+    tilt_deg: float
     scans: list[Scan]
     is_complete: bool
 
@@ -63,12 +64,13 @@ class SiteStore:
 
     def read_loop(self, product_code: ProductCode, tilt_deg: float | None, count: int) -> Loop:
         """Return the frames that are ready, which always include the newest one."""
-        self.load_newest_scan(product_code, tilt_deg, None)
+        newest = self.load_newest_scan(product_code, tilt_deg, None)
+        assert newest is not None
         state = self.index.poll()
         cuts = self.index.read_catalog().select_cuts(product_code, tilt_deg)[:count]
         scans = self.frames.read_scans(cuts, product_code)
         is_indexed = self._is_loop_indexed(cuts, count, self.index.get_history_start(state))
-        return Loop(scans, is_indexed and len(scans) == len(cuts))
+        return Loop(newest.tilt, scans, is_indexed and len(scans) == len(cuts))
 
     def fill_loop(self, product_code: ProductCode, tilt_deg: float | None, count: int) -> None:
         """Encode the newest `count` frames, newest first, indexing one older volume at a time."""

@@ -11,12 +11,11 @@ from couplet.radar.schemas import ProductCode
 from couplet.radar.settings import get_radar_settings
 from couplet.radar.store import get_download_cache, open_store
 from couplet.radar.watches import list_watched_sites
-from couplet.task_queue import BULK_QUEUE, LIVE_QUEUE
 
 logger = logging.getLogger(__name__)
 
-POLL_SITES_TASK = "radar.poll_watched_sites"
-POLL_SITE_TASK = "radar.poll_site"
+POLL_SITES_TASK = "live.radar.poll_watched_sites"
+POLL_SITE_TASK = "live.radar.poll_site"
 FILL_LOOP_TASK = "radar.fill_loop"
 PRUNE_TASK = "radar.prune_caches"
 POLL_TIMEOUT_S = 30
@@ -42,12 +41,12 @@ def register_radar_tasks(context: Context) -> None:
     task_queue = context.task_queue
     poll_interval_s = get_radar_settings().poll_interval_s
 
-    @task_queue.task(name=POLL_SITES_TASK, queue=LIVE_QUEUE, shared=False)
+    @task_queue.task(name=POLL_SITES_TASK, shared=False)
     def poll_watched_sites() -> None:
         for site_id in list_watched_sites(context):
             poll_site.apply_async((site_id,), expires=poll_interval_s)
 
-    @task_queue.task(name=POLL_SITE_TASK, queue=LIVE_QUEUE, shared=False)
+    @task_queue.task(name=POLL_SITE_TASK, shared=False)
     def poll_site(site_id: str) -> None:
         # A slow site occupies one thread, not one more at every interval.
         lock = context.redis.lock(f"couplet:lock:radar:{site_id}:poll-task", timeout=POLL_TIMEOUT_S)
@@ -59,7 +58,7 @@ def register_radar_tasks(context: Context) -> None:
             with suppress(LockNotOwnedError):
                 lock.release()
 
-    @task_queue.task(name=FILL_LOOP_TASK, queue=BULK_QUEUE, shared=False)
+    @task_queue.task(name=FILL_LOOP_TASK, shared=False)
     def fill_loop(site_id: str, product_code: ProductCode, tilt_deg: float, count: int) -> None:
         key = get_fill_key(site_id, product_code, tilt_deg, count)
         try:
@@ -70,7 +69,7 @@ def register_radar_tasks(context: Context) -> None:
         else:
             context.redis.delete(key)
 
-    @task_queue.task(name=PRUNE_TASK, queue=BULK_QUEUE, shared=False)
+    @task_queue.task(name=PRUNE_TASK, shared=False)
     def prune_caches() -> None:
         get_frame_cache(context).prune()
         get_download_cache(context).prune()
