@@ -1,5 +1,4 @@
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
-import type { ReactNode } from 'react';
 
 import { getActiveTier } from '@/core/billing/entitlement';
 import { formatTime } from '@/core/time';
@@ -16,7 +15,7 @@ const SOURCE_TEXTS = {
   shared: 'Shared from your account',
 };
 
-export function CurrentPlan({ control }: { control: ReactNode }) {
+export function CurrentPlan() {
   const entitlement = useAppSelector(selectEntitlement);
   const tier = useAppSelector((state) => getActiveTier(entitlement, selectNow(state)));
   const isRefused = useAppSelector(selectIsRefusedByServer);
@@ -38,7 +37,6 @@ export function CurrentPlan({ control }: { control: ReactNode }) {
       subtitle={describePlan()}
       subtitleColor={tier > 0 && isRefused ? 'caution' : undefined}
       icon={SealCheckIcon}
-      control={control}
     />
   );
 }

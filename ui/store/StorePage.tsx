@@ -20,18 +20,7 @@ export function StorePage({ initialTier }: { initialTier: PaidTier }) {
         first={
           <>
             <Section>
-              <CurrentPlan
-                control={
-                  <Button
-                    variant="secondary"
-                    label="Restore"
-                    aria-label="Restore purchases"
-                    disabled={pendingAction !== null}
-                    isBusy={pendingAction === 'restore'}
-                    onPress={restore}
-                  />
-                }
-              />
+              <CurrentPlan />
             </Section>
             <TierOffer
               tier={tier}
@@ -39,6 +28,13 @@ export function StorePage({ initialTier }: { initialTier: PaidTier }) {
               pendingAction={pendingAction}
               onSelectTier={setTier}
               onPurchase={purchase}
+            />
+            <Button
+              variant="secondary"
+              label="Restore purchases"
+              disabled={pendingAction !== null}
+              isBusy={pendingAction === 'restore'}
+              onPress={restore}
             />
           </>
         }

@@ -1,4 +1,4 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tier } from '@/core/billing/entitlement';
@@ -51,7 +51,7 @@ export function TierOffer({ tier, products, pendingAction, onSelectTier, onPurch
         <Text color="textSecondary" style={styles.centered}>
           {PITCHES[tier].message}
         </Text>
-        {isOwned && <Badge tone="success" icon={CheckIcon} label="Included in your plan" />}
+        {isOwned && <Badge tone="success" icon={CheckCircleIcon} label="Included in your plan" />}
       </View>
       {!isOwned && !offers && (
         <Button

@@ -37,6 +37,6 @@ test.each([
 
 test('a restore without a subscription says so', async () => {
   await renderScreen(<StorePage initialTier={1} />);
-  await pressAndWait('Restore');
+  await pressAndWait('Restore purchases');
   expect(screen.getByText('No active subscription was found')).toBeOnTheScreen();
 });
