@@ -1,0 +1,22 @@
+import { formatDuration, formatTime, HOUR_MS, MINUTE_MS, type TimeDisplay, type TimeInput } from '../time';
+import type { Alert } from './types';
+
+/** Beyond this distance from the present, a clock time alone is ambiguous. */
+const MAX_CLOCK_ONLY_MS = 10 * HOUR_MS;
+
+const isDistant = (time: TimeInput, nowMs: number) => Math.abs(new Date(time).getTime() - nowMs) > MAX_CLOCK_ONLY_MS;
+
+export function formatAlertTime(time: TimeInput, nowMs: number, display: TimeDisplay): string {
+  return formatTime(time, display, isDistant(time, nowMs) ? 'dateTime' : 'time');
+}
+
+export function formatValidPeriod({ firstIssued, expires }: Alert, nowMs: number, display: TimeDisplay): string {
+  const hasDates = isDistant(firstIssued, nowMs) || isDistant(expires, nowMs);
+  const start = formatTime(firstIssued, display, hasDates ? 'dateTime' : 'clock');
+  return `${start} to ${formatTime(expires, display, hasDates ? 'dateTime' : 'time')}`;
+}
+
+export function formatTimeLeft(alert: Alert, nowMs: number): string {
+  const remainingMs = Date.parse(alert.expires) - nowMs;
+  return remainingMs < MINUTE_MS ? 'Under 1 min left' : `${formatDuration(remainingMs)} left`;
+}
