@@ -1,7 +1,7 @@
 import { formatTime, type TimeDisplay } from '../time';
 import type { UnitSystem } from '../units';
 import { describeHazards, formatHazardValue } from './hazards';
-import type { Alert, Hazards } from './types';
+import type { AlertFields, Hazards } from './types';
 
 const MIN_REPORTED_AREA_CHANGE = 0.05;
 
@@ -28,7 +28,7 @@ function describeAreaChange(areaRatio: number | null): string[] {
 }
 
 /** Returns null for an alert that has not been updated. */
-export function describeUpdate(alert: Alert, units: UnitSystem, display: TimeDisplay): AlertUpdate | null {
+export function describeUpdate(alert: AlertFields, units: UnitSystem, display: TimeDisplay): AlertUpdate | null {
   const { previous, hazards } = alert;
   if (!previous) {
     const isUpdated = alert.issued !== alert.firstIssued;

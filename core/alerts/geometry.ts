@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import { getDestination, getDistanceM, type LatLon } from '../geo/greatCircle';
-import type { Alert } from './types';
+import type { AlertFields } from './types';
 
 /** Reflectivity reaches this far, which is twice the range ring of a WSR-88D. */
 const WATCH_RADIUS_M = 460_000;
@@ -12,21 +12,21 @@ export interface Coverage extends LatLon {
 
 export const toLatLon = ([lon = 0, lat = 0]: readonly number[]): LatLon => ({ lat, lon });
 
-export function getOutlinePositions(alert: Alert): LatLon[] {
+export function getOutlinePositions(alert: AlertFields): LatLon[] {
   return alert.polygon.flatMap(([shell = []]) => shell.map(toLatLon));
 }
 
-export function containsPosition(alert: Alert, { lat, lon }: LatLon): boolean {
+export function containsPosition(alert: AlertFields, { lat, lon }: LatLon): boolean {
   return booleanPointInPolygon([lon, lat], { type: 'MultiPolygon', coordinates: alert.polygon });
 }
 
-export function intersectsCoverage(alert: Alert, coverage: Coverage): boolean {
+export function intersectsCoverage(alert: AlertFields, coverage: Coverage): boolean {
   const isInRange = (position: LatLon) => getDistanceM(coverage, position) <= coverage.rangeM;
   return getOutlinePositions(alert).some(isInRange) || containsPosition(alert, coverage);
 }
 
 /** Returns `current` when it covers the whole alert, and otherwise the nearest radar that does. */
-export function findBestCoverage<Site extends Coverage>(alert: Alert, sites: readonly Site[], current: Site | null) {
+export function findBestCoverage<Site extends Coverage>(alert: AlertFields, sites: readonly Site[], current: Site | null) {
   const positions = getOutlinePositions(alert);
   const getFarthestM = (site: Site) => Math.max(...positions.map((position) => getDistanceM(site, position)));
   if (current && getFarthestM(current) <= current.rangeM) return current;

@@ -1,4 +1,4 @@
-import type { Alert } from './types';
+import type { AlertFields } from './types';
 
 export const CASING_COLOR = '#05080F';
 
@@ -10,7 +10,7 @@ export interface HazardColors {
 }
 
 const EMERGENCY_COLORS: HazardColors = { outline: '#FF4FD8', fill: '#B0128F' };
-const PHENOMENON_COLORS: Record<Alert['phenomenon'], HazardColors> = {
+const PHENOMENON_COLORS: Record<AlertFields['phenomenon'], HazardColors> = {
   tornado: { outline: '#FF3B3B', fill: '#C62B2B' },
   extremeWind: { outline: '#FFB3C1', fill: '#A8385A' },
   thunderstorm: { outline: '#FFD83D', fill: '#8F6A00' },
@@ -23,7 +23,7 @@ const PHENOMENON_COLORS: Record<Alert['phenomenon'], HazardColors> = {
   other: { outline: '#E8EDF5', fill: '#51657F' },
 };
 
-export function getHazardColors({ phenomenon, threatLevel }: Alert): HazardColors {
+export function getHazardColors({ phenomenon, threatLevel }: AlertFields): HazardColors {
   return phenomenon === 'tornado' && threatLevel === 3 ? EMERGENCY_COLORS : PHENOMENON_COLORS[phenomenon];
 }
 
@@ -39,7 +39,7 @@ export interface OutlineStyle {
   strokes: Stroke[];
 }
 
-function getWarningStrokes(alert: Alert, color: string): Stroke[] {
+function getWarningStrokes(alert: AlertFields, color: string): Stroke[] {
   const createOutline = (width: number) => [
     { color: CASING_COLOR, width: width + 2.4 },
     { color, width },
@@ -51,7 +51,7 @@ function getWarningStrokes(alert: Alert, color: string): Stroke[] {
   return [...createOutline(5), { color: CASING_COLOR, width: 1.4 }];
 }
 
-export function getOutlineStyle(alert: Alert): OutlineStyle {
+export function getOutlineStyle(alert: AlertFields): OutlineStyle {
   const color = getHazardColors(alert).outline;
   if (alert.kind === 'warning') return { fillColor: null, strokes: getWarningStrokes(alert, color) };
   const isRaised = alert.threatLevel > 0;

@@ -1,5 +1,5 @@
 import { formatDuration, formatTime, HOUR_MS, MINUTE_MS, type TimeDisplay, type TimeInput } from '../time';
-import type { Alert } from './types';
+import type { AlertFields } from './types';
 
 /** Beyond this distance from the present, a clock time alone is ambiguous. */
 const MAX_CLOCK_ONLY_MS = 10 * HOUR_MS;
@@ -10,13 +10,13 @@ export function formatAlertTime(time: TimeInput, nowMs: number, display: TimeDis
   return formatTime(time, display, isDistant(time, nowMs) ? 'dateTime' : 'time');
 }
 
-export function formatValidPeriod({ firstIssued, expires }: Alert, nowMs: number, display: TimeDisplay): string {
+export function formatValidPeriod({ firstIssued, expires }: AlertFields, nowMs: number, display: TimeDisplay): string {
   const hasDates = isDistant(firstIssued, nowMs) || isDistant(expires, nowMs);
   const start = formatTime(firstIssued, display, hasDates ? 'dateTime' : 'clock');
   return `${start} to ${formatTime(expires, display, hasDates ? 'dateTime' : 'time')}`;
 }
 
-export function formatTimeLeft(alert: Alert, nowMs: number): string {
+export function formatTimeLeft(alert: AlertFields, nowMs: number): string {
   const remainingMs = Date.parse(alert.expires) - nowMs;
   return remainingMs < MINUTE_MS ? 'Under 1 min left' : `${formatDuration(remainingMs)} left`;
 }

@@ -1,14 +1,39 @@
 import type { Storage } from 'redux-persist';
 
+import { SECOND_MS } from '@/core/time';
 import type { Services } from '@/services/types';
 
-import type { AppStore } from '../store';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { selectIsForeground } from '../device';
+import { persistSlice } from '../persistence';
+import type { AppStore, RootState } from '../store';
+import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
+import { alertBannerSlice, announceWarnings } from './bannerSlice';
+import { alertsEndpoint } from './endpoint';
+import { alertHealthSlice } from './healthSlice';
+import { alertListSlice } from './listSlice';
+import { selectAlertBbox } from './bbox';
+import { isWarning, selectAlertsOverUser } from './selectors';
+import { selectStatementBbox, statementsEndpoint } from './statements';
 
-export function createAlertReducers(_storage: Storage) {
-  return {};
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+export function createAlertReducers(storage: Storage) {
+  return {
+    alertList: persistSlice(storage, alertListSlice, { version: 1, keys: ['alerts', 'cursor'] }),
+    alertHealth: persistSlice(storage, alertHealthSlice, { version: 1, keys: ['feeds', 'confirmedMs'] }),
+    alertBanners: persistSlice(storage, alertBannerSlice, { version: 1, keys: ['announcedById'] }),
+  };
 }
 
-export function startAlertEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return combineSubscriptions();
+export function startAlertEffects(store: AppStore, services: Services): Unsubscribe {
+  // A banner counts as shown once it is announced, so none is announced in the background.
+  const selectAnnounceable = (state: RootState) => (selectIsForeground(state) ? selectAlertsOverUser(state) : null);
+  return combineSubscriptions(
+    pollQuery(store, alertsEndpoint, (state) => ({ bbox: selectAlertBbox(state) }), POLL_INTERVAL_MS),
+    pollQuery(store, statementsEndpoint, selectStatementBbox),
+    watchState(store, selectAnnounceable, (alerts) => {
+      const warnings = alerts?.filter(isWarning) ?? [];
+      if (warnings.length > 0) store.dispatch(announceWarnings({ warnings, nowMs: services.getTime() }));
+    }),
+  );
 }

@@ -1,21 +1,9 @@
-import type { LatLon } from '@/core/geo/greatCircle';
-
 import type { MapLayerFactory } from '../map/mapLayer';
+import { createAlertLayer } from './alertLayer';
 
-export const alertLayers: MapLayerFactory[] = [];
+export { AlertBanners } from './AlertBanners';
+export { AlertCountButton } from './AlertCountButton';
+export { AlertLayerRows } from './AlertLayerRows';
+export { CoveringAlerts } from './CoveringAlerts';
 
-export function AlertLayerRows() {
-  return null;
-}
-
-export function AlertCountButton() {
-  return null;
-}
-
-export function AlertBanners() {
-  return null;
-}
-
-export function CoveringAlerts(_props: { position: LatLon }) {
-  return null;
-}
+export const alertLayers: MapLayerFactory[] = [createAlertLayer];

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from couplet.alerts.polling import load_poll_record
-from couplet.alerts.schemas import Alert, AlertList, FeedStatus
+from couplet.alerts.schemas import Alert, AlertKind, AlertList, FeedStatus
 from couplet.alerts.sources import AlertFeed
 from couplet.alerts.store import AlertStore, Publication
 from couplet.bbox import BoundingBox
@@ -17,7 +17,7 @@ MAX_FEED_AGE = timedelta(seconds=60)
 class AlertQuery:
     bbox: BoundingBox | None
     since: int | None
-    includes_statements: bool
+    kinds: set[AlertKind]
 
 
 def get_feed_status(context: Context, feed: AlertFeed) -> FeedStatus:
@@ -32,12 +32,12 @@ def select_alerts(publication: Publication, query: AlertQuery) -> list[Alert]:
     def is_selected(alert: Alert) -> bool:
         if alert.kind == "warning":
             return True
-        if region is None or (alert.kind == "statement" and not query.includes_statements):
+        if region is None:
             return False
         # An alert with an incomplete outline may lie in any region.
         return not alert.is_polygon_complete or region.intersects(publication.areas_by_id[alert.id])
 
-    return list(filter(is_selected, publication.alerts))
+    return [alert for alert in publication.alerts if alert.kind in query.kinds and is_selected(alert)]
 
 
 def create_etag(versions_by_id: dict[str, int], feeds: list[FeedStatus]) -> str:

@@ -45,6 +45,18 @@ def test_statements_require_tier_1(client, nws, create_tier_headers, tier, expec
     assert len(get_events(response)) == expected_count
 
 
+def test_kind_selects_only_statements(client, nws, create_tier_headers):
+    nws.serve(nws.create_message(), nws.create_message("Special Weather Statement"))
+
+    response = client.get("/alerts", params={**OKLAHOMA, "kind": "statement"}, headers=create_tier_headers(1))
+
+    assert get_events(response) == ["Special Weather Statement"]
+
+
+def test_request_for_statements_without_a_tier_is_forbidden(client):
+    assert client.get("/alerts", params={**OKLAHOMA, "kind": "statement"}).status_code == 403
+
+
 def test_invalid_token_does_not_block_warnings(client, nws):
     nws.serve(nws.create_message())
 

@@ -1,0 +1,1 @@
+export { AlertListSheet as default } from '@/ui/alerts/AlertListSheet';

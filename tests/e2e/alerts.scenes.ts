@@ -1,0 +1,93 @@
+import { fetchWarning, openAlertList, OUTSIDE_WARNINGS, transformAlertList, waitForWarnings } from './support/alerts';
+import type { App } from './support/App';
+import { defineScene } from './support/scenes';
+
+const FAILED_FEEDS = [{ id: 'nws', country: 'US', isAvailable: false, updated: '2026-05-20T20:12:00Z' }];
+
+async function launchInsideWarning(app: App) {
+  const { center } = await fetchWarning(app);
+  await app.launch({ position: center, camera: { ...center, lat: center.lat - 0.2, zoom: 8.6 } });
+  await waitForWarnings(app);
+  return center;
+}
+
+async function openDetail(app: App, name: RegExp) {
+  await app.launch({ position: OUTSIDE_WARNINGS });
+  await openAlertList(app);
+  await app.page.getByRole('button', { name }).first().click();
+}
+
+defineScene('alerts-banner', async (app) => {
+  await launchInsideWarning(app);
+});
+
+defineScene('alerts-outlines', async (app) => {
+  const { center } = await fetchWarning(app);
+  await transformAlertList(app, ({ alerts }) => ({
+    alerts: ([0, 1, 2, 3] as const).map((threatLevel) => {
+      const warning = alerts.find((alert) => alert.id.startsWith('US-KTLX-TO-W'))!;
+      const shell = warning.polygon[0]![0]!.map(([lon, lat]): [number, number] => [lon, lat + 0.3 * (1 - threatLevel)]);
+      return { ...warning, id: `level-${threatLevel}`, threatLevel, polygon: [[shell]] };
+    }),
+  }));
+  await app.launch({ position: OUTSIDE_WARNINGS, camera: { ...center, lat: center.lat - 0.25, zoom: 8.5 } });
+  await waitForWarnings(app);
+});
+
+defineScene('alerts-national', async (app) => {
+  await app.launch({ position: null, camera: { lat: 35, lon: -95, zoom: 5 } });
+  await waitForWarnings(app);
+});
+
+defineScene('alerts-detail', async (app) => {
+  await launchInsideWarning(app);
+  await app.pressButton(/Tornado.*For your location/);
+});
+
+defineScene('alerts-detail-watch-without-outline', async (app) => {
+  await transformAlertList(app, ({ alerts }) => ({
+    alerts: alerts.map((alert) => (alert.kind === 'watch' ? { ...alert, polygon: [], isPolygonComplete: false } : alert)),
+  }));
+  await openDetail(app, /Tornado Watch/);
+});
+
+defineScene('alerts-detail-ended', async (app) => {
+  const expires = new Date(Date.now() + app.api.clockOffsetMs + 20_000).toISOString();
+  await transformAlertList(app, ({ alerts }) => ({ alerts: alerts.map((alert) => ({ ...alert, expires })) }));
+  await openDetail(app, /Severe Thunderstorm Warning/);
+  await app.page.getByText('This warning has expired').waitFor({ timeout: 40_000 });
+});
+
+defineScene('alerts-detail-unknown', async (app) => {
+  await app.launch({ position: OUTSIDE_WARNINGS, path: '/alerts/US-KOUN-TO-W-1' });
+  await app.page.getByText('No longer in effect').waitFor();
+});
+
+defineScene('alerts-inspector', async (app) => {
+  await app.longPressMap(await launchInsideWarning(app));
+});
+
+defineScene('alerts-layers', async (app) => {
+  await launchInsideWarning(app);
+  await app.pressButton('Layers');
+});
+
+defineScene('alerts-list', async (app) => {
+  await launchInsideWarning(app);
+  await openAlertList(app);
+});
+
+const LIST_TRANSFORMS: Record<string, Parameters<typeof transformAlertList>[1]> = {
+  empty: () => ({ alerts: [] }),
+  'none-nearby': ({ alerts }) => ({ alerts: alerts.filter((alert) => alert.rank < 2070 && alert.rank > 2000) }),
+  unavailable: () => ({ alerts: [], feeds: FAILED_FEEDS }),
+  stale: () => ({ feeds: FAILED_FEEDS }),
+};
+
+for (const [name, transform] of Object.entries(LIST_TRANSFORMS)) {
+  defineScene(`alerts-list-${name}`, async (app) => {
+    await transformAlertList(app, transform);
+    await app.launch({ position: OUTSIDE_WARNINGS });
+    await openAlertList(app);
+  });
+}

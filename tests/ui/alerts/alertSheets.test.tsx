@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { Share } from 'react-native';
+
+import { MINUTE_MS } from '@/core/time';
+import type { AlertList } from '@/state/alerts/types';
+import { AlertDetailSheet } from '@/ui/alerts/AlertDetailSheet';
+import { AlertListSheet } from '@/ui/alerts/AlertListSheet';
+
+import { createAlert, createAlertList, FAILED_FEEDS, getTimeAfter, NOW_MS } from '../../support/alerts';
+import { createFakeServices } from '../../support/fakeServices';
+import { renderScreen } from '../../support/renderScreen';
+
+async function renderWithList(element: ReactElement, data: AlertList) {
+  const services = createFakeServices();
+  const serve = (served: AlertList) => services.server.handlers.set('/alerts', () => ({ data: served }));
+  serve(data);
+  await renderScreen(element, services);
+  return serve;
+}
+
+const advanceOneMinute = () => act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+beforeEach(() => void jest.useFakeTimers({ now: NOW_MS }));
+
+test('an empty list from a working feed says that there are no warnings', async () => {
+  await renderWithList(<AlertListSheet />, createAlertList([]));
+
+  expect(screen.getByText('No warnings')).toBeOnTheScreen();
+});
+
+test('an empty list from a failed feed says that warnings are unavailable', async () => {
+  await renderWithList(<AlertListSheet />, createAlertList([], { feeds: FAILED_FEEDS }));
+
+  expect(screen.getByText(/^Warnings unavailable since/)).toBeOnTheScreen();
+  expect(screen.queryByText('No warnings')).toBeNull();
+});
+
+test('a warning that expires while open keeps its text', async () => {
+  await renderWithList(<AlertDetailSheet id="tornado" />, createAlertList([createAlert({ expires: getTimeAfter(0.5) })]));
+
+  await advanceOneMinute();
+
+  expect(screen.getByText('This warning has expired')).toBeOnTheScreen();
+  expect(screen.getByText('A tornado was located near Moore.')).toBeOnTheScreen();
+});
+
+test('a warning that is cancelled while open says that it ended early', async () => {
+  const serve = await renderWithList(<AlertDetailSheet id="tornado" />, createAlertList([createAlert()]));
+  serve(createAlertList([]));
+
+  await advanceOneMinute();
+
+  expect(screen.getByText('This warning was ended early')).toBeOnTheScreen();
+});
+
+test('Zoom is disabled for an alert without an outline', async () => {
+  const alert = createAlert({ polygon: [], isPolygonComplete: false });
+  await renderWithList(<AlertDetailSheet id="tornado" />, createAlertList([alert]));
+
+  expect(screen.getByRole('button', { name: 'Zoom' })).toBeDisabled();
+});
+
+test('Share sends the title and the full text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderWithList(<AlertDetailSheet id="tornado" />, createAlertList([createAlert()]));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+
+  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Tornado Warning until [^]*near Moore\.$/) });
+});

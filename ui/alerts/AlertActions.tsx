@@ -1,0 +1,55 @@
+import { CornersOutIcon } from 'phosphor-react-native/src/icons/CornersOut';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { useState } from 'react';
+import { Share, StyleSheet, View } from 'react-native';
+
+import { reflowText } from '@/core/alerts/text';
+import type { Alert } from '@/state/alerts/types';
+import { formatTime, type TimeDisplay } from '@/core/time';
+import { zoomToAlert } from '@/state/alerts/zoom';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectTimeDisplay } from '@/state/settings';
+import { SPACING } from '@/theme/tokens';
+
+import { Banner } from '../primitives/Banner';
+import { Button } from '../primitives/Button';
+import { IconButton } from '../primitives/IconButton';
+import { returnToMap } from '../primitives/Sheet';
+
+function createShareMessage(alert: Alert, display: TimeDisplay): string {
+  const heading = `${alert.title} until ${formatTime(alert.expires, display, 'dateTime')}`;
+  const paragraphs = reflowText(alert.text).map(({ label, body }) => (label ? `${label}: ${body}` : body));
+  return [[heading, alert.areaNames, alert.office].join('\n'), ...paragraphs].join('\n\n');
+}
+
+export function AlertActions({ alert }: { alert: Alert }) {
+  const dispatch = useAppDispatch();
+  const display = useAppSelector(selectTimeDisplay);
+  const [hasShareFailed, setHasShareFailed] = useState(false);
+
+  function zoomToOutline() {
+    returnToMap();
+    dispatch(zoomToAlert(alert));
+  }
+
+  function shareAlert() {
+    setHasShareFailed(false);
+    Share.share({ message: createShareMessage(alert, display) }).catch(() => setHasShareFailed(true));
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Button label="Zoom" icon={CornersOutIcon} disabled={alert.polygon.length === 0} onPress={zoomToOutline} style={styles.zoom} />
+        <IconButton icon={ExportIcon} label="Share" onPress={shareAlert} style={styles.share} />
+      </View>
+      {hasShareFailed && <Banner icon={ExportIcon} title="Sharing didn’t open" message="You can select and copy the text below." />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  zoom: { flex: 1 },
+  share: { width: 48, height: 48 },
+});

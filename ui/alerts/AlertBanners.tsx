@@ -1,0 +1,88 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { getHazardColors } from '@/core/alerts/style';
+import type { Alert } from '@/state/alerts/types';
+import { dismissBanner } from '@/state/alerts/bannerSlice';
+import { selectBanners, selectOutageText } from '@/state/alerts/selectors';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { RADIUS, SHADOW, SPACING } from '@/theme/tokens';
+
+import { Banner } from '../primitives/Banner';
+import { Glyph } from '../primitives/Glyph';
+import { IconButton } from '../primitives/IconButton';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { PHENOMENON_ICONS } from './AlertIcon';
+import { openAlertDetail } from './navigation';
+import { useAlertTime } from './useAlertTime';
+
+function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean }) {
+  const dispatch = useAppDispatch();
+  const title = isUpgrade ? `Upgraded: ${alert.title}` : alert.title;
+  const expiryText = useAlertTime(alert.expires);
+  const dismiss = () => dispatch(dismissBanner(alert.id));
+
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Warning);
+    AccessibilityInfo.announceForAccessibility(`${title} for your location`);
+  }, [title]);
+
+  return (
+    <View role="alert" testID="warning-banner" style={[styles.banner, { backgroundColor: getHazardColors(alert).fill }]}>
+      <Touchable
+        style={styles.content}
+        onPress={() => {
+          dismiss();
+          openAlertDetail(alert);
+        }}
+      >
+        <Glyph icon={PHENOMENON_ICONS[alert.phenomenon]} size={26} color="onPrimary" weight="bold" />
+        <View style={styles.text}>
+          <Text variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.5}>
+            For your location until {expiryText}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton icon={XIcon} label="Dismiss" variant="plain" color="onPrimary" onPress={dismiss} />
+    </View>
+  );
+}
+
+/** The most severe undismissed warning over the user, and the notice of an outage. */
+export function AlertBanners() {
+  const [banner] = useAppSelector(selectBanners);
+  const outageText = useAppSelector(selectOutageText);
+  return (
+    <>
+      {banner && <WarningBanner key={banner.alert.id} {...banner} />}
+      {outageText && <Banner icon={WarningIcon} title={outageText} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.card,
+    boxShadow: SHADOW.floating,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.gutter,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});

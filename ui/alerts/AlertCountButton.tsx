@@ -1,0 +1,57 @@
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { StyleSheet } from 'react-native';
+
+import { MISSING_VALUE } from '@/core/units';
+import { countNearbyAlerts, selectFeedState, selectOutageText } from '@/state/alerts/selectors';
+import { useAppSelector } from '@/state/hooks';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { FloatingSurface } from '../primitives/FloatingSurface';
+import { Glyph } from '../primitives/Glyph';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { openAlertList } from './navigation';
+
+function useAppearance() {
+  const count = useAppSelector((state) => countNearbyAlerts(state, 'warning'));
+  const isChecking = useAppSelector(selectFeedState) === 'checking';
+  const outageText = useAppSelector(selectOutageText);
+  if (outageText) {
+    return { icon: WarningIcon, color: 'caution', text: `${count || ''}?`, label: outageText } as const;
+  }
+  if (count > 0) {
+    const label = count === 1 ? '1 warning' : `${count} warnings`;
+    return { icon: WarningIcon, color: 'danger', text: String(count), label } as const;
+  }
+  return isChecking
+    ? ({ icon: WarningIcon, color: 'textSecondary', text: MISSING_VALUE, label: 'Checking for warnings' } as const)
+    : ({ icon: ShieldCheckIcon, color: 'success', text: '0', label: 'No warnings' } as const);
+}
+
+/** Counts the warnings in the radar's range. It never shows zero unless the feed has confirmed it. */
+export function AlertCountButton() {
+  const { icon, color, text, label } = useAppearance();
+  return (
+    <Touchable testID="alert-count" aria-label={label} accessibilityHint="Opens the list" onPress={openAlertList}>
+      <FloatingSurface style={styles.button}>
+        <Glyph icon={icon} color={color} weight={color === 'danger' ? 'fill' : 'regular'} />
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+          {text}
+        </Text>
+      </FloatingSurface>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs + 2,
+    paddingHorizontal: SPACING.md + 2,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,38 @@
+import { Fragment, memo } from 'react';
+
+import { reflowText } from '@/core/alerts/text';
+import type { Alert } from '@/state/alerts/types';
+
+import { Card } from '../primitives/Card';
+import { Text } from '../primitives/Text';
+
+export const AlertText = memo(function AlertText({ alert }: { alert: Alert }) {
+  const paragraphs = reflowText(alert.text);
+  return (
+    <>
+      <Card>
+        <Text role="heading" variant="section" color="textSecondary">
+          Full text
+        </Text>
+        <Text selectable testID="alert-text">
+          {paragraphs.length === 0 && 'This message came without text.'}
+          {paragraphs.map(({ label, body }, index) => (
+            <Fragment key={index}>
+              {index > 0 && '\n\n'}
+              {label !== '' && <Text variant="bodyStrong">{label}: </Text>}
+              {body}
+            </Fragment>
+          ))}
+        </Text>
+      </Card>
+      {alert.areaNames !== '' && (
+        <Card>
+          <Text role="heading" variant="section" color="textSecondary">
+            Areas
+          </Text>
+          <Text selectable>{alert.areaNames}</Text>
+        </Card>
+      )}
+    </>
+  );
+});
