@@ -23,5 +23,7 @@ export function getArrivalTimeMs(motion: StormMotion, target: LatLon): number | 
     .filter(({ acrossM }) => Math.abs(acrossM) <= PATH_HALF_WIDTH_M)
     .map(({ alongM }) => alongM);
   const distanceM = Math.min(...lineDistancesM, ...pointDistancesM);
-  return Number.isFinite(distanceM) ? Date.parse(motion.time) + (distanceM / motion.speedMps) * SECOND_MS : null;
+  return Number.isFinite(distanceM)
+    ? Date.parse(motion.time) + (distanceM / motion.speedMps) * SECOND_MS
+    : null;
 }

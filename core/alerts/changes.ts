@@ -28,11 +28,17 @@ function describeAreaChange(areaRatio: number | null): string[] {
 }
 
 /** Returns null for an alert that has not been updated. */
-export function describeUpdate(alert: AlertFields, units: UnitSystem, display: TimeDisplay): AlertUpdate | null {
+export function describeUpdate(
+  alert: AlertFields,
+  units: UnitSystem,
+  display: TimeDisplay,
+): AlertUpdate | null {
   const { previous, hazards } = alert;
   if (!previous) {
     const isUpdated = alert.issued !== alert.firstIssued;
-    return isUpdated ? { verb: 'Updated', changes: ['The earlier version is not available to compare'] } : null;
+    return isUpdated
+      ? { verb: 'Updated', changes: ['The earlier version is not available to compare'] }
+      : null;
   }
   const levelChange = alert.threatLevel - previous.threatLevel;
   const changes = [];
@@ -41,7 +47,10 @@ export function describeUpdate(alert: AlertFields, units: UnitSystem, display: T
     const threat = hazards.damageThreat?.toLowerCase();
     changes.push(threat ? `Damage threat ${direction} to ${threat}` : 'Damage threat removed');
   }
-  changes.push(...describeHazardChanges(previous.hazards, hazards, units), ...describeAreaChange(previous.areaRatio));
+  changes.push(
+    ...describeHazardChanges(previous.hazards, hazards, units),
+    ...describeAreaChange(previous.areaRatio),
+  );
   if (alert.expires !== previous.expires) {
     const isExtended = Date.parse(alert.expires) > Date.parse(previous.expires);
     changes.push(`${isExtended ? 'Extended' : 'Shortened'} to ${formatTime(alert.expires, display)}`);

@@ -26,7 +26,11 @@ export function intersectsCoverage(alert: AlertFields, coverage: Coverage): bool
 }
 
 /** Returns `current` when it covers the whole alert, and otherwise the nearest radar that does. */
-export function findBestCoverage<Site extends Coverage>(alert: AlertFields, sites: readonly Site[], current: Site | null) {
+export function findBestCoverage<Site extends Coverage>(
+  alert: AlertFields,
+  sites: readonly Site[],
+  current: Site | null,
+) {
   const positions = getOutlinePositions(alert);
   const getFarthestM = (site: Site) => Math.max(...positions.map((position) => getDistanceM(site, position)));
   if (current && getFarthestM(current) <= current.rangeM) return current;

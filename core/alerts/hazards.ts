@@ -12,7 +12,13 @@ function describeTag(label: string, tag: string | null): HazardValue | null {
   return tag ? { label, value: tag.charAt(0) + tag.slice(1).toLowerCase() } : null;
 }
 
-function describeAmount(label: string, amount: number, quantity: 'depth' | 'speed', units: UnitSystem, prefix: string) {
+function describeAmount(
+  label: string,
+  amount: number,
+  quantity: 'depth' | 'speed',
+  units: UnitSystem,
+  prefix: string,
+) {
   const { value, unit } = formatValue(amount, QUANTITIES[quantity][units]);
   return amount > 0 ? { label, value: prefix + value, unit } : null;
 }
@@ -25,18 +31,34 @@ export function describeHazards(hazards: Hazards, units: UnitSystem): HazardValu
     describeTag('Waterspout', hazards.waterspout),
     describeTag('Flash flood', hazards.flashFlood),
     describeTag('Snow squall', hazards.snowSquall),
-    describeAmount('Hail', (hazards.hailIn ?? 0) * MM_PER_INCH, 'depth', units, getPrefix(hazards.isHailUpperBound)),
-    describeAmount('Wind', (hazards.windMph ?? 0) * MPS_PER_MPH, 'speed', units, getPrefix(hazards.isWindUpperBound)),
+    describeAmount(
+      'Hail',
+      (hazards.hailIn ?? 0) * MM_PER_INCH,
+      'depth',
+      units,
+      getPrefix(hazards.isHailUpperBound),
+    ),
+    describeAmount(
+      'Wind',
+      (hazards.windMph ?? 0) * MPS_PER_MPH,
+      'speed',
+      units,
+      getPrefix(hazards.isWindUpperBound),
+    ),
   ].filter((hazard) => hazard !== null);
 }
 
 export function describeAllHazards(hazards: Hazards, units: UnitSystem): HazardValue[] {
   const { motion } = hazards;
   const movement =
-    motion && describeAmount('Moving', motion.speedMps, 'speed', units, `${getCompassPoint(motion.headingDeg)} `);
-  return [...describeHazards(hazards, units), movement, describeTag('Damage threat', hazards.damageThreat)].filter(
-    (hazard) => hazard !== null,
-  );
+    motion &&
+    describeAmount('Moving', motion.speedMps, 'speed', units, `${getCompassPoint(motion.headingDeg)} `);
+  return [
+    ...describeHazards(hazards, units),
+    movement,
+    describeTag('Damage threat', hazards.damageThreat),
+  ].filter((hazard) => hazard !== null);
 }
 
-export const formatHazardValue = ({ value, unit = '' }: HazardValue): string => `${value.toLowerCase()} ${unit}`.trim();
+export const formatHazardValue = ({ value, unit = '' }: HazardValue): string =>
+  `${value.toLowerCase()} ${unit}`.trim();

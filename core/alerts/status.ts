@@ -13,7 +13,10 @@ export interface FeedHealth {
   hasRequestFailed: boolean;
 }
 
-export function getFeedState({ confirmedMs, isFeedAvailable, hasRequestFailed }: FeedHealth, nowMs: number): FeedState {
+export function getFeedState(
+  { confirmedMs, isFeedAvailable, hasRequestFailed }: FeedHealth,
+  nowMs: number,
+): FeedState {
   if (hasRequestFailed || !isFeedAvailable) return 'unavailable';
   return confirmedMs !== null && nowMs - confirmedMs <= MAX_CONFIRMED_AGE_MS ? 'current' : 'checking';
 }

@@ -4,13 +4,18 @@ import type { AlertFields } from './types';
 /** Beyond this distance from the present, a clock time alone is ambiguous. */
 const MAX_CLOCK_ONLY_MS = 10 * HOUR_MS;
 
-const isDistant = (time: TimeInput, nowMs: number) => Math.abs(new Date(time).getTime() - nowMs) > MAX_CLOCK_ONLY_MS;
+const isDistant = (time: TimeInput, nowMs: number) =>
+  Math.abs(new Date(time).getTime() - nowMs) > MAX_CLOCK_ONLY_MS;
 
 export function formatAlertTime(time: TimeInput, nowMs: number, display: TimeDisplay): string {
   return formatTime(time, display, isDistant(time, nowMs) ? 'dateTime' : 'time');
 }
 
-export function formatValidPeriod({ firstIssued, expires }: AlertFields, nowMs: number, display: TimeDisplay): string {
+export function formatValidPeriod(
+  { firstIssued, expires }: AlertFields,
+  nowMs: number,
+  display: TimeDisplay,
+): string {
   const hasDates = isDistant(firstIssued, nowMs) || isDistant(expires, nowMs);
   const start = formatTime(firstIssued, display, hasDates ? 'dateTime' : 'clock');
   return `${start} to ${formatTime(expires, display, hasDates ? 'dateTime' : 'time')}`;

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Alert } from './types';
 import { DAY_MS } from '@/core/time';
+
+import type { Alert } from './types';
 
 const RECORD_RETENTION_MS = 7 * DAY_MS;
 

@@ -1,7 +1,7 @@
 import { mergeAlertList } from '@/core/alerts/list';
-import type { AlertList } from './types';
 import { toApiFailure } from '@/services/api/failure';
 
+import type { AlertList } from './types';
 import { api } from '../api';
 import type { AppStore, AppThunk } from '../store';
 import { recordRequestFailure, recordResponse } from './healthSlice';
@@ -61,5 +61,10 @@ export const alertsEndpoint = api.injectEndpoints({
 
 export function refreshAlerts(): AppThunk<Promise<unknown>> {
   return (dispatch, getState) =>
-    dispatch(alertsEndpoint.initiate({ bbox: selectAlertBbox(getState()) }, { subscribe: false, forceRefetch: true }));
+    dispatch(
+      alertsEndpoint.initiate(
+        { bbox: selectAlertBbox(getState()) },
+        { subscribe: false, forceRefetch: true },
+      ),
+    );
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { FeedHealth } from '@/core/alerts/status';
+
 import type { AlertList } from './types';
 
 interface HealthState extends FeedHealth {
@@ -8,7 +9,12 @@ interface HealthState extends FeedHealth {
   feeds: AlertList['feeds'];
 }
 
-const initialState: HealthState = { feeds: [], confirmedMs: null, isFeedAvailable: true, hasRequestFailed: false };
+const initialState: HealthState = {
+  feeds: [],
+  confirmedMs: null,
+  isFeedAvailable: true,
+  hasRequestFailed: false,
+};
 
 /** Separate from the list, so that a poll without changes does not write every alert to storage again. */
 export const alertHealthSlice = createSlice({

@@ -27,7 +27,8 @@ export function createAlertReducers(storage: Storage) {
 
 export function startAlertEffects(store: AppStore, services: Services): Unsubscribe {
   // A banner counts as shown once it is announced, so none is announced in the background.
-  const selectAnnounceable = (state: RootState) => (selectIsForeground(state) ? selectAlertsOverUser(state) : null);
+  const selectAnnounceable = (state: RootState) =>
+    selectIsForeground(state) ? selectAlertsOverUser(state) : null;
   return combineSubscriptions(
     pollQuery(store, alertsEndpoint, (state) => ({ bbox: selectAlertBbox(state) }), POLL_INTERVAL_MS),
     pollQuery(store, statementsEndpoint, selectStatementBbox),

@@ -4,8 +4,8 @@ import { shallowEqual } from 'react-redux';
 import { containsPosition, intersectsCoverage } from '@/core/alerts/geometry';
 import { isExpired } from '@/core/alerts/list';
 import { describeOutage, type FeedState, getFeedState } from '@/core/alerts/status';
-import type { Alert } from './types';
 
+import type { Alert } from './types';
 import { selectNow } from '../device';
 import { selectUserPosition } from '../location/slice';
 import { selectTimeDisplay } from '../settings';
@@ -22,7 +22,11 @@ export const isWarning = (alert: Alert): boolean => alert.kind === 'warning';
 
 /** Most severe first, like every list that derives from it. */
 export const selectActiveAlerts = createSelector(
-  [(state: RootState) => state.alertList.alerts, (state: RootState) => selectStatementResult(state)?.data?.alerts, selectNow],
+  [
+    (state: RootState) => state.alertList.alerts,
+    (state: RootState) => selectStatementResult(state)?.data?.alerts,
+    selectNow,
+  ],
   (alerts, statements = [], nowMs) => [...alerts, ...statements].filter((alert) => !isExpired(alert, nowMs)),
   STABLE_LIST,
 );
@@ -36,8 +40,9 @@ export const selectDrawnAlerts = createSelector(
 );
 
 /** The alerts in the radar's range, or all of them while no radar is selected. */
-export const selectNearbyAlerts = createSelector([selectActiveAlerts, (state: RootState) => selectSite(state)], (alerts, site) =>
-  site ? alerts.filter((alert) => intersectsCoverage(alert, site)) : alerts,
+export const selectNearbyAlerts = createSelector(
+  [selectActiveAlerts, (state: RootState) => selectSite(state)],
+  (alerts, site) => (site ? alerts.filter((alert) => intersectsCoverage(alert, site)) : alerts),
 );
 
 export const countNearbyAlerts = (state: RootState, kind: Alert['kind']): number =>
@@ -57,7 +62,8 @@ export const selectBanners = createSelector(
       .map((alert) => ({ alert, isUpgrade: visibleById[alert.id] === 'upgraded' })),
 );
 
-export const selectFeedState = (state: RootState): FeedState => getFeedState(state.alertHealth, selectNow(state));
+export const selectFeedState = (state: RootState): FeedState =>
+  getFeedState(state.alertHealth, selectNow(state));
 export const selectConfirmedTime = (state: RootState): number | null => state.alertHealth.confirmedMs;
 export const selectHasRequestFailed = (state: RootState): boolean => state.alertHealth.hasRequestFailed;
 

@@ -1,6 +1,6 @@
 import { findBestCoverage, getOutlinePositions } from '@/core/alerts/geometry';
-import type { Alert } from './types';
 
+import type { Alert } from './types';
 import { setLayerEnabled } from '../layers';
 import { setCameraTarget } from '../map';
 import { selectSite, selectSites, setSite } from '../sites/slice';

@@ -3,7 +3,10 @@ import { fromMercator } from '@/core/geo/mercator';
 import { fetchWarning, openAlertList, OUTSIDE_WARNINGS, waitForWarnings } from './support/alerts';
 import { expect, test } from './support/fixtures';
 
-test('acceptance check 4: tapping a warning polygon shows its event, times and text', async ({ app, page }) => {
+test('acceptance check 4: tapping a warning polygon shows its event, times and text', async ({
+  app,
+  page,
+}) => {
   const { center } = await fetchWarning(app);
   await app.launch({ position: OUTSIDE_WARNINGS, camera: { ...center, zoom: 9 } });
   await waitForWarnings(app);
@@ -47,7 +50,9 @@ test('the full text of a warning is readable after a restart offline', async ({ 
 
   await page.reload();
 
-  await expect(page.getByRole('alert').getByText(/Warnings unavailable since \d+:\d\d\sPM CDT/)).toBeVisible();
+  await expect(
+    page.getByRole('alert').getByText(/Warnings unavailable since \d+:\d\d\sPM CDT/),
+  ).toBeVisible();
   await openAlertList(app);
   await app.pressButton(/Flash Flood Emergency/);
   await expect(page.getByTestId('alert-text')).toContainText('Water rescues are in progress');

@@ -1,4 +1,10 @@
-import { fetchWarning, openAlertList, OUTSIDE_WARNINGS, transformAlertList, waitForWarnings } from './support/alerts';
+import {
+  fetchWarning,
+  openAlertList,
+  OUTSIDE_WARNINGS,
+  transformAlertList,
+  waitForWarnings,
+} from './support/alerts';
 import type { App } from './support/App';
 import { defineScene } from './support/scenes';
 
@@ -26,7 +32,10 @@ defineScene('alerts-outlines', async (app) => {
   await transformAlertList(app, ({ alerts }) => ({
     alerts: ([0, 1, 2, 3] as const).map((threatLevel) => {
       const warning = alerts.find((alert) => alert.id.startsWith('US-KTLX-TO-W'))!;
-      const shell = warning.polygon[0]![0]!.map(([lon, lat]): [number, number] => [lon, lat + 0.3 * (1 - threatLevel)]);
+      const shell = warning.polygon[0]![0]!.map(([lon, lat]): [number, number] => [
+        lon,
+        lat + 0.3 * (1 - threatLevel),
+      ]);
       return { ...warning, id: `level-${threatLevel}`, threatLevel, polygon: [[shell]] };
     }),
   }));
@@ -46,7 +55,9 @@ defineScene('alerts-detail', async (app) => {
 
 defineScene('alerts-detail-watch-without-outline', async (app) => {
   await transformAlertList(app, ({ alerts }) => ({
-    alerts: alerts.map((alert) => (alert.kind === 'watch' ? { ...alert, polygon: [], isPolygonComplete: false } : alert)),
+    alerts: alerts.map((alert) =>
+      alert.kind === 'watch' ? { ...alert, polygon: [], isPolygonComplete: false } : alert,
+    ),
   }));
   await openDetail(app, /Tornado Watch/);
 });
@@ -79,7 +90,9 @@ defineScene('alerts-list', async (app) => {
 
 const LIST_TRANSFORMS: Record<string, Parameters<typeof transformAlertList>[1]> = {
   empty: () => ({ alerts: [] }),
-  'none-nearby': ({ alerts }) => ({ alerts: alerts.filter((alert) => alert.rank < 2070 && alert.rank > 2000) }),
+  'none-nearby': ({ alerts }) => ({
+    alerts: alerts.filter((alert) => alert.rank < 2070 && alert.rank > 2000),
+  }),
   unavailable: () => ({ alerts: [], feeds: FAILED_FEEDS }),
   stale: () => ({ feeds: FAILED_FEEDS }),
 };

@@ -55,7 +55,15 @@ export function createAlert(overrides: Partial<Alert> = {}): Alert {
 export function createThunderstormWarning(overrides: Partial<Alert> = {}): Alert {
   const event = 'Severe Thunderstorm Warning';
   const polygon = createBox(-97.8, 35.1, -97.1, 35.6);
-  return createAlert({ id: 'thunderstorm', event, title: event, phenomenon: 'thunderstorm', rank: 2070, polygon, ...overrides });
+  return createAlert({
+    id: 'thunderstorm',
+    event,
+    title: event,
+    phenomenon: 'thunderstorm',
+    rank: 2070,
+    polygon,
+    ...overrides,
+  });
 }
 
 export function createAlertList(alerts: Alert[], overrides: Partial<AlertList> = {}): AlertList {

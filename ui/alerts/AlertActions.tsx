@@ -40,10 +40,22 @@ export function AlertActions({ alert }: { alert: Alert }) {
   return (
     <>
       <View style={styles.row}>
-        <Button label="Zoom" icon={CornersOutIcon} disabled={alert.polygon.length === 0} onPress={zoomToOutline} style={styles.zoom} />
+        <Button
+          label="Zoom"
+          icon={CornersOutIcon}
+          disabled={alert.polygon.length === 0}
+          onPress={zoomToOutline}
+          style={styles.zoom}
+        />
         <IconButton icon={ExportIcon} label="Share" onPress={shareAlert} style={styles.share} />
       </View>
-      {hasShareFailed && <Banner icon={ExportIcon} title="Sharing didn’t open" message="You can select and copy the text below." />}
+      {hasShareFailed && (
+        <Banner
+          icon={ExportIcon}
+          title="Sharing didn’t open"
+          message="You can select and copy the text below."
+        />
+      )}
     </>
   );
 }

@@ -32,7 +32,11 @@ function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean 
   }, [title]);
 
   return (
-    <View role="alert" testID="warning-banner" style={[styles.banner, { backgroundColor: getHazardColors(alert).fill }]}>
+    <View
+      role="alert"
+      testID="warning-banner"
+      style={[styles.banner, { backgroundColor: getHazardColors(alert).fill }]}
+    >
       <Touchable
         style={styles.content}
         onPress={() => {

@@ -25,7 +25,12 @@ function useAppearance() {
     return { icon: WarningIcon, color: 'danger', text: String(count), label } as const;
   }
   return isChecking
-    ? ({ icon: WarningIcon, color: 'textSecondary', text: MISSING_VALUE, label: 'Checking for warnings' } as const)
+    ? ({
+        icon: WarningIcon,
+        color: 'textSecondary',
+        text: MISSING_VALUE,
+        label: 'Checking for warnings',
+      } as const)
     : ({ icon: ShieldCheckIcon, color: 'success', text: '0', label: 'No warnings' } as const);
 }
 
@@ -33,7 +38,12 @@ function useAppearance() {
 export function AlertCountButton() {
   const { icon, color, text, label } = useAppearance();
   return (
-    <Touchable testID="alert-count" aria-label={label} accessibilityHint="Opens the list" onPress={openAlertList}>
+    <Touchable
+      testID="alert-count"
+      aria-label={label}
+      accessibilityHint="Opens the list"
+      onPress={openAlertList}
+    >
       <FloatingSurface style={styles.button}>
         <Glyph icon={icon} color={color} weight={color === 'danger' ? 'fill' : 'regular'} />
         <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>

@@ -18,7 +18,11 @@ import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 import { useAlertTime } from './useAlertTime';
 
-const UPDATE_ICONS = { Upgraded: ArrowCircleUpIcon, Downgraded: ArrowCircleDownIcon, Updated: ArrowsClockwiseIcon };
+const UPDATE_ICONS = {
+  Upgraded: ArrowCircleUpIcon,
+  Downgraded: ArrowCircleDownIcon,
+  Updated: ArrowsClockwiseIcon,
+};
 
 function UserPositionRow({ alert }: { alert: Alert }) {
   const position = useAppSelector(selectUserPosition);
@@ -49,12 +53,18 @@ export function AlertFacts({ alert }: { alert: Alert }) {
     <Section>
       {isOverUser && <UserPositionRow alert={alert} />}
       {update && (
-        <ListRow icon={UPDATE_ICONS[update.verb]} title={`${update.verb} at ${issuedText}`} subtitle={update.changes.join('\n')} />
+        <ListRow
+          icon={UPDATE_ICONS[update.verb]}
+          title={`${update.verb} at ${issuedText}`}
+          subtitle={update.changes.join('\n')}
+        />
       )}
       {!alert.isPolygonComplete && (
         <ListRow
           icon={MapTrifoldIcon}
-          title={alert.polygon.length > 0 ? 'The outline may be incomplete' : 'The outline isn’t available yet'}
+          title={
+            alert.polygon.length > 0 ? 'The outline may be incomplete' : 'The outline isn’t available yet'
+          }
           subtitle="The areas below are the ones that it covers."
         />
       )}

@@ -40,7 +40,9 @@ export function AlertIcon({ alert, size }: { alert: Alert; size: number }) {
   const color = useHazardColor(alert);
   const PhenomenonIcon = PHENOMENON_ICONS[alert.phenomenon];
   const isSolid = alert.kind === 'warning';
-  const shape = isSolid ? { backgroundColor: getHazardColors(alert).fill } : { borderColor: color, borderWidth: 1.5 };
+  const shape = isSolid
+    ? { backgroundColor: getHazardColors(alert).fill }
+    : { borderColor: color, borderWidth: 1.5 };
   return (
     <View aria-hidden style={[styles.disc, shape, { width: size, height: size }]}>
       <PhenomenonIcon size={size * 0.56} color={isSolid ? onPrimary : color} weight="bold" />

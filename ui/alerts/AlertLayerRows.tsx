@@ -20,7 +20,8 @@ import { GatedRow } from '../store/GatedRow';
 
 function selectWarningSummary(state: RootState): string {
   const confirmedMs = selectConfirmedTime(state);
-  if (selectFeedState(state) !== 'current' || confirmedMs === null) return selectOutageText(state) ?? 'Checking…';
+  if (selectFeedState(state) !== 'current' || confirmedMs === null)
+    return selectOutageText(state) ?? 'Checking…';
   const count = countNearbyAlerts(state, 'warning');
   return `${count > 0 ? `${count} active` : 'No warnings'} · updated ${formatAge(confirmedMs, selectNow(state))}`;
 }

@@ -68,7 +68,9 @@ function AlertSections({ alerts }: { alerts: Alert[] }) {
     <>
       <OutageNotice />
       <AlertSection title={site ? `Near ${site.id} · ${site.name}` : 'United States'} alerts={nearby}>
-        {hasNoWarning && <ListRow icon={ShieldCheckIcon} title="No warnings" subtitle="None within this radar’s range" />}
+        {hasNoWarning && (
+          <ListRow icon={ShieldCheckIcon} title="No warnings" subtitle="None within this radar’s range" />
+        )}
       </AlertSection>
       <AlertSection title="Area not on the map yet" alerts={unlocated} />
       <AlertSection title="Elsewhere" alerts={others.filter((alert) => alert.isPolygonComplete)} />

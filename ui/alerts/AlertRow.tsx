@@ -14,7 +14,9 @@ const MAX_AREA_NAME_COUNT = 2;
 function summarizeAreas(areaNames: string): string {
   const names = areaNames.split('; ');
   const omittedCount = names.length - MAX_AREA_NAME_COUNT;
-  return omittedCount > 0 ? `${names.slice(0, MAX_AREA_NAME_COUNT).join('; ')} and ${omittedCount} more` : areaNames;
+  return omittedCount > 0
+    ? `${names.slice(0, MAX_AREA_NAME_COUNT).join('; ')} and ${omittedCount} more`
+    : areaNames;
 }
 
 export const AlertRow = memo(function AlertRow({ alert, isOverUser }: { alert: Alert; isOverUser: boolean }) {

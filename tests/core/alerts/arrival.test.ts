@@ -18,7 +18,9 @@ test('a cell does not reach a position beside its track', () => {
 test('a line reaches a position between its points', () => {
   const positions = [0.3, -0.3].map((offsetDeg) => [MOORE.lon, MOORE.lat + offsetDeg]);
 
-  expect(getDelayMin(getArrivalTimeMs({ ...CELL, positions }, getDestination(MOORE, 90, 12_000)))).toBeCloseTo(10, 0);
+  expect(
+    getDelayMin(getArrivalTimeMs({ ...CELL, positions }, getDestination(MOORE, 90, 12_000))),
+  ).toBeCloseTo(10, 0);
 });
 
 test('a stationary storm has no arrival time', () => {

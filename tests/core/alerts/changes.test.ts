@@ -4,7 +4,12 @@ import { formatValidPeriod } from '@/core/alerts/times';
 
 import { createAlert, createHazards, getTimeAfter, NOW_MS } from '../../support/alerts';
 
-const PREVIOUS = { threatLevel: 0, expires: getTimeAfter(30), hazards: createHazards({ hailIn: 1 }), areaRatio: 1 } as const;
+const PREVIOUS = {
+  threatLevel: 0,
+  expires: getTimeAfter(30),
+  hazards: createHazards({ hailIn: 1 }),
+  areaRatio: 1,
+} as const;
 
 test('a new warning has no update', () => {
   expect(describeUpdate(createAlert(), 'imperial', 'utc')).toBeNull();
@@ -13,9 +18,15 @@ test('a new warning has no update', () => {
 test('an upgrade names the damage threat and each changed hazard', () => {
   const hazards = createHazards({ hailIn: 2.75, tornado: 'OBSERVED', damageThreat: 'CATASTROPHIC' });
 
-  expect(describeUpdate(createAlert({ threatLevel: 3, hazards, previous: PREVIOUS }), 'imperial', 'utc')).toEqual({
+  expect(
+    describeUpdate(createAlert({ threatLevel: 3, hazards, previous: PREVIOUS }), 'imperial', 'utc'),
+  ).toEqual({
     verb: 'Upgraded',
-    changes: ['Damage threat raised to catastrophic', 'Tornado now observed', 'Hail now 2.75 in, was 1.00 in'],
+    changes: [
+      'Damage threat raised to catastrophic',
+      'Tornado now observed',
+      'Hail now 2.75 in, was 1.00 in',
+    ],
   });
 });
 

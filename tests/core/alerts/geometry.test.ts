@@ -3,9 +3,15 @@ import { containsPosition, getCoverageBbox, intersectsCoverage } from '@/core/al
 import { createAlert, createBox, MOORE } from '../../support/alerts';
 
 test('a polygon that is split at the antimeridian contains both sides and excludes longitude 0', () => {
-  const alert = createAlert({ polygon: [...createBox(179.8, 51, 180, 52), ...createBox(-180, 51, -179.8, 52)] });
+  const alert = createAlert({
+    polygon: [...createBox(179.8, 51, 180, 52), ...createBox(-180, 51, -179.8, 52)],
+  });
 
-  expect([179.9, -179.9, 0].map((lon) => containsPosition(alert, { lat: 51.5, lon }))).toEqual([true, true, false]);
+  expect([179.9, -179.9, 0].map((lon) => containsPosition(alert, { lat: 51.5, lon }))).toEqual([
+    true,
+    true,
+    false,
+  ]);
 });
 
 test('an alert without geometry contains no position', () => {

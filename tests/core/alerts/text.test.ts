@@ -3,7 +3,8 @@ import { reflowText } from '@/core/alerts/text';
 const getBodies = (text: string) => reflowText(text).map(({ body }) => body);
 
 test('joins the lines that the teletype width broke', () => {
-  const text = 'At 103 PM CST, a confirmed large and destructive tornado was located\nnear Marbury.\n\nTake cover.';
+  const text =
+    'At 103 PM CST, a confirmed large and destructive tornado was located\nnear Marbury.\n\nTake cover.';
 
   expect(getBodies(text)).toEqual([
     'At 103 PM CST, a confirmed large and destructive tornado was located near Marbury.',
@@ -20,7 +21,9 @@ test.each([
 });
 
 test('separates the columns of a county table with commas', () => {
-  expect(getBodies('CALHOUN      CHEROKEE\nCOOSA        SAINT CLAIR')).toEqual(['CALHOUN, CHEROKEE\nCOOSA, SAINT CLAIR']);
+  expect(getBodies('CALHOUN      CHEROKEE\nCOOSA        SAINT CLAIR')).toEqual([
+    'CALHOUN, CHEROKEE\nCOOSA, SAINT CLAIR',
+  ]);
 });
 
 test('separates a leading tag from its paragraph', () => {

@@ -7,11 +7,15 @@ import type { App } from './App';
 export const OUTSIDE_WARNINGS: LatLon = { lat: 34.2, lon: -99.5 };
 
 /** Returns the newest warning whose id starts with `idPrefix`, and the mean of its vertices. */
-export async function fetchWarning(app: App, idPrefix = 'US-KTLX-TO-W'): Promise<{ warning: Alert; center: LatLon }> {
+export async function fetchWarning(
+  app: App,
+  idPrefix = 'US-KTLX-TO-W',
+): Promise<{ warning: Alert; center: LatLon }> {
   const { alerts } = (await (await fetch(`${app.api.url}/alerts`)).json()) as AlertList;
   const warning = alerts.find((alert) => alert.id.startsWith(idPrefix))!;
   const positions = getOutlinePositions(warning).slice(1);
-  const getMean = (key: keyof LatLon) => positions.reduce((sum, position) => sum + position[key], 0) / positions.length;
+  const getMean = (key: keyof LatLon) =>
+    positions.reduce((sum, position) => sum + position[key], 0) / positions.length;
   return { warning, center: { lat: getMean('lat'), lon: getMean('lon') } };
 }
 

@@ -13,7 +13,8 @@ const getBanners = (store: AppStore) =>
   selectBanners(store.getState()).map(({ alert, isUpgrade }) => [alert.id, isUpgrade]);
 
 async function startAtMoore(alert: Alert, services = createFakeServices()) {
-  const serve = (served: Alert) => services.server.handlers.set('/alerts', () => ({ data: createAlertList([served]) }));
+  const serve = (served: Alert) =>
+    services.server.handlers.set('/alerts', () => ({ data: createAlertList([served]) }));
   serve(alert);
   services.location.allow(MOORE);
   const started = await startStore(services);

@@ -62,7 +62,9 @@ test('304 responses keep the list current', async () => {
 });
 
 test('changed and unchanged alerts are merged in severity order', async () => {
-  const { store, serve } = await startAtKtlx(createAlertList([createThunderstormWarning(), createAlert({ id: 'ended' })]));
+  const { store, serve } = await startAtKtlx(
+    createAlertList([createThunderstormWarning(), createAlert({ id: 'ended' })]),
+  );
   serve(() => ({ data: createAlertList([createAlert()], { unchangedIds: ['thunderstorm'] }) }));
 
   await jest.advanceTimersByTimeAsync(30 * SECOND_MS);

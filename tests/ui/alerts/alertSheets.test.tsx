@@ -37,7 +37,10 @@ test('an empty list from a failed feed says that warnings are unavailable', asyn
 });
 
 test('a warning that expires while open keeps its text', async () => {
-  await renderWithList(<AlertDetailSheet id="tornado" />, createAlertList([createAlert({ expires: getTimeAfter(0.5) })]));
+  await renderWithList(
+    <AlertDetailSheet id="tornado" />,
+    createAlertList([createAlert({ expires: getTimeAfter(0.5) })]),
+  );
 
   await advanceOneMinute();
 
@@ -67,5 +70,7 @@ test('Share sends the title and the full text', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Share' }));
 
-  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Tornado Warning until [^]*near Moore\.$/) });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(/^Tornado Warning until [^]*near Moore\.$/),
+  });
 });
