@@ -17,7 +17,7 @@ logger = logging.getLogger(__name__)
 
 POLL_INTERVAL = timedelta(seconds=15)
 MAX_ATTEMPT_AGE = 3 * POLL_INTERVAL
-SUPPLEMENT_TASK_NAME = "alerts.load_supplements"
+SUPPLEMENT_TASK_NAME = "live.alerts.load_supplements"
 SUPPLEMENT_LOCK_TIMEOUT_S = 120
 
 

@@ -1,15 +1,12 @@
 from couplet.alerts.polling import POLL_INTERVAL, SUPPLEMENT_TASK_NAME, load_supplements, poll_feed
 from couplet.context import Context
-from couplet.task_queue import LIVE_QUEUE
 
 
 def register_alert_tasks(context: Context) -> None:
     feeds_by_id = {feed.id: feed for feed in context.sources.alerts.feeds}
     interval_s = POLL_INTERVAL.total_seconds()
-    configuration = context.task_queue.conf
-    configuration.task_routes = {**(configuration.task_routes or {}), "alerts.*": {"queue": LIVE_QUEUE}}
 
-    @context.task_queue.task(name="alerts.poll_feed", shared=False)
+    @context.task_queue.task(name="live.alerts.poll_feed", shared=False)
     def run_feed_poll(feed_id: str) -> None:
         poll_feed(context, feeds_by_id[feed_id])
 
