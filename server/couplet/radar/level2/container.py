@@ -5,7 +5,7 @@ import struct
 from collections import deque
 from concurrent.futures import Future, ThreadPoolExecutor
 
-from isal import igzip_lib, isal_zlib
+from isal import igzip_lib
 
 from couplet.errors import DecodeError, SizeLimitError
 from couplet.upstream.compression import BZIP2_MAGIC, GZIP_MAGIC
@@ -36,7 +36,8 @@ def is_level2(content: bytes) -> bool:
 def decompress_block(decompressor: Decompressor, data: bytes | bytearray, max_byte_count: int) -> bytes:
     try:
         return decompressor.decompress(data, max_byte_count)
-    except (OSError, isal_zlib.IsalError) as error:
+    # isal's stub declares IsalError as an instance instead of a class.
+    except (OSError, igzip_lib.IsalError) as error:  # type: ignore[misc]
         raise DecodeError(f"the Level II compressed stream is corrupt: {error}") from error
 
 
