@@ -26,7 +26,8 @@ class Frame:
     def parse(cls, kind: GridKind, dataset_id: str, product_id: GridProductId, stamp: str) -> Self:
         """Build the frame from the four segments of its `key`."""
         dataset = get_dataset(kind, dataset_id)
-        if product_id not in (*dataset.product_ids, get_barb_product_id(kind, dataset.product_ids[0])):
+        barb_product_ids = [get_barb_product_id(kind, listed_id) for listed_id in dataset.product_ids]
+        if product_id not in (*dataset.product_ids, *barb_product_ids):
             raise InvalidParameterError("product", f"the dataset {dataset.id} has no {product_id}")
         time_text, _, hour_text = stamp.partition("f")
         try:

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, replace
 from functools import lru_cache
-from typing import Any, Self
+from typing import Any, Protocol, Self
 
 import numpy as np
 import pyproj
@@ -38,7 +38,8 @@ class Geometry:
     def to_indexes(self, lon: FloatArray, lat: FloatArray) -> tuple[FloatArray, FloatArray]:
         """Return fractional (column, row), infinite where the projection cannot show the point."""
         if self.projection:
-            x, y = get_projection(self.projection)(*np.broadcast_arrays(lon, lat))
+            lon, lat = np.broadcast_arrays(lon, lat)
+            x, y = get_projection(self.projection)(lon, lat)
         else:
             west = self.first_x - self.step_x / 2
             x, y = west + (lon - west) % 360, lat
@@ -50,10 +51,11 @@ class Geometry:
     def to_lon_lat(self, columns: NDArray[Any], rows: NDArray[Any]) -> tuple[FloatArray, FloatArray]:
         x, y = self.to_plane(columns, rows)
         if self.projection:
-            x, y = get_projection(self.projection)(*np.broadcast_arrays(x, y), inverse=True)
+            x, y = np.broadcast_arrays(x, y)
+            x, y = get_projection(self.projection)(x, y, inverse=True)
         return x, y
 
-    def contains(self, columns: FloatArray, rows: FloatArray) -> NDArray[np.bool_]:
+    def contains(self, columns: NDArray[Any], rows: NDArray[Any]) -> NDArray[np.bool_]:
         return ((columns >= -0.5) & (columns < self.column_count - 0.5)) & (
             (rows >= -0.5) & (rows < self.row_count - 0.5)
         )
@@ -71,13 +73,19 @@ class Geometry:
         )
 
 
+class Rows(Protocol):
+    """An array, or an object that builds a band of rows on demand so that no second copy exists."""
+
+    def __getitem__(self, rows: slice, /) -> NDArray[Any]: ...
+
+
 @dataclass(frozen=True)
 class Grid:
     """A value is NaN where there is no coverage, and NOTHING_DETECTED where a sensor found nothing."""
 
     geometry: Geometry
     # Values, or indexes into `lookup`: the largest grids stay in their packed integers.
-    cells: NDArray[Any]
+    cells: Rows
     lookup: FloatArray | None = None
     # As the file names it. Empty when the values are already in the product's unit.
     unit: str = ""
@@ -88,6 +96,7 @@ class Grid:
         columns, rows = self.geometry.to_indexes(np.array([lon]), np.array([lat]))
         if not self.geometry.contains(columns, rows)[0]:
             return None
-        cell = self.cells[int(rows[0] + 0.5), int(columns[0] + 0.5)]
+        row = int(rows[0] + 0.5)
+        cell = self.cells[row : row + 1][0, int(columns[0] + 0.5)]
         value = cell if self.lookup is None else self.lookup[cell]
         return float(value) if np.isfinite(value) else None

@@ -10,7 +10,7 @@ from couplet.layers.grids.mercator import Tile, Window
 from couplet.layers.grids.products import Product
 from couplet.layers.grids.pyramid import Pyramid
 from couplet.layers.grids.resampling import resample
-from couplet.layers.grids.schemas import Isoline, IsolineCollection, IsolineGeometry
+from couplet.layers.grids.schemas import Isoline, IsolineCollection, IsolineGeometry, Position
 from couplet.layers.grids.value_tables import NO_COVERAGE_CODE
 
 # At zoom 7, 256 samples across a tile match the 1 km cells of MRMS.
@@ -31,25 +31,29 @@ def sample_values(pyramid: Pyramid, product: Product, window: Window) -> NDArray
         return values
     is_covered = codes != NO_COVERAGE_CODE
     weights = gaussian_filter(is_covered.astype(float), SMOOTHING_SIGMA)
-    smoothed = gaussian_filter(values, SMOOTHING_SIGMA)
-    return np.divide(smoothed, weights, out=np.full_like(values, np.nan), where=is_covered)
+    smoothed = np.full_like(values, np.nan)
+    np.divide(gaussian_filter(values, SMOOTHING_SIGMA), weights, out=smoothed, where=is_covered)
+    return smoothed
 
 
 def trace_lines(
     generator: contourpy.ContourGenerator, value: float, product: Product, window: Window
-) -> list[list[tuple[float, float]]]:
+) -> list[list[Position]]:
     # A threshold includes the cells that were rounded to it.
     threshold = value - product.table.get_step(value) / 2 if product.keeps_maxima else value
-    lines = np.array([shapely.LineString(points) for points in generator.lines(threshold)], object)
+    lines = [shapely.LineString(np.asarray(points)) for points in generator.lines(threshold)]
     if not product.keeps_maxima:
-        lines = lines[~shapely.is_closed(lines) | (shapely.length(lines) >= MIN_SMOOTH_RING_LENGTH)]
+        lines = [line for line in lines if not line.is_closed or line.length >= MIN_SMOOTH_RING_LENGTH]
+    if not lines:
+        return []
     tile_end = window.size - MARGIN
     parts = shapely.get_parts(shapely.clip_by_rect(lines, MARGIN, MARGIN, tile_end, tile_end))
-    projected = shapely.transform(
-        shapely.simplify(parts, SIMPLIFY_TOLERANCE),
-        lambda points: np.column_stack(window.to_lon_lat(*points.T)).round(COORDINATE_DECIMAL_COUNT),
-    )
-    return [shapely.get_coordinates(line).tolist() for line in projected]
+    return [convert_to_positions(line, window) for line in shapely.simplify(parts, SIMPLIFY_TOLERANCE)]
+
+
+def convert_to_positions(line: shapely.LineString, window: Window) -> list[Position]:
+    lon, lat = np.round(window.to_lon_lat(*shapely.get_coordinates(line).T), COORDINATE_DECIMAL_COUNT)
+    return list(zip(lon.tolist(), lat.tolist(), strict=True))
 
 
 def trace_isolines(pyramid: Pyramid, product: Product, tile: Tile) -> IsolineCollection:

@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from pathlib import Path
+from typing import cast
 
 import aiofiles.os
 
@@ -54,13 +55,13 @@ async def start_loading(context: Context, frame: Frame) -> bytes | None:
     """Queue the frame unless it is stored, loading or recently failed. Return its earlier state."""
     if get_pyramid_cache(context).contains(get_cache_key(context, frame)):
         return None
-    state: bytes | None = await context.async_redis.set(
+    state = await context.async_redis.set(
         get_state_key(frame), LOADING_STATE, nx=True, get=True, ex=LOAD_TIMEOUT_S
     )
     if state is None:
         task = context.task_queue.signature(LOAD_TASK_NAME, tuple(frame.key.split("/")))
         await asyncio.to_thread(task.apply_async, expires=LOAD_TIMEOUT_S)
-    return state
+    return cast(bytes | None, state)
 
 
 async def wait_for_pyramid(context: Context, frame: Frame) -> Path:

@@ -9,14 +9,15 @@ from typing import Any
 
 import h5py
 import numpy as np
+from isal import isal_zlib
 from numpy.typing import NDArray
 
-from couplet.layers.grids.grid import Geometry
+from couplet.layers.grids.grid import Geometry, Rows
 from couplet.layers.grids.schemas import Component
-from couplet.layers.grids.value_tables import NO_COVERAGE_CODE, NOTHING_DETECTED_CODE
+from couplet.layers.grids.value_tables import NO_COVERAGE_CODE
 
 CHUNK_SIZE = 256
-COARSEST_LEVEL_SIZE = 400
+COARSEST_LEVEL_SIZE = 512
 
 
 @dataclass(frozen=True)
@@ -39,35 +40,37 @@ def halve_resolution(codes: NDArray[Any], keeps_maxima: bool) -> NDArray[Any]:
     return (np.rint(means) if codes.dtype == np.uint8 else means).astype(codes.dtype)
 
 
-def write_level(group: h5py.Group, codes: NDArray[Any]) -> None:
+def write_level(group: h5py.Group, codes: Rows, geometry: Geometry, keeps_maxima: bool) -> NDArray[Any]:
+    """Add a level to `group`, and return the codes of the next one."""
+    shape, dtype = (geometry.row_count, geometry.column_count), codes[:1].dtype
     level = group.create_dataset(
-        str(len(group)),
-        codes.shape,
-        codes.dtype,
-        chunks=tuple(min(CHUNK_SIZE, size) for size in codes.shape),
-        compression="lzf",
-        shuffle=codes.itemsize > 1,
-        fillvalue=NOTHING_DETECTED_CODE,
+        str(len(group)), shape, dtype, maxshape=(None, None), chunks=(CHUNK_SIZE,) * 2, compression="gzip"
     )
-    # Most chunks of a hail or shear grid hold only the fill value and need no compression.
-    for chunk in level.iter_chunks():
-        if (codes[chunk] != NOTHING_DETECTED_CODE).any():
-            level[chunk] = codes[chunk]
+    coarser = geometry.coarsen(2)
+    coarser_codes = np.empty((coarser.row_count, coarser.column_count), dtype)
+    chunk = np.zeros((CHUNK_SIZE, CHUNK_SIZE), dtype)
+    for top in range(0, geometry.row_count, CHUNK_SIZE):
+        band = codes[top : top + CHUNK_SIZE]
+        coarser_codes[top // 2 : (top + CHUNK_SIZE) // 2] = halve_resolution(band, keeps_maxima)
+        for left in range(0, geometry.column_count, CHUNK_SIZE):
+            part = band[:, left : left + CHUNK_SIZE]
+            chunk[: part.shape[0], : part.shape[1]] = part
+            # ISA-L deflates several times faster than the filters of HDF5.
+            level.id.write_direct_chunk((top, left), isal_zlib.compress(chunk.data, 1))
+    return coarser_codes
 
 
-def serialize_pyramids(
-    geometry: Geometry, components: Mapping[Component, NDArray[Any]], keeps_maxima: bool
-) -> bytes:
+def serialize_pyramids(geometry: Geometry, components: Mapping[Component, Rows], keeps_maxima: bool) -> bytes:
+    longest_side = max(geometry.row_count, geometry.column_count)
+    level_count = 1 + (longest_side // COARSEST_LEVEL_SIZE).bit_length()
     buffer = io.BytesIO()
     with h5py.File(buffer, "w") as file:
         file.attrs.update(asdict(geometry))
         for component, codes in components.items():
             group = file.create_group(component)
             group.attrs["keeps_maxima"] = keeps_maxima
-            write_level(group, codes)
-            while max(codes.shape) > COARSEST_LEVEL_SIZE:
-                codes = halve_resolution(codes, keeps_maxima)
-                write_level(group, codes)
+            for index in range(level_count):
+                codes = write_level(group, codes, geometry.coarsen(1 << index), keeps_maxima)
     return buffer.getvalue()
 
 

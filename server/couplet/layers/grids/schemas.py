@@ -40,6 +40,7 @@ GridProductId = Literal[
 ]
 GridUnit = Literal["dBZ", "°C", "m/s", "mm", "mm/h", "hPa", "%", "J/kg", "m²/s²", "0.001/s"]
 IsolineUnit = Literal[GridUnit, "°F", "mph", "in"]
+Position = tuple[float, float]
 Component = Literal["value", "u", "v"]
 
 
@@ -124,7 +125,7 @@ class GridLayer(ApiModel):
 
 class IsolineGeometry(ApiModel):
     type: Literal["MultiLineString"] = "MultiLineString"
-    coordinates: list[list[tuple[float, float]]]
+    coordinates: list[list[Position]]
 
 
 class Isoline(ApiModel):

@@ -1,6 +1,7 @@
 import asyncio
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from pathlib import Path
 
 from couplet.context import Context
@@ -21,12 +22,17 @@ async def get_tile_body(
     key = f"{get_cache_key(context, frame)}/{content_name}/{tile.zoom}/{tile.x}/{tile.y}"
     if (cached_body := await cache.read_async(key)) is not None:
         return cached_body
-    pyramid_path = await wait_for_pyramid(context, frame)
 
-    def render_once() -> bytes:
+    def render_once(pyramid_path: Path) -> bytes:
         if (body := cache.read(key)) is None:
             body = render(pyramid_path)
             cache.write(key, body)
         return body
 
-    return await asyncio.get_running_loop().run_in_executor(RENDER_EXECUTOR, render_once)
+    while True:
+        pyramid_path = await wait_for_pyramid(context, frame)
+        # Pruning can delete the file while the render is queued; the frame is then loaded again.
+        with suppress(FileNotFoundError):
+            return await asyncio.get_running_loop().run_in_executor(
+                RENDER_EXECUTOR, render_once, pyramid_path
+            )

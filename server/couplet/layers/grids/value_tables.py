@@ -34,14 +34,15 @@ class ValueTable:
 
     def encode(self, values: NDArray[np.floating]) -> NDArray[np.float64]:
         """Return unrounded codes. NaN is no coverage, and minus infinity is nothing detected."""
-        codes = np.interp(values, self.values, VALUE_CODES)
+        codes: NDArray[np.float64] = np.interp(values, self.values, VALUE_CODES)
         codes[values <= self.detection_limit] = NOTHING_DETECTED_CODE
         codes[np.isnan(values)] = NO_COVERAGE_CODE
         return codes
 
-    def decode(self, codes: NDArray[np.number]) -> NDArray[np.float64]:
+    def decode(self, codes: NDArray[np.floating]) -> NDArray[np.float64]:
         """Return the values of unrounded codes, with 0 for the two codes that have no value."""
-        return np.interp(codes, VALUE_CODES, self.values, left=0)
+        values: NDArray[np.float64] = np.interp(codes, VALUE_CODES, self.values, left=0)
+        return values
 
     def get_step(self, value: float) -> float:
         """Return the distance between the table values around `value`."""

@@ -17,8 +17,7 @@ MRMS_DISCIPLINE = 209
 # ecCodes unpacks to 8 bytes a cell.
 MAX_UNPACKED_CELL_COUNT = 30_000_000
 MISSING_VALUE = 1e30
-PNG_FORMATS = {8: ("L", np.uint8), 16: ("I;16", np.uint16)}
-PNG_BAND_ROW_COUNT = 64
+PNG_MODES = {8: "L", 16: "I;16"}
 
 # ecCodes would print each error that it also raises.
 LOG_FILE = open(os.devnull, "w")  # noqa: SIM115
@@ -44,20 +43,19 @@ def replace_sentinels(values: FloatArray, get: KeyReader) -> FloatArray:
     return values
 
 
-def read_png_cells(field: GribField, geometry: Geometry, bit_count: int) -> NDArray[Any]:
-    mode, dtype = PNG_FORMATS[bit_count]
-    cells = np.empty((geometry.row_count, geometry.column_count), dtype)
-    try:
-        with PngImageFile(io.BytesIO(field.get_packed_data())) as image:
-            if (image.mode, image.height, image.width) != (mode, *cells.shape):
-                raise DecodeError(f"the PNG of {image.size} in mode {image.mode} does not match its grid")
-            # Converting the whole image at once would hold two more copies of it.
-            for top in range(0, image.height, PNG_BAND_ROW_COUNT):
-                bottom = min(top + PNG_BAND_ROW_COUNT, image.height)
-                cells[top:bottom] = np.asarray(image.crop((0, top, image.width, bottom)))
-    except (OSError, SyntaxError, ValueError) as error:
-        raise DecodeError(f"the PNG in the GRIB2 message is corrupt: {error}") from error
-    return cells
+class PngRows:
+    def __init__(self, field: GribField, geometry: Geometry, mode: str) -> None:
+        try:
+            self.image = PngImageFile(io.BytesIO(field.get_packed_data()))
+            if (self.image.mode, *self.image.size) != (mode, geometry.column_count, geometry.row_count):
+                raise DecodeError(f"the {self.image.mode} PNG of {self.image.size} does not match its grid")
+            self.image.load()
+        except (OSError, SyntaxError, ValueError) as error:
+            raise DecodeError(f"the PNG in the GRIB2 message is corrupt: {error}") from error
+
+    def __getitem__(self, rows: slice) -> NDArray[Any]:
+        top, bottom, _ = rows.indices(self.image.height)
+        return np.asarray(self.image.crop((0, top, self.image.width, bottom)))
 
 
 def create_lookup(get: KeyReader) -> FloatArray:
@@ -85,8 +83,8 @@ def read_grid(handle: int, field: GribField) -> Grid:
     unit = "" if field.discipline == MRMS_DISCIPLINE else get("units")
     create_grid = partial(Grid, geometry, unit=unit, is_grid_relative=bool(get("uvRelativeToGrid")))
     # Pillow keeps the integers of a PNG, which is several times faster and smaller than unpacking.
-    if get("packingType") == "grid_png" and get("bitsPerValue") in PNG_FORMATS and not get("bitmapPresent"):
-        return create_grid(read_png_cells(field, geometry, get("bitsPerValue")), create_lookup(get))
+    if get("packingType") == "grid_png" and get("bitsPerValue") in PNG_MODES and not get("bitmapPresent"):
+        return create_grid(PngRows(field, geometry, PNG_MODES[get("bitsPerValue")]), create_lookup(get))
     return create_grid(unpack_cells(handle, geometry, get))
 
 
