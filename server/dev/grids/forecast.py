@@ -7,9 +7,8 @@ import numpy as np
 from couplet.layers.grids.frames import Frame
 from couplet.layers.grids.grid import Grid
 from dev.grids.atmosphere import Atmosphere
-from dev.grids.lattice import Lattice
+from dev.grids.lattice import Field, Lattice
 from dev.grids.storm_fields import Core, combine_maxima, draw_cores, draw_echoes
-from dev.radar.textures import Field
 
 STEPS_DEG = {"rtma": 0.07, "hrrr": 0.05, "rrfs": 0.05, "rap": 0.14, "gfs": 0.25, "ecmwf": 0.25}
 COLD_POOL = Core(peak=1, radius_km=20, ahead_km=9, left_km=7)

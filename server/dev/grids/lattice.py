@@ -3,19 +3,24 @@
 import math
 from dataclasses import dataclass
 from functools import cached_property
+from typing import Any
 
 import numpy as np
+from numpy.typing import NDArray
 
 from couplet.bbox import BoundingBox
 from couplet.layers.grids.grid import Geometry
-from dev.radar.textures import NOISE_SIZE, Field, create_noise
+from dev.radar.textures import NOISE_SIZE, create_noise
 from dev.storms import METERS_PER_DEGREE
+
+Field = NDArray[Any]
 
 KM_PER_DEGREE = METERS_PER_DEGREE / 1000
 
 
 def wrap_longitude(lon: Field) -> Field:
-    return (lon + 180) % 360 - 180
+    wrapped_lon: Field = (lon + 180) % 360 - 180
+    return wrapped_lon
 
 
 def sample_texture(lon: Field, lat: Field, repeat_count: int, layer: int, shift_deg: float = 0) -> Field:

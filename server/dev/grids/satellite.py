@@ -9,9 +9,9 @@ from PIL import Image
 from couplet.layers.grids.frames import Frame
 from couplet.layers.grids.grid import Grid
 from dev.grids.atmosphere import Atmosphere, smooth_step
-from dev.grids.lattice import Lattice, sample_texture
+from dev.grids.lattice import Field, Lattice, sample_texture
 from dev.grids.storm_fields import Stamps, combine_maxima, find_storm_patch, rotate_to_track
-from dev.radar.textures import Field, sample_noise
+from dev.radar.textures import sample_noise
 from dev.storms import STORM_LIFETIME, get_storms
 
 SECTOR_STEP_DEG, FULL_DISK_STEP_DEG = 0.03, 0.08

@@ -8,9 +8,9 @@ from datetime import datetime, timedelta
 import numpy as np
 
 from couplet.layers.grids.grid import NOTHING_DETECTED
-from dev.grids.lattice import Lattice, Patch
+from dev.grids.lattice import Field, Lattice, Patch
 from dev.radar.echoes import Gates, SupercellEcho
-from dev.radar.textures import Field, sample_noise
+from dev.radar.textures import sample_noise
 from dev.storms import STORM_INTERVAL, STORM_LIFETIME, Storm, get_storms
 
 Stamps = Iterator[tuple[Patch, Field]]

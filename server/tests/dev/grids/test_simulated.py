@@ -15,7 +15,9 @@ from dev.storms import get_storms
 
 TIME = datetime(2026, 5, 20, 20, tzinfo=UTC)
 SOURCE = SimulatedGridSource(lambda: TIME + timedelta(hours=1))
-STORM = max((storm for storm in get_storms(TIME) if storm.site.id == "KTLX"), key=lambda s: s.get_intensity(TIME))
+STORM = max(
+    (storm for storm in get_storms(TIME) if storm.site.id == "KTLX"), key=lambda s: s.get_intensity(TIME)
+)
 DATASET_KEYS = [("satellite", "east"), ("mosaic", "conus"), ("contour", "conus"), ("analysis", "rtma")]
 DATASET_KEYS += [("analysis", "rap"), ("model", "hrrr")]
 
@@ -42,7 +44,10 @@ def test_mosaic_has_a_strong_echo_beside_the_mesocyclone():
 
 
 def test_anvil_covers_the_storm():
-    assert fetch_oklahoma_grid("satellite", "east", "infrared").get_nearest_value(*STORM.get_position(TIME)) < -45
+    assert (
+        fetch_oklahoma_grid("satellite", "east", "infrared").get_nearest_value(*STORM.get_position(TIME))
+        < -45
+    )
 
 
 def test_rotation_track_follows_the_mesocyclone():

@@ -90,7 +90,9 @@ def build_lambert_message(values, west=240.0, south=38.0, step_m=20_000, paramet
 def build_abi_file(counts, variable_name="CMI", band=13, scale=0.1, satellite_lon=-75.0, **constants):
     """The first cell has the scan angles of the example in the GOES-R Product User Guide."""
     file = netCDF4.Dataset("abi", "w", memory=1024)
-    for name, size, offset, step in zip("yx", np.shape(counts), (0.09534, -0.024052), (-56e-6, 56e-6), strict=True):
+    for name, size, offset, step in zip(
+        "yx", np.shape(counts), (0.09534, -0.024052), (-56e-6, 56e-6), strict=True
+    ):
         file.createDimension(name, size)
         axis = file.createVariable(name, "i2", (name,))
         axis[:] = np.arange(size)

@@ -76,5 +76,7 @@ def test_global_grid_has_no_seam(store_frame, geometry, zoom):
 
 
 def test_regional_grid_continues_across_the_antimeridian(store_frame):
-    frame = store_frame([create_regional_grid(np.array([[10.0, 20]] * 2), 179.5, 1)], "composite-reflectivity")
+    frame = store_frame(
+        [create_regional_grid(np.array([[10.0, 20]] * 2), 179.5, 1)], "composite-reflectivity"
+    )
     assert [frame.read_value(lon, 37) for lon in (179.9, -179.9, 0)] == [10, 20, None]

@@ -81,6 +81,8 @@ def test_speed_tile_matches_the_reference_within_one_step(directory, store_frame
 
 
 def test_grid_without_coordinates_is_rejected(directory):
-    content = (directory / "models/icon_global_icosahedral_single-level_2021112018_000_TOT_PREC.grib2").read_bytes()
+    content = (
+        directory / "models/icon_global_icosahedral_single-level_2021112018_000_TOT_PREC.grib2"
+    ).read_bytes()
     with pytest.raises(DecodeError, match="unstructured_grid"):
         decode_first_grid(content)

@@ -14,7 +14,9 @@ PLANCK_CONSTANTS = {"planck_fk1": 10803.3, "planck_fk2": 1392.74, "planck_bc1": 
 
 def test_scan_angles_are_navigated_as_in_the_user_guide():
     geometry = decode_first_grid(build_abi_file(COUNTS)).geometry
-    np.testing.assert_allclose(np.ravel(geometry.to_lon_lat(np.zeros(1), np.zeros(1))), GUIDE_POINT, atol=1e-5)
+    np.testing.assert_allclose(
+        np.ravel(geometry.to_lon_lat(np.zeros(1), np.zeros(1))), GUIDE_POINT, atol=1e-5
+    )
 
 
 def test_imagery_is_scaled_to_kelvin():

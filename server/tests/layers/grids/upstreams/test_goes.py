@@ -33,4 +33,6 @@ def test_archive_uses_the_satellite_of_that_date(subscriber, buckets):
 def test_tile_holds_brightness_temperature_in_celsius(subscriber, buckets):
     publish_scan(buckets, "ABI-L2-CMIPC", 13, 19)
     layer = subscriber.get("/layer/satellite").json()
-    assert request_value(subscriber, layer["frames"][0]["tilePath"], layer["valueTable"], -84.68, 33.84) == -23
+    assert (
+        request_value(subscriber, layer["frames"][0]["tilePath"], layer["valueTable"], -84.68, 33.84) == -23
+    )

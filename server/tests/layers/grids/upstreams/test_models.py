@@ -49,7 +49,9 @@ def test_only_the_bytes_of_the_field_are_requested(subscriber, buckets, upstream
     buckets["rtma-pds"].update(build_indexed_file(RTMA_KEY, FIELDS))
     subscriber.get("/layer/analysis")
     start = len(FIELDS["UGRD:10 m above ground:anl"])
-    ranges = [request.headers.get("Range") for request in upstream.requests if request.url.path.endswith("wexp")]
+    ranges = [
+        request.headers.get("Range") for request in upstream.requests if request.url.path.endswith("wexp")
+    ]
     assert ranges == [f"bytes={start}-{start + len(TEMPERATURE) - 1}"]
 
 
