@@ -12,9 +12,14 @@ from couplet.layers.features.schemas import CloudLayer, Observation, Observation
 from couplet.layers.features.segments import Records, Segment, floor_time
 from dev.features.stations import Station, get_stations
 from dev.features.storm_geometry import project_core_offsets
+from dev.grids.atmosphere import Atmosphere
 from dev.storms import METERS_PER_DEGREE, get_storms
 
 COLD_POOL_RADIUS_M = 20_000
+# One grid for all stations is much faster than one evaluation for each.
+ATMOSPHERE_LONS = np.arange(-170, 35, 0.3, dtype=np.float32)
+ATMOSPHERE_LATS = np.arange(15, 70, 0.3, dtype=np.float32)
+ATMOSPHERE_INTERVAL = timedelta(minutes=30)
 FAIR_SKY_COVERS: list[SkyCover] = ["CLR", "CLR", "FEW", "FEW", "SCT", "SCT", "BKN", "OVC"]
 
 
@@ -39,12 +44,18 @@ def get_outflow(station: Station, time: datetime) -> tuple[float, float]:
     return float(strengths[index]), math.degrees(math.atan2(east_m[index], north_m[index]))
 
 
-def get_ambient_weather(lon: float, lat: float, time: datetime) -> tuple[float, float, float, float]:
-    """Return temperature and dewpoint in Celsius, wind direction in degrees and wind speed in m/s."""
-    solar_hour = time.hour + time.minute / 60 + lon / 15
-    temperature_c = 26 - 0.55 * (lat - 35) + 5 * math.cos((solar_hour - 15) * math.pi / 12)
-    dewpoint_c = min(temperature_c - 1, 11 - 0.4 * (lat - 35) + 9 * math.tanh(lon + 100))
-    return temperature_c, dewpoint_c, 200 - 40 * math.tanh(lon + 100), 7 + 2 * math.sin(lat / 2 + lon / 3)
+@lru_cache(maxsize=4)
+def get_atmosphere(time: datetime) -> Atmosphere:
+    return Atmosphere(ATMOSPHERE_LONS, ATMOSPHERE_LATS[:, np.newaxis], time)
+
+
+def get_ambient_weather(station: Station, time: datetime) -> tuple[float, float, float, float, float]:
+    """Return temperature and dewpoint in °C, wind direction in degrees, speed in m/s and pressure in hPa."""
+    atmosphere = get_atmosphere(floor_time(time, ATMOSPHERE_INTERVAL))
+    cell = ATMOSPHERE_LATS[:-1].searchsorted(station.lat), ATMOSPHERE_LONS[:-1].searchsorted(station.lon)
+    fields = atmosphere.temperature_c, atmosphere.dewpoint_c, *atmosphere.wind_mps, atmosphere.pressure_hpa
+    temperature_c, dewpoint_c, u, v, pressure_hpa = (float(field[cell]) for field in fields)
+    return temperature_c, dewpoint_c, math.degrees(math.atan2(-u, -v)), math.hypot(u, v), pressure_hpa
 
 
 def format_temperature(value_c: float) -> str:
@@ -54,7 +65,7 @@ def format_temperature(value_c: float) -> str:
 @lru_cache(maxsize=8192)
 def create_report(station: Station, time: datetime) -> ObservationFeature:
     generator = random.Random(f"{station.id}-{time}")
-    temperature_c, dewpoint_c, direction_deg, speed_mps = get_ambient_weather(station.lon, station.lat, time)
+    temperature_c, dewpoint_c, direction_deg, speed_mps, pressure_hpa = get_ambient_weather(station, time)
     outflow, outflow_direction_deg = get_outflow(station, time)
     is_storming = outflow > 0.4
     temperature_c = round(temperature_c - 8 * outflow + generator.gauss(0, 0.4), 1)
@@ -67,7 +78,7 @@ def create_report(station: Station, time: datetime) -> ObservationFeature:
     cover = "OVC" if is_storming else random.Random(f"{station.id}-{time.hour}").choice(FAIR_SKY_COVERS)
     base_hundreds_ft = max(12, round(4.1 * (temperature_c - dewpoint_c)))
     has_low_ceiling = cover in ("BKN", "OVC") and base_hundreds_ft <= 30
-    altimeter_in = round(29.78 + 0.1 * math.sin(station.lon / 5) + 0.08 * outflow, 2)
+    altimeter_in = round((pressure_hpa + 2.5 * outflow) / HPA_PER_INCH_HG, 2)
     weather = ("+TSRA" if outflow > 0.7 else "-TSRA") if is_storming else "VCTS" if outflow > 0.15 else None
     groups = [
         f"METAR {station.id} {time:%d%H%M}Z AUTO",
