@@ -1,14 +1,23 @@
 import type { Storage } from 'redux-persist';
 
-import type { Services } from '@/services/types';
-
+import { persistSlice } from '../persistence';
 import type { AppStore } from '../store';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { lightningQuery } from './lightning';
+import { observationQuery } from './observations';
+import { featureOptionsSlice } from './options';
+import { probabilityQuery } from './probabilities';
 
-export function createFeatureReducers(_storage: Storage) {
-  return {};
+export function createFeatureReducers(storage: Storage) {
+  return {
+    featureOptions: persistSlice(storage, featureOptionsSlice, {
+      version: 1,
+      keys: ['stationProduct', 'hazard', 'strikeHistoryMin'],
+    }),
+  };
 }
 
-export function startFeatureEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return combineSubscriptions();
+export function startFeatureEffects(store: AppStore): Unsubscribe {
+  const queries = [observationQuery, probabilityQuery, lightningQuery];
+  return combineSubscriptions(...queries.map((query) => query.startPolling(store)));
 }

@@ -1,0 +1,1 @@
+export { LightningOptions as default } from '@/ui/features/lightning/LightningOptions';

@@ -1,0 +1,1 @@
+export { ObservationOptions as default } from '@/ui/features/observation/ObservationOptions';

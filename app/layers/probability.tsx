@@ -1,0 +1,1 @@
+export { ProbabilityOptions as default } from '@/ui/features/probability/ProbabilityOptions';

@@ -1,0 +1,77 @@
+import type { LatLon } from '../geo/greatCircle';
+import { SECOND_MS } from '../time';
+
+export interface Period {
+  startMs: number;
+  endMs: number;
+}
+
+/** The area and the earliest time that the map needs. */
+export interface WindowRequest {
+  bbox: string;
+  startMs: number;
+}
+
+export interface ResponseMetadata {
+  validTime: string;
+  periods: { start: string; end: string }[];
+  maxLagS: number;
+  isComplete: boolean;
+  credit: string;
+  coverage: [west: number, south: number, east: number, north: number][];
+  unavailableSources: string[];
+}
+
+/** A layer's data for the whole loop, so that a loop step needs no request. */
+export interface FeatureWindow<Content> {
+  request: WindowRequest;
+  metadata: ResponseMetadata;
+  periods: Period[];
+  /** The time that the newest frame shows: when the data was received, or its valid time if that is later. */
+  liveTimeMs: number;
+  content: Content;
+}
+
+export function floorTime(timeMs: number, stepMs: number): number {
+  return Math.floor(timeMs / stepMs) * stepMs;
+}
+
+export function coversRequest(window: FeatureWindow<unknown>, request: WindowRequest): boolean {
+  return (
+    window.metadata.isComplete &&
+    window.request.bbox === request.bbox &&
+    window.request.startMs <= request.startMs
+  );
+}
+
+/** Adds the periods of a response to those held before it, and drops those that ended before `startMs`. */
+export function mergePeriods(
+  previous: readonly Period[],
+  metadata: ResponseMetadata,
+  startMs: number,
+): Period[] {
+  const added = metadata.periods.map(({ start, end }) => ({
+    startMs: Date.parse(start),
+    endMs: Date.parse(end),
+  }));
+  const earliestMs = startMs - metadata.maxLagS * SECOND_MS;
+  const replacedFromMs = added[0]?.startMs ?? Infinity;
+  return [
+    ...previous.filter((period) => period.endMs >= earliestMs && period.startMs < replacedFromMs),
+    ...added,
+  ];
+}
+
+/** Returns the time of the data that describes `timeMs`, or null for a gap. */
+export function getValidTime({ periods, metadata }: FeatureWindow<unknown>, timeMs: number): number | null {
+  const period = periods.findLast(({ startMs }) => startMs <= timeMs);
+  if (!period || timeMs - period.endMs > metadata.maxLagS * SECOND_MS) return null;
+  return Math.min(timeMs, period.endMs);
+}
+
+export function isWithinCoverage({ coverage }: ResponseMetadata, { lat, lon }: LatLon): boolean {
+  return coverage.some(([west, south, east, north]) => {
+    const isWithinLongitudes = west > east ? lon >= west || lon <= east : lon >= west && lon <= east;
+    return isWithinLongitudes && lat >= south && lat <= north;
+  });
+}

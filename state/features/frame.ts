@@ -1,0 +1,68 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import { type FeatureWindow, getValidTime, isWithinCoverage } from '@/core/features/window';
+import type { LatLon } from '@/core/geo/greatCircle';
+import { fromMercator } from '@/core/geo/mercator';
+import type { LayerStatus, LayerStatusKind } from '@/core/layers/status';
+import type { ApiFailure } from '@/services/api/failure';
+
+import { selectIsLayerActive } from '../layers';
+import { selectCamera } from '../map';
+import { selectPastFrameTime } from '../radar/frameTime';
+import type { RootState } from '../store';
+import type { FeatureLayerId, WindowQuery } from './windowQuery';
+
+/** A layer's data at the time of the displayed radar frame. */
+export interface FeatureFrame<Content> {
+  window: FeatureWindow<Content>;
+  timeMs: number;
+  validTimeMs: number;
+}
+
+function getFailureStatusKind({ kind, code }: ApiFailure): LayerStatusKind {
+  if (code === 'out_of_coverage') return 'outOfCoverage';
+  if (kind === 'gap' || code === 'time_out_of_range') return 'gap';
+  return kind === 'offline' ? 'offline' : 'error';
+}
+
+/** The selector gives null for a layer that is off, locked, loading or in a gap. */
+export function createFrameSelector<Content>(id: FeatureLayerId, query: WindowQuery<Content>) {
+  return createSelector(
+    (state: RootState) => (selectIsLayerActive(state, id) ? query.selectWindow(state) : undefined),
+    (state: RootState) => query.selectFailure(state)?.kind === 'gap',
+    selectPastFrameTime,
+    (window, isNewestDataMissing, pastFrameTimeMs): FeatureFrame<Content> | null => {
+      if (!window || (isNewestDataMissing && pastFrameTimeMs === null)) return null;
+      const timeMs = pastFrameTimeMs ?? window.liveTimeMs;
+      const validTimeMs = getValidTime(window, timeMs);
+      return validTimeMs === null ? null : { window, timeMs, validTimeMs };
+    },
+    // The default memoisation would keep one result for each frame time for as long as the window lives.
+    { memoize: lruMemoize },
+  );
+}
+
+/** The selector gives the status at `position`, by default the centre of the map. Compare it shallowly. */
+export function createStatusSelector(
+  query: WindowQuery<unknown>,
+  selectValidTime: (state: RootState) => number | null,
+) {
+  return (state: RootState, position?: LatLon): LayerStatus => {
+    const [failure, window, camera] = [
+      query.selectFailure(state),
+      query.selectWindow(state),
+      selectCamera(state),
+    ];
+    const validTimeMs = selectValidTime(state);
+    const failureKind = failure && getFailureStatusKind(failure);
+    if (failureKind === 'offline' || failureKind === 'error') return { kind: failureKind, validTimeMs };
+
+    const isLoading = !failure && query.selectIsLoading(state);
+    const location = position ?? (camera && fromMercator(camera));
+    const isOutside = window && location && !isWithinCoverage(window.metadata, location);
+    if (failureKind === 'outOfCoverage') return { kind: failureKind, validTimeMs: null };
+    if (validTimeMs !== null && !isOutside) return { kind: 'ready', validTimeMs };
+    if (isLoading) return { kind: 'loading', validTimeMs: null };
+    return { kind: isOutside && !failure ? 'outOfCoverage' : 'gap', validTimeMs: null };
+  };
+}

@@ -1,0 +1,68 @@
+import { getDistanceM, type LatLon } from '@/core/geo/greatCircle';
+import type { Schemas } from '@/services/api/types';
+import type { FeatureLayerId } from '@/state/features/windowQuery';
+
+import { type App, type LaunchOptions, NORMAN } from './App';
+import { expect } from './fixtures';
+
+export const LAYER_PATHS = {
+  lightning: '/lightning',
+  observation: '/layer/observation',
+  probability: '/layer/probability',
+};
+
+export const VALID_TIME_PATTERN = /\d:\d\d [AP]M [A-Z]+ · /;
+
+export const getChip = (app: App, id: FeatureLayerId) => app.page.getByTestId(`layer-status-${id}`);
+
+export function launchWithLayers(app: App, ids: FeatureLayerId[], options: LaunchOptions = {}) {
+  const enabled = Object.fromEntries(ids.map((id) => [id, true]));
+  return app.launch({ tier: 2, ...options, state: { layers: { enabled, opacities: {} }, ...options.state } });
+}
+
+export async function waitForData(app: App, id: FeatureLayerId) {
+  await expect(getChip(app, id)).toContainText(VALID_TIME_PATTERN, { timeout: 60_000 });
+}
+
+async function readLastBody<Body>(app: App, id: FeatureLayerId): Promise<Body> {
+  await waitForData(app, id);
+  return (await app.getRequests(LAYER_PATHS[id]).at(-1)!.response())!.json();
+}
+
+const findNearest = <Item extends LatLon>(items: Item[], target: LatLon) =>
+  items.reduce((best, item) => (getDistanceM(item, target) < getDistanceM(best, target) ? item : best));
+
+/** The simulated storms move while the tests run, so positions come from what the app received. */
+export async function findStorm(app: App, target = NORMAN) {
+  const { features, validTime } = await readLastBody<Schemas['ProbabilityCollection']>(app, 'probability');
+  const storms = features
+    .filter(({ properties }) => properties.time === validTime)
+    .map(({ geometry, properties }) => {
+      const ring = geometry.coordinates[0]!;
+      const getMean = (axis: 0 | 1) => ring.reduce((sum, position) => sum + position[axis], 0) / ring.length;
+      return { lon: getMean(0), lat: getMean(1), ...properties };
+    });
+  return findNearest(storms, target);
+}
+
+export async function findStation(app: App, target = NORMAN) {
+  const { features } = await readLastBody<Schemas['ObservationCollection']>(app, 'observation');
+  const reports = features.map(({ geometry: { coordinates }, properties }) => ({
+    lon: coordinates[0],
+    lat: coordinates[1],
+    ...properties,
+  }));
+  return findNearest(
+    reports.sort((first, second) => second.time.localeCompare(first.time)),
+    target,
+  );
+}
+
+export async function findStrike(app: App, target = NORMAN) {
+  const { lon, lat, timestamps } = await readLastBody<Schemas['LightningStrikes']>(app, 'lightning');
+  const strikes = timestamps.map((timestamp, index) => ({ timestamp, lon: lon[index]!, lat: lat[index]! }));
+  return findNearest(
+    strikes.filter(({ timestamp }) => timestamp > timestamps.at(-1)! - 120),
+    target,
+  );
+}

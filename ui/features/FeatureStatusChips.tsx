@@ -1,0 +1,29 @@
+import { HAZARD_NAMES } from '@/core/features/storms';
+import { selectHazard } from '@/state/features/options';
+import type { FeatureLayerId } from '@/state/features/windowQuery';
+import { useAppSelector } from '@/state/hooks';
+
+import { LayerStatusChip } from '../layers/LayerStatusChip';
+import { useFeatureStatus, useIsLayerActive, useUnavailableSources } from './hooks';
+
+function FeatureStatusChip({ id, title }: { id: FeatureLayerId; title: string }) {
+  const status = useFeatureStatus(id);
+  const unavailableSources = useUnavailableSources(id);
+  if (!useIsLayerActive(id)) return null;
+  const isPartial = unavailableSources !== '' && status.kind === 'ready';
+  return <LayerStatusChip id={id} title={isPartial ? `${title} · partial` : title} status={status} />;
+}
+
+export function FeatureStatusChips() {
+  const hazard = useAppSelector(selectHazard);
+  return (
+    <>
+      <FeatureStatusChip id="lightning" title="Lightning" />
+      <FeatureStatusChip id="observation" title="Observations" />
+      <FeatureStatusChip
+        id="probability"
+        title={`${hazard === 'severe' ? 'Severe' : HAZARD_NAMES[hazard]} probability`}
+      />
+    </>
+  );
+}
