@@ -27,14 +27,13 @@ module.exports = [
   },
   ...expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
         },
       ],
@@ -64,6 +63,7 @@ module.exports = [
   {
     files: ['*.config.js', 'dev/app.config.js', 'scripts/**', 'tests/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' } },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     // The base map builder has its own packages.
@@ -71,8 +71,8 @@ module.exports = [
     rules: { 'import/no-unresolved': 'off' },
   },
   {
-    // Playwright names its fixture callback `use`.
+    // Playwright names its fixture callback `use`, and reads a fixture's dependencies from its pattern.
     files: ['tests/e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 ];

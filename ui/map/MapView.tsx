@@ -45,7 +45,7 @@ export function MapView({
 }: MapViewProps) {
   const camera = useCamera(initialCamera);
   const [size, setSize] = useState<Size | null>(null);
-  const { frame, sceneRef } = useMapScene(layers, camera, size, onSettle);
+  const { frame, tapScene } = useMapScene(layers, camera, size, onSettle);
 
   useImperativeHandle<MapHandle | null, MapHandle | null>(
     ref,
@@ -68,8 +68,7 @@ export function MapView({
   const getViewport = () => ({ ...readCamera(camera), ...currentSize });
   const gesture = createMapGesture(camera, currentSize, {
     onTap(point) {
-      if (!interceptTap?.(unprojectPoint(getViewport(), point)))
-        sceneRef.current?.handleTap(point, getViewport());
+      if (!interceptTap?.(unprojectPoint(getViewport(), point))) tapScene(point, getViewport());
     },
     onLongPress: (point, isStart) => onLongPress?.(unprojectPoint(getViewport(), point), isStart),
   });

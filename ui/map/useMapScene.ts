@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { makeMutable, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Camera, Size, Viewport } from '@/core/geo/mercator';
+import type { Camera, Point, Size, Viewport } from '@/core/geo/mercator';
 import { useAppStore } from '@/state/hooks';
 
 import { useHost } from '../root/HostContext';
@@ -61,5 +61,6 @@ export function useMapScene(
     (current) => scheduleOnRN(trackCamera, current),
   );
 
-  return { frame, sceneRef };
+  const tapScene = (point: Point, viewport: Viewport) => sceneRef.current?.handleTap(point, viewport);
+  return { frame, tapScene };
 }
