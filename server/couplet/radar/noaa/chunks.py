@@ -3,12 +3,13 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import takewhile
 
 from pydantic import BaseModel
 
 from couplet.radar.noaa.chunk_listing import ChunkListing, ChunkVolume, add_volume_numbers
 from couplet.radar.noaa.downloads import CachedBucket
-from couplet.radar.noaa.pieces import has_cut_boundary, locate_cuts
+from couplet.radar.noaa.pieces import is_interior_piece, locate_cuts
 from couplet.radar.provider import CutEntry, VolumeEntry
 
 CHUNKS_SCHEME = "chunks"
@@ -22,6 +23,8 @@ class ChunkPosition(BaseModel):
     # half, because that cut determines the products of the next.
     resume_after_key: str = ""
     last_key: str = ""
+    # Chunks from the middle of a cut. Locating a cut does not need them, so each is decompressed once.
+    interior_keys: frozenset[str] = frozenset()
 
     def has_ended(self) -> bool:
         return self.last_key.endswith("E")
@@ -56,8 +59,9 @@ class ChunkReader:
         position = position.model_copy(update={"last_key": keys[-1]})
         if keys[0].endswith("S"):
             position.metadata_key = position.resume_after_key = keys.pop(0)
-        # Testing the new chunks first saves decoding the unfinished cut again at every poll.
-        if not any(map(has_cut_boundary, self.objects.load_objects(new_keys))):
+        interior_count = len(list(takewhile(is_interior_piece, self.objects.load_objects(new_keys))))
+        position.interior_keys = position.interior_keys.intersection(keys).union(new_keys[:interior_count])
+        if interior_count == len(new_keys):
             return [], position
         return self._locate_new_cuts(position, keys, new_keys[0]), position
 
@@ -69,8 +73,9 @@ class ChunkReader:
     ) -> list[CutEntry]:
         """Advances `position` past the cuts that it returns."""
         metadata = self.objects.load_object(position.metadata_key) if position.metadata_key else b""
+        pieces = [b"" if key in position.interior_keys else self.objects.load_object(key) for key in keys]
         cuts = []
-        for cut in locate_cuts(metadata, self.objects.load_objects(keys)):
+        for cut in locate_cuts(metadata, pieces):
             start, stop = cut.piece_range.start, cut.piece_range.stop
             if keys[stop - 1] < first_new_key:
                 continue

@@ -10,7 +10,7 @@ from datetime import datetime
 
 from couplet.errors import DecodeError
 from couplet.radar.level2.container import BATCH_RECORD_COUNT, RECORD_SIZE, VOLUME_HEADER_SIZE
-from couplet.radar.level2.cuts import SplitCutFilter, build_sweep
+from couplet.radar.level2.cuts import START_OF_CUT_STATUSES, SplitCutFilter, build_sweep
 from couplet.radar.level2.reader import Level2Reader
 from couplet.radar.provider import CutEntry
 from couplet.radar.schemas import ProductCode
@@ -51,13 +51,16 @@ def find_record_offsets(content: bytes) -> list[int]:
     return offsets
 
 
-def has_cut_boundary(piece: bytes) -> bool:
-    """Return False when `piece` lies inside one cut and so cannot have completed it."""
+def is_interior_piece(piece: bytes) -> bool:
+    """Return True when `piece` is intact and neither starts nor ends a cut."""
+    reader = Level2Reader(piece)
     try:
-        return Level2Reader(piece).read_cut() is not None
-    except DecodeError as error:
-        logger.warning("Skipped a piece of a volume: %s", error)
+        if reader.read_cut() is not None:
+            return False
+        cut = reader.finish()
+    except DecodeError:
         return False
+    return cut is not None and cut.radials[0].status not in START_OF_CUT_STATUSES
 
 
 def locate_cuts(metadata: bytes, pieces: Sequence[bytes]) -> Iterator[LocatedCut]:
