@@ -8,6 +8,7 @@ import { persistSlice } from '../persistence';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 import { alertBannerSlice, announceWarnings } from './bannerSlice';
+import { createChunkedStorage } from './chunkedStorage';
 import { alertsEndpoint } from './endpoint';
 import { alertHealthSlice } from './healthSlice';
 import { alertListSlice } from './listSlice';
@@ -19,7 +20,10 @@ const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export function createAlertReducers(storage: Storage) {
   return {
-    alertList: persistSlice(storage, alertListSlice, { version: 1, keys: ['alerts', 'cursor'] }),
+    alertList: persistSlice(createChunkedStorage(storage), alertListSlice, {
+      version: 1,
+      keys: ['alerts', 'cursor'],
+    }),
     alertHealth: persistSlice(storage, alertHealthSlice, { version: 1, keys: ['feeds', 'confirmedMs'] }),
     alertBanners: persistSlice(storage, alertBannerSlice, { version: 1, keys: ['announcedById'] }),
   };
