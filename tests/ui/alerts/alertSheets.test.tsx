@@ -12,7 +12,7 @@ import { createFakeServices } from '../../support/fakeServices';
 import { renderScreen } from '../../support/renderScreen';
 
 async function renderWithList(element: ReactElement, data: AlertList) {
-  const services = createFakeServices();
+  const services = { ...createFakeServices(), getTime: () => NOW_MS + performance.now() };
   const serve = (served: AlertList) => services.server.handlers.set('/alerts', () => ({ data: served }));
   serve(data);
   await renderScreen(element, services);
@@ -20,8 +20,6 @@ async function renderWithList(element: ReactElement, data: AlertList) {
 }
 
 const advanceOneMinute = () => act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
-
-beforeEach(() => void jest.useFakeTimers({ now: NOW_MS }));
 
 test('an empty list from a working feed says that there are no warnings', async () => {
   await renderWithList(<AlertListSheet />, createAlertList([]));
