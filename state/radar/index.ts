@@ -1,14 +1,38 @@
 import type { Storage } from 'redux-persist';
 
+import { MINUTE_MS } from '@/core/time';
 import type { Services } from '@/services/types';
 
-import type { AppStore } from '../store';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { persistSlice } from '../persistence';
+import { selectSite } from '../sites/slice';
+import type { AppStore, RootState } from '../store';
+import { combineSubscriptions, pollQuery, type Unsubscribe } from '../subscriptions';
+import { radarApi } from './api';
+import { startPlayback } from './playback';
+import { startScanPolling } from './polling';
+import { selectDisplayedScan } from './selectors';
+import { radarSlice } from './slice';
 
-export function createRadarReducers(_storage: Storage) {
-  return {};
+const PRODUCT_POLL_INTERVAL_MS = 10 * MINUTE_MS;
+
+export function createRadarReducers(storage: Storage) {
+  return {
+    radar: persistSlice(storage, radarSlice, {
+      version: 1,
+      keys: ['productCode', 'previousProductCode', 'tilt', 'loops', 'isPanelCollapsed'],
+    }),
+  };
 }
 
-export function startRadarEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return combineSubscriptions();
+/** The product list is fetched ahead of the Product Picker, but after the first frame. */
+const selectProductListSite = (state: RootState) =>
+  selectDisplayedScan(state) ? (selectSite(state)?.id ?? null) : null;
+
+/** Frames are loaded by the map layer that holds them; see `startFrameLoading`. */
+export function startRadarEffects(store: AppStore, services: Services): Unsubscribe {
+  return combineSubscriptions(
+    startScanPolling(store, services.api),
+    startPlayback(store),
+    pollQuery(store, radarApi.endpoints.getProducts, selectProductListSite, PRODUCT_POLL_INTERVAL_MS),
+  );
 }

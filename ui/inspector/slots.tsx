@@ -1,3 +1,4 @@
 import type { MapLayerFactory } from '../map/mapLayer';
+import { createCrosshairLayer } from './crosshairLayer';
 
-export const inspectorLayers: MapLayerFactory[] = [];
+export const inspectorLayers: MapLayerFactory[] = [createCrosshairLayer];

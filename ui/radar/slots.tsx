@@ -1,3 +1,4 @@
 import type { MapLayerFactory } from '../map/mapLayer';
+import { createRadarLayer } from './radarLayer';
 
-export const radarLayers: MapLayerFactory[] = [];
+export const radarLayers: MapLayerFactory[] = [createRadarLayer];

@@ -1,0 +1,1 @@
+export { ProductPicker as default } from '@/ui/radar/ProductPicker';

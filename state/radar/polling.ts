@@ -1,0 +1,115 @@
+import { getFrameCap } from '@/core/billing/entitlement';
+import { MINUTE_MS, SECOND_MS } from '@/core/time';
+import type { ApiClient } from '@/services/api/client';
+import { toApiFailure } from '@/services/api/failure';
+
+import { selectIsConnected, selectIsForeground } from '../device';
+import { selectFrameCount } from '../settings';
+import type { AppStore, RootState } from '../store';
+import { type Unsubscribe, watchState } from '../subscriptions';
+import { getLoopKey, type LoopSelection, selectLoopSelection, selectNewestScan } from './selectors';
+import { addScans, type Scan, setPollFailure } from './slice';
+
+export const RETRY_INTERVAL_MS = 10 * SECOND_MS;
+const POLL_INTERVAL_MS = MINUTE_MS;
+const BASE_FRAME_COUNT = getFrameCap(0);
+/** Lengthens `Retry-After` with each repeat, so that a stalled server is not asked every second. */
+const FILL_BACKOFF_FACTOR = 1.15;
+
+/** Keeps the scan list of one loop current until it is stopped. */
+class LoopPoller {
+  private readonly controller = new AbortController();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private isListCurrent = false;
+  private fillAttemptCount = 0;
+
+  constructor(
+    private readonly store: AppStore,
+    private readonly api: ApiClient,
+    private readonly selection: LoopSelection,
+    private readonly frameCount: number,
+  ) {}
+
+  async poll(): Promise<void> {
+    const { signal } = this.controller;
+    let delayMs = POLL_INTERVAL_MS;
+    let failure = null;
+    try {
+      if (this.fillAttemptCount === 0) await this.updateNewestScan();
+      if (!this.isListCurrent && !signal.aborted) delayMs = await this.updateScanList();
+    } catch (error) {
+      const { kind } = toApiFailure(error);
+      failure = { key: getLoopKey(this.selection), kind };
+      if (kind === 'offline' || kind === 'unavailable') delayMs = RETRY_INTERVAL_MS;
+      this.fillAttemptCount = 0;
+    }
+    if (signal.aborted) return;
+    this.timer = setTimeout(() => void this.poll(), delayMs);
+    this.store.dispatch(setPollFailure(failure));
+  }
+
+  stop(): void {
+    this.controller.abort();
+    clearTimeout(this.timer);
+  }
+
+  private async updateNewestScan(): Promise<void> {
+    const since = selectNewestScan(this.store.getState())?.scanTime;
+    const response = await this.sendRequest<Scan>('/scan', { since });
+    if (response.status === 204) return;
+    this.storeScans([response.data], false);
+    // A radar that repeats a tilt can finish several sweeps between two polls.
+    this.isListCurrent = false;
+  }
+
+  /** Returns the delay before the next poll. */
+  private async updateScanList(): Promise<number> {
+    const { response, isShortened } = await this.requestScanList();
+    const retryAfterS = Number(response.headers['retry-after'] ?? 0);
+    const isFilling = retryAfterS > 0;
+    this.storeScans(response.data, !isFilling);
+    this.isListCurrent = !isFilling && !isShortened;
+    const fillDelayMs = retryAfterS * SECOND_MS * FILL_BACKOFF_FACTOR ** this.fillAttemptCount;
+    this.fillAttemptCount = isFilling ? this.fillAttemptCount + 1 : 0;
+    return isFilling ? Math.min(fillDelayMs, POLL_INTERVAL_MS) : POLL_INTERVAL_MS;
+  }
+
+  /** The base frames need no token, so they still load while the store is unreachable. */
+  private async requestScanList() {
+    const requestScans = (count: number) =>
+      this.sendRequest<Scan[]>('/scans', { count }, count > BASE_FRAME_COUNT);
+    try {
+      return { response: await requestScans(this.frameCount), isShortened: false };
+    } catch (error) {
+      if (this.frameCount <= BASE_FRAME_COUNT) throw error;
+      return { response: await requestScans(BASE_FRAME_COUNT), isShortened: true };
+    }
+  }
+
+  private sendRequest<Body>(url: string, params: object, requiresTier = false) {
+    const { signal } = this.controller;
+    return this.api.get<Body>({ url, params: { ...this.selection, ...params }, requiresTier, signal });
+  }
+
+  private storeScans(scans: Scan[], isComplete: boolean): void {
+    this.store.dispatch(addScans({ key: getLoopKey(this.selection), scans, isComplete }));
+  }
+}
+
+/** A change of any field starts a new poll at once. */
+const selectPollInput = (state: RootState) => ({
+  selection: selectLoopSelection(state),
+  frameCount: selectFrameCount(state),
+  isForeground: selectIsForeground(state),
+  isConnected: selectIsConnected(state),
+  retryCount: state.radar.retryCount,
+});
+
+export function startScanPolling(store: AppStore, api: ApiClient): Unsubscribe {
+  return watchState(store, selectPollInput, ({ selection, frameCount, isForeground }) => {
+    if (!selection || !isForeground) return;
+    const poller = new LoopPoller(store, api, selection, frameCount);
+    void poller.poll();
+    return () => poller.stop();
+  });
+}

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Insets } from '@/core/geo/camera';
+import { useAppSelector } from '@/state/hooks';
+import { selectInspectedPosition } from '@/state/map';
+import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
+
+import { AlertBanners, AlertCountButton } from '../alerts/slots';
+import { FeatureStatusChips } from '../features/slots';
+import { GridStatusChips } from '../grids/slots';
+import { InspectorPanel } from '../inspector/InspectorPanel';
+import { LocateButton, LocationBanners } from '../location/slots';
+import { RadarBanner } from '../radar/RadarBanner';
+import { PickRadarHint } from '../sites/slots';
+import { ControlPanel } from './ControlPanel';
+import { SiteHeader } from './SiteHeader';
+
+/** Banners at the top, then the layer chips and the locate button at the bottom of the visible map. */
+function MapOverlays({ isInspecting }: { isInspecting: boolean }) {
+  return (
+    <View style={styles.overlays}>
+      <View style={styles.banners}>
+        <AlertBanners />
+        <RadarBanner />
+        <LocationBanners />
+        <PickRadarHint />
+      </View>
+      {!isInspecting && (
+        <View style={styles.footer}>
+          <View style={styles.chips}>
+            <GridStatusChips />
+            <FeatureStatusChips />
+          </View>
+          <LocateButton />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Everything over the map. In a wide layout, the header and the panel share a column at the side. */
+export function HomeControls({ isWide, margins }: { isWide: boolean; margins: Insets }) {
+  const isInspecting = useAppSelector((state) => selectInspectedPosition(state) !== null);
+  const overlays = <MapOverlays isInspecting={isInspecting} />;
+  return (
+    <View style={[styles.controls, margins]}>
+      <View style={[styles.column, isWide ? styles.dock : styles.fullWidth]}>
+        <View style={styles.header}>
+          <SiteHeader />
+          <AlertCountButton />
+        </View>
+        {!isWide && overlays}
+        {isInspecting ? <InspectorPanel /> : <ControlPanel />}
+      </View>
+      {isWide && overlays}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+  column: { justifyContent: 'space-between', gap: SPACING.sm, pointerEvents: 'box-none' },
+  dock: { width: DOCK_WIDTH, maxWidth: '60%' },
+  fullWidth: { flex: 1 },
+  header: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+  overlays: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
+  banners: { width: '100%', maxWidth: 460, gap: SPACING.sm, pointerEvents: 'box-none' },
+  footer: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACING.xs + 2,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+
+import { RADIUS } from '@/theme/tokens';
+
+import { FloatingSurface } from '../primitives/FloatingSurface';
+
+interface MapPanelProps extends ViewProps {
+  /** Stays in place while the content scrolls. */
+  control?: ReactNode;
+}
+
+/** The panel at the bottom or side of the map. Its content scrolls when the screen is too short for it. */
+export function MapPanel({ children, control, style, ...props }: MapPanelProps) {
+  return (
+    <FloatingSurface style={[styles.panel, style]} {...props}>
+      <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
+        {children}
+      </ScrollView>
+      {control}
+    </FloatingSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, borderRadius: RADIUS.card },
+  scrollView: { flexGrow: 0, borderRadius: RADIUS.card },
+});

@@ -1,0 +1,92 @@
+import { useFocusEffect } from 'expo-router';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useCallback, useState } from 'react';
+import { BackHandler, type LayoutRectangle, StyleSheet, View } from 'react-native';
+
+import { getBearingDeg, getDistanceM, type LatLon } from '@/core/geo/greatCircle';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectInspectedPosition, setInspectedPosition } from '@/state/map';
+import { selectDisplayedScan } from '@/state/radar/selectors';
+import { selectSite } from '@/state/sites/slice';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+
+import { CoveringAlerts } from '../alerts/slots';
+import { FeatureReadouts } from '../features/slots';
+import { GridReadouts } from '../grids/slots';
+import { MapPanel } from '../home/MapPanel';
+import { IconButton } from '../primitives/IconButton';
+import { useIsWideLayout } from '../primitives/useIsWideLayout';
+import { ProductCaption } from '../radar/ProductCaption';
+import { BeamStats } from './BeamStats';
+import { GateNotice, GateValue } from './GateValue';
+import { MomentStats } from './MomentStats';
+import { useRevealPosition } from './useRevealPosition';
+
+function RadarReadouts({ position }: { position: LatLon }) {
+  const site = useAppSelector(selectSite);
+  const scan = useAppSelector(selectDisplayedScan);
+  const polar = site && {
+    bearingDeg: getBearingDeg(site, position),
+    groundRangeM: getDistanceM(site, position),
+  };
+  return (
+    <>
+      <View accessible testID="inspector-value" style={styles.headline}>
+        <ProductCaption />
+        {scan && polar ? <GateValue scan={scan} position={polar} /> : <GateNotice text="No radar data" />}
+      </View>
+      {site && polar && <BeamStats site={site} position={polar} />}
+      {scan && polar && <MomentStats scan={scan} position={polar} />}
+    </>
+  );
+}
+
+/** Everything that is known at the inspected position. */
+export function InspectorPanel() {
+  const dispatch = useAppDispatch();
+  const position = useAppSelector(selectInspectedPosition);
+  const isWide = useIsWideLayout();
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const closeInspector = useCallback(() => {
+    dispatch(setInspectedPosition(null));
+    return true;
+  }, [dispatch]);
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', closeInspector);
+      return () => subscription.remove();
+    }, [closeInspector]),
+  );
+  useRevealPosition(position, layout);
+  if (!position) return null;
+  return (
+    <MapPanel
+      testID="inspector"
+      style={!isWide && styles.bottomPanel}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      control={
+        <IconButton
+          variant="muted"
+          icon={XIcon}
+          label="Close Inspector"
+          onPress={closeInspector}
+          style={styles.close}
+        />
+      }
+    >
+      <View style={styles.content}>
+        <RadarReadouts position={position} />
+        <CoveringAlerts position={position} />
+        <GridReadouts position={position} />
+        <FeatureReadouts position={position} />
+      </View>
+    </MapPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomPanel: { maxHeight: '54%' },
+  content: { gap: SPACING.sm + 2, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md + 2 },
+  headline: { marginRight: MIN_TOUCH_SIZE, marginBottom: -SPACING.xs },
+  close: { position: 'absolute', top: SPACING.md + 2, right: SPACING.md + 2 },
+});

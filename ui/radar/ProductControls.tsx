@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { AngleIcon } from 'phosphor-react-native/src/icons/Angle';
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { formatTilt, PRODUCTS } from '@/core/radar/products';
+import { MISSING_VALUE } from '@/core/units';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import {
+  selectPreviousProductCode,
+  selectProductCode,
+  selectProductLabel,
+  selectTilt,
+} from '@/state/radar/selectors';
+import { setProduct } from '@/state/radar/slice';
+import { selectUnits } from '@/state/settings';
+import { SPACING } from '@/theme/tokens';
+
+import { Chip } from '../primitives/Chip';
+import { ColorLegend } from '../primitives/ColorLegend';
+
+/** The padding, icons and spacing of the three chips. */
+const CHIP_CHROME_WIDTH = 144;
+const MEAN_CHARACTER_WIDTH = 6.9;
+
+const openProductPicker = () => router.push('/products');
+
+/** The product, the last-used product and the tilt, above the legend. */
+export function ProductControls() {
+  const dispatch = useAppDispatch();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const { palette, quantity } = PRODUCTS[useAppSelector(selectProductCode)];
+  const label = useAppSelector(selectProductLabel);
+  const previousCode = useAppSelector(selectPreviousProductCode);
+  const tilt = useAppSelector(selectTilt);
+  const units = useAppSelector(selectUnits);
+  const tiltLabel = tilt === null ? MISSING_VALUE : formatTilt(tilt);
+  const previous = PRODUCTS[previousCode];
+  const textWidth = (label + previous.shortName + tiltLabel).length * MEAN_CHARACTER_WIDTH * fontScale;
+  return (
+    <View style={styles.controls} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={styles.chips}>
+        <Chip
+          isSelected
+          label={label}
+          aria-label={`Product: ${label}`}
+          trailingIcon={CaretDownIcon}
+          onPress={openProductPicker}
+          style={[styles.product, fontScale <= 1.3 && styles.unwrapped]}
+        />
+        <Chip
+          label={CHIP_CHROME_WIDTH + textWidth <= width ? previous.shortName : previousCode}
+          aria-label={`Switch to ${previous.name}`}
+          onPress={() => dispatch(setProduct(previousCode))}
+        />
+        <Chip
+          icon={AngleIcon}
+          label={tiltLabel}
+          aria-label={`Tilt: ${tiltLabel}`}
+          onPress={openProductPicker}
+        />
+      </View>
+      <ColorLegend stops={palette.stops} range={palette.legendRange} unit={quantity[units]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.sm + 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  product: { flexGrow: 1, flexShrink: 1 },
+  unwrapped: { flexBasis: 0 },
+});

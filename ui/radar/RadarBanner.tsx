@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+
+import { PRODUCTS } from '@/core/radar/products';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectDisplayedScan, selectProductCode, selectRadarProblem } from '@/state/radar/selectors';
+import { retryRadar } from '@/state/radar/slice';
+import { selectSite } from '@/state/sites/slice';
+
+import { Banner } from '../primitives/Banner';
+
+/** Says why the radar is not current, and what to do about it. */
+export function RadarBanner() {
+  const dispatch = useAppDispatch();
+  const site = useAppSelector(selectSite);
+  const problem = useAppSelector(selectRadarProblem);
+  const product = PRODUCTS[useAppSelector(selectProductCode)];
+  const hasFrame = useAppSelector((state) => selectDisplayedScan(state) !== undefined);
+  if (!site || !problem) return null;
+  if (problem === 'noRecentData') {
+    return (
+      <Banner
+        icon={BroadcastIcon}
+        title={`No recent data from ${site.id}`}
+        message="The radar may be down. Try one nearby."
+        action={{ label: 'Radars', onPress: () => router.push('/sites') }}
+      />
+    );
+  }
+  if (problem === 'missingProduct') {
+    return (
+      <Banner
+        icon={ProhibitIcon}
+        title={`${site.id} has no ${product.name.toLowerCase()}`}
+        message="Choose another product or radar."
+        action={{ label: 'Products', onPress: () => router.push('/products') }}
+      />
+    );
+  }
+  const cause = problem === 'offline' ? 'No connection.' : 'Radar service is down.';
+  return (
+    <Banner
+      icon={CloudSlashIcon}
+      title="Offline"
+      message={`${cause} ${hasFrame ? 'Showing saved frames.' : 'No saved frames.'}`}
+      action={{ label: 'Retry', onPress: () => dispatch(retryRadar()) }}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { createColorLookup } from '@/core/palettes/colorScale';
+import type { RadarPalette } from '@/core/radar/palettes';
+import type { DecodedScan, ScanGeometry } from '@/core/radar/scan';
+import { createRowLookup, createWedgeRows, getStartAzimuthDeg, getWedges } from '@/core/radar/wedges';
+
+import { createCodeImage, createLookupImage } from '../map/codeImages';
+
+const NO_DATA_COLOR = '#00000000';
+
+/** The textures of one sweep. It keeps no JavaScript copy of the gates. */
+export class RadarFrame {
+  readonly geometry: ScanGeometry;
+  readonly startAzimuthDeg: number;
+  readonly rowCount: number;
+  readonly byteCount: number;
+  readonly codeImage: SkImage;
+  readonly rowLookupImage: SkImage;
+  private readonly valueTable: Float32Array;
+  private readonly paletteImages = new Map<RadarPalette, SkImage>();
+
+  constructor(scan: DecodedScan) {
+    const { codes, azimuthsDeg, valueTable, ...geometry } = scan;
+    const wedges = getWedges(scan);
+    const [rows, rowLookup] = [createWedgeRows(scan, wedges), createRowLookup(wedges)];
+    this.geometry = geometry;
+    this.valueTable = valueTable;
+    this.startAzimuthDeg = getStartAzimuthDeg(wedges);
+    this.rowCount = wedges.length;
+    this.byteCount = rows.length + rowLookup.length;
+    this.codeImage = createCodeImage(rows, scan.gateCount, wedges.length);
+    this.rowLookupImage = createCodeImage(rowLookup, rowLookup.length / 2, 2);
+  }
+
+  /** Each sweep has its own value table, and so its own colour for each code. */
+  getPaletteImage(palette: RadarPalette): SkImage {
+    const image =
+      this.paletteImages.get(palette) ??
+      createLookupImage(
+        createColorLookup(palette.stops, this.valueTable, [NO_DATA_COLOR, palette.rangeFoldedColor]),
+      );
+    this.paletteImages.set(palette, image);
+    return image;
+  }
+
+  dispose(): void {
+    for (const image of [this.codeImage, this.rowLookupImage, ...this.paletteImages.values()])
+      image.dispose();
+  }
+}
