@@ -1,7 +1,7 @@
 """The stations and their launch times, cached in Redis."""
 
 from collections.abc import Callable
-from datetime import UTC, datetime, time, timedelta
+from datetime import datetime, timedelta
 from typing import cast
 
 from pydantic import TypeAdapter
@@ -12,6 +12,7 @@ from couplet.errors import NotFoundError
 from couplet.soundings.schemas import SoundingStation, SoundingTimes
 
 FIRST_YEAR = 1947
+NEWEST_SEARCH_YEAR_COUNT = 3
 RECENT_LISTING_TTL = timedelta(minutes=5)
 STABLE_LISTING_TTL = timedelta(days=1)
 TIME_WINDOW_RADIUS = timedelta(days=7)
@@ -60,6 +61,8 @@ def get_year_times(context: Context, station_id: str, year: int) -> list[datetim
         return []
 
     def fetch_json() -> bytes:
+        # An unknown station causes no upstream request.
+        get_station(context, station_id)
         return TIMES_ADAPTER.dump_json(context.sources.soundings.provider.fetch_times(station_id, year))
 
     ttl = RECENT_LISTING_TTL if year == now.year else STABLE_LISTING_TTL
@@ -68,13 +71,21 @@ def get_year_times(context: Context, station_id: str, year: int) -> list[datetim
     )
 
 
+def find_newest_times(context: Context, station_id: str) -> list[datetime]:
+    """Return the launches of the station's last year with data, newest first."""
+    latest_time = context.get_time() + RELEASE_LEAD
+    last_year = (get_station(context, station_id).last_launch_date or context.get_time()).year
+    for year in range(last_year, last_year - NEWEST_SEARCH_YEAR_COUNT, -1):
+        times = get_year_times(context, station_id, year)
+        if released_times := [time for time in times if time <= latest_time]:
+            return sorted(released_times, reverse=True)
+    return []
+
+
 def get_times(context: Context, station_id: str, center_time: datetime | None) -> SoundingTimes:
-    """List the launches around `center_time`, which defaults to the station's last day of operation."""
-    station = get_station(context, station_id)
+    """List the launches around `center_time`, which defaults to the newest launch."""
     now = context.get_time()
-    if center_time is None and station.last_launch_date:
-        center_time = datetime.combine(station.last_launch_date, time(), UTC)
-    center_time = min(center_time or now, now)
+    center_time = min(center_time or max(find_newest_times(context, station_id), default=now), now)
     start_time = center_time - TIME_WINDOW_RADIUS
     end_time = min(center_time + TIME_WINDOW_RADIUS, now + RELEASE_LEAD)
     times = {

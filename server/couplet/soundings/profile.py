@@ -57,7 +57,7 @@ def drop_levels_below_ground(table: Floats) -> Floats:
     # Some reports add a wind level a few meters below the surface observation.
     temperature_hpa = table[np.isfinite(table[:, 2]), 0]
     if len(temperature_hpa) and table[0, 0] - temperature_hpa[0] <= SURFACE_TOLERANCE_HPA:
-        return table[table[:, 0] <= temperature_hpa[0]]
+        table = table[table[:, 0] <= temperature_hpa[0]]
     return table
 
 

@@ -13,9 +13,9 @@ from couplet.soundings.catalog import (
     FIRST_YEAR,
     RECENT_LISTING_TTL,
     RELEASE_LEAD,
+    find_newest_times,
     get_cache_key,
     get_station,
-    get_times,
 )
 from couplet.upstream.http import MEBIBYTE
 
@@ -61,8 +61,7 @@ def get_body(context: Context, station_id: str, time: datetime) -> bytes:
 
 
 def get_newest_body(context: Context, station_id: str) -> bytes:
-    listing = get_times(context, station_id, None)
-    for time in listing.times[:NEWEST_ATTEMPT_COUNT]:
+    for time in find_newest_times(context, station_id)[:NEWEST_ATTEMPT_COUNT]:
         with suppress(NotFoundError):
             return get_body(context, station_id, time)
-    raise NotFoundError(f"station {station_id} has no sounding since {listing.start_time.isoformat()}")
+    raise NotFoundError(f"station {station_id} has no recent sounding")

@@ -30,7 +30,8 @@ HODOGRAPH = np.array(
 
 def create_noise(generator: np.random.Generator, amplitude: float) -> Floats:
     noise: Floats = gaussian_filter1d(generator.normal(0, 2 * amplitude, len(HEIGHTS_AGL_M)), 1.1)
-    return noise * np.clip(HEIGHTS_AGL_M / 2500, 0, 1)
+    noise *= np.clip(HEIGHTS_AGL_M / 2500, 0, 1)
+    return noise
 
 
 def create_temperatures(

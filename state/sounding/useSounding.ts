@@ -1,0 +1,108 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useMemo } from 'react';
+
+import { createLaunchSlots, findAdjacentTimes, type LaunchSlot } from '@/core/sounding/launches';
+import { DAY_MS, MINUTE_MS } from '@/core/time';
+import type { ApiFailure } from '@/services/api/failure';
+
+import { getQueryFailure } from '../api';
+import { useAppDispatch, useAppSelector } from '../hooks';
+import {
+  type Sounding,
+  useGetSoundingQuery,
+  useListSoundingStationsQuery,
+  useListSoundingTimesQuery,
+} from './endpoints';
+import { selectSoundingState, selectStationId, updateSoundingState } from './slice';
+
+const POLLING = {
+  pollingInterval: 5 * MINUTE_MS,
+  skipPollingIfUnfocused: true,
+  refetchOnMountOrArgChange: 60,
+};
+// A listing spans 7 days each way, so one request serves every time in a block of this length.
+const LISTING_BLOCK_MS = 4 * DAY_MS;
+
+export interface SoundingResult {
+  stationId: string | null;
+  /** With a `failure`, this is a stored copy. */
+  sounding: Sounding | null;
+  /** The sounding that was on screen before the one that is loading. */
+  outgoingSounding: Sounding | null;
+  failure: ApiFailure | null;
+  isLoading: boolean;
+  retry: () => void;
+}
+
+/** Loads the selected station's launch at `timeMs`, or its newest, and stores it for offline use. */
+export function useSounding(timeMs: number | null): SoundingResult {
+  const dispatch = useAppDispatch();
+  const { chosenStationId, lastViewed } = useAppSelector(selectSoundingState);
+  const stationId = useAppSelector(selectStationId);
+  const stationsQuery = useListSoundingStationsQuery();
+  const query = useGetSoundingQuery(
+    stationId ? { stationId, timeMs } : skipToken,
+    timeMs === null ? POLLING : {},
+  );
+  const { currentData } = query;
+  useEffect(() => {
+    if (currentData) dispatch(updateSoundingState({ lastViewed: currentData }));
+  }, [currentData, dispatch]);
+
+  const activeQuery = stationId ? query : stationsQuery;
+  const failure = getQueryFailure(activeQuery.error);
+  const canUseLastViewed =
+    lastViewed !== null &&
+    (failure?.kind === 'offline' || failure?.kind === 'unavailable') &&
+    (chosenStationId === null || chosenStationId === lastViewed.stationId) &&
+    (timeMs === null || timeMs === Date.parse(lastViewed.time));
+  const sounding = currentData ?? (canUseLastViewed ? lastViewed : null);
+  const isLoading = !sounding && activeQuery.isFetching;
+  return {
+    stationId: sounding?.stationId ?? stationId,
+    sounding,
+    outgoingSounding: isLoading ? (query.data ?? null) : null,
+    failure,
+    isLoading,
+    retry: () => void activeQuery.refetch(),
+  };
+}
+
+export interface LaunchSlotsResult {
+  /** Null until the listing has arrived. */
+  slots: LaunchSlot[] | null;
+  failure: ApiFailure | null;
+  retry: () => void;
+}
+
+/** The launches and gaps around `timeMs`, or the newest ones. */
+export function useLaunchSlots(stationId: string | null, timeMs: number | null): LaunchSlotsResult {
+  const centerMs = timeMs === null ? null : Math.floor(timeMs / LISTING_BLOCK_MS) * LISTING_BLOCK_MS;
+  const query = useListSoundingTimesQuery(stationId ? { stationId, timeMs: centerMs } : skipToken, POLLING);
+  const { data, currentData } = query;
+  // The last listing overlaps the next one, which keeps the stepper usable while that loads.
+  const overlaps =
+    data?.stationId === stationId &&
+    timeMs !== null &&
+    timeMs > Date.parse(data.startTime) &&
+    timeMs < Date.parse(data.endTime);
+  const listing = currentData ?? (overlaps ? data : undefined);
+  const slots = useMemo(() => (listing ? createLaunchSlots(listing) : null), [listing]);
+  return { slots, failure: getQueryFailure(query.error), retry: () => void query.refetch() };
+}
+
+export interface PreviousLaunch {
+  timeMs: number | null;
+  /** Null unless the comparison is on and the launch has loaded. */
+  sounding: Sounding | null;
+  hasFailed: boolean;
+}
+
+export function usePreviousLaunch({ stationId, time }: Sounding, slots: LaunchSlot[] | null): PreviousLaunch {
+  const { isComparing } = useAppSelector(selectSoundingState);
+  const launches = slots?.filter((slot) => slot.isAvailable) ?? [];
+  const timeMs = findAdjacentTimes(launches, Date.parse(time)).earlierMs;
+  const isRequested = isComparing && timeMs !== null;
+  const { currentData, isError } = useGetSoundingQuery(isRequested ? { stationId, timeMs } : skipToken);
+  return { timeMs, sounding: isRequested ? (currentData ?? null) : null, hasFailed: isError };
+}

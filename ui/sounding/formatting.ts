@@ -1,0 +1,38 @@
+import { getCompassPoint } from '@/core/geo/greatCircle';
+import { formatLaunchHour } from '@/core/sounding/launches';
+import { getDirectionDeg, getSpeedMps, type Wind } from '@/core/sounding/profile';
+import { formatTime } from '@/core/time';
+import { type FormattedValue, formatValue, MISSING_VALUE, QUANTITIES, type UnitSystem } from '@/core/units';
+import type { ParcelKind, SoundingIndices, SoundingStation } from '@/state/sounding/endpoints';
+
+const CALM_SPEED_MPS = 0.25;
+
+export const PARCEL_NAMES: Record<ParcelKind, string> = {
+  surfaceBased: 'Surface',
+  mixedLayer: 'Mixed layer',
+  mostUnstable: 'Most unstable',
+};
+
+export function getMotion(
+  indices: SoundingIndices,
+  name: 'rightMover' | 'leftMover' | 'meanWind',
+): Wind | null {
+  const [uMps, vMps] = [indices[`${name}UMps`], indices[`${name}VMps`]];
+  return uMps === null || vMps === null ? null : { uMps, vMps };
+}
+
+/** The compass point that the wind blows from, and its speed. */
+export function formatWind(wind: Wind | null | undefined, units: UnitSystem): FormattedValue {
+  if (!wind) return { value: MISSING_VALUE, unit: '' };
+  if (getSpeedMps(wind) < CALM_SPEED_MPS) return { value: 'Calm', unit: '' };
+  const { value, unit } = formatValue(getSpeedMps(wind), { ...QUANTITIES.speed[units], decimalCount: 0 });
+  return { value: `${getCompassPoint(getDirectionDeg(wind))} ${value}`, unit };
+}
+
+export function formatLaunchTime(timeMs: number): string {
+  return `${formatLaunchHour(timeMs)} ${formatTime(timeMs, 'utc', 'date')}`;
+}
+
+export function formatStationName({ name, state }: SoundingStation): string {
+  return state ? `${name}, ${state}` : name;
+}

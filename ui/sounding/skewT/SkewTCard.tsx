@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatLaunchHour } from '@/core/sounding/launches';
+import { useAppSelector } from '@/state/hooks';
+import { selectUnits } from '@/state/settings';
+import { SPACING } from '@/theme/tokens';
+
+import { Card } from '../../primitives/Card';
+import { ChartFrame } from '../chart/ChartFrame';
+import { Legend, type LegendItem } from '../chart/Legend';
+import { SkewTReadout } from '../CursorReadouts';
+import { describeThermodynamics } from '../summaries';
+import { SkewT, type SkewTProps } from './SkewT';
+
+const LEGEND: LegendItem[] = [
+  { label: 'Temperature', color: 'temperature', shape: 'line' },
+  { label: 'Dewpoint', color: 'dewpoint', shape: 'line' },
+  { label: 'Parcel', color: 'text', shape: 'dashes' },
+  { label: 'Virtual temp.', color: 'temperature', shape: 'dashes' },
+  { label: 'CAPE', color: 'cape', shape: 'area' },
+  { label: 'CIN', color: 'cin', shape: 'area' },
+  { label: 'Hail growth', color: 'hailKey', shape: 'area' },
+];
+
+export function SkewTCard(props: SkewTProps) {
+  const units = useAppSelector(selectUnits);
+  const { sounding, previous, parcelKind, cursor } = props;
+  const previousItems: LegendItem[] = previous
+    ? [
+        {
+          label: `Previous, ${formatLaunchHour(Date.parse(previous.time))}`,
+          color: 'temperature',
+          shape: 'faintLine',
+        },
+      ]
+    : [];
+  return (
+    <Card>
+      <SkewTReadout cursor={cursor} />
+      <View style={styles.chart}>
+        <ChartFrame
+          heightRatio={1.16}
+          testID="skew-t"
+          summary={describeThermodynamics(sounding, parcelKind, units)}
+        >
+          {(size) => <SkewT size={size} {...props} />}
+        </ChartFrame>
+      </View>
+      <Legend items={[...LEGEND, ...previousItems]} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { marginHorizontal: -SPACING.sm } });
