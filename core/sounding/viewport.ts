@@ -64,18 +64,16 @@ export function thinByScale<Item extends { y: number }>(
   return kept;
 }
 
-/** Gives each item the first column in which it keeps `spacing` from the earlier items. */
-export function assignColumns<Item extends { y: number }>(
+/** Moves each label up until it keeps `spacing` from the one below. */
+export function stackLabels<Item extends { y: number }>(
   items: Item[],
   spacing: number,
-): (Item & { column: number })[] {
-  const assigned: (Item & { column: number })[] = [];
-  for (const item of items) {
-    const neighbors = assigned.filter((other) => Math.abs(other.y - item.y) < spacing);
-    const occupiedColumns = new Set(neighbors.map((other) => other.column));
-    let column = 0;
-    while (occupiedColumns.has(column)) column += 1;
-    assigned.push({ ...item, column });
-  }
-  return assigned;
+): (Item & { labelOffset: number })[] {
+  let labelY = Infinity;
+  return [...items]
+    .sort((first, second) => second.y - first.y)
+    .map((item) => {
+      labelY = Math.min(item.y, labelY - spacing);
+      return { ...item, labelOffset: labelY - item.y };
+    });
 }

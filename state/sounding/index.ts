@@ -1,10 +1,6 @@
 import type { Storage } from 'redux-persist';
 
-import type { Services } from '@/services/types';
-
 import { persistSlice } from '../persistence';
-import type { AppStore } from '../store';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 import { soundingSlice } from './slice';
 
 export function createSoundingReducers(storage: Storage) {
@@ -14,8 +10,4 @@ export function createSoundingReducers(storage: Storage) {
       keys: ['stations', 'chosenStationId', 'parcelKind', 'isComparing', 'lastViewed'],
     }),
   };
-}
-
-export function startSoundingEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return combineSubscriptions();
 }

@@ -61,3 +61,9 @@ defineScene('sounding-error', async (app) => {
 defineScene('sounding-locked', async (app) => {
   await app.launch({ tier: 1, path: '/sounding' });
 });
+
+defineScene('sounding-stations', async (app) => {
+  await openSounding(app);
+  await app.pressButton(/^Station KOUN/);
+  await app.page.getByText('Fort Worth').first().waitFor();
+});

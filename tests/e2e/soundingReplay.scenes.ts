@@ -12,5 +12,12 @@ defineScene('sounding-norman-1999', async (app) => {
 defineScene('sounding-norman-1999-hodograph', async (app) => {
   await openSounding(app);
   await chooseLaunch(app, '1999-05-04', '00Z');
-  await app.page.getByRole('heading', { name: 'Storm motion' }).scrollIntoViewIfNeeded();
+  await app.page.getByTestId('hodograph').evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
+});
+
+defineScene('sounding-norman-1999-zoomed', async (app) => {
+  await openSounding(app);
+  await chooseLaunch(app, '1999-05-04', '00Z');
+  await app.pressButton('Zoom to the lowest levels');
+  await app.page.getByTestId('skew-t').tap({ position: { x: 150, y: 270 } });
 });

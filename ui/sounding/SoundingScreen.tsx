@@ -1,105 +1,86 @@
 import { router } from 'expo-router';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector } from '@/state/hooks';
 import { selectStations } from '@/state/sounding/slice';
 import { useLaunchSlots, useSounding } from '@/state/sounding/useSounding';
-import { useColors } from '@/theme/ThemeContext';
+import { createThemedStyles } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
-import { Card } from '../primitives/Card';
 import { Chip } from '../primitives/Chip';
 import { Page } from '../primitives/Page';
-import { StateView } from '../primitives/StateView';
 import { formatStationName } from './formatting';
-import { SoundingDetails } from './SoundingDetails';
-import { FailureView, GapView, StoredCopyBanner } from './SoundingStates';
+import { LaunchPicker } from './LaunchPicker';
+import { SoundingBody } from './SoundingBody';
 import { TimeStepper } from './TimeStepper';
+
+// The width, at the standard text size, from which the title bar has room for the stepper.
+const MIN_INLINE_STEPPER_WIDTH = 720;
 
 const openStationPicker = () => router.push('/sounding/stations');
 
 export function SoundingScreen() {
-  const colors = useColors();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const [selectedTimeMs, setSelectedTimeMs] = useState<number | null>(null);
-  const { stationId, sounding, outgoingSounding, failure, isLoading, retry } = useSounding(selectedTimeMs);
-  const timeMs = sounding ? Date.parse(sounding.time) : selectedTimeMs;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const result = useSounding(selectedTimeMs);
+  const { stationId, sounding } = result;
   const { slots } = useLaunchSlots(stationId, selectedTimeMs);
   const station = useAppSelector(selectStations).find(({ id }) => id === stationId);
-  const visibleSounding = sounding ?? outgoingSounding;
-
-  const renderState = () => {
-    if (isLoading) return <StateView title="Loading the sounding" />;
-    if (failure?.kind === 'gap' && stationId) {
-      return (
-        <GapView
+  const timeMs = sounding ? Date.parse(sounding.time) : selectedTimeMs;
+  const isStepperInline = width / fontScale >= MIN_INLINE_STEPPER_WIDTH;
+  const selectTime = (value: number | null) => {
+    setIsPickerOpen(false);
+    setSelectedTimeMs(value);
+  };
+  const stepper = stationId && (
+    <TimeStepper
+      timeMs={timeMs}
+      slots={slots}
+      onOpenPicker={() => setIsPickerOpen(true)}
+      onChange={selectTime}
+    />
+  );
+  const controls = stationId && (
+    <>
+      {isStepperInline && stepper}
+      <Chip
+        icon={MapPinIcon}
+        label={stationId}
+        aria-label={`Station ${stationId}, choose another`}
+        onPress={openStationPicker}
+        style={styles.station}
+      />
+    </>
+  );
+  return (
+    <Page title="Sounding" subtitle={station && formatStationName(station)} trailing={controls}>
+      <View style={styles.stack}>
+        {!isStepperInline && stepper}
+        {stationId && isPickerOpen && (
+          <LaunchPicker
+            stationId={stationId}
+            timeMs={timeMs}
+            onChange={selectTime}
+            onClose={() => setIsPickerOpen(false)}
+          />
+        )}
+        <SoundingBody
+          result={result}
           timeMs={timeMs}
           slots={slots}
-          onSelectTime={setSelectedTimeMs}
+          onSelectTime={selectTime}
           onChooseStation={openStationPicker}
         />
-      );
-    }
-    if (failure) return <FailureView failure={failure} onRetry={retry} subject="this sounding" />;
-    const action = { label: 'Choose a station', onPress: openStationPicker };
-    return (
-      <StateView
-        icon={MapPinIcon}
-        title="No station yet"
-        message="Choose one, or pick a radar to get the nearest."
-        action={action}
-      />
-    );
-  };
-
-  return (
-    <Page
-      title="Sounding"
-      subtitle={station && formatStationName(station)}
-      trailing={
-        stationId && (
-          <Chip
-            icon={MapPinIcon}
-            label={stationId}
-            aria-label={`Station ${stationId}, choose another`}
-            onPress={openStationPicker}
-            style={{ backgroundColor: colors.surface }}
-          />
-        )
-      }
-    >
-      <View style={styles.stack}>
-        {stationId && (
-          <TimeStepper stationId={stationId} timeMs={timeMs} slots={slots} onChange={setSelectedTimeMs} />
-        )}
-        {sounding && failure && <StoredCopyBanner failure={failure} onRetry={retry} />}
-        {visibleSounding ? (
-          <View aria-busy={isLoading}>
-            <View style={[styles.details, isLoading && styles.outgoing]}>
-              <SoundingDetails sounding={visibleSounding} slots={slots} />
-            </View>
-            {isLoading && (
-              <ActivityIndicator
-                aria-label="Loading the sounding"
-                size="large"
-                color={colors.accent}
-                style={styles.spinner}
-              />
-            )}
-          </View>
-        ) : (
-          <Card>{renderState()}</Card>
-        )}
       </View>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   stack: { gap: SPACING.md },
-  details: { gap: SPACING.lg },
-  // The charts stay in position during a step, so that the change between two launches is easy to see.
-  outgoing: { opacity: 0.35 },
-  spinner: { position: 'absolute', top: 160, alignSelf: 'center' },
-});
+  station: { backgroundColor: colors.surface },
+}));

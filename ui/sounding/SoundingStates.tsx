@@ -41,7 +41,7 @@ export function FailureView({ failure, onRetry, subject }: FailureProps & { subj
   );
 }
 
-interface GapViewProps {
+export interface GapViewProps {
   timeMs: number | null;
   slots: LaunchSlot[] | null;
   onSelectTime: (timeMs: number) => void;

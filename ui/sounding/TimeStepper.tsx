@@ -1,7 +1,7 @@
+import type { Icon } from 'phosphor-react-native';
+import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { findAdjacentTimes, isRoutineTime, type LaunchSlot } from '@/core/sounding/launches';
@@ -17,11 +17,11 @@ import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { formatLaunchTime } from './formatting';
-import { LaunchPicker } from './LaunchPicker';
 
 const MAX_SHOWN_AGE_MS = 30 * DAY_MS;
 
 function LaunchCaption({ timeMs }: { timeMs: number }) {
+  const styles = useStyles();
   const timeDisplay = useAppSelector(selectTimeDisplay);
   const age = useAppSelector((state) => {
     const nowMs = selectNow(state);
@@ -34,78 +34,71 @@ function LaunchCaption({ timeMs }: { timeMs: number }) {
     age,
   ];
   return (
-    <Text variant="caption" color="textSecondary">
+    <Text variant="caption" color="textSecondary" style={styles.centered}>
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );
 }
 
 interface TimeStepperProps {
-  stationId: string;
   /** Null while the newest launch is unknown. */
   timeMs: number | null;
   slots: LaunchSlot[] | null;
-  /** Null selects the newest launch. */
+  onOpenPicker: () => void;
   onChange: (timeMs: number | null) => void;
 }
 
-export function TimeStepper({ stationId, timeMs, slots, onChange }: TimeStepperProps) {
+export function TimeStepper({ timeMs, slots, onOpenPicker, onChange }: TimeStepperProps) {
   const styles = useStyles();
-  const [isPicking, setIsPicking] = useState(false);
   const { earlierMs, laterMs } = findAdjacentTimes(slots ?? [], timeMs ?? Infinity);
-  const title = timeMs === null ? 'Newest launch' : formatLaunchTime(timeMs);
-  const selectTime = (value: number | null) => {
-    setIsPicking(false);
-    onChange(value);
-  };
+  const renderStep = (icon: Icon, label: string, targetMs: number | null) => (
+    <IconButton
+      hasHaptic
+      variant="muted"
+      icon={icon}
+      label={label}
+      disabled={targetMs === null}
+      onPress={() => onChange(targetMs)}
+    />
+  );
   return (
     <View style={styles.stepper}>
-      <View style={styles.row}>
-        <IconButton
-          hasHaptic
-          icon={CaretLeftIcon}
-          label="Earlier launch"
-          disabled={earlierMs === null}
-          onPress={() => selectTime(earlierMs)}
-        />
-        <Touchable
-          testID="launch-time"
-          aria-expanded={isPicking}
-          accessibilityHint="Chooses a date"
-          onPress={() => setIsPicking(!isPicking)}
-          style={styles.pill}
-        >
-          <View style={styles.text}>
-            <Text variant="bodyStrong">{title}</Text>
-            {timeMs !== null && <LaunchCaption timeMs={timeMs} />}
-          </View>
-          <Glyph icon={CalendarBlankIcon} size={20} color="accent" weight={isPicking ? 'fill' : 'regular'} />
-        </Touchable>
-        <IconButton
-          hasHaptic
-          icon={CaretRightIcon}
-          label="Later launch"
-          disabled={laterMs === null}
-          onPress={() => selectTime(laterMs)}
-        />
-      </View>
-      {isPicking && <LaunchPicker stationId={stationId} timeMs={timeMs} onChange={selectTime} />}
+      {renderStep(ArrowLeftIcon, 'Earlier launch', earlierMs)}
+      <Touchable
+        testID="launch-time"
+        accessibilityHint="Chooses a date"
+        onPress={onOpenPicker}
+        style={styles.time}
+      >
+        <View style={styles.title}>
+          <Glyph icon={CalendarBlankIcon} size={16} color="accent" />
+          <Text variant="bodyStrong" style={styles.centered}>
+            {timeMs === null ? 'Newest launch' : formatLaunchTime(timeMs)}
+          </Text>
+        </View>
+        {timeMs !== null && <LaunchCaption timeMs={timeMs} />}
+      </Touchable>
+      {renderStep(ArrowRightIcon, 'Later launch', laterMs)}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stepper: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  pill: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE + SPACING.xs,
+  stepper: {
+    minWidth: 288,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.card,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  text: { flex: 1 },
+  time: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs + 2 },
+  centered: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -64,6 +64,7 @@ class IemFlights(BaseModel):
 class IemStationProperties(BaseModel):
     sname: str
     state: str | None
+    country: str | None
     archive_end: date | None
 
 
@@ -114,6 +115,7 @@ class IemProvider:
                 id=station.id,
                 name=station.properties.sname,
                 state=station.properties.state,
+                country=station.properties.country,
                 lon=station.geometry.coordinates[0],
                 lat=station.geometry.coordinates[1],
                 last_launch_date=station.properties.archive_end,

@@ -15,6 +15,7 @@ class SoundingStation(ApiModel):
     id: str
     name: str
     state: str | None
+    country: str | None
     lat: float
     lon: float
     last_launch_date: date | None = Field(description="Null while the station is in operation.")

@@ -1,6 +1,5 @@
 from couplet.context import Context
 from couplet.soundings.service import get_body_cache
-from couplet.task_queue import BULK_QUEUE
 
 PRUNE_INTERVAL_S = 3600
 
@@ -11,5 +10,5 @@ def register_sounding_tasks(context: Context) -> None:
         get_body_cache(context).prune()
 
     context.task_queue.add_periodic_task(
-        PRUNE_INTERVAL_S, prune_cache.s(), queue=BULK_QUEUE, expires=PRUNE_INTERVAL_S
+        PRUNE_INTERVAL_S, prune_cache.s(), expires=PRUNE_INTERVAL_S
     )

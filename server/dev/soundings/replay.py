@@ -19,6 +19,7 @@ def create_station_collection() -> dict[str, object]:
             "properties": {
                 "sname": site.name,
                 "state": site.state,
+                "country": site.country,
                 "archive_end": site.last_launch_date and site.last_launch_date.isoformat(),
             },
             "geometry": {"type": "Point", "coordinates": [site.lon, site.lat]},

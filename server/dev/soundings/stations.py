@@ -8,6 +8,7 @@ from couplet.soundings.schemas import SoundingStation
 
 
 class LaunchSite(SoundingStation):
+    country: str | None = "US"
     elevation_m: float
 
 

@@ -44,7 +44,7 @@ def test_rejects_more_levels_than_the_limit(levels, create_launch):
 
 
 def test_leaves_virtual_stations_out_of_the_list(upstream, http):
-    properties = {"sname": "Omaha", "state": "NE", "archive_end": None}
+    properties = {"sname": "Omaha", "state": "NE", "country": "US", "archive_end": None}
     features = [
         {"id": station_id, "properties": properties, "geometry": {"coordinates": [-96.37, 41.32]}}
         for station_id in ("KOAX", "_OAX")

@@ -16,5 +16,6 @@ export async function chooseLaunch(app: App, date: string, launch: string) {
   await app.page.getByTestId('launch-time').click();
   await app.page.getByLabel('Date', { exact: true }).fill(date);
   await app.page.getByRole('radio', { name: launch }).click();
+  await app.page.getByRole('dialog').waitFor({ state: 'detached' });
   await waitForCharts(app);
 }

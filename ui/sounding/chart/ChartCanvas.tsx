@@ -1,4 +1,4 @@
-import { Canvas, type SkFont, Skia } from '@shopify/react-native-skia';
+import { Canvas, type SkFont, Skia, type SkTypeface } from '@shopify/react-native-skia';
 import { createContext, type ReactNode, use, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -24,6 +24,13 @@ export function useChart(): Chart {
   return chart;
 }
 
+function createFont(typeface: SkTypeface): SkFont {
+  const font = Skia.Font(typeface, FONT_SIZE);
+  // Hinted advances are rounded to whole points, which spaces small text unevenly.
+  font.setLinearMetrics(true);
+  return font;
+}
+
 interface ChartCanvasProps {
   size: Size;
   viewport: SharedValue<Viewport>;
@@ -34,10 +41,8 @@ interface ChartCanvasProps {
 export function ChartCanvas({ size, viewport, children }: ChartCanvasProps) {
   const colors = useChartColors();
   const { semibold } = useHost().typefaces;
-  const chart = useMemo(
-    () => ({ colors, viewport, font: Skia.Font(semibold, FONT_SIZE) }),
-    [colors, viewport, semibold],
-  );
+  const font = useMemo(() => createFont(semibold), [semibold]);
+  const chart = useMemo(() => ({ colors, viewport, font }), [colors, viewport, font]);
   return (
     <Canvas style={size}>
       <ChartContext value={chart}>{children}</ChartContext>

@@ -3,8 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Size } from '@/core/geo/mercator';
 
-// The page's title bar, and a margin by which the page can be scrolled.
-const RESERVED_HEIGHT = 110;
+import { useIsShortWindow } from './useIsShortWindow';
+
+// Room for the title bar and the readout, which stay visible together with the whole chart.
+const RESERVED_HEIGHT = { short: 150, tall: 240 };
 
 interface ChartFrameProps {
   /** Height over width, where the window is tall enough. */
@@ -17,8 +19,9 @@ interface ChartFrameProps {
 
 export function ChartFrame({ heightRatio, summary, testID, children }: ChartFrameProps) {
   const window = useWindowDimensions();
+  const reservedHeight = RESERVED_HEIGHT[useIsShortWindow() ? 'short' : 'tall'];
   const [width, setWidth] = useState(0);
-  const height = Math.round(Math.min(width * heightRatio, window.height - RESERVED_HEIGHT));
+  const height = Math.round(Math.min(width * heightRatio, window.height - reservedHeight));
   const size = useMemo(() => ({ width, height }), [width, height]);
   return (
     <View

@@ -33,7 +33,7 @@ const DARK_COLORS: ChartColors = {
   mixingRatio: '#4ADE8052',
   temperature: '#FF6B6B',
   dewpoint: '#4ADE80',
-  cape: '#FFA62B59',
+  cape: '#FF954F80',
   cin: '#4D9DFF80',
   hailZone: '#A98FFF1C',
   hailKey: '#A98FFF4D',

@@ -6,9 +6,10 @@ import { selectUnits } from '@/state/settings';
 import { Card } from '../../primitives/Card';
 import { StateView } from '../../primitives/StateView';
 import { ChartFrame } from '../chart/ChartFrame';
+import { CursorReadout } from '../chart/CursorReadout';
 import { Legend, type LegendItem } from '../chart/Legend';
-import { HodographReadout } from '../CursorReadouts';
 import { getMotion } from '../formatting';
+import { getHodographValues } from '../readoutValues';
 import { describeWinds } from '../summaries';
 import { HEIGHT_BANDS } from './bands';
 import { Hodograph, type HodographProps } from './Hodograph';
@@ -39,7 +40,11 @@ export function HodographCard(props: HodographProps) {
   if (previous) legend.push({ label: 'Previous launch', color: 'textSecondary', shape: 'faintLine' });
   return (
     <Card>
-      <HodographReadout cursor={cursor} rightMover={getMotion(sounding.indices, 'rightMover')} />
+      <CursorReadout
+        title="Hodograph"
+        cursor={cursor}
+        getValues={(sample) => getHodographValues(sample, getMotion(sounding.indices, 'rightMover'), units)}
+      />
       <ChartFrame heightRatio={0.85} testID="hodograph" summary={describeWinds(sounding, units)}>
         {(size) => <Hodograph size={size} {...props} />}
       </ChartFrame>

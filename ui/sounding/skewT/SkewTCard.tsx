@@ -7,8 +7,9 @@ import { SPACING } from '@/theme/tokens';
 
 import { Card } from '../../primitives/Card';
 import { ChartFrame } from '../chart/ChartFrame';
+import { CursorReadout } from '../chart/CursorReadout';
 import { Legend, type LegendItem } from '../chart/Legend';
-import { SkewTReadout } from '../CursorReadouts';
+import { getSkewTValues } from '../readoutValues';
 import { describeThermodynamics } from '../summaries';
 import { SkewT, type SkewTProps } from './SkewT';
 
@@ -36,10 +37,10 @@ export function SkewTCard(props: SkewTProps) {
     : [];
   return (
     <Card>
-      <SkewTReadout cursor={cursor} />
+      <CursorReadout title="Skew-T" cursor={cursor} getValues={getSkewTValues} />
       <View style={styles.chart}>
         <ChartFrame
-          heightRatio={1.16}
+          heightRatio={1.12}
           testID="skew-t"
           summary={describeThermodynamics(sounding, parcelKind, units)}
         >

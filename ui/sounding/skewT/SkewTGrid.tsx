@@ -79,7 +79,7 @@ export function TemperatureAxis({ projection }: GridProps) {
   });
   const isCrowded = getBottomX(10) - getBottomX(0) < MIN_TEMPERATURE_LABEL_SPACING;
   return (
-    <Group clip={{ x: -8, y: height, width: width + 16, height: AXIS.bottom }}>
+    <Group clip={{ x: 0, y: height, width: width + 8, height: AXIS.bottom }}>
       <Group transform={transform}>
         {createRange(-100, 40, 10).map((value) => (
           <Anchor key={value} x={getBottomX(value)} y={0} minScale={isCrowded && value % 20 !== 0 ? 1.4 : 1}>

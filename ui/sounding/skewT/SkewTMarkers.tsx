@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from '@shopify/react-native-skia';
 import { createWindBarb } from '@/core/geo/windBarb';
 import { getPressureAtHeight, type Level, TOP_PRESSURE_HPA } from '@/core/sounding/profile';
 import type { SkewTProjection } from '@/core/sounding/skewT';
-import { assignColumns, thinByScale } from '@/core/sounding/viewport';
+import { stackLabels, thinByScale } from '@/core/sounding/viewport';
 import { convertFromDisplay, QUANTITIES, type UnitSystem } from '@/core/units';
 import type { ParcelKind, Sounding } from '@/state/sounding/endpoints';
 
@@ -15,7 +15,6 @@ import { AXIS } from './layout';
 const BARB_LENGTH = 21;
 const BARB_SPACING = 15;
 const MARKER_SPACING = 12;
-const MARKER_WIDTH = 36;
 const TICK_LENGTH = 7;
 // Thousands of the height unit, in order of priority.
 const HEIGHT_TICKS = { metric: [1, 3, 6, 9, 12, 15, 2, 0.5], imperial: [5, 10, 20, 30, 40, 50, 2, 15] };
@@ -36,12 +35,15 @@ export function HeightAxis({ projection, levels, units }: LevelsProps & { units:
       convertFromDisplay(thousands * 1000, QUANTITIES.height[units]),
     );
     const text = thousands === 0 ? 'Ground' : `${thousands}${units === 'metric' ? ' km' : 'k ft'}`;
-    return pressureHpa === null ? [] : { text, y: projection.getY(pressureHpa) };
+    // The cursor starts at the ground, and would strike that label through.
+    return pressureHpa === null
+      ? []
+      : { text, y: projection.getY(pressureHpa), labelOffset: thousands === 0 ? -7 : 0 };
   });
-  return thinByScale(ticks, 22).map(({ text, y, minScale }) => (
+  return thinByScale(ticks, 22).map(({ text, y, labelOffset, minScale }) => (
     <Anchor key={text} isPinnedX x={0} y={y} minScale={minScale}>
       <Tick x={0} color="accent" />
-      <Label text={text} x={TICK_LENGTH + 3} align="left" color="accent" />
+      <Label text={text} x={TICK_LENGTH + 3} y={labelOffset} align="left" color="accent" />
     </Anchor>
   ));
 }
@@ -62,10 +64,10 @@ export function LevelMarkers({ projection, indices, parcelKind }: LevelMarkersPr
   const markers = levels.flatMap(([text, pressureHpa, color]) =>
     pressureHpa === null ? [] : { text, color, y: projection.getY(pressureHpa) },
   );
-  return assignColumns(markers, MARKER_SPACING).map(({ text, color, y, column }) => (
-    <Anchor key={text} isPinnedX x={projection.width - column * MARKER_WIDTH} y={y}>
+  return stackLabels(markers, MARKER_SPACING).map(({ text, color, y, labelOffset }) => (
+    <Anchor key={text} isPinnedX x={projection.width} y={y}>
       <Tick x={-TICK_LENGTH} color={color} />
-      <Label text={text} x={-TICK_LENGTH - 3} align="right" color={color} />
+      <Label text={text} x={-TICK_LENGTH - 3} y={labelOffset} align="right" color={color} />
     </Anchor>
   ));
 }

@@ -1,0 +1,22 @@
+import { createLaunchSlots, findNearestStation, formatLaunchHour } from '@/core/sounding/launches';
+
+import { STATIONS } from '../../support/soundings';
+
+function describeSlots(endTime: string, times: string[]) {
+  return createLaunchSlots({ startTime: '2026-05-19T21:00:00Z', endTime, times }).map(
+    (slot) => formatLaunchHour(slot.timeMs) + (slot.isAvailable ? '' : ' gap'),
+  );
+}
+
+test('lists special launches and missed routine launches in order', () => {
+  const times = ['2026-05-20T19:00:00Z', '2026-05-20T00:00:00Z'];
+  expect(describeSlots('2026-05-20T22:00:00Z', times)).toEqual(['00Z', '12Z gap', '19Z']);
+});
+
+test('a launch that is still in the air is not a gap', () => {
+  expect(describeSlots('2026-05-20T13:30:00Z', ['2026-05-20T00:00:00Z'])).toEqual(['00Z']);
+});
+
+test('the nearest station is one that still launches', () => {
+  expect(findNearestStation(STATIONS, { lat: 35.33, lon: -97.28 })?.id).toBe('KOUN');
+});
