@@ -9,6 +9,4 @@ def register_sounding_tasks(context: Context) -> None:
     def prune_cache() -> None:
         get_body_cache(context).prune()
 
-    context.task_queue.add_periodic_task(
-        PRUNE_INTERVAL_S, prune_cache.s(), expires=PRUNE_INTERVAL_S
-    )
+    context.task_queue.add_periodic_task(PRUNE_INTERVAL_S, prune_cache.s(), expires=PRUNE_INTERVAL_S)
