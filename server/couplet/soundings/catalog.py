@@ -6,6 +6,7 @@ from typing import cast
 
 from pydantic import TypeAdapter
 
+from couplet import VERSION
 from couplet.cache.locks import load_once
 from couplet.context import Context
 from couplet.errors import NotFoundError
@@ -24,7 +25,7 @@ TIMES_ADAPTER = TypeAdapter(list[datetime])
 
 
 def get_cache_key(context: Context, name: str) -> str:
-    return f"couplet:sounding:{context.sources.soundings.provider.name}:{name}"
+    return f"couplet:sounding:{VERSION}:{context.sources.soundings.provider.name}:{name}"
 
 
 def get_cached_json(context: Context, name: str, ttl: timedelta, fetch_json: Callable[[], bytes]) -> bytes:

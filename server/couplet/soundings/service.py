@@ -4,7 +4,6 @@ import gzip
 from contextlib import suppress
 from datetime import datetime, timedelta
 
-from couplet import VERSION
 from couplet.cache.disk import DiskCache
 from couplet.cache.locks import load_once
 from couplet.context import Context
@@ -38,7 +37,7 @@ def compute_body(context: Context, station_id: str, time: datetime) -> bytes:
 
 def get_body(context: Context, station_id: str, time: datetime) -> bytes:
     cache = get_body_cache(context)
-    key = get_cache_key(context, f"{VERSION}:{station_id}:{time.isoformat()}")
+    key = get_cache_key(context, f"{station_id}:{time.isoformat()}")
     missing_key = f"{key}:missing"
     missing_error = NotFoundError(f"station {station_id} has no sounding at {time.isoformat()}")
     is_whole_minute = time == time.replace(second=0, microsecond=0)
