@@ -1,0 +1,3 @@
+/** Metro's identifier of the asset. */
+declare const assetModule: number;
+export default assetModule;
