@@ -13,6 +13,7 @@ import { Root } from '@/ui/root/Root';
 import { browserBasemap } from './browser/basemap';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { createBrowserFileStore } from './browser/fileStore';
+import { browserLocation } from './browser/location';
 import { DeveloperMenu } from './DeveloperMenu';
 import { FakeBilling } from './FakeBilling';
 import { devOptions } from './options';
@@ -43,7 +44,7 @@ const fileStore = isBrowser ? createBrowserFileStore(profile) : createDeviceFile
 const host: Host = {
   services: {
     ...createDeviceServices(apiUrl, billing, fileStore),
-    ...(isBrowser && { basemap: browserBasemap }),
+    ...(isBrowser && { basemap: browserBasemap, location: browserLocation }),
     storage,
     getTime,
   },

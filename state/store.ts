@@ -30,7 +30,7 @@ function createRootReducer(storage: Storage) {
       keys: ['units', 'frames', 'loopMs', 'smoothing', 'mapStyle', 'appearance', 'timeDisplay'],
     }),
     ...createSiteReducers(storage),
-    ...createLocationReducers(storage),
+    ...createLocationReducers(),
     ...createRadarReducers(storage),
     ...createAlertReducers(storage),
     ...createGridReducers(storage),

@@ -1,16 +1,46 @@
 import type { Storage } from 'redux-persist';
 
-import type { Services } from '@/services/types';
+import type { LatLon } from '@/core/geo/greatCircle';
+import { findNearestRadar } from '@/core/sites/sites';
+import { DAY_MS } from '@/core/time';
 
+import { selectUserPosition } from '../location/slice';
 import { persistSlice } from '../persistence';
-import type { AppStore } from '../store';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
-import { sitesSlice } from './slice';
+import type { AppStore, RootState } from '../store';
+import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
+import { sitesApi } from './api';
+import { showSite } from './showSite';
+import { selectOperatingSites, selectSite, sitesSlice } from './slice';
 
 export function createSiteReducers(storage: Storage) {
-  return { sites: persistSlice(storage, sitesSlice, { version: 1, keys: ['selectedId'] }) };
+  return {
+    sites: persistSlice(storage, sitesSlice, {
+      version: 1,
+      keys: ['selectedId', 'favoriteIds', 'fetchedSites'],
+    }),
+  };
 }
 
-export function startSiteEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return combineSubscriptions();
+function showNearestRadar(store: AppStore, position: LatLon): void {
+  const site = findNearestRadar(selectOperatingSites(store.getState()), position);
+  if (site) store.dispatch(showSite(site));
+}
+
+/** A restored site that has closed since would never show data, so its nearest neighbour replaces it. */
+function replaceClosedSite(store: AppStore): void {
+  const site = selectSite(store.getState());
+  if (site && !selectOperatingSites(store.getState()).includes(site)) showNearestRadar(store, site);
+}
+
+const selectPositionWithoutSite = (state: RootState) =>
+  selectSite(state) ? null : selectUserPosition(state);
+
+export function startSiteEffects(store: AppStore): Unsubscribe {
+  replaceClosedSite(store);
+  return combineSubscriptions(
+    pollQuery(store, sitesApi.endpoints.getSites, () => undefined, DAY_MS),
+    watchState(store, selectPositionWithoutSite, (position) => {
+      if (position) showNearestRadar(store, position);
+    }),
+  );
 }

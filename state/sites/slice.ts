@@ -1,24 +1,57 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import bundledSites from '@/core/generated/sites.json';
+import { isSiteOperating } from '@/core/sites/sites';
 import type { Schemas } from '@/services/api/types';
 
+import { selectNow } from '../device';
 import type { RootState } from '../store';
+import { sitesApi } from './api';
 
 export type RadarSite = Schemas['RadarSite'];
 
+interface SitesState {
+  selectedId: string | null;
+  favoriteIds: string[];
+  /** The server's last list, which replaces the bundled one. */
+  fetchedSites: RadarSite[] | null;
+}
+
+const initialState: SitesState = { selectedId: null, favoriteIds: [], fetchedSites: null };
+
 export const sitesSlice = createSlice({
   name: 'sites',
-  initialState: { selectedId: 'KTLX' as string | null },
+  initialState,
   reducers: {
     setSite(state, action: PayloadAction<string>) {
       state.selectedId = action.payload;
     },
+    toggleFavoriteSite(state, { payload: siteId }: PayloadAction<string>) {
+      state.favoriteIds = state.favoriteIds.includes(siteId)
+        ? state.favoriteIds.filter((id) => id !== siteId)
+        : [...state.favoriteIds, siteId];
+    },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(sitesApi.endpoints.getSites.matchFulfilled, (state, { payload: sites }) => {
+      // A captive portal answers 200 with a page, which must not replace the stored list.
+      if (Array.isArray(sites) && sites.length > 0) state.fetchedSites = sites;
+    }),
 });
 
-export const { setSite } = sitesSlice.actions;
+export const { setSite, toggleFavoriteSite } = sitesSlice.actions;
 
-export const selectSites = (_state: RootState): RadarSite[] => bundledSites;
-export const selectSite = (state: RootState): RadarSite | null =>
-  selectSites(state).find((site) => site.id === state.sites.selectedId) ?? null;
+/** Includes closed sites, which the archive still offers. */
+export const selectSites = (state: RootState): RadarSite[] => state.sites.fetchedSites ?? bundledSites;
+export const selectFavoriteSiteIds = (state: RootState): string[] => state.sites.favoriteIds;
+
+export const selectSite = createSelector(
+  [selectSites, (state: RootState) => state.sites.selectedId],
+  (sites, selectedId): RadarSite | null => sites.find((site) => site.id === selectedId) ?? null,
+);
+
+const selectUtcDate = createSelector(selectNow, (nowMs) => new Date(nowMs).toISOString().slice(0, 10));
+
+export const selectOperatingSites = createSelector([selectSites, selectUtcDate], (sites, date) =>
+  sites.filter((site) => isSiteOperating(site, date)),
+);

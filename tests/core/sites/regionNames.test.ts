@@ -1,0 +1,10 @@
+import { getRegionName } from '@/core/sites/regionNames';
+
+test.each([
+  ['OK', 'US', 'Oklahoma'],
+  ['ON', 'CA', 'ON, Canada'],
+  [null, 'DE', 'Germany'],
+  [null, 'AU', 'AU'],
+])('state %s of country %s is named %s', (state, country, expectedName) => {
+  expect(getRegionName({ state, country })).toBe(expectedName);
+});
