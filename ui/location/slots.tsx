@@ -1,11 +1,7 @@
 import type { MapLayerFactory } from '../map/mapLayer';
+import { createLocationLayer } from './locationLayer';
 
-export const locationLayers: MapLayerFactory[] = [];
+export { LocateButton } from './LocateButton';
+export { LocationBanners } from './LocationBanners';
 
-export function LocateButton() {
-  return null;
-}
-
-export function LocationBanners() {
-  return null;
-}
+export const locationLayers: MapLayerFactory[] = [createLocationLayer];

@@ -1,7 +1,6 @@
 import type { MapLayerFactory } from '../map/mapLayer';
+import { createRangeRingLayer, createSiteMarkerLayer } from './siteLayers';
 
-export const siteLayers: MapLayerFactory[] = [];
+export { PickRadarHint } from './PickRadarHint';
 
-export function PickRadarHint() {
-  return null;
-}
+export const siteLayers: MapLayerFactory[] = [createRangeRingLayer, createSiteMarkerLayer];

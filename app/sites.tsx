@@ -1,0 +1,1 @@
+export { RadarPickerScreen as default } from '@/ui/sites/RadarPickerScreen';

@@ -1,0 +1,40 @@
+import type { BBox } from 'rbush';
+
+import { placeLabels } from '@/core/basemap/placement';
+import type { Viewport } from '@/core/geo/mercator';
+import { selectMapStyle } from '@/state/settings';
+import type { RootState } from '@/state/store';
+import type { ColorScheme } from '@/theme/tokens';
+
+import { type MapLayer, type MapLayerContext, OVERSCAN_PT } from '../map/mapLayer';
+import { LabelPainter } from './LabelPainter';
+import { MAP_COLORS } from './mapColors';
+import { connectTileCache } from './TileCache';
+
+/** Symbols of another layer that labels keep clear of. `selectInput` must return a stable reference. */
+export interface ObstacleSource<Input = unknown> {
+  selectInput(state: RootState): Input;
+  getBoxes(viewport: Viewport, input: Input): BBox[];
+}
+
+type LabelInput = [mapStyle: ColorScheme, ...obstacleInputs: unknown[]];
+
+/** Town names, state names and route shields. */
+export function createLabelLayer(context: MapLayerContext, sources: ObstacleSource[]): MapLayer<LabelInput> {
+  const cache = connectTileCache(context);
+  const painters: Partial<Record<ColorScheme, LabelPainter>> = {};
+  return {
+    selectInput: (state) => [selectMapStyle(state), ...sources.map((source) => source.selectInput(state))],
+    draw(canvas, viewport, [mapStyle, ...obstacleInputs]) {
+      const painter = (painters[mapStyle] ??= new LabelPainter(context.typefaces, MAP_COLORS[mapStyle]));
+      // An ancestor tile can stand in for several tiles; the set lists its labels once.
+      const labels = [...new Set(cache.getVisibleTiles(viewport).map((tile) => tile.labels))].flat();
+      const placed = placeLabels(labels, viewport, {
+        measureLabel: (label) => painter.measureLabel(label, viewport.zoom),
+        obstacles: sources.flatMap((source, index) => source.getBoxes(viewport, obstacleInputs[index])),
+        marginPt: OVERSCAN_PT,
+      });
+      for (const label of placed) painter.drawLabel(canvas, label, viewport.zoom);
+    },
+  };
+}

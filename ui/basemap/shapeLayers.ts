@@ -1,0 +1,65 @@
+import { ClipOp, type SkCanvas, Skia } from '@shopify/react-native-skia';
+
+import type { Viewport } from '@/core/geo/mercator';
+import { selectMapStyle } from '@/state/settings';
+import type { ColorScheme } from '@/theme/tokens';
+
+import { createFillPaint, createStrokePaint } from '../map/drawing';
+import type { MapLayer, MapLayerContext } from '../map/mapLayer';
+import { MAP_COLORS, type MapColors } from './mapColors';
+import { evaluateRamp, GROUND_STYLES, LINE_STYLES, type ShapeStyle } from './shapeStyles';
+import { connectTileCache, type VisibleTile } from './TileCache';
+
+function drawShapes(
+  canvas: SkCanvas,
+  tiles: VisibleTile[],
+  styles: ShapeStyle[],
+  colors: MapColors,
+  { zoom }: Viewport,
+) {
+  const brushes = styles.map(({ layer, color, opacity, width }) => {
+    const paint = width ? createStrokePaint(colors[color], 1) : createFillPaint(colors[color]);
+    paint.setAlphaf(evaluateRamp(opacity, zoom));
+    return { layer, paint, widthPt: width ? evaluateRamp(width, zoom) : 0 };
+  });
+  for (const { paths, clip, origin, scale } of tiles) {
+    canvas.save();
+    // Without anti-aliasing each pixel belongs to exactly one tile, so no seam shows.
+    canvas.clipRect(clip, ClipOp.Intersect, false);
+    canvas.translate(origin.x, origin.y);
+    canvas.scale(scale, scale);
+    for (const { layer, paint, widthPt } of brushes) {
+      const path = paths.get(layer);
+      if (!path) continue;
+      paint.setStrokeWidth(widthPt / scale);
+      canvas.drawPath(path, paint);
+    }
+    canvas.restore();
+  }
+  brushes.forEach(({ paint }) => paint.dispose());
+}
+
+/** Land and water. */
+export function createGroundLayer(context: MapLayerContext): MapLayer<ColorScheme> {
+  const cache = connectTileCache(context);
+  return {
+    selectInput: selectMapStyle,
+    draw(canvas, viewport, mapStyle) {
+      const colors = MAP_COLORS[mapStyle];
+      const tiles = cache.getVisibleTiles(viewport);
+      canvas.drawColor(Skia.Color(tiles.length > 0 ? colors.water : colors.land));
+      drawShapes(canvas, tiles, GROUND_STYLES, colors, viewport);
+    },
+  };
+}
+
+/** Coasts, boundaries and roads. */
+export function createLineLayer(context: MapLayerContext): MapLayer<ColorScheme> {
+  const cache = connectTileCache(context);
+  return {
+    selectInput: selectMapStyle,
+    draw(canvas, viewport, mapStyle) {
+      drawShapes(canvas, cache.getVisibleTiles(viewport), LINE_STYLES, MAP_COLORS[mapStyle], viewport);
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import { getRegionName } from '@/core/sites/regionNames';
+import { isTerminalRadar } from '@/core/sites/sites';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { showSite } from '@/state/sites/showSite';
+import {
+  type RadarSite,
+  selectFavoriteSiteIds,
+  selectOperatingSites,
+  selectSite,
+  toggleFavoriteSite,
+} from '@/state/sites/slice';
+
+import { Page } from '../primitives/Page';
+import { MapListPicker } from './MapListPicker';
+
+const selectPickerItems = createSelector(selectOperatingSites, (sites) =>
+  sites.map((site) => ({
+    ...site,
+    description: isTerminalRadar(site) ? `${getRegionName(site)} · TDWR` : getRegionName(site),
+    keywords: site.state ?? '',
+    isMinor: isTerminalRadar(site),
+  })),
+);
+
+export function RadarPickerScreen() {
+  const dispatch = useAppDispatch();
+  const items = useAppSelector(selectPickerItems);
+  const selectedId = useAppSelector(selectSite)?.id ?? null;
+  const favoriteIds = useAppSelector(selectFavoriteSiteIds);
+  const chooseSite = useCallback(
+    (site: RadarSite) => {
+      dispatch(showSite(site));
+      router.dismissTo('/');
+    },
+    [dispatch],
+  );
+  return (
+    <Page title="Radars" isScrollable={false}>
+      <MapListPicker
+        items={items}
+        itemNoun="radars"
+        selectedId={selectedId}
+        favorites={{ ids: favoriteIds, onToggle: (id) => dispatch(toggleFavoriteSite(id)) }}
+        onSelect={chooseSite}
+      />
+    </Page>
+  );
+}
