@@ -14,11 +14,18 @@ interface MapState {
   /** A move that the home map has yet to start. */
   cameraTarget: CameraTarget | null;
   inspectedPosition: LatLon | null;
+  isLongPressActive: boolean;
 }
 
 export const UNITED_STATES_CAMERA: Camera = { ...toMercator({ lat: 36, lon: -96 }), zoom: 3 };
 
-const initialState: MapState = { camera: null, viewport: null, cameraTarget: null, inspectedPosition: null };
+const initialState: MapState = {
+  camera: null,
+  viewport: null,
+  cameraTarget: null,
+  inspectedPosition: null,
+  isLongPressActive: false,
+};
 
 export const mapSlice = createSlice({
   name: 'map',
@@ -34,6 +41,9 @@ export const mapSlice = createSlice({
     setInspectedPosition(state, action: PayloadAction<LatLon | null>) {
       state.inspectedPosition = action.payload;
     },
+    setIsLongPressActive(state, action: PayloadAction<boolean>) {
+      state.isLongPressActive = action.payload;
+    },
     /** Inspects a point above the middle of the view, where the Inspector's panel does not cover it. */
     inspectMapCenter(state) {
       const { viewport } = state;
@@ -43,12 +53,14 @@ export const mapSlice = createSlice({
   },
 });
 
-export const { setViewport, setCameraTarget, setInspectedPosition, inspectMapCenter } = mapSlice.actions;
+export const { setViewport, setCameraTarget, setInspectedPosition, setIsLongPressActive, inspectMapCenter } =
+  mapSlice.actions;
 
 export const selectCamera = (state: RootState): Camera | null => state.map.camera;
 export const selectViewport = (state: RootState): Viewport | null => state.map.viewport;
 export const selectCameraTarget = (state: RootState): CameraTarget | null => state.map.cameraTarget;
 export const selectInspectedPosition = (state: RootState): LatLon | null => state.map.inspectedPosition;
+export const selectIsLongPressActive = (state: RootState): boolean => state.map.isLongPressActive;
 
 /** The `bbox` parameter for what the home map shows. */
 export const selectViewportBbox = createSelector(

@@ -10,6 +10,7 @@ import {
   selectInspectedPosition,
   setCameraTarget,
   setInspectedPosition,
+  setIsLongPressActive,
   setViewport,
   UNITED_STATES_CAMERA,
 } from '@/state/map';
@@ -45,9 +46,10 @@ export const HomeMap = memo(function HomeMap({ insets }: { insets: Insets }) {
         if (isInspecting) store.dispatch(setInspectedPosition(position));
         return isInspecting;
       }}
-      onLongPress={(position, isStart) => {
-        if (isStart) void selectionAsync();
-        store.dispatch(setInspectedPosition(position));
+      onLongPress={(position, phase) => {
+        if (phase === 'start') void selectionAsync();
+        store.dispatch(setIsLongPressActive(phase !== 'end'));
+        if (phase !== 'end') store.dispatch(setInspectedPosition(position));
       }}
     />
   );

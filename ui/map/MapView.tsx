@@ -6,7 +6,7 @@ import { type CameraTarget, getTargetCamera, type Insets } from '@/core/geo/came
 import type { LatLon } from '@/core/geo/greatCircle';
 import { type Camera, getWorldSize, type Size, unprojectPoint, type Viewport } from '@/core/geo/mercator';
 
-import { createMapGesture } from './createMapGesture';
+import { createMapGesture, type LongPressPhase } from './createMapGesture';
 import type { MapLayerFactory } from './mapLayer';
 import { SceneCanvas } from './SceneCanvas';
 import { MOVE_DURATION_MS, moveCamera, readCamera, useCamera } from './useCamera';
@@ -30,7 +30,7 @@ interface MapViewProps {
   onSettle?: (viewport: Viewport) => void;
   /** Returns true to keep the tap from the layers. */
   interceptTap?: (position: LatLon) => boolean;
-  onLongPress?: (position: LatLon, isStart: boolean) => void;
+  onLongPress?: (position: LatLon, phase: LongPressPhase) => void;
 }
 
 export function MapView({
@@ -70,7 +70,7 @@ export function MapView({
     onTap(point) {
       if (!interceptTap?.(unprojectPoint(getViewport(), point))) tapScene(point, getViewport());
     },
-    onLongPress: (point, isStart) => onLongPress?.(unprojectPoint(getViewport(), point), isStart),
+    onLongPress: (point, phase) => onLongPress?.(unprojectPoint(getViewport(), point), phase),
   });
 
   return (

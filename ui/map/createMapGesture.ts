@@ -14,10 +14,11 @@ const LONG_PRESS_DURATION_MS = 350;
 const DOUBLE_TAP_DELAY_MS = 220;
 const TAP_SLOP_PT = 12;
 
+export type LongPressPhase = 'start' | 'move' | 'end';
+
 export interface MapGestureHandlers {
   onTap: (point: Point) => void;
-  /** Called when the press starts and whenever the finger moves. */
-  onLongPress: (point: Point, isStart: boolean) => void;
+  onLongPress: (point: Point, phase: LongPressPhase) => void;
 }
 
 export function createMapGesture(
@@ -53,8 +54,9 @@ export function createMapGesture(
     .withTestId('map-long-press')
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
-    .onStart(({ x, y }) => scheduleOnRN(onLongPress, { x, y }, true))
-    .onUpdate(({ x, y }) => scheduleOnRN(onLongPress, { x, y }, false));
+    .onStart(({ x, y }) => scheduleOnRN(onLongPress, { x, y }, 'start'))
+    .onUpdate(({ x, y }) => scheduleOnRN(onLongPress, { x, y }, 'move'))
+    .onEnd(({ x, y }) => scheduleOnRN(onLongPress, { x, y }, 'end'));
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)
