@@ -11,7 +11,7 @@ from couplet.layers.grids.grid import NOTHING_DETECTED
 from dev.grids.lattice import Field, Lattice, Patch
 from dev.radar.echoes import Gates, SupercellEcho
 from dev.radar.textures import sample_noise
-from dev.storms import STORM_INTERVAL, STORM_LIFETIME, Storm, get_storms
+from dev.storms import STORM_LIFETIME, Storm, get_storms
 
 Stamps = Iterator[tuple[Patch, Field]]
 
@@ -41,20 +41,31 @@ def rotate_to_track(storm: Storm, east_km: Field, north_km: Field) -> tuple[Fiel
     return east_km * sine + north_km * cosine, north_km * sine - east_km * cosine
 
 
+def draw_echo(storm: Storm, patch: Patch, time: datetime, height_km: float) -> Field:
+    ahead_km, left_km = rotate_to_track(storm, patch.east_km, patch.north_km)
+    # An echo stays inside this ellipse, which has a third of the patch's cells.
+    scale = storm.size_factor * (0.55 + 0.45 * storm.get_intensity(time))
+    is_near = ((ahead_km - 10) / 68) ** 2 + ((left_km - 12) / 44) ** 2 < scale**2
+    east_km, north_km = (axis[is_near] for axis in np.broadcast_arrays(patch.east_km, patch.north_km))
+    heights_km = np.full_like(east_km, height_km)
+    gates = Gates(east_km, north_km, heights_km, heights_km, np.random.default_rng(storm.seed))
+    near_dbz = SupercellEcho(gates, storm, time, (0, 0)).mean_dbz
+    dbz = np.full_like(ahead_km, NOTHING_DETECTED)
+    dbz[is_near] = np.where(near_dbz > MIN_ECHO_DBZ, near_dbz, NOTHING_DETECTED)
+    return dbz
+
+
 def draw_echoes(lattice: Lattice, time: datetime, height_km: float) -> Stamps:
     """Yield the reflectivity that the simulated radar measures, in dBZ, or NOTHING_DETECTED."""
     for storm in get_storms(time):
         if patch := find_storm_patch(lattice, storm, time, ECHO_HALF_SIZE_KM, ECHO_HALF_SIZE_KM):
-            east_km, north_km = (axis.ravel() for axis in np.broadcast_arrays(patch.east_km, patch.north_km))
-            heights_km = np.full_like(east_km, height_km)
-            gates = Gates(east_km, north_km, heights_km, heights_km, np.random.default_rng(storm.seed))
-            dbz = SupercellEcho(gates, storm, time, (0, 0)).mean_dbz.reshape(len(patch.north_km), -1)
-            yield patch, np.where(dbz > MIN_ECHO_DBZ, dbz, NOTHING_DETECTED)
+            yield patch, draw_echo(storm, patch, time, height_km)
 
 
 def get_storms_between(start: datetime, end: datetime) -> list[Storm]:
-    times = [end - index * STORM_INTERVAL * 2 for index in range((end - start) // (STORM_INTERVAL * 2) + 1)]
-    return list({storm.id: storm for time in {*times, start} for storm in get_storms(time)}.values())
+    """Return every storm of the last hour. Earlier storms repeat the same tracks, so a few suffice."""
+    times = {max(start, end - timedelta(hours=hour_count)) for hour_count in (0, 1, 5)}
+    return list({storm.id: storm for time in times for storm in get_storms(time)}.values())
 
 
 def sweep_core(lattice: Lattice, core: Core, storm: Storm, start: datetime, end: datetime) -> Stamps:

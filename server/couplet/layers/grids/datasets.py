@@ -174,7 +174,7 @@ DATASETS = [
 CONTOUR_ARCHIVE_LENGTH = timedelta(days=30)
 # The first dates from which the buckets hold the keys that the sources read.
 ARCHIVE_STARTS: dict[GridKind, datetime] = {
-    "satellite": datetime(2019, 2, 12, tzinfo=UTC),
+    "satellite": datetime(2019, 4, 3, tzinfo=UTC),
     "mosaic": datetime(2020, 10, 14, tzinfo=UTC),
     "analysis": datetime(2021, 3, 23, tzinfo=UTC),
     "model": datetime(2021, 3, 23, tzinfo=UTC),
