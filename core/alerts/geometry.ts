@@ -1,12 +1,13 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import { getDestination, getDistanceM, type LatLon } from '../geo/greatCircle';
+import { fromMercator, getNearestWorldCopy, toMercator } from '../geo/mercator';
 import type { AlertFields } from './types';
 
 /** Reflectivity reaches this far, which is twice the range ring of a WSR-88D. */
 const WATCH_RADIUS_M = 460_000;
 
-export interface Coverage extends LatLon {
+interface Coverage extends LatLon {
   rangeM: number;
 }
 
@@ -25,23 +26,13 @@ export function intersectsCoverage(alert: AlertFields, coverage: Coverage): bool
   return getOutlinePositions(alert).some(isInRange) || containsPosition(alert, coverage);
 }
 
-/** Returns `current` when it covers the whole alert, and otherwise the nearest radar that does. */
-export function findBestCoverage<Site extends Coverage>(
-  alert: AlertFields,
-  sites: readonly Site[],
-  current: Site | null,
-) {
-  const positions = getOutlinePositions(alert);
-  const getFarthestM = (site: Site) => Math.max(...positions.map((position) => getDistanceM(site, position)));
-  if (current && getFarthestM(current) <= current.rangeM) return current;
-  const candidates = sites
-    .map((site) => ({ site, farthestM: getFarthestM(site) }))
-    .sort((first, second) => first.farthestM - second.farthestM);
-  const covering = candidates.find(({ site, farthestM }) => farthestM <= site.rangeM);
-  if (covering) return covering.site;
-  // No single radar covers a large watch, so any radar that sees part of it will do.
-  if (current && intersectsCoverage(alert, current)) return current;
-  return (candidates.find(({ site }) => intersectsCoverage(alert, site)) ?? candidates[0])?.site ?? current;
+export function getOutlineCenter(alert: AlertFields): LatLon {
+  const points = getOutlinePositions(alert).map(toMercator);
+  const getMiddle = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
+  return fromMercator({
+    x: getMiddle(points.map(({ x }) => getNearestWorldCopy(x, points[0]?.x ?? 0))),
+    y: getMiddle(points.map(({ y }) => y)),
+  });
 }
 
 /** The `bbox` parameter for the watches around a radar, in whole degrees. */
