@@ -25,6 +25,11 @@ export interface Station<Report extends StationReport = StationReport> {
   reports: Report[];
 }
 
+export function getStationPosition({ geometry }: Pick<StationReport, 'geometry'>): LatLon {
+  const [lon, lat] = geometry.coordinates;
+  return { lat, lon };
+}
+
 /** Strong gusts come first, then complete reports, then larger airports, whose identifiers have no digit. */
 function getPriority(reports: readonly StationReport[]): number {
   const values = reports.map((report) => report.properties);
@@ -40,10 +45,10 @@ function getPriority(reports: readonly StationReport[]): number {
 export function groupStations<Report extends StationReport>(reports: readonly Report[]): Station<Report>[] {
   const stations = new Map<string, Station<Report>>();
   for (const report of reports) {
-    const [lon, lat] = report.geometry.coordinates;
     const { stationId } = report.properties;
     if (!stations.has(stationId)) {
-      stations.set(stationId, { position: { lat, lon }, mercator: toMercator({ lat, lon }), reports: [] });
+      const position = getStationPosition(report);
+      stations.set(stationId, { position, mercator: toMercator(position), reports: [] });
     }
     stations.get(stationId)?.reports.push(report);
   }

@@ -37,6 +37,14 @@ export interface TrendSample {
 export const getPercent = (storm: StormOutline, hazard: Hazard): number | null =>
   storm.properties[`${hazard}Percent`];
 
+/** The mean of the outline's corners. */
+export function getStormCenter({ geometry }: Pick<StormOutline, 'geometry'>): LatLon {
+  const corners = geometry.coordinates[0]?.slice(1) ?? [];
+  const getMean = (axis: number) =>
+    corners.reduce((sum, corner) => sum + (corner[axis] ?? 0), 0) / corners.length;
+  return { lon: getMean(0), lat: getMean(1) };
+}
+
 export function findStormAt<Storm extends StormOutline>(
   storms: readonly Storm[],
   { lat, lon }: LatLon,

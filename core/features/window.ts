@@ -69,9 +69,17 @@ export function getValidTime({ periods, metadata }: FeatureWindow<unknown>, time
   return Math.min(timeMs, period.endMs);
 }
 
-export function isWithinCoverage({ coverage }: ResponseMetadata, { lat, lon }: LatLon): boolean {
-  return coverage.some(([west, south, east, north]) => {
-    const isWithinLongitudes = west > east ? lon >= west || lon <= east : lon >= west && lon <= east;
-    return isWithinLongitudes && lat >= south && lat <= north;
-  });
+function containsPosition(bounds: readonly number[], { lat, lon }: LatLon): boolean {
+  const [west = 0, south = 0, east = 0, north = 0] = bounds;
+  const isWithinLongitudes = west > east ? lon >= west || lon <= east : lon >= west && lon <= east;
+  return isWithinLongitudes && lat >= south && lat <= north;
+}
+
+/** Whether the window was requested for an area that includes `position`. */
+export function isWithinRequest({ request }: FeatureWindow<unknown>, position: LatLon): boolean {
+  return containsPosition(request.bbox.split(',').map(Number), position);
+}
+
+export function isWithinCoverage({ metadata }: FeatureWindow<unknown>, position: LatLon): boolean {
+  return metadata.coverage.some((bounds) => containsPosition(bounds, position));
 }

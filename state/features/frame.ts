@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { type FeatureWindow, getValidTime, isWithinCoverage } from '@/core/features/window';
+import { type FeatureWindow, getValidTime, isWithinCoverage, isWithinRequest } from '@/core/features/window';
 import type { LatLon } from '@/core/geo/greatCircle';
 import { fromMercator } from '@/core/geo/mercator';
 import type { LayerStatus, LayerStatusKind } from '@/core/layers/status';
@@ -48,21 +48,18 @@ export function createStatusSelector(
   selectValidTime: (state: RootState) => number | null,
 ) {
   return (state: RootState, position?: LatLon): LayerStatus => {
-    const [failure, window, camera] = [
-      query.selectFailure(state),
-      query.selectWindow(state),
-      selectCamera(state),
-    ];
-    const validTimeMs = selectValidTime(state);
+    const [window, camera] = [query.selectWindow(state), selectCamera(state)];
+    const location = position ?? (camera && fromMercator(camera));
+    // After a pan, the window of the previous area says nothing about this one.
+    const isHeld = window && location && isWithinRequest(window, location);
+    const isCovered = isHeld && isWithinCoverage(window, location);
+    const validTimeMs = isCovered ? selectValidTime(state) : null;
+
+    const failure = query.selectFailure(state);
     const failureKind = failure && getFailureStatusKind(failure);
     if (failureKind === 'offline' || failureKind === 'error') return { kind: failureKind, validTimeMs };
-
-    const isLoading = !failure && query.selectIsLoading(state);
-    const location = position ?? (camera && fromMercator(camera));
-    const isOutside = window && location && !isWithinCoverage(window.metadata, location);
-    if (failureKind === 'outOfCoverage') return { kind: failureKind, validTimeMs: null };
-    if (validTimeMs !== null && !isOutside) return { kind: 'ready', validTimeMs };
-    if (isLoading) return { kind: 'loading', validTimeMs: null };
-    return { kind: isOutside && !failure ? 'outOfCoverage' : 'gap', validTimeMs: null };
+    if (validTimeMs !== null) return { kind: 'ready', validTimeMs };
+    if (isHeld && !isCovered) return { kind: 'outOfCoverage', validTimeMs };
+    return { kind: failureKind ?? (query.selectIsLoading(state) ? 'loading' : 'gap'), validTimeMs };
   };
 }

@@ -7,9 +7,11 @@ import { lightningQuery } from './lightning';
 import { observationQuery } from './observations';
 import { featureOptionsSlice } from './options';
 import { probabilityQuery } from './probabilities';
+import { featureSelectionSlice } from './selection';
 
 export function createFeatureReducers(storage: Storage) {
   return {
+    featureSelection: featureSelectionSlice.reducer,
     featureOptions: persistSlice(storage, featureOptionsSlice, {
       version: 1,
       keys: ['stationProduct', 'hazard', 'strikeHistoryMin'],

@@ -1,6 +1,7 @@
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
 
+import type { LatLon } from '@/core/geo/greatCircle';
 import { formatAge, formatTime } from '@/core/time';
 import { selectNow } from '@/state/device';
 import type { FeatureLayerId } from '@/state/features/windowQuery';
@@ -12,12 +13,13 @@ import { StateView } from '../primitives/StateView';
 import { Text } from '../primitives/Text';
 import { FeatureGate } from '../store/FeatureGate';
 import { useDataCredit } from './hooks';
+import { useMapSelection } from './useMapSelection';
 
 interface FeatureDetailSheetProps {
   id: FeatureLayerId;
   title: string;
   /** Undefined when the item is no longer among the layer's data. */
-  timeMs: number | undefined;
+  item: (LatLon & { timeMs: number }) | undefined;
   children: ReactNode;
 }
 
@@ -31,12 +33,13 @@ function ItemTime({ timeMs }: { timeMs: number }) {
 }
 
 /** The sheet that a tap on a station, a storm or a strike opens. */
-export function FeatureDetailSheet({ id, title, timeMs, children }: FeatureDetailSheetProps) {
+export function FeatureDetailSheet({ id, title, item, children }: FeatureDetailSheetProps) {
   const credit = useDataCredit(id);
+  useMapSelection(item);
   return (
-    <Sheet title={title} subtitle={timeMs === undefined ? undefined : <ItemTime timeMs={timeMs} />} isPartial>
+    <Sheet title={title} subtitle={item && <ItemTime timeMs={item.timeMs} />} isPartial>
       <FeatureGate feature={id}>
-        {timeMs === undefined ? (
+        {!item ? (
           <StateView
             icon={ClockCounterClockwiseIcon}
             title="No longer on the map"

@@ -72,7 +72,8 @@ def create_report(station: Station, time: datetime) -> ObservationFeature:
     dewpoint_c = round(min(temperature_c, dewpoint_c - 2 * outflow + generator.gauss(0, 0.5)), 1)
     direction_deg = (outflow_direction_deg if is_storming else direction_deg) + generator.gauss(0, 9)
     speed_kt = max(3, round((speed_mps + 10 * outflow) / MPS_PER_KNOT + generator.gauss(0, 1.5)))
-    gust_kt = round(speed_kt * generator.uniform(1.4, 1.7)) if speed_kt > 15 else None
+    is_gusty = is_storming or (speed_kt > 14 and generator.random() < 0.35)
+    gust_kt = round(speed_kt * generator.uniform(1.3, 1.5)) if is_gusty else None
     direction_deg = round(direction_deg / 10) % 36 * 10 or 360
     visibility_mi = 2 if is_storming else 10
     cover = "OVC" if is_storming else random.Random(f"{station.id}-{time.hour}").choice(FAIR_SKY_COVERS)

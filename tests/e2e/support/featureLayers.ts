@@ -1,3 +1,5 @@
+import { getStationPosition } from '@/core/features/stations';
+import { getStormCenter } from '@/core/features/storms';
 import { getDistanceM, type LatLon } from '@/core/geo/greatCircle';
 import type { Schemas } from '@/services/api/types';
 import type { FeatureLayerId } from '@/state/features/windowQuery';
@@ -37,21 +39,13 @@ export async function findStorm(app: App, target = NORMAN) {
   const { features, validTime } = await readLastBody<Schemas['ProbabilityCollection']>(app, 'probability');
   const storms = features
     .filter(({ properties }) => properties.time === validTime)
-    .map(({ geometry, properties }) => {
-      const ring = geometry.coordinates[0]!;
-      const getMean = (axis: 0 | 1) => ring.reduce((sum, position) => sum + position[axis], 0) / ring.length;
-      return { lon: getMean(0), lat: getMean(1), ...properties };
-    });
+    .map((feature) => ({ ...getStormCenter(feature), ...feature.properties }));
   return findNearest(storms, target);
 }
 
 export async function findStation(app: App, target = NORMAN) {
   const { features } = await readLastBody<Schemas['ObservationCollection']>(app, 'observation');
-  const reports = features.map(({ geometry: { coordinates }, properties }) => ({
-    lon: coordinates[0],
-    lat: coordinates[1],
-    ...properties,
-  }));
+  const reports = features.map((feature) => ({ ...getStationPosition(feature), ...feature.properties }));
   return findNearest(
     reports.sort((first, second) => second.time.localeCompare(first.time)),
     target,

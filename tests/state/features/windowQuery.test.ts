@@ -125,3 +125,9 @@ test('offline, strikes keep ageing off the map', async () => {
   await jest.advanceTimersByTimeAsync(4 * MINUTE_MS);
   expect(getStrikeTimes(store)).toEqual([getPastTime(3)]);
 });
+
+test('data of the previous area is not presented as that of a new one', async () => {
+  const { store } = await startLightning();
+  store.dispatch(setViewport(OHIO_VIEWPORT));
+  expect(selectLightningStatus(store.getState())).toEqual({ kind: 'loading', validTimeMs: null });
+});

@@ -67,7 +67,7 @@ function StrikeDetails({ strike }: { strike: Strike }) {
 
 export function StrikeSheet({ strike }: { strike: Strike | null }) {
   return (
-    <FeatureDetailSheet id="lightning" title="Lightning" timeMs={strike?.timeMs}>
+    <FeatureDetailSheet id="lightning" title="Lightning" item={strike ?? undefined}>
       {strike && <StrikeDetails strike={strike} />}
     </FeatureDetailSheet>
   );

@@ -9,7 +9,7 @@ import { StationLegend } from './StationLegend';
 
 const PRODUCTS: ChipOption<StationProduct>[] = [
   { value: 'plot', label: 'Full plot' },
-  { value: 'temperature', label: 'Temperature' },
+  { value: 'temperature', label: 'Temp' },
   { value: 'dewpoint', label: 'Dewpoint' },
   { value: 'wind', label: 'Wind' },
 ];

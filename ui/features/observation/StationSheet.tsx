@@ -1,6 +1,7 @@
 import { CloudRainIcon } from 'phosphor-react-native/src/icons/CloudRain';
 
 import { describeWeather, formatWind, getRelativeHumidity, SKY_COVER_NAMES } from '@/core/features/metarText';
+import { getStationPosition } from '@/core/features/stations';
 import {
   createUnit,
   formatValue,
@@ -76,7 +77,7 @@ function ReportDetails({ report }: { report: Observation }) {
           {weather !== null && <ListRow icon={CloudRainIcon} title={describeWeather(weather)} />}
           {skyCover !== null && (
             <ListRow
-              leading={<SkyCoverSymbol cover={skyCover} />}
+              leading={<SkyCoverSymbol cover={skyCover} size={22} />}
               title={SKY_COVER_NAMES[skyCover]}
               subtitle={cloudLayers.join('\n') || undefined}
             />
@@ -93,7 +94,7 @@ export function StationSheet({ reportId }: { reportId: string | undefined }) {
     <FeatureDetailSheet
       id="observation"
       title={report ? `Station ${report.properties.stationId}` : 'Station'}
-      timeMs={report?.timeMs}
+      item={report && { ...getStationPosition(report), timeMs: report.timeMs }}
     >
       {report && <ReportDetails report={report.properties} />}
     </FeatureDetailSheet>

@@ -10,7 +10,7 @@ const STROKE_WIDTH = 1.5;
 const STAFF_LENGTH = 26;
 const RADIUS = 7;
 
-export function SkyCoverSymbol({ cover }: { cover: SkyCover }) {
+export function SkyCoverSymbol({ cover, size = 18 }: { cover: SkyCover; size?: number }) {
   const color = useColors().text;
   const fraction = COVER_FRACTIONS[cover];
   const [endX, endY] = [
@@ -19,7 +19,7 @@ export function SkyCoverSymbol({ cover }: { cover: SkyCover }) {
   ];
   const sector = `M0 0V${-RADIUS}A${RADIUS} ${RADIUS} 0 ${fraction > 0.5 ? 1 : 0} 1 ${endX.toFixed(2)} ${endY.toFixed(2)}Z`;
   return (
-    <Svg width={18} height={18} viewBox="-9 -9 18 18" stroke={color} strokeWidth={STROKE_WIDTH}>
+    <Svg width={size} height={size} viewBox="-9 -9 18 18" stroke={color} strokeWidth={STROKE_WIDTH}>
       <Circle r={RADIUS} fill={fraction === 1 ? color : 'none'} />
       {fraction > 0 && fraction < 1 && <Path d={sector} fill={color} stroke="none" />}
       {cover === 'OVX' && <Path d="M-5 -5L5 5M-5 5L5 -5" />}

@@ -20,7 +20,7 @@ export function ProbabilityOptions() {
       <Section>
         <ChoiceRow
           label="Hazard"
-          subtitle="The chance in the next hour. This is guidance, not a warning."
+          subtitle="Chance in the next hour. Guidance, not a warning."
           options={HAZARD_OPTIONS}
           value={useAppSelector(selectHazard)}
           onChange={(hazard) => dispatch(updateFeatureOptions({ hazard }))}

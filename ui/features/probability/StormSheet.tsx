@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeTrend, getPercent, getTrend, HAZARD_NAMES } from '@/core/features/storms';
+import { describeTrend, getPercent, getStormCenter, getTrend, HAZARD_NAMES } from '@/core/features/storms';
 import { createUnit, formatValue, formatValueWithUnit, QUANTITIES, type UnitSystem } from '@/core/units';
 import { selectStormHistory, type Storm } from '@/state/features/probabilities';
 import { useAppSelector } from '@/state/hooks';
@@ -25,7 +25,7 @@ const SERIES_STYLES = [
 
 function getPredictors({ properties }: Storm, units: UnitSystem): Stat[] {
   return [
-    { label: 'Hail size (MESH)', ...formatValue(properties.meshMm, QUANTITIES.depth[units]) },
+    { label: 'Max hail size', ...formatValue(properties.meshMm, QUANTITIES.depth[units]) },
     { label: 'Low rotation', ...formatValue(properties.lowLevelShearPerS, AZIMUTHAL_SHEAR) },
     { label: 'Mid rotation', ...formatValue(properties.midLevelShearPerS, AZIMUTHAL_SHEAR) },
     { label: 'Flash rate', ...formatValue(properties.flashRatePerMin, createUnit('/min', 0)) },
@@ -89,7 +89,11 @@ export function StormSheet({ outlineId }: { outlineId: string | undefined }) {
   const history = useAppSelector(selectStormHistory);
   const storm = history.find((outline) => outline.id === outlineId);
   return (
-    <FeatureDetailSheet id="probability" title="Storm probabilities" timeMs={storm?.timeMs}>
+    <FeatureDetailSheet
+      id="probability"
+      title="Storm probabilities"
+      item={storm && { ...getStormCenter(storm), timeMs: storm.timeMs }}
+    >
       {storm && <StormDetails storm={storm} history={history} />}
     </FeatureDetailSheet>
   );
