@@ -1,4 +1,4 @@
-import { type SkCanvas, type SkFont, Skia, type SkPaint, type SkTypeface } from '@shopify/react-native-skia';
+import { type SkCanvas, type SkFont, Skia, type SkTypeface } from '@shopify/react-native-skia';
 
 import type { PlacedLabel } from '@/core/basemap/placement';
 import type { MapLabel } from '@/core/basemap/tile';
@@ -44,7 +44,7 @@ export class LabelPainter {
   private readonly shields: ShieldPainter;
 
   constructor({ regular, semibold, bold }: Typefaces, colors: MapColors) {
-    const halo: SkPaint = createStrokePaint(colors.halo, HALO_WIDTH_PT);
+    const halo = createStrokePaint(colors.halo, HALO_WIDTH_PT);
     const createStyle = (typeface: SkTypeface, size: number, color: string) => ({
       font: createMapFont(typeface, size),
       fill: createFillPaint(color),

@@ -6,10 +6,13 @@ import { selectMapStyle } from '@/state/settings';
 import type { RootState } from '@/state/store';
 import type { ColorScheme } from '@/theme/tokens';
 
-import { type MapLayer, type MapLayerContext, OVERSCAN_PT } from '../map/mapLayer';
+import { type MapLayer, type MapLayerContext } from '../map/mapLayer';
 import { LabelPainter } from './LabelPainter';
 import { MAP_COLORS } from './mapColors';
 import { connectTileCache } from './TileCache';
+
+/** Less than the overscan, because placement is the costliest part of a redraw. */
+const LABEL_MARGIN_PT = 120;
 
 /** Symbols of another layer that labels keep clear of. `selectInput` must return a stable reference. */
 export interface ObstacleSource<Input = unknown> {
@@ -32,7 +35,7 @@ export function createLabelLayer(context: MapLayerContext, sources: ObstacleSour
       const placed = placeLabels(labels, viewport, {
         measureLabel: (label) => painter.measureLabel(label, viewport.zoom),
         obstacles: sources.flatMap((source, index) => source.getBoxes(viewport, obstacleInputs[index])),
-        marginPt: OVERSCAN_PT,
+        marginPt: LABEL_MARGIN_PT,
       });
       for (const label of placed) painter.drawLabel(canvas, label, viewport.zoom);
     },

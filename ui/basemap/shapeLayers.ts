@@ -17,7 +17,8 @@ function drawShapes(
   colors: MapColors,
   { zoom }: Viewport,
 ) {
-  const brushes = styles.map(({ layer, color, opacity, width }) => {
+  const visibleStyles = styles.filter(({ opacity }) => evaluateRamp(opacity, zoom) > 0);
+  const paints = visibleStyles.map(({ layer, color, opacity, width }) => {
     const paint = width ? createStrokePaint(colors[color], 1) : createFillPaint(colors[color]);
     paint.setAlphaf(evaluateRamp(opacity, zoom));
     return { layer, paint, widthPt: width ? evaluateRamp(width, zoom) : 0 };
@@ -28,7 +29,7 @@ function drawShapes(
     canvas.clipRect(clip, ClipOp.Intersect, false);
     canvas.translate(origin.x, origin.y);
     canvas.scale(scale, scale);
-    for (const { layer, paint, widthPt } of brushes) {
+    for (const { layer, paint, widthPt } of paints) {
       const path = paths.get(layer);
       if (!path) continue;
       paint.setStrokeWidth(widthPt / scale);
@@ -36,7 +37,7 @@ function drawShapes(
     }
     canvas.restore();
   }
-  brushes.forEach(({ paint }) => paint.dispose());
+  paints.forEach(({ paint }) => paint.dispose());
 }
 
 /** Land and water. */

@@ -35,49 +35,34 @@ export const GROUND_STYLES: ShapeStyle[] = [
   { layer: 'river', color: 'river', opacity: OPAQUE, width: createRamp(4.5, 0.6, 7.5, 1.2) },
 ];
 
+const CASING_WIDTH_PT = 1.6;
+
+function createLine(layer: ShapeLayer, color: keyof MapColors, opacity: ZoomRamp, width: ZoomRamp) {
+  return { layer, color, opacity, width };
+}
+
+const HIGHWAY_STYLES = [
+  createLine('secondary', 'road', createRamp(7.5, 0.1, 12, 0.55), createRamp(8, 0.5, 14, 2)),
+  createLine('primary', 'road', createRamp(6.5, 0.14, 12, 0.65), createRamp(7, 0.6, 14, 2.4)),
+  createLine('motorway', 'road', createRamp(4.5, 0.16, 11, 0.78), createRamp(5, 0.6, 14, 2.8)),
+];
+
+/** At storm scale, a casing keeps the highways legible over bright echoes. */
+const CASING_STYLES = HIGHWAY_STYLES.map(({ layer, width }) =>
+  createLine(layer, 'halo', createRamp(9, 0, 11, 0.5), {
+    ...width,
+    from: width.from + CASING_WIDTH_PT,
+    to: width.to + CASING_WIDTH_PT,
+  }),
+);
+
 /** Over the radar, from bottom to top. The land's outline keeps the coast visible under a hurricane. */
 export const LINE_STYLES: ShapeStyle[] = [
-  {
-    layer: 'land',
-    color: 'coast',
-    opacity: createRamp(3, 0.35, 8, 0.45),
-    width: createRamp(3, 0.5, 10, 0.9),
-  },
-  {
-    layer: 'county',
-    color: 'county',
-    opacity: createRamp(5.5, 0.12, 9, 0.34),
-    width: createRamp(6, 0.5, 11, 1),
-  },
-  {
-    layer: 'state',
-    color: 'border',
-    opacity: createRamp(3, 0.3, 7, 0.65),
-    width: createRamp(3, 0.6, 9, 1.6),
-  },
-  { layer: 'country', color: 'border', opacity: createRamp(3, 0.5, 7, 0.8), width: createRamp(3, 0.8, 9, 2) },
-  {
-    layer: 'local',
-    color: 'road',
-    opacity: createRamp(8.5, 0.1, 12, 0.35),
-    width: createRamp(9, 0.5, 14, 1.6),
-  },
-  {
-    layer: 'secondary',
-    color: 'road',
-    opacity: createRamp(7.5, 0.1, 12, 0.45),
-    width: createRamp(8, 0.5, 14, 2),
-  },
-  {
-    layer: 'primary',
-    color: 'road',
-    opacity: createRamp(6.5, 0.14, 12, 0.55),
-    width: createRamp(7, 0.6, 14, 2.4),
-  },
-  {
-    layer: 'motorway',
-    color: 'road',
-    opacity: createRamp(4.5, 0.16, 10, 0.66),
-    width: createRamp(5, 0.6, 14, 2.8),
-  },
+  createLine('land', 'coast', createRamp(3, 0.35, 8, 0.55), createRamp(3, 0.5, 10, 1)),
+  createLine('county', 'county', createRamp(5.5, 0.12, 9, 0.36), createRamp(6, 0.5, 11, 1)),
+  createLine('state', 'border', createRamp(3, 0.3, 7, 0.65), createRamp(3, 0.6, 9, 1.6)),
+  createLine('country', 'border', createRamp(3, 0.5, 7, 0.8), createRamp(3, 0.8, 9, 2)),
+  createLine('local', 'road', createRamp(8.5, 0.1, 12, 0.4), createRamp(9, 0.5, 14, 1.6)),
+  ...CASING_STYLES,
+  ...HIGHWAY_STYLES,
 ];

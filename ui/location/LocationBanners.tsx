@@ -11,13 +11,13 @@ import { IconButton } from '../primitives/IconButton';
 const FAILURES = {
   denied: {
     title: 'Location is off',
-    message: 'Allow it to see where you are and get warnings for your position.',
+    message: 'Allow it to get warnings for where you are.',
     actionLabel: 'Settings',
     createAction: openLocationSettings,
   },
   unavailable: {
     title: 'Can’t find your location',
-    message: 'Check that location services are on.',
+    message: 'Check location services.',
     actionLabel: 'Retry',
     createAction: locateUser,
   },

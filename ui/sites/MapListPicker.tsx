@@ -93,7 +93,7 @@ export function MapListPicker<Item extends PickerItem>(props: MapListPickerProps
             <StateView
               icon={MagnifyingGlassIcon}
               title={`No ${itemNoun} match “${query?.trim()}”`}
-              message="Check the spelling, or try a nearby city or the state."
+              message="Try an ID, a city or a state."
             />
           }
         />

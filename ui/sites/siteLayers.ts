@@ -20,9 +20,10 @@ const MIN_STORM_ZOOM = 6;
 
 function createNeighborMarker(site: RadarSite, hasSelection: boolean): Marker {
   const { id, lat, lon } = site;
-  // Once a radar is chosen, the national view belongs to the weather.
+  // Markers cover data: terminal radars show only at city scale, and none shows in the national view
+  // once a radar is chosen.
   const zooms = isTerminalRadar(site)
-    ? { minZoom: 6, labelMinZoom: 7.5 }
+    ? { minZoom: 9, labelMinZoom: 9 }
     : { minZoom: hasSelection ? 4.5 : 0, labelMinZoom: 5.3 };
   return { id, lat, lon, isSelected: false, ...zooms };
 }
