@@ -1,0 +1,64 @@
+import type { GridKind } from '@/core/grids/kinds';
+import type { ProductId } from '@/core/grids/products';
+
+import type { App, LaunchOptions } from './App';
+import { expect } from './fixtures';
+
+const READY_PATTERN = /\d:\d\d [AP]M [A-Z]+ · |Valid /;
+const DEFAULT_PRODUCTS: Record<GridKind, ProductId> = {
+  satellite: 'infrared',
+  mosaic: 'composite-reflectivity',
+  analysis: 'temperature',
+  model: 'simulated-reflectivity',
+  contour: 'hail-size',
+};
+
+export interface GridLaunchOptions extends LaunchOptions {
+  isolineKinds?: GridKind[];
+  modelId?: string;
+}
+
+export const getGridChip = (app: App, kind: GridKind) => app.page.getByTestId(`layer-status-${kind}`);
+
+/** Starts at tier 2 with a layer switched on for each entry of `products`. */
+export function launchWithGrids(
+  app: App,
+  products: Partial<Record<GridKind, ProductId>>,
+  { isolineKinds = [], modelId, ...options }: GridLaunchOptions = {},
+) {
+  const getField = (kind: GridKind) => ({
+    display: isolineKinds.includes(kind) ? 'isolines' : 'fill',
+    hasBarbs: true,
+  });
+  const state = {
+    layers: { enabled: Object.fromEntries(Object.keys(products).map((kind) => [kind, true])) },
+    gridOptions: {
+      products: { ...DEFAULT_PRODUCTS, ...products },
+      fields: { analysis: getField('analysis'), model: getField('model') },
+      modelId: modelId ?? null,
+    },
+    ...options.state,
+  };
+  return app.launch({ tier: 2, ...options, state });
+}
+
+export async function waitForGrid(app: App, kind: GridKind) {
+  await expect(getGridChip(app, kind)).toContainText(READY_PATTERN, { timeout: 80_000 });
+  await expect(getGridChip(app, kind)).not.toContainText('Loading', { timeout: 80_000 });
+}
+
+/** Waits until the app has sent no layer request for a second, and all of them have ended. */
+export async function waitForGridRequests(app: App) {
+  for (let requestCount = -1; requestCount !== app.getRequests('/layer/').length; ) {
+    const requests = app.getRequests('/layer/');
+    requestCount = requests.length;
+    await Promise.all(requests.map((request) => request.response()));
+    await app.page.waitForTimeout(1000);
+  }
+}
+
+export async function showGrids(...[app, products, options]: Parameters<typeof launchWithGrids>) {
+  await launchWithGrids(app, products, options);
+  for (const kind of Object.keys(products) as GridKind[]) await waitForGrid(app, kind);
+  await waitForGridRequests(app);
+}

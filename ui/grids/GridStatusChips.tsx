@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import { GRID_KINDS, type GridKind } from '@/core/grids/kinds';
+import { selectIsFilled } from '@/state/grids/options';
+import { useAppSelector } from '@/state/hooks';
+import { selectIsLayerActive } from '@/state/layers';
+import { SPACING } from '@/theme/tokens';
+
+import { LayerStatusChip } from '../layers/LayerStatusChip';
+import { FloatingSurface } from '../primitives/FloatingSurface';
+import { Text } from '../primitives/Text';
+import { GridLegend } from './GridLegend';
+import { GridTimeline, useHasTimeline } from './GridTimeline';
+import { useGridStatus, useGridTitle } from './hooks';
+import { selectNotice } from './notices';
+
+const TIMELINE_WIDTH = 270;
+
+function GridStatusChip({ kind }: { kind: GridKind }) {
+  const status = useGridStatus(kind);
+  const notice = useAppSelector((state) => selectNotice(state, kind));
+  const hasLegend = useAppSelector((state) => selectIsFilled(state, kind));
+  const hasTimeline = useHasTimeline(kind);
+  const details = (
+    <>
+      {notice && (
+        <Text variant="caption" color="caution" maxFontSizeMultiplier={1.3}>
+          {notice}
+        </Text>
+      )}
+      {hasLegend && <GridLegend kind={kind} />}
+    </>
+  );
+  return (
+    <>
+      <LayerStatusChip
+        id={kind}
+        title={useGridTitle(kind)}
+        status={status}
+        legend={notice || hasLegend ? details : undefined}
+      />
+      {hasTimeline && (
+        <FloatingSurface style={styles.timeline}>
+          <GridTimeline kind={kind} />
+        </FloatingSurface>
+      )}
+    </>
+  );
+}
+
+function ActiveChip({ kind }: { kind: GridKind }) {
+  return useAppSelector((state) => selectIsLayerActive(state, kind)) ? <GridStatusChip kind={kind} /> : null;
+}
+
+export function GridStatusChips() {
+  return GRID_KINDS.map((kind) => <ActiveChip key={kind} kind={kind} />);
+}
+
+const styles = StyleSheet.create({
+  timeline: { width: TIMELINE_WIDTH, maxWidth: '100%', padding: SPACING.xs, paddingRight: SPACING.md },
+});
