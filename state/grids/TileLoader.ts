@@ -42,7 +42,10 @@ const getStatusAddress = ({ template, tile }: PlannedTile) => ({ template, key: 
 export class TileLoader {
   private plan: readonly PlannedTile[] = [];
   private readonly controllers = new Map<string, AbortController>();
-  private readonly retries = new Map<PlannedTile['path'], { timer: ReturnType<typeof setTimeout>; planned: PlannedTile }>();
+  private readonly retries = new Map<
+    PlannedTile['path'],
+    { timer: ReturnType<typeof setTimeout>; planned: PlannedTile }
+  >();
 
   constructor(
     private readonly store: AppStore,

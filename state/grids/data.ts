@@ -42,7 +42,10 @@ export const gridDataSlice = createSlice({
     setTileStatus(state, { payload }: PayloadAction<{ template: string; key: string; status: TileStatus }>) {
       (state.tiles[payload.template] ??= {})[payload.key] = payload.status;
     },
-    removeTileStatus(state, { payload: { template, key } }: PayloadAction<{ template: string; key: string }>) {
+    removeTileStatus(
+      state,
+      { payload: { template, key } }: PayloadAction<{ template: string; key: string }>,
+    ) {
       const statuses = state.tiles[template] ?? {};
       delete statuses[key];
       if (Object.keys(statuses).length === 0) delete state.tiles[template];

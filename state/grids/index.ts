@@ -15,7 +15,10 @@ import { startTileLoading } from './tileLoading';
 export function createGridReducers(storage: Storage) {
   return {
     // Times and runs are left out, so that the app never starts on old weather.
-    gridOptions: persistSlice(storage, gridOptionsSlice, { version: 1, keys: ['products', 'fields', 'modelId'] }),
+    gridOptions: persistSlice(storage, gridOptionsSlice, {
+      version: 1,
+      keys: ['products', 'fields', 'modelId'],
+    }),
     gridData: gridDataSlice.reducer,
   };
 }

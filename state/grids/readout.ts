@@ -6,13 +6,12 @@ import { formatCode } from '@/core/grids/readout';
 import { getTileZoom, sampleCode } from '@/core/grids/tiles';
 import type { LayerStatus } from '@/core/layers/status';
 
-import { getFailureStatusKind } from '../features/frame';
 import { selectViewport } from '../map';
 import { selectUnits } from '../settings';
 import type { RootState } from '../store';
 import { selectTileStatuses } from './data';
 import { selectGridLayer } from './frames';
-import { findTileFailure, selectDrawnFrame, selectGridStatus } from './status';
+import { findTileFailure, getGridFailureKind, selectDrawnFrame, selectGridStatus } from './status';
 import type { TileCache } from './TileCache';
 
 /** The value of the picture at `position`. Without a value, the status gives the reason. */
@@ -22,14 +21,21 @@ export function selectGridReadout(
   kind: GridKind,
   position: LatLon,
 ): { value: string | null; status: LayerStatus } {
-  const [layer, frame, viewport] = [selectGridLayer(state, kind), selectDrawnFrame(state, kind), selectViewport(state)];
+  const [layer, frame, viewport] = [
+    selectGridLayer(state, kind),
+    selectDrawnFrame(state, kind),
+    selectViewport(state),
+  ];
   const status = selectGridStatus(state, kind);
   if (!layer || !frame || !viewport) return { value: null, status };
   const z = getTileZoom(viewport.zoom, layer.maxZoom);
   const code = sampleCode((tile) => tiles.getCodes(frame.tilePath, tile), toMercator(position), z);
   if (code === undefined) {
     const failure = findTileFailure(selectTileStatuses(state, frame.tilePath));
-    return { value: null, status: { kind: failure ? getFailureStatusKind(failure) : 'loading', validTimeMs: null } };
+    return {
+      value: null,
+      status: { kind: failure ? getGridFailureKind(failure) : 'loading', validTimeMs: null },
+    };
   }
   return {
     value: formatCode(code, layer.valueTable, PRODUCT_STYLES[layer.product.id], selectUnits(state)),

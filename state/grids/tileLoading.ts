@@ -13,7 +13,8 @@ const NO_TILES: PlannedTile[] = [];
 
 export function startTileLoading(store: AppStore, services: Services, kind: GridKind): Unsubscribe {
   const loader = new TileLoader(store, services);
-  const selectPlan = (state: RootState) => (selectIsForeground(state) ? selectTilePlans(state)[kind] : NO_TILES);
+  const selectPlan = (state: RootState) =>
+    selectIsForeground(state) ? selectTilePlans(state)[kind] : NO_TILES;
   const selectRetryTrigger = (state: RootState) => [selectIsConnected(state), state.gridData.retryCount];
   return combineSubscriptions(
     watchState(store, selectPlan, (plan) => {

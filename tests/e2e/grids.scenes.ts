@@ -36,7 +36,11 @@ defineScene('grid-contour-rotation', (app) => showGrids(app, { contour: 'rotatio
 const THREE_LAYERS = { satellite: 'visible', analysis: 'dewpoint', contour: 'hail-size' } as const;
 
 defineScene('grid-three-layers-light-map', (app) =>
-  showGrids(app, THREE_LAYERS, { ...REGION, isolineKinds: ['analysis'], state: { settings: { mapStyle: 'light' } } }),
+  showGrids(app, THREE_LAYERS, {
+    ...REGION,
+    isolineKinds: ['analysis'],
+    state: { settings: { mapStyle: 'light' } },
+  }),
 );
 
 defineScene('grid-inspector', async (app) => {

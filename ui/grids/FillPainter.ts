@@ -81,7 +81,11 @@ export class FillPainter {
   private getPaletteImage({ stops, valueTable }: FillDrawing): SkImage {
     if (this.palette?.stops !== stops || this.palette.valueTable !== valueTable) {
       this.palette?.image.dispose();
-      this.palette = { stops, valueTable, image: createLookupImage(createColorLookup(stops, valueTable, [])) };
+      this.palette = {
+        stops,
+        valueTable,
+        image: createLookupImage(createColorLookup(stops, valueTable, [])),
+      };
     }
     return this.palette.image;
   }

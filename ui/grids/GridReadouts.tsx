@@ -25,7 +25,9 @@ function GridReadout({ kind, position }: { kind: GridKind; position: LatLon }) {
   if (!readout) return null;
   const { value, statusText } = readout;
   // The Inspector hides the layers' chips, so each value has its time beside it.
-  return <LayerReadout id={kind} label={value ? `${title}\n${statusText}` : title} value={value ?? statusText} />;
+  return (
+    <LayerReadout id={kind} label={value ? `${title}\n${statusText}` : title} value={value ?? statusText} />
+  );
 }
 
 export function GridReadouts({ position }: { position: LatLon }) {

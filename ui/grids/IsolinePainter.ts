@@ -73,11 +73,19 @@ export class IsolinePainter {
 
   dispose(): void {
     this.paths.clear();
-    [this.casing, this.line, this.labelBackground, this.labelFill, this.font].forEach((item) => item.dispose());
+    [this.casing, this.line, this.labelBackground, this.labelFill, this.font].forEach((item) =>
+      item.dispose(),
+    );
   }
 
   /** With `style`, each level has its own colour. */
-  private drawPatch(canvas: SkCanvas, patch: IsolinePatch, paint: SkPaint, widthPt: number, style?: ProductStyle) {
+  private drawPatch(
+    canvas: SkCanvas,
+    patch: IsolinePatch,
+    paint: SkPaint,
+    widthPt: number,
+    style?: ProductStyle,
+  ) {
     const { rect } = patch.source;
     const scale = rect.width / TILE_SIZE;
     canvas.save();

@@ -21,7 +21,9 @@ function selectSourceName(state: RootState, kind: GridKind): string | undefined 
   if (layer?.forecast && frame) {
     return `${layer.sourceLabel} ${formatRunHour(layer.forecast.run.time)} +${frame.forecastHour} h`;
   }
-  return layer?.sourceLabel ?? (kind === 'model' ? selectGridOptions(state).modelId?.toUpperCase() : undefined);
+  return (
+    layer?.sourceLabel ?? (kind === 'model' ? selectGridOptions(state).modelId?.toUpperCase() : undefined)
+  );
 }
 
 /** The product and its source, as in "CAPE · RAP analysis" or "Wind · HRRR 18Z +3 h". */

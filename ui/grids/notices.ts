@@ -10,7 +10,8 @@ import type { RootState } from '@/state/store';
 /** Says how the map differs from what the user would assume. */
 export function selectNotice(state: RootState, kind: GridKind): string | null {
   const archiveTimeMs = selectArchiveTime(state, kind);
-  if (archiveTimeMs !== null) return `Archive: ${formatTime(archiveTimeMs, selectTimeDisplay(state), 'dateTime')}`;
+  if (archiveTimeMs !== null)
+    return `Archive: ${formatTime(archiveTimeMs, selectTimeDisplay(state), 'dateTime')}`;
   const forecast = selectGridLayer(state, kind)?.forecast;
   const runHour = forecast && formatRunHour(forecast.run.time);
   const notices = [

@@ -49,7 +49,7 @@ export async function waitForGrid(app: App, kind: GridKind) {
 
 /** Waits until the app has sent no layer request for a second, and all of them have ended. */
 export async function waitForGridRequests(app: App) {
-  for (let requestCount = -1; requestCount !== app.getRequests('/layer/').length; ) {
+  for (let requestCount = -1; requestCount !== app.getRequests('/layer/').length;) {
     const requests = app.getRequests('/layer/');
     requestCount = requests.length;
     await Promise.all(requests.map((request) => request.response()));

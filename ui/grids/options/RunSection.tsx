@@ -38,7 +38,10 @@ export function RunSection() {
   return (
     <Section>
       {hasTimeline && frame && (
-        <ListRow title="Forecast hour" subtitle={`Valid ${formatTime(frame.timeMs, timeDisplay, 'weekdayTime')}`}>
+        <ListRow
+          title="Forecast hour"
+          subtitle={`Valid ${formatTime(frame.timeMs, timeDisplay, 'weekdayTime')}`}
+        >
           <GridTimeline kind="model" />
         </ListRow>
       )}
