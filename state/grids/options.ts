@@ -1,10 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type FieldKind, GRID_KINDS, type GridKind, isFieldKind } from '@/core/grids/kinds';
 import { chooseOfferedProduct, PRODUCT_STYLES, type ProductId } from '@/core/grids/products';
 import type { Schemas } from '@/services/api/types';
 
 import { selectIsLayerActive, setLayerEnabled } from '../layers';
+import { inspectMapCenter, setInspectedPosition } from '../map';
 import type { AppStore, RootState } from '../store';
 import { type Unsubscribe, watchState } from '../subscriptions';
 
@@ -74,7 +75,7 @@ export const gridOptionsSlice = createSlice({
       state.playingKind = action.payload;
     },
   },
-  extraReducers: (builder) =>
+  extraReducers: (builder) => {
     // A layer that is switched on again starts at the present.
     builder.addCase(setLayerEnabled, (state, { payload: { id, isEnabled } }) => {
       const kind = GRID_KINDS.find((candidate) => candidate === id);
@@ -83,7 +84,12 @@ export const gridOptionsSlice = createSlice({
       if (state.playingKind === kind) state.playingKind = null;
       if (kind === 'model') state.runTime = null;
       if (kind === 'contour') state.archiveTimeMs = null;
-    }),
+    });
+    // The Inspector hides the pause button.
+    builder.addMatcher(isAnyOf(setInspectedPosition, inspectMapCenter), (state) => {
+      state.playingKind = null;
+    });
+  },
 });
 
 export const {

@@ -1,4 +1,3 @@
-import type { LatLon } from '@/core/geo/greatCircle';
 import { toMercator, type Viewport } from '@/core/geo/mercator';
 import { getScreenTiles, type ScreenTile, type TileAddress } from '@/core/geo/tiles';
 import { createByKind, GRID_KINDS, type GridKind } from '@/core/grids/kinds';
@@ -26,10 +25,13 @@ interface Content {
   viewport: Viewport;
   isFilled: boolean;
   hasBarbs: boolean;
-  inspectedPosition: LatLon | null;
 }
 
-function createRequests(type: TileType, template: string | null, tiles: TileAddress[]): TileRequest[] {
+function createRequests(
+  type: TileType,
+  template: string | null | undefined,
+  tiles: TileAddress[],
+): TileRequest[] {
   return template ? tiles.map((tile) => ({ type, template, tile })) : [];
 }
 
@@ -45,12 +47,10 @@ function getVisibleTiles(viewport: Viewport, z: number): ScreenTile[] {
 }
 
 function getFrameRequests(frame: GridFrame, content: Content, z: number): TileRequest[] {
-  const { viewport, hasBarbs, inspectedPosition } = content;
-  const inspectedTiles = inspectedPosition ? [locateCode(toMercator(inspectedPosition), z).tile] : [];
+  const { viewport, hasBarbs } = content;
   const barbTiles = hasBarbs ? getScreenTiles(viewport, getCoarseZoom(z)) : [];
   return [
     ...createDrawnRequests(frame, content, getVisibleTiles(viewport, z)),
-    ...createRequests('codes', frame.tilePath, inspectedTiles),
     ...createRequests('codes', frame.uTilePath, barbTiles),
     ...createRequests('codes', frame.vTilePath, barbTiles),
   ];
@@ -95,13 +95,17 @@ function createPlanSelector(kind: GridKind) {
     selectInspectedPosition,
     (layer, target, mainFrame, loopFrames, viewport, isFilled, hasBarbs, inspectedPosition) => {
       if (!layer || !viewport) return [];
-      const content = { viewport, isFilled, hasBarbs, inspectedPosition };
+      const content = { viewport, isFilled, hasBarbs };
       const z = getTileZoom(viewport.zoom, layer.maxZoom);
       const loopZoom = getLoopZoom(content, z, loopFrames.length);
       const getRequests = (frame: GridFrame | undefined) =>
         frame ? getFrameRequests(frame, content, frame === mainFrame ? z : loopZoom) : [];
       const surroundingTiles = getScreenTiles(viewport, getCoarseZoom(z), SURROUNDING_MARGIN_PT);
-      const targetRequests = getRequests(target);
+      const inspectedTiles = inspectedPosition ? [locateCode(toMercator(inspectedPosition), z).tile] : [];
+      const targetRequests = [
+        ...getRequests(target),
+        ...createRequests('codes', target?.tilePath, inspectedTiles),
+      ];
       const requests = [
         ...targetRequests,
         ...getRequests(mainFrame),
