@@ -2,10 +2,12 @@
 
 from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager, suppress
+from functools import lru_cache
 from typing import Any
 
 from cachetools import TTLCache
 from fastapi import FastAPI, Request, Response
+from fastapi.datastructures import QueryParams
 from fastapi.routing import APIRoute
 from pydantic import ValidationError
 
@@ -18,6 +20,7 @@ from couplet.radar.watches import SITE_WATCH_DURATION, WATCHED_SITES_KEY
 # Delays a new sweep by at most this long, and bounds the Redis reads of a busy site.
 STATE_CACHE_TTL_S = 0.25
 MAX_CACHED_SITE_COUNT = 1024
+MAX_CACHED_QUERY_COUNT = 512
 
 
 class FreshnessChecker:
@@ -58,6 +61,12 @@ async def provide_freshness_checker(app: FastAPI) -> AsyncIterator[dict[str, Fre
     yield {"freshness_checker": FreshnessChecker(app.state.context)}
 
 
+# All clients that watch one product and tilt send the same query.
+@lru_cache(MAX_CACHED_QUERY_COUNT)
+def parse_scan_query(query_string: bytes) -> ScanQuery:
+    return ScanQuery.model_validate(dict(QueryParams(query_string)))
+
+
 class UnchangedScanRoute(APIRoute):
     """Answers 204 before FastAPI resolves the parameters, which costs more than the rest of the request."""
 
@@ -67,7 +76,7 @@ class UnchangedScanRoute(APIRoute):
         async def handle_request(request: Request) -> Response:
             # The endpoint reports an invalid query.
             with suppress(ValidationError):
-                query = ScanQuery.model_validate(dict(request.query_params))
+                query = parse_scan_query(request.scope["query_string"])
                 if await request.state.freshness_checker.is_unchanged(query):
                     return Response(status_code=204)
             return await call_endpoint(request)

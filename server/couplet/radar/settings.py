@@ -9,7 +9,8 @@ class RadarSettings(BaseSettings):
 
     archive_url: str = "https://unidata-nexrad-level2.s3.amazonaws.com"
     chunks_url: str = "https://unidata-nexrad-level2-chunks.s3.amazonaws.com"
-    poll_interval_s: PositiveFloat = 2
+    # Leaves half of the 3 s from a sweep's last chunk to its frame for download and decoding.
+    poll_interval_s: PositiveFloat = 1.5
     frame_cache_mib: PositiveInt = 4096
     download_cache_mib: PositiveInt = 4096
 
