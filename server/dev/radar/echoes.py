@@ -33,7 +33,10 @@ class Gates:
         shear_fraction = self.height_km / (self.height_km + 2.5)
         total_east_mps = east_mps - 4 + 34 * shear_fraction
         total_north_mps = north_mps + 9 + 9 * shear_fraction
-        return (total_east_mps * self.east_km + total_north_mps * self.north_km) / self.ground_range_km
+        radial_mps: Field = (
+            total_east_mps * self.east_km + total_north_mps * self.north_km
+        ) / self.ground_range_km
+        return radial_mps
 
 
 class ClearAirEcho:
@@ -85,29 +88,31 @@ class SupercellEcho:
     def measure(self, product_code: ProductCode) -> Field:
         speckle = self.gates.draw_speckle()
         hail_fraction = np.clip((self.mean_dbz - 54) / 9, 0, 1)
+        values: Field
         match product_code:
             case "REF":
-                return self.dbz
+                values = self.dbz
             case "VEL":
                 turbulence = 1 + 2.5 * self.intensity / (1 + (self.distance_km / 5) ** 2)
                 gusts_mps = 1.5 * self.texture + 0.7 * self._sample_noise(0.05, 3, 0.3) + 0.6 * speckle
-                return self._compute_radial_velocity() + turbulence * gusts_mps + self.weakness * speckle
+                values = self._compute_radial_velocity() + turbulence * gusts_mps + self.weakness * speckle
             case "SW":
                 shear_mps = 9 * self.intensity / (1 + (self.distance_km / 2.6) ** 2)
-                return 2 + shear_mps + 0.6 * self.texture + (0.8 + self.weakness) * speckle
+                values = 2 + shear_mps + 0.6 * self.texture + (0.8 + self.weakness) * speckle
             case "ZDR":
                 rain_db = np.clip((self.mean_dbz - 12) / 11, 0.2, 4) * (1 - 0.85 * hail_fraction)
                 rain_db *= np.clip(4.2 - self.gates.height_km, 0.1, 1) * (1 - self.debris_fraction)
-                return rain_db + (0.35 + 1.2 * self.weakness) * speckle
+                values = rain_db + (0.35 + 1.2 * self.weakness) * speckle
             case "CC":
                 melting_fraction = np.clip(1 - np.abs(self.gates.height_km - 3.6) / 0.5, 0, 1)
                 loss = 0.009 + 0.05 * hail_fraction + 0.035 * melting_fraction + 0.52 * self.debris_fraction
-                return 1 - loss + (0.005 + 0.25 * loss + 0.06 * self.weakness**2) * speckle
+                values = 1 - loss + (0.005 + 0.25 * loss + 0.06 * self.weakness**2) * speckle
             case "PHI":
-                return (
+                values = (
                     self._compute_phase_deg()
                     + (2.5 + 12 * self.weakness + 50 * self.debris_fraction) * speckle
                 )
+        return values
 
     def _sample_noise(self, cell_km: float, layer: int, drift_km_per_min: float) -> Field:
         drift = self.age_min * drift_km_per_min / cell_km
@@ -131,7 +136,8 @@ class SupercellEcho:
         )
         cells_dbz = sample_template("cells", east, north) - 16 + 15 * np.minimum(north_warp, 2.4)
         dbz = np.maximum(dbz, cells_dbz) + 2.8 * self.texture - 1.5
-        return dbz - 62 * (1 - self.intensity) ** 3 - 0.55 * np.maximum(height_km - 4, 0) ** 2
+        faded_dbz: Field = dbz - 62 * (1 - self.intensity) ** 3 - 0.55 * np.maximum(height_km - 4, 0) ** 2
+        return faded_dbz
 
     def _compute_radial_velocity(self) -> Field:
         # The beam widens with range, which smears the tornado's circulation.
@@ -150,7 +156,10 @@ class SupercellEcho:
     def _compute_angular_speed(self, peak_mps: Field | float, radius_km: Field | float) -> Field:
         """Return speed divided by distance, for a vortex whose speed is `peak_mps` at `radius_km`."""
         relative_distance = self.distance_km / radius_km
-        return 2.1 * peak_mps / radius_km / (1 + 1.1 * relative_distance**2 * np.sqrt(relative_distance))
+        angular_speed: Field = (
+            2.1 * peak_mps / radius_km / (1 + 1.1 * relative_distance**2 * np.sqrt(relative_distance))
+        )
+        return angular_speed
 
     def _compute_phase_deg(self) -> Field:
         """The phase accumulates through the core and keeps its value behind it."""
@@ -159,4 +168,7 @@ class SupercellEcho:
         along_beam_km = (east_km * gates.east_km + north_km * gates.north_km) / gates.ground_range_km
         across_beam_km = (east_km * gates.north_km - north_km * gates.east_km) / gates.ground_range_km
         core_shift_deg = 45 * self.intensity / (1 + (across_beam_km / 8) ** 2)
-        return 60 + core_shift_deg * (1 + np.tanh(along_beam_km / 7)) * np.clip(5 - gates.height_km, 0.2, 1)
+        phase_deg: Field = 60 + core_shift_deg * (1 + np.tanh(along_beam_km / 7)) * np.clip(
+            5 - gates.height_km, 0.2, 1
+        )
+        return phase_deg

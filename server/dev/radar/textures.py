@@ -74,7 +74,7 @@ def create_noise() -> Field:
     frequencies = np.hypot(np.fft.fftfreq(NOISE_SIZE)[:, None], np.fft.rfftfreq(NOISE_SIZE)[None, :])
     white_noise = np.random.default_rng(1).standard_normal((NOISE_SIZE, NOISE_SIZE))
     noise: Field = np.fft.irfft2(np.fft.rfft2(white_noise) / (frequencies**2 + 0.011**2) ** 0.95)
-    return (noise / noise.std()).astype(np.float32)
+    return np.asarray(noise / noise.std(), np.float32)
 
 
 def sample_noise(east_km: Field, north_km: Field, cell_km: float, column: float, row: float) -> Field:
