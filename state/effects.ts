@@ -10,6 +10,10 @@ import { startRadarEffects } from './radar';
 import { startSiteEffects } from './sites';
 import type { AppStore } from './store';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
+import { startArchiveEffects } from './archive';
+import { startRadarOptionEffects } from './radarOptions';
+import { startTextEffects } from './text';
+import { startTrackEffects } from './tracks';
 
 const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
   startDeviceEffects,
@@ -20,6 +24,10 @@ const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
   startSiteEffects,
   startGridEffects,
   startFeatureEffects,
+  startArchiveEffects,
+  startRadarOptionEffects,
+  startTextEffects,
+  startTrackEffects,
 ];
 
 /** Starts every timer, poll and device subscription. */

@@ -5,8 +5,11 @@ import type { Feature } from '@/core/billing/entitlement';
 import { selectIsUnlocked } from './entitlement';
 import type { RootState } from './store';
 
-export type PaidLayerId = Exclude<Feature, 'sounding'>;
-export type LayerId = 'warnings' | 'watches' | PaidLayerId;
+export type PaidLayerId = Exclude<
+  Feature,
+  'sounding' | 'textProduct' | 'multiPane' | 'archive' | 'bulletinArchive' | 'thirdProvider'
+>;
+export type LayerId = 'warnings' | 'watches' | 'tracks' | PaidLayerId;
 
 interface LayersState {
   enabled: Partial<Record<LayerId, boolean>>;
@@ -14,7 +17,7 @@ interface LayersState {
 }
 
 const initialState: LayersState = {
-  enabled: { warnings: true, watches: true },
+  enabled: { warnings: true, watches: true, tracks: true },
   opacities: { satellite: 0.85, mosaic: 0.8, analysis: 0.6, model: 0.6 },
 };
 
@@ -35,7 +38,7 @@ export const { setLayerEnabled, setLayerOpacity } = layersSlice.actions;
 
 /** Returns the feature that a layer needs, or undefined for a base layer. */
 export function getLayerFeature(id: LayerId): Feature | undefined {
-  return id === 'warnings' || id === 'watches' ? undefined : id;
+  return id === 'warnings' || id === 'watches' || id === 'tracks' ? undefined : id;
 }
 
 /** True when the layer is switched on and unlocked. Only an active layer draws or fetches. */

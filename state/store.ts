@@ -17,6 +17,10 @@ import { createRadarReducers } from './radar';
 import { settingsSlice } from './settings';
 import { createSiteReducers } from './sites';
 import { createSoundingReducers } from './sounding';
+import { createArchiveReducers } from './archive';
+import { createRadarOptionReducers } from './radarOptions';
+import { createTextReducers } from './text';
+import { createTrackReducers } from './tracks';
 
 function createRootReducer(storage: Storage) {
   return combineReducers({
@@ -36,6 +40,10 @@ function createRootReducer(storage: Storage) {
     ...createGridReducers(storage),
     ...createFeatureReducers(storage),
     ...createSoundingReducers(storage),
+    ...createArchiveReducers(storage),
+    ...createRadarOptionReducers(storage),
+    ...createTextReducers(storage),
+    ...createTrackReducers(storage),
   });
 }
 

@@ -9,9 +9,10 @@ from couplet.errors import CoupletError
 from couplet.layers.grids.cli import commands as grid_commands
 from couplet.radar.cli import commands as radar_commands
 from couplet.soundings.cli import commands as sounding_commands
+from couplet.tracks.cli import commands as track_commands
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-for commands in (radar_commands, alert_commands, grid_commands, sounding_commands):
+for commands in (radar_commands, alert_commands, track_commands, grid_commands, sounding_commands):
     cli.add_typer(commands)
 
 

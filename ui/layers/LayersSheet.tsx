@@ -3,13 +3,17 @@ import { LightningRow, ObservationRow, ProbabilityRow } from '../features/slots'
 import { GridLayerRow } from '../grids/slots';
 import { Section } from '../primitives/Section';
 import { Sheet } from '../primitives/Sheet';
+import { TextLayerRows } from '../text/slots';
+import { TrackLayerRow } from '../tracks/slots';
 
 export function LayersSheet() {
   return (
     <Sheet title="Layers">
       <Section title="Severe weather">
         <AlertLayerRows />
+        <TrackLayerRow />
         <LightningRow />
+        <TextLayerRows />
       </Section>
       <Section title="Environment">
         <GridLayerRow kind="satellite" />

@@ -6,6 +6,8 @@ import { inspectorLayers } from '../inspector/slots';
 import { locationLayers } from '../location/slots';
 import { radarLayers } from '../radar/slots';
 import { siteLayers } from '../sites/slots';
+import { outlookLayers, stormReportLayers } from '../text/slots';
+import { distanceLayers, trackLayers } from '../tracks/slots';
 import type { MapLayerFactory } from './mapLayer';
 
 /** The home map's draw order, from bottom to top. */
@@ -15,11 +17,15 @@ export const HOME_LAYERS: readonly MapLayerFactory[] = [
   ...radarLayers,
   ...lineLayers,
   ...gridLineLayers,
+  ...outlookLayers,
   ...alertLayers,
   ...featurePolygonLayers,
+  ...trackLayers,
+  ...stormReportLayers,
   ...featurePointLayers,
   ...labelLayers,
   ...siteLayers,
   ...locationLayers,
+  ...distanceLayers,
   ...inspectorLayers,
 ];

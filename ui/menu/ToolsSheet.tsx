@@ -4,11 +4,14 @@ import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { useAppDispatch } from '@/state/hooks';
 import { inspectMapCenter } from '@/state/map';
 
+import { ArchiveToolRow } from '../archive/slots';
+import { MultiPaneToolRow, ShareToolRow } from '../panes/slots';
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 import { returnToMap, Sheet } from '../primitives/Sheet';
 import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
 import { GatedRow } from '../store/GatedRow';
+import { DistanceToolRow } from '../tracks/slots';
 
 export function ToolsSheet() {
   const dispatch = useAppDispatch();
@@ -25,6 +28,9 @@ export function ToolsSheet() {
             returnToMap();
           }}
         />
+        <DistanceToolRow />
+        <MultiPaneToolRow />
+        <ArchiveToolRow />
         <GatedRow
           feature="sounding"
           title={title}
@@ -32,6 +38,7 @@ export function ToolsSheet() {
           icon={icon}
           onPress={() => router.replace('/sounding')}
         />
+        <ShareToolRow />
       </Section>
     </Sheet>
   );

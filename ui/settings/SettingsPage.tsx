@@ -14,6 +14,7 @@ import { ListRow } from '../primitives/ListRow';
 import { Page } from '../primitives/Page';
 import { Section } from '../primitives/Section';
 import { Toggle } from '../primitives/Toggle';
+import { RadarDataSection } from '../radarOptions/slots';
 import { FrameCountRow } from './FrameCountRow';
 
 const LOOP_SPEEDS = [
@@ -47,16 +48,24 @@ export function SettingsPage() {
     <Page title="Settings">
       <Columns
         first={
-          <Section title="Radar">
-            <FrameCountRow />
-            <ChoiceRow label="Loop speed" icon={GaugeIcon} options={LOOP_SPEEDS} {...bindSetting('loopMs')} />
-            <ListRow
-              title="Smoothing"
-              subtitle="Blends neighboring gates. Inspector values stay exact."
-              icon={DropIcon}
-              control={<Toggle label="Smoothing" {...bindSetting('smoothing')} />}
-            />
-          </Section>
+          <>
+            <Section title="Radar">
+              <FrameCountRow />
+              <ChoiceRow
+                label="Loop speed"
+                icon={GaugeIcon}
+                options={LOOP_SPEEDS}
+                {...bindSetting('loopMs')}
+              />
+              <ListRow
+                title="Smoothing"
+                subtitle="Blends neighboring gates. Inspector values stay exact."
+                icon={DropIcon}
+                control={<Toggle label="Smoothing" {...bindSetting('smoothing')} />}
+              />
+            </Section>
+            <RadarDataSection />
+          </>
         }
         second={
           <Section title="Display">

@@ -8,6 +8,11 @@ Tier = Literal[0, 1, 2]
 Feature = Literal[
     "lightning",
     "statement",
+    "discussion",
+    "outlook",
+    "stormReport",
+    "textProduct",
+    "multiPane",
     "satellite",
     "mosaic",
     "analysis",
@@ -16,6 +21,9 @@ Feature = Literal[
     "probability",
     "contour",
     "sounding",
+    "archive",
+    "bulletinArchive",
+    "thirdProvider",
 ]
 
 
@@ -28,6 +36,11 @@ FEATURE_TABLE = FeatureTable(
     required_tiers={
         "lightning": 1,
         "statement": 1,
+        "discussion": 1,
+        "outlook": 1,
+        "stormReport": 1,
+        "textProduct": 1,
+        "multiPane": 1,
         "satellite": 2,
         "mosaic": 2,
         "analysis": 2,
@@ -36,6 +49,9 @@ FEATURE_TABLE = FeatureTable(
         "probability": 2,
         "contour": 2,
         "sounding": 2,
+        "archive": 2,
+        "bulletinArchive": 2,
+        "thirdProvider": 2,
     },
     frame_caps={0: 10, 1: 30, 2: 50},
 )

@@ -1,0 +1,7 @@
+export function MultiPaneToolRow() {
+  return null;
+}
+
+export function ShareToolRow() {
+  return null;
+}

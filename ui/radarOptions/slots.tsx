@@ -1,0 +1,3 @@
+export function RadarDataSection() {
+  return null;
+}
