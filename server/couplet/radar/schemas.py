@@ -1,12 +1,10 @@
 from datetime import date
-from typing import Literal
 
 from pydantic import Field
 
 from couplet.billing.features import Tier
+from couplet.radar.product_codes import ProductCode as ProductCode
 from couplet.schemas import ApiModel, UtcTime
-
-ProductCode = Literal["REF", "VEL", "SW", "ZDR", "CC", "PHI"]
 
 
 class RadarSite(ApiModel):

@@ -4,7 +4,7 @@ from datetime import datetime
 import numpy as np
 from numpy.typing import NDArray
 
-from couplet.radar.schemas import ProductCode
+from couplet.radar.product_codes import ProductCode
 
 NO_DATA_CODE = 0
 RANGE_FOLDED_CODE = 1

@@ -9,7 +9,7 @@ import numpy as np
 
 from couplet.radar.level2.messages import decode_time
 from couplet.radar.level2.radials import Radial
-from couplet.radar.schemas import ProductCode
+from couplet.radar.product_codes import ProductCode
 from couplet.radar.sweep import Sweep
 
 START_OF_CUT_STATUSES = (0, 3, 5)

@@ -4,7 +4,7 @@ import struct
 
 from couplet.radar.level2.messages import DEGREES_PER_ANGLE_CODE, normalize_elevation
 from couplet.radar.level2.radials import STATUS_MASK, MomentFormat, Moments, Radial, locate_moment
-from couplet.radar.schemas import ProductCode
+from couplet.radar.product_codes import ProductCode
 
 # Time; date; azimuth; status; elevation; cut number; then first gate centre, gate size and gate count,
 # each for reflectivity and Doppler; three data pointers; velocity resolution code; Nyquist velocity.

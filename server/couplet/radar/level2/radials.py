@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from couplet.errors import DecodeError
 from couplet.radar.level2.messages import decode_site_id, normalize_elevation
-from couplet.radar.schemas import ProductCode
+from couplet.radar.product_codes import ProductCode
 
 MAX_GATE_COUNT = 4096
 MAX_BLOCK_COUNT = 32

@@ -19,7 +19,7 @@ from couplet.radar.level2.cuts import (
 )
 from couplet.radar.level2.legacy_radials import decode_legacy_radial
 from couplet.radar.level2.radials import BlockLayout, Radial, SitePosition, decode_radial, decode_radial_site
-from couplet.radar.schemas import ProductCode
+from couplet.radar.product_codes import ProductCode
 from couplet.radar.sweep import Sweep
 
 MAX_CUT_RADIAL_COUNT = 1024

@@ -1,0 +1,1 @@
+"""NEXRAD and TDWR Level III products."""

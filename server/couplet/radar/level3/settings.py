@@ -1,0 +1,15 @@
+from functools import cache
+
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Level3Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_prefix="LEVEL3_")
+
+    bucket_url: str = "https://unidata-nexrad-level3.s3.amazonaws.com"
+    tgftp_url: str = "https://tgftp.nws.noaa.gov/SL.us008001/DF.of/DC.radar"
+
+
+@cache
+def get_level3_settings() -> Level3Settings:
+    return Level3Settings()
