@@ -12,7 +12,7 @@ import type { Point } from '@/core/geo/mercator';
 import { createSamples, type Level, type Sample } from '@/core/sounding/profile';
 import { findNearestIndex, toPlotPoint, type Viewport } from '@/core/sounding/viewport';
 
-const HOLD_DURATION_MS = 180;
+const HOLD_DURATION_MS = 250;
 const SIDEWAYS_SLOP = 6;
 const SCROLL_SLOP = 10;
 
