@@ -92,7 +92,12 @@ test('the charts take the cursor and the pinch, and leave vertical swipes to the
   await test.step('a vertical swipe scrolls the page and leaves the cursor', async () => {
     const pressureHpa = await getPressureHpa(page, 'Skew-T');
     const session = await page.context().newCDPSession(page);
-    await session.send('Input.synthesizeScrollGesture', { ...chartCenter, y: chartCenter.y - 60, yDistance: -120, gestureSourceType: 'touch' });
+    await session.send('Input.synthesizeScrollGesture', {
+      ...chartCenter,
+      y: chartCenter.y - 60,
+      yDistance: -120,
+      gestureSourceType: 'touch',
+    });
     await expect.poll(async () => (await getCenter(page, 'skew-t')).y).toBeLessThan(chartCenter.y - 50);
     expect(await getPressureHpa(page, 'Skew-T')).toBe(pressureHpa);
   });

@@ -1,0 +1,10 @@
+import { SoundingGate } from '@/ui/sounding/SoundingGate';
+import { StationPickerScreen } from '@/ui/sounding/StationPickerScreen';
+
+export default function SoundingStationsRoute() {
+  return (
+    <SoundingGate>
+      <StationPickerScreen />
+    </SoundingGate>
+  );
+}
