@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { Point } from '@/core/geo/mercator';
+
 import type { App } from './support/App';
 import { expect, test } from './support/fixtures';
 import { chooseLaunch, openSounding, waitForCharts } from './support/soundings';
@@ -21,6 +23,16 @@ async function drag(app: App, testId: string, distanceX: number, distanceY: numb
   await app.touch(
     fractions.map((fraction) => [{ x: x + fraction * distanceX, y: y + fraction * distanceY }]),
   );
+}
+
+/** Sends the events without waiting between them, so that a slow machine does not turn the swipe into a hold. */
+async function swipeUp(page: Page, { x, y }: Point) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type: 'touchStart' | 'touchMove', distance: number) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: y - distance }] });
+  await Promise.all([sendTouch('touchStart', 0), sendTouch('touchMove', 40)]);
+  await sendTouch('touchMove', 120);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('a subscriber chooses a station, a time and a parcel', async ({ app, page }) => {
@@ -91,13 +103,7 @@ test('the charts take the cursor and the pinch, and leave vertical swipes to the
 
   await test.step('a vertical swipe scrolls the page and leaves the cursor', async () => {
     const pressureHpa = await getPressureHpa(page, 'Skew-T');
-    const session = await page.context().newCDPSession(page);
-    await session.send('Input.synthesizeScrollGesture', {
-      ...chartCenter,
-      y: chartCenter.y - 60,
-      yDistance: -120,
-      gestureSourceType: 'touch',
-    });
+    await swipeUp(page, chartCenter);
     await expect.poll(async () => (await getCenter(page, 'skew-t')).y).toBeLessThan(chartCenter.y - 50);
     expect(await getPressureHpa(page, 'Skew-T')).toBe(pressureHpa);
   });

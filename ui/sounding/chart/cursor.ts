@@ -13,6 +13,8 @@ import { createSamples, type Level, type Sample } from '@/core/sounding/profile'
 import { findNearestIndex, toPlotPoint, type Viewport } from '@/core/sounding/viewport';
 
 const HOLD_DURATION_MS = 250;
+// Until it is moved, the cursor is at the surface of every sounding.
+const BELOW_GROUND_HPA = 1100;
 const SIDEWAYS_SLOP = 6;
 const SCROLL_SLOP = 10;
 
@@ -28,7 +30,7 @@ export interface Cursor {
 export function useCursor(levels: Level[]): Cursor {
   const samples = useMemo(() => createSamples(levels), [levels]);
   const positions = useMemo(() => samples.map((sample) => ({ x: 0, y: sample.pressureHpa })), [samples]);
-  const pressureHpa = useSharedValue(samples[0]?.pressureHpa ?? 0);
+  const pressureHpa = useSharedValue(BELOW_GROUND_HPA);
   const index = useDerivedValue(() => findNearestIndex(positions, { x: 0, y: pressureHpa.get() }));
   return useMemo(() => ({ samples, pressureHpa, index }), [samples, pressureHpa, index]);
 }

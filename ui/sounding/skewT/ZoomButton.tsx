@@ -53,5 +53,6 @@ export function ZoomButton({ viewport, width, height, surfaceX }: ZoomButtonProp
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', top: AXIS.top + SPACING.xs, right: AXIS.right + SPACING.xs },
+  // Clear of the EL marker at the right edge.
+  button: { position: 'absolute', top: AXIS.top + SPACING.xs, right: AXIS.right + SPACING.xl + SPACING.xs },
 });
