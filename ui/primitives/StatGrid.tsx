@@ -37,6 +37,6 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  third: { minWidth: '33.3%', maxWidth: '100%', paddingRight: SPACING.xs },
-  half: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.xs },
+  third: { minWidth: '33.3%', maxWidth: '100%', paddingRight: SPACING.md },
+  half: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.md },
 });
