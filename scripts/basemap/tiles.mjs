@@ -54,7 +54,7 @@ function clipPoints(features, { extent }) {
 
 function selectLargestTowns(towns, { extent }) {
   const townsByCell = new Map();
-  for (const town of towns.toSorted((a, b) => a.tags.population - b.tags.population)) {
+  for (const town of [...towns].sort((a, b) => a.tags.population - b.tags.population)) {
     const cell = town.geometry[0].map((value) => Math.floor((value / extent) * TOWN_GRID_SIZE));
     townsByCell.set(cell.join(), town);
   }

@@ -5,12 +5,18 @@ import { findNearestRadar } from '@/core/sites/sites';
 import { DAY_MS } from '@/core/time';
 
 import { selectUserPosition } from '../location/slice';
+import { selectCamera, setCameraTarget } from '../map';
 import { persistSlice } from '../persistence';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 import { sitesApi } from './api';
 import { showSite } from './showSite';
 import { selectOperatingSites, selectSite, sitesSlice } from './slice';
+
+const UNITED_STATES_CORNERS: LatLon[] = [
+  { lat: 49, lon: -124.7 },
+  { lat: 24.5, lon: -67 },
+];
 
 export function createSiteReducers(storage: Storage) {
   return {
@@ -32,11 +38,19 @@ function replaceClosedSite(store: AppStore): void {
   if (site && !selectOperatingSites(store.getState()).includes(site)) showNearestRadar(store, site);
 }
 
+/** The map's default camera does not know the screen's size or what the controls cover. */
+function fitUnitedStatesOnFirstLaunch(store: AppStore): void {
+  const state = store.getState();
+  if (!selectSite(state) && !selectCamera(state))
+    store.dispatch(setCameraTarget({ positions: UNITED_STATES_CORNERS }));
+}
+
 const selectPositionWithoutSite = (state: RootState) =>
   selectSite(state) ? null : selectUserPosition(state);
 
 export function startSiteEffects(store: AppStore): Unsubscribe {
   replaceClosedSite(store);
+  fitUnitedStatesOnFirstLaunch(store);
   return combineSubscriptions(
     pollQuery(store, sitesApi.endpoints.getSites, () => undefined, DAY_MS),
     watchState(store, selectPositionWithoutSite, (position) => {

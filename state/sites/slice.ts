@@ -1,4 +1,5 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import bundledSites from '@/core/generated/sites.json';
 import { isSiteOperating } from '@/core/sites/sites';
@@ -35,7 +36,9 @@ export const sitesSlice = createSlice({
   extraReducers: (builder) =>
     builder.addMatcher(sitesApi.endpoints.getSites.matchFulfilled, (state, { payload: sites }) => {
       // A captive portal answers 200 with a page, which must not replace the stored list.
-      if (Array.isArray(sites) && sites.length > 0) state.fetchedSites = sites;
+      if (!Array.isArray(sites) || sites.length === 0) return;
+      // Unchanged sites keep their identity, so that a refresh redraws and restarts nothing.
+      state.fetchedSites = copyWithStructuralSharing(original(state)?.fetchedSites ?? bundledSites, sites);
     }),
 });
 

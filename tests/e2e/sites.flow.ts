@@ -6,6 +6,8 @@ import { expect, test } from './support/fixtures';
 
 const KINX = { lat: 36.1751, lon: -95.5642 };
 const KFDR = { lat: 34.3622, lon: -98.9767 };
+const SEATTLE = { lat: 47.6, lon: -122.3 };
+const BANGOR = { lat: 44.8, lon: -68.8 };
 
 const getRequestedSites = (app: App) =>
   app.getRequests('/scan').map((request) => new URL(request.url()).searchParams.get('site'));
@@ -28,9 +30,13 @@ test('acceptance check 1: a new install with location shows the nearest radar an
 });
 
 test('a new install without location shows the whole US and a hint', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
   await app.launch({ site: null, position: null });
   await expect(page.getByText('Pick a radar')).toBeVisible();
-  await expect(async () => expect((await app.getCamera()).zoom).toBeLessThan(4)).toPass();
+  await expect(async () => {
+    expect((await app.getScreenPoint(SEATTLE)).x).toBeGreaterThan(0);
+    expect((await app.getScreenPoint(BANGOR)).x).toBeLessThan(320);
+  }).toPass();
   expect(getRequestedSites(app)).toEqual([]);
 });
 

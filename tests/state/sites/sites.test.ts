@@ -80,6 +80,11 @@ test('the list from the server survives an offline restart', async () => {
   expect(selectSites((await restart(app)).getState())).toEqual([NEW_SITE]);
 });
 
+test('an unchanged list from the server keeps its identity', async () => {
+  const { store } = await startStoreWithSiteResponse(JSON.parse(JSON.stringify(bundledSites)));
+  expect(selectSites(store.getState())).toBe(bundledSites);
+});
+
 test('a captive portal page does not replace the list', async () => {
   const { store } = await startStoreWithSiteResponse('<html>Sign in</html>');
   expect(selectSites(store.getState())).toEqual(bundledSites);

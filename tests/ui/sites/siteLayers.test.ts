@@ -1,7 +1,7 @@
 import sites from '@/core/generated/sites.json';
 import { getDestination, type LatLon } from '@/core/geo/greatCircle';
 import { toMercator } from '@/core/geo/mercator';
-import { selectCameraTarget } from '@/state/map';
+import { selectCameraTarget, setCameraTarget } from '@/state/map';
 import { selectSite, setSite } from '@/state/sites/slice';
 import { createRangeRingLayer, createSiteMarkerLayer } from '@/ui/sites/siteLayers';
 
@@ -18,6 +18,7 @@ beforeEach(() => jest.useFakeTimers({ now: Date.parse('2026-05-20T21:00:00Z') })
 async function tapSite(id: string, zoom: number) {
   const { store, services } = await startStore();
   store.dispatch(setSite('KTLX'));
+  store.dispatch(setCameraTarget(null));
   const layer = createSiteMarkerLayer({ store, services, typefaces: loadTestTypefaces(), redraw() {} });
   layer.handleTap!({ x: 20, y: 20 }, createViewport(getSite(id), zoom), layer.selectInput(store.getState()));
   return store.getState();

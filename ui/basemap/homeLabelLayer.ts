@@ -1,0 +1,10 @@
+import { LOCATION_OBSTACLES } from '../location/locationLayer';
+import type { MapLayerContext } from '../map/mapLayer';
+import { createMarkerObstacles } from '../sites/markerLayer';
+import { selectSiteMarkers } from '../sites/siteLayers';
+import { createLabelLayer } from './labelLayer';
+
+/** Labels that keep clear of the radar sites and the location dot. */
+export function createHomeLabelLayer(context: MapLayerContext) {
+  return createLabelLayer(context, [createMarkerObstacles(context, selectSiteMarkers), LOCATION_OBSTACLES]);
+}
