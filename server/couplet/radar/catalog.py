@@ -64,6 +64,17 @@ class Catalog:
                 return [cut]
         return []
 
+    def select_profile(self, product_code: ProductCode, time: datetime) -> list[CutEntry]:
+        """Return the cut of each tilt that is nearest to `time`, lowest first."""
+        profile: list[CutEntry] = []
+        for cut in sorted(self.cuts, key=lambda cut: abs(cut.start_time - time)):
+            if abs(cut.start_time - time) > CURRENT_PATTERN_WINDOW:
+                break
+            is_new_tilt = not any(is_same_tilt(cut.tilt_deg, other.tilt_deg) for other in profile)
+            if is_new_tilt and product_code in cut.product_codes:
+                profile.append(cut)
+        return sorted(profile, key=lambda cut: cut.tilt_deg)
+
     def _collect_newest_times(self) -> NewestTimes:
         newest_times: NewestTimes = {}
         for cut in self.cuts:

@@ -1,18 +1,41 @@
 from typing import Annotated
 
-from pydantic import BaseModel, Field
+from pydantic import Field
 
-from couplet.radar.schemas import ProductCode
-from couplet.schemas import UtcTime
+from couplet.errors import InvalidParameterError
+from couplet.radar.frame_options import FrameOptions, round_storm_motion
+from couplet.radar.schemas import ProductCode, ProviderId
+from couplet.schemas import ApiModel, UtcTime
 
 DEFAULT_FRAME_COUNT = 10
+MAX_STORM_SPEED_MPS = 60
 
 
-class SiteQuery(BaseModel):
+class SiteQuery(ApiModel):
     site: str = Field(pattern=r"^[A-Za-z0-9]{3,8}$")
+    provider: ProviderId | None = Field(None, description="Preferred. A site that lacks it ignores it.")
 
 
-class TiltQuery(SiteQuery):
+class FrameQuery(SiteQuery):
+    data_saver: bool = Field(False, description="Send fewer, larger gates that keep the maxima.")
+    motion_from_deg: float | None = Field(
+        None, ge=0, le=360, description="Direction that the storm moves from, rounded to 5°. For SRV."
+    )
+    motion_speed_mps: float | None = Field(
+        None, ge=0, le=MAX_STORM_SPEED_MPS, description="Storm speed, rounded to 0.5 m/s. For SRV."
+    )
+
+    def get_options(self, product_code: ProductCode) -> FrameOptions:
+        if self.motion_from_deg is not None and self.motion_speed_mps is not None:
+            motion = round_storm_motion(self.motion_from_deg, self.motion_speed_mps)
+            return FrameOptions(is_data_saver=self.data_saver, storm_motion=motion)
+        if product_code == "SRV":
+            parameter = "motionFromDeg" if self.motion_from_deg is None else "motionSpeedMps"
+            raise InvalidParameterError(parameter, "is required for product SRV")
+        return FrameOptions(is_data_saver=self.data_saver)
+
+
+class TiltQuery(FrameQuery):
     tilt: Annotated[float | None, Field(ge=-2, le=90, description="Degrees. Omit for the lowest.")] = None
 
 
@@ -28,3 +51,9 @@ class LoopQuery(TiltQuery):
 
 class MomentsQuery(TiltQuery):
     time: UtcTime = Field(description="The `scanTime` of a frame.")
+    product: ProductCode = Field("REF", description="The `productCode` of that frame.")
+
+
+class ProfileQuery(FrameQuery):
+    time: UtcTime = Field(description="The `scanTime` of a frame.")
+    product: ProductCode

@@ -10,8 +10,9 @@ from couplet.errors import NotFoundError
 from couplet.radar.frames import DATA_PATH_PREFIX, get_frame_cache
 from couplet.radar.freshness import UnchangedScanRoute, provide_freshness_checker
 from couplet.radar.products import describe_products
-from couplet.radar.queries import LoopQuery, MomentsQuery, ScanQuery, SiteQuery
-from couplet.radar.schemas import Product, RadarSite, Scan
+from couplet.radar.queries import LoopQuery, MomentsQuery, ProfileQuery, ScanQuery, SiteQuery
+from couplet.radar.routing import PROVIDERS
+from couplet.radar.schemas import Product, Provider, RadarSite, Scan, SiteOutage
 from couplet.radar.sites import load_sites
 from couplet.radar.store import open_store
 from couplet.radar.tasks import start_loop_fill
@@ -53,6 +54,24 @@ def get_scans(
 def get_scan_moments(context: ContextDependency, query: Annotated[MomentsQuery, Query()]) -> list[Scan]:
     """Return one scan of each product from the cut, or split cut, of one frame."""
     return open_store(context, query.site).load_moments(query.time, query.tilt)
+
+
+@router.get("/scan/profile")
+def get_scan_profile(context: ContextDependency, query: Annotated[ProfileQuery, Query()]) -> list[Scan]:
+    """Return, lowest tilt first, the scan of each tilt that is nearest in time to one frame."""
+    return open_store(context, query.site).load_profile(query.product, query.time)
+
+
+@router.get("/providers")
+def get_providers() -> list[Provider]:
+    """Return the US providers among which the user chooses. The first is the default."""
+    return PROVIDERS
+
+
+@router.get("/sites/outages")
+def get_site_outages(context: ContextDependency) -> list[SiteOutage]:
+    """Return the sites that are known to deliver no data now."""
+    return []
 
 
 @router.get(

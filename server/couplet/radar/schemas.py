@@ -1,10 +1,27 @@
 from datetime import date
+from typing import Literal
 
 from pydantic import Field
 
 from couplet.billing.features import Tier
 from couplet.radar.product_codes import ProductCode as ProductCode
 from couplet.schemas import ApiModel, UtcTime
+
+# The US providers among which the user chooses.
+ProviderId = Literal["noaa", "nws", "iowa"]
+
+
+class Provider(ApiModel):
+    id: ProviderId
+    name: str
+    description: str
+    tier_required: Tier
+
+
+class SiteOutage(ApiModel):
+    site_id: str
+    reason: Literal["no_recent_data", "feed_not_licensed"]
+    last_data_time: UtcTime | None
 
 
 class RadarSite(ApiModel):
@@ -34,7 +51,7 @@ class Product(ApiModel):
 class Scan(ApiModel):
     site_id: str
     product_code: ProductCode
-    tilt: float
+    tilt: float = Field(description="Degrees. 0 for a product without tilts.")
     scan_time: UtcTime = Field(description="Start of the sweep.")
     provider_id: str
     provider_name: str

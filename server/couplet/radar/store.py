@@ -91,6 +91,10 @@ class SiteStore:
         cuts.sort(key=lambda cut: cut.start_time)
         return [self.frames.load_scan(cut, code) for cut in cuts for code in cut.product_codes]
 
+    def load_profile(self, product_code: ProductCode, time: datetime) -> list[Scan]:
+        cuts = self.index.read_catalog().select_profile(product_code, time)
+        return [self.frames.load_scan(cut, product_code) for cut in cuts]
+
     def poll_and_encode(self, max_age: timedelta) -> None:
         """Poll the feed, then encode the newest frame of every watched product and tilt."""
         self.index.poll(max_age)
