@@ -1,30 +1,36 @@
 import type { AlertFields } from './types';
 
-export const CASING_COLOR = '#05080F';
+const CASING_COLOR = '#05080F';
 
 export interface HazardColors {
   /** For the map, and for icons on a dark surface. */
   outline: string;
-  /** Has a contrast of at least 4.5 with white. */
-  fill: string;
+  /** For icons on a light surface. Has a contrast of at least 4.5 with white. */
+  dark: string;
 }
 
-const EMERGENCY_COLORS: HazardColors = { outline: '#FF4FD8', fill: '#B0128F' };
+const EMERGENCY_COLORS: HazardColors = { outline: '#FF4FD8', dark: '#B0128F' };
 const PHENOMENON_COLORS: Record<AlertFields['phenomenon'], HazardColors> = {
-  tornado: { outline: '#FF3B3B', fill: '#C62B2B' },
-  extremeWind: { outline: '#FFB3C1', fill: '#A8385A' },
-  thunderstorm: { outline: '#FFD83D', fill: '#8F6A00' },
-  flashFlood: { outline: '#2EE66B', fill: '#1B7F45' },
-  snowSquall: { outline: '#5FE3F5', fill: '#0B7285' },
-  marine: { outline: '#FF9A3D', fill: '#B35400' },
-  hurricane: { outline: '#B07CFF', fill: '#6D35C9' },
-  stormSurge: { outline: '#5C8DFF', fill: '#2B55C7' },
-  tropicalStorm: { outline: '#2FD6B5', fill: '#0A7A66' },
-  other: { outline: '#E8EDF5', fill: '#51657F' },
+  tornado: { outline: '#FF3B3B', dark: '#C62B2B' },
+  extremeWind: { outline: '#FFB3C1', dark: '#A8385A' },
+  thunderstorm: { outline: '#FFD83D', dark: '#8F6A00' },
+  flashFlood: { outline: '#2EE66B', dark: '#1B7F45' },
+  snowSquall: { outline: '#5FE3F5', dark: '#0B7285' },
+  marine: { outline: '#FF9A3D', dark: '#B35400' },
+  hurricane: { outline: '#B07CFF', dark: '#6D35C9' },
+  stormSurge: { outline: '#5C8DFF', dark: '#2B55C7' },
+  tropicalStorm: { outline: '#2FD6B5', dark: '#0A7A66' },
+  other: { outline: '#E8EDF5', dark: '#51657F' },
 };
 
 export function getHazardColors({ phenomenon, threatLevel }: AlertFields): HazardColors {
   return phenomenon === 'tornado' && threatLevel === 3 ? EMERGENCY_COLORS : PHENOMENON_COLORS[phenomenon];
+}
+
+/** The background of a warning's icon and banner. Darkened yellow is brown, so yellow stays light. */
+export function getHazardSurface(alert: AlertFields): { color: string; isLight: boolean } {
+  const isLight = alert.phenomenon === 'thunderstorm';
+  return { color: getHazardColors(alert)[isLight ? 'outline' : 'dark'], isLight };
 }
 
 export interface Stroke {
@@ -57,7 +63,7 @@ export function getOutlineStyle(alert: AlertFields): OutlineStyle {
   const isRaised = alert.threatLevel > 0;
   const width = isRaised ? 2 : 1.2;
   return {
-    fillColor: `${color}${isRaised ? '1F' : '0F'}`,
+    fillColor: `${color}${isRaised ? '12' : '08'}`,
     strokes: [
       { color: `${CASING_COLOR}80`, width: width + 1.2 },
       { color, width, isDashed: isRaised },

@@ -8,7 +8,8 @@ const isDistant = (time: TimeInput, nowMs: number) =>
   Math.abs(new Date(time).getTime() - nowMs) > MAX_CLOCK_ONLY_MS;
 
 export function formatAlertTime(time: TimeInput, nowMs: number, display: TimeDisplay): string {
-  return formatTime(time, display, isDistant(time, nowMs) ? 'dateTime' : 'time');
+  // Non-breaking spaces keep the time and its zone on one line.
+  return formatTime(time, display, isDistant(time, nowMs) ? 'dateTime' : 'time').replaceAll(' ', '\u00A0');
 }
 
 export function formatValidPeriod(
@@ -18,10 +19,12 @@ export function formatValidPeriod(
 ): string {
   const hasDates = isDistant(firstIssued, nowMs) || isDistant(expires, nowMs);
   const start = formatTime(firstIssued, display, hasDates ? 'dateTime' : 'clock');
-  return `${start} to ${formatTime(expires, display, hasDates ? 'dateTime' : 'time')}`;
+  const end = formatTime(expires, display, hasDates ? 'dateTime' : 'time');
+  const [dayPeriod = ''] = /\s[AP]M$/.exec(start) ?? [];
+  return `${end.includes(dayPeriod) ? start.replace(dayPeriod, '') : start} to ${end}`;
 }
 
 export function formatTimeLeft(alert: AlertFields, nowMs: number): string {
   const remainingMs = Date.parse(alert.expires) - nowMs;
-  return remainingMs < MINUTE_MS ? 'Under 1 min left' : `${formatDuration(remainingMs)} left`;
+  return remainingMs < MINUTE_MS ? '<1 min left' : `${formatDuration(remainingMs)} left`;
 }

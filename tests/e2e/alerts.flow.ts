@@ -14,7 +14,7 @@ test('acceptance check 4: tapping a warning polygon shows its event, times and t
   await app.tapMap(center);
 
   await expect(page.getByRole('heading', { name: /Tornado (Warning|Emergency)/ })).toBeVisible();
-  await expect(page.getByText(/Simulated NWS · \d+:\d\d\sPM to \d+:\d\d\sPM CDT · .*left/)).toBeVisible();
+  await expect(page.getByText(/Simulated NWS\s\d+:\d\d to \d+:\d\d\sPM CDT\s· .*left/)).toBeVisible();
   await expect(page.getByTestId('alert-text')).toContainText('TAKE COVER NOW!');
 });
 
@@ -51,7 +51,7 @@ test('the full text of a warning is readable after a restart offline', async ({ 
   await page.reload();
 
   await expect(
-    page.getByRole('alert').getByText(/Warnings unavailable since \d+:\d\d\sPM CDT/),
+    page.getByRole('alert').getByText(/Warnings unavailable since \d+:\d\d\sPM\sCDT/),
   ).toBeVisible();
   await openAlertList(app);
   await app.pressButton(/Flash Flood Emergency/);

@@ -6,7 +6,11 @@ import {
   waitForWarnings,
 } from './support/alerts';
 import type { App } from './support/App';
+import { test } from './support/fixtures';
 import { defineScene } from './support/scenes';
+
+// The KTLX tornado warning has just become an emergency.
+test.use({ weather: { mode: 'simulated', time: '2026-05-20T20:48:00Z' } });
 
 const FAILED_FEEDS = [{ id: 'nws', country: 'US', isAvailable: false, updated: '2026-05-20T20:12:00Z' }];
 
@@ -25,6 +29,11 @@ async function openDetail(app: App, name: RegExp) {
 
 defineScene('alerts-banner', async (app) => {
   await launchInsideWarning(app);
+});
+
+defineScene('alerts-banner-thunderstorm', async (app) => {
+  await launchInsideWarning(app);
+  await app.pressButton('Dismiss');
 });
 
 defineScene('alerts-outlines', async (app) => {

@@ -4,11 +4,12 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { getHazardColors } from '@/core/alerts/style';
+import { getHazardSurface } from '@/core/alerts/style';
 import type { Alert } from '@/state/alerts/types';
 import { dismissBanner } from '@/state/alerts/bannerSlice';
 import { selectBanners, selectOutageText } from '@/state/alerts/selectors';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { ColorSchemeContext } from '@/theme/ThemeContext';
 import { RADIUS, SHADOW, SPACING } from '@/theme/tokens';
 
 import { Banner } from '../primitives/Banner';
@@ -24,6 +25,8 @@ function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean 
   const dispatch = useAppDispatch();
   const title = isUpgrade ? `Upgraded: ${alert.title}` : alert.title;
   const expiryText = useAlertTime(alert.expires);
+  const surface = getHazardSurface(alert);
+  const color = surface.isLight ? 'text' : 'onPrimary';
   const dismiss = () => dispatch(dismissBanner(alert.id));
 
   useEffect(() => {
@@ -32,11 +35,7 @@ function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean 
   }, [title]);
 
   return (
-    <View
-      role="alert"
-      testID="warning-banner"
-      style={[styles.banner, { backgroundColor: getHazardColors(alert).fill }]}
-    >
+    <View role="alert" testID="warning-banner" style={[styles.banner, { backgroundColor: surface.color }]}>
       <Touchable
         style={styles.content}
         onPress={() => {
@@ -44,17 +43,17 @@ function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean 
           openAlertDetail(alert);
         }}
       >
-        <Glyph icon={PHENOMENON_ICONS[alert.phenomenon]} size={26} color="onPrimary" weight="bold" />
+        <Glyph icon={PHENOMENON_ICONS[alert.phenomenon]} size={26} color={color} weight="bold" />
         <View style={styles.text}>
-          <Text variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={1.5}>
+          <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" color={color} maxFontSizeMultiplier={1.5}>
             For your location until {expiryText}
           </Text>
         </View>
       </Touchable>
-      <IconButton icon={XIcon} label="Dismiss" variant="plain" color="onPrimary" onPress={dismiss} />
+      <IconButton icon={XIcon} label="Dismiss" variant="plain" color={color} onPress={dismiss} />
     </View>
   );
 }
@@ -65,7 +64,10 @@ export function AlertBanners() {
   const outageText = useAppSelector(selectOutageText);
   return (
     <>
-      {banner && <WarningBanner key={banner.alert.id} {...banner} />}
+      {/* The banner's surface is the same in both map styles, so its text must be too. */}
+      <ColorSchemeContext value="light">
+        {banner && <WarningBanner key={banner.alert.id} {...banner} />}
+      </ColorSchemeContext>
       {outageText && <Banner icon={WarningIcon} title={outageText} />}
     </>
   );

@@ -44,7 +44,7 @@ function AlertDetail({ alert, hasEnded }: { alert: Alert; hasEnded: boolean }) {
   const hazards = describeAllHazards(alert.hazards, units);
   const subtitle = (
     <>
-      {`${alert.office} · ${formatValidPeriod(alert, nowMs, timeDisplay)} · `}
+      {`${alert.office}\n${formatValidPeriod(alert, nowMs, timeDisplay)}\u00A0· `}
       <Text variant="captionStrong" color="textSecondary">
         {hasEnded ? 'Ended' : formatTimeLeft(alert, nowMs).replaceAll(' ', '\u00A0')}
       </Text>

@@ -65,7 +65,7 @@ export function AlertFacts({ alert }: { alert: Alert }) {
           title={
             alert.polygon.length > 0 ? 'The outline may be incomplete' : 'The outline isn’t available yet'
           }
-          subtitle="The areas below are the ones that it covers."
+          subtitle="Check the list of areas below."
         />
       )}
     </Section>

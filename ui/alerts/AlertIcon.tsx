@@ -11,10 +11,10 @@ import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getHazardColors } from '@/core/alerts/style';
+import { getHazardColors, getHazardSurface } from '@/core/alerts/style';
 import type { Alert } from '@/state/alerts/types';
-import { ColorSchemeContext, useColors } from '@/theme/ThemeContext';
-import { RADIUS } from '@/theme/tokens';
+import { ColorSchemeContext } from '@/theme/ThemeContext';
+import { COLORS, RADIUS } from '@/theme/tokens';
 
 export const PHENOMENON_ICONS: Record<Alert['phenomenon'], Icon> = {
   tornado: TornadoIcon,
@@ -31,21 +31,20 @@ export const PHENOMENON_ICONS: Record<Alert['phenomenon'], Icon> = {
 
 /** The hazard's colour for an icon or a tint on the current surface. */
 export function useHazardColor(alert: Alert): string {
-  return getHazardColors(alert)[use(ColorSchemeContext) === 'dark' ? 'outline' : 'fill'];
+  return getHazardColors(alert)[use(ColorSchemeContext) === 'dark' ? 'outline' : 'dark'];
 }
 
 /** A solid disc for a warning, and a ring for a watch or statement. */
 export function AlertIcon({ alert, size }: { alert: Alert; size: number }) {
-  const { onPrimary } = useColors();
+  const surface = getHazardSurface(alert);
+  const glyphColor = COLORS.light[surface.isLight ? 'text' : 'onPrimary'];
   const color = useHazardColor(alert);
   const PhenomenonIcon = PHENOMENON_ICONS[alert.phenomenon];
   const isSolid = alert.kind === 'warning';
-  const shape = isSolid
-    ? { backgroundColor: getHazardColors(alert).fill }
-    : { borderColor: color, borderWidth: 1.5 };
+  const shape = isSolid ? { backgroundColor: surface.color } : { borderColor: color, borderWidth: 1.5 };
   return (
     <View aria-hidden style={[styles.disc, shape, { width: size, height: size }]}>
-      <PhenomenonIcon size={size * 0.56} color={isSolid ? onPrimary : color} weight="bold" />
+      <PhenomenonIcon size={size * 0.56} color={isSolid ? glyphColor : color} weight="bold" />
     </View>
   );
 }

@@ -38,7 +38,8 @@ function AlertSection({ title, alerts, children }: { title: string; alerts: Aler
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const alertsOverUser = useAppSelector(selectAlertsOverUser);
   if (alerts.length === 0 && !children) return null;
-  const ordered = [...new Set([...alertsOverUser.filter((alert) => alerts.includes(alert)), ...alerts])];
+  const warningsOverUser = alertsOverUser.filter((alert) => isWarning(alert) && alerts.includes(alert));
+  const ordered = [...new Set([...warningsOverUser, ...alerts])];
   return (
     <Section title={title}>
       {children}

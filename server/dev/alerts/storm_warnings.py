@@ -91,7 +91,7 @@ def describe_storm(storm: Storm, warning_type: WarningType, threat: Threat, time
     east_deg, north_deg = (lon - storm.site.lon) * math.cos(math.radians(lat)), lat - storm.site.lat
     distance_mi = math.hypot(east_deg, north_deg) * MILES_PER_DEGREE
     direction = get_direction(math.degrees(math.atan2(east_deg, north_deg)))
-    speed_mph = storm.speed_mps / MPS_PER_KNOT * MPH_PER_KNOT
+    speed_mph = round(storm.speed_mps / MPS_PER_KNOT) * MPH_PER_KNOT
     hazard = "Tornado" if warning_type is TORNADO else f"{threat.tags['maxWindGust'].lower()} wind gusts"
     paragraphs = (
         f"At {time:%H%M} UTC, {threat.subject} was located {distance_mi:.0f} miles {direction} of the "

@@ -12,7 +12,9 @@ export async function fetchWarning(
   idPrefix = 'US-KTLX-TO-W',
 ): Promise<{ warning: Alert; center: LatLon }> {
   const { alerts } = (await (await fetch(`${app.api.url}/alerts`)).json()) as AlertList;
-  const warning = alerts.find((alert) => alert.id.startsWith(idPrefix))!;
+  const warning = alerts
+    .filter((alert) => alert.id.startsWith(idPrefix))
+    .sort((first, second) => second.firstIssued.localeCompare(first.firstIssued))[0]!;
   const positions = getOutlinePositions(warning).slice(1);
   const getMean = (key: keyof LatLon) =>
     positions.reduce((sum, position) => sum + position[key], 0) / positions.length;

@@ -121,7 +121,7 @@ test('the list survives a restart offline, with the time of its last confirmatio
   const { store } = await startStore(services);
 
   expect(getIds(store)).toEqual(['tornado']);
-  expect(selectOutageText(store.getState())).toBe('Warnings unavailable since 21:00 UTC');
+  expect(selectOutageText(store.getState())).toBe('Warnings unavailable since 21:00\u00A0UTC');
 });
 
 test('an alert expires on the timer while offline', async () => {
@@ -139,7 +139,7 @@ test('a failed feed reports its own last update, also after a 304', async () => 
 
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
-  expect(selectOutageText(store.getState())).toBe('Warnings unavailable since 20:12 UTC');
+  expect(selectOutageText(store.getState())).toBe('Warnings unavailable since 20:12\u00A0UTC');
 });
 
 test('an outage ends by itself', async () => {

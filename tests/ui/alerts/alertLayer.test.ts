@@ -27,7 +27,7 @@ test('a tornado warning is drawn over a thunderstorm warning with the same outli
 test('a watch is filled and a warning is not', () => {
   const getAlpha = (kind: Alert['kind']) => renderAlerts([createAlert({ kind })])(CENTER.x, CENTER.y)[3];
 
-  expect([getAlpha('watch'), getAlpha('warning')]).toEqual([0x0f, 0]);
+  expect([getAlpha('watch'), getAlpha('warning')]).toEqual([0x08, 0]);
 });
 
 test('each threat level has its own outline', () => {
