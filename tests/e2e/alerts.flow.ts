@@ -23,6 +23,7 @@ test('Zoom on a distant warning changes the radar and the camera', async ({ app,
   await waitForWarnings(app);
   await openAlertList(app);
 
+  await app.pressButton(/Show more/);
   await app.pressButton(/Flash Flood Emergency/);
   await app.pressButton('Zoom');
 
@@ -54,6 +55,7 @@ test('the full text of a warning is readable after a restart offline', async ({ 
     page.getByRole('alert').getByText(/Warnings unavailable since \d+:\d\d\sPM\sCDT/),
   ).toBeVisible();
   await openAlertList(app);
+  await app.pressButton(/Show more/);
   await app.pressButton(/Flash Flood Emergency/);
   await expect(page.getByTestId('alert-text')).toContainText('Water rescues are in progress');
 });

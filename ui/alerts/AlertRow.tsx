@@ -1,9 +1,7 @@
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { memo } from 'react';
 
 import type { Alert } from '@/state/alerts/types';
 
-import { Badge } from '../primitives/Badge';
 import { ListRow } from '../primitives/ListRow';
 import { AlertIcon } from './AlertIcon';
 import { openAlertDetail } from './navigation';
@@ -20,12 +18,13 @@ function summarizeAreas(areaNames: string): string {
 }
 
 export const AlertRow = memo(function AlertRow({ alert, isOverUser }: { alert: Alert; isOverUser: boolean }) {
+  const expiryText = `${isOverUser ? 'Over you until' : 'Until'} ${useAlertTime(alert.expires)}`;
   return (
     <ListRow
       leading={<AlertIcon alert={alert} size={36} />}
       title={alert.title}
-      subtitle={`${summarizeAreas(alert.areaNames) || alert.office}\nUntil ${useAlertTime(alert.expires)}`}
-      accessory={isOverUser ? <Badge label="Over you" icon={NavigationArrowIcon} tone="danger" /> : undefined}
+      subtitle={`${summarizeAreas(alert.areaNames) || alert.office}\n${expiryText}`}
+      subtitleColor={isOverUser ? 'danger' : 'textSecondary'}
       onPress={() => openAlertDetail(alert)}
     />
   );
