@@ -10,9 +10,7 @@ import { startRadarEffects } from './radar';
 import { startSiteEffects } from './sites';
 import type { AppStore } from './store';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
-import { startArchiveEffects } from './archive';
 import { startRadarOptionEffects } from './radarOptions';
-import { startTextEffects } from './text';
 import { startTrackEffects } from './tracks';
 
 const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
@@ -24,9 +22,7 @@ const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
   startSiteEffects,
   startGridEffects,
   startFeatureEffects,
-  startArchiveEffects,
   startRadarOptionEffects,
-  startTextEffects,
   startTrackEffects,
 ];
 

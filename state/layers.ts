@@ -5,10 +5,7 @@ import type { Feature } from '@/core/billing/entitlement';
 import { selectIsUnlocked } from './entitlement';
 import type { RootState } from './store';
 
-export type PaidLayerId = Exclude<
-  Feature,
-  'sounding' | 'textProduct' | 'multiPane' | 'archive' | 'bulletinArchive' | 'thirdProvider'
->;
+export type PaidLayerId = Exclude<Feature, 'sounding' | 'thirdProvider'>;
 export type LayerId = 'warnings' | 'watches' | 'tracks' | PaidLayerId;
 
 interface LayersState {

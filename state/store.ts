@@ -17,9 +17,7 @@ import { createRadarReducers } from './radar';
 import { settingsSlice } from './settings';
 import { createSiteReducers } from './sites';
 import { createSoundingReducers } from './sounding';
-import { createArchiveReducers } from './archive';
 import { createRadarOptionReducers } from './radarOptions';
-import { createTextReducers } from './text';
 import { createTrackReducers } from './tracks';
 
 function createRootReducer(storage: Storage) {
@@ -40,9 +38,7 @@ function createRootReducer(storage: Storage) {
     ...createGridReducers(storage),
     ...createFeatureReducers(storage),
     ...createSoundingReducers(storage),
-    ...createArchiveReducers(storage),
     ...createRadarOptionReducers(storage),
-    ...createTextReducers(storage),
     ...createTrackReducers(storage),
   });
 }

@@ -22,6 +22,11 @@ export function getFrameCap(tier: Tier): number {
   return featureTable.frameCaps[tier];
 }
 
+/** ISO 3166 codes of the countries whose radars the tier grants. */
+export function getRegions(tier: Tier): readonly string[] {
+  return featureTable.regions[tier];
+}
+
 export function getTierForFrameCount(frameCount: number): Tier {
   return ([0, 1] as const).find((tier) => frameCount <= getFrameCap(tier)) ?? 2;
 }

@@ -11,7 +11,6 @@ from couplet.lightning.router import router as lightning_router
 from couplet.radar.router import router as radar_router
 from couplet.schemas import ErrorBody
 from couplet.soundings.router import router as sounding_router
-from couplet.text.router import router as text_router
 from couplet.tracks.router import router as track_router
 
 # feature_router precedes grid_router: its fixed /layer/ paths must match before /layer/{kind}.
@@ -22,7 +21,6 @@ ROUTERS = [
     grid_router,
     lightning_router,
     sounding_router,
-    text_router,
     track_router,
 ]
 

@@ -8,7 +8,6 @@ from couplet.layers.features.sources import FeatureSources, create_feature_sourc
 from couplet.layers.grids.sources import GridSources, create_grid_sources
 from couplet.radar.sources import RadarSources, create_radar_sources
 from couplet.soundings.sources import SoundingSources, create_sounding_sources
-from couplet.text.sources import TextSources, create_text_sources
 from couplet.tracks.sources import TrackSources, create_track_sources
 
 
@@ -21,7 +20,6 @@ class Sources:
     grids: GridSources
     features: FeatureSources
     soundings: SoundingSources
-    text: TextSources
     tracks: TrackSources
 
 
@@ -32,6 +30,5 @@ def create_upstream_sources(http: httpx.Client, clock: Clock) -> Sources:
         grids=create_grid_sources(http, clock),
         features=create_feature_sources(http, clock),
         soundings=create_sounding_sources(http, clock),
-        text=create_text_sources(http, clock),
         tracks=create_track_sources(http, clock),
     )

@@ -15,8 +15,6 @@ from dev.radar.simulated import create_simulated_radar_sources
 from dev.settings import DevSettings
 from dev.soundings.replay import add_sounding_samples
 from dev.soundings.simulated import create_simulated_sounding_sources
-from dev.text.replay import add_text_samples
-from dev.text.simulated import create_simulated_text_sources
 from dev.tracks.replay import add_track_samples
 from dev.tracks.simulated import create_simulated_track_sources
 
@@ -28,7 +26,6 @@ def create_simulated_sources(clock: Clock) -> Sources:
         grids=create_simulated_grid_sources(clock),
         features=create_simulated_feature_sources(clock),
         soundings=create_simulated_sounding_sources(clock),
-        text=create_simulated_text_sources(clock),
         tracks=create_simulated_track_sources(clock),
     )
 
@@ -40,7 +37,6 @@ def create_replay_upstream(samples_directory: Path, clock: Clock) -> FakeUpstrea
     add_grid_samples(upstream, samples_directory, clock)
     add_feature_samples(upstream, samples_directory, clock)
     add_sounding_samples(upstream, samples_directory, clock)
-    add_text_samples(upstream, samples_directory, clock)
     add_track_samples(upstream, samples_directory, clock)
     return upstream
 

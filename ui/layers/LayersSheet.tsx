@@ -3,7 +3,6 @@ import { LightningRow, ObservationRow, ProbabilityRow } from '../features/slots'
 import { GridLayerRow } from '../grids/slots';
 import { Section } from '../primitives/Section';
 import { Sheet } from '../primitives/Sheet';
-import { TextLayerRows } from '../text/slots';
 import { TrackLayerRow } from '../tracks/slots';
 
 export function LayersSheet() {
@@ -13,7 +12,6 @@ export function LayersSheet() {
         <AlertLayerRows />
         <TrackLayerRow />
         <LightningRow />
-        <TextLayerRows />
       </Section>
       <Section title="Environment">
         <GridLayerRow kind="satellite" />

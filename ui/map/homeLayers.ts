@@ -6,7 +6,6 @@ import { inspectorLayers } from '../inspector/slots';
 import { locationLayers } from '../location/slots';
 import { radarLayers } from '../radar/slots';
 import { siteLayers } from '../sites/slots';
-import { outlookLayers, stormReportLayers } from '../text/slots';
 import { distanceLayers, trackLayers } from '../tracks/slots';
 import type { MapLayerFactory } from './mapLayer';
 
@@ -17,11 +16,9 @@ export const HOME_LAYERS: readonly MapLayerFactory[] = [
   ...radarLayers,
   ...lineLayers,
   ...gridLineLayers,
-  ...outlookLayers,
   ...alertLayers,
   ...featurePolygonLayers,
   ...trackLayers,
-  ...stormReportLayers,
   ...featurePointLayers,
   ...labelLayers,
   ...siteLayers,

@@ -10,7 +10,6 @@ import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 import { Sheet } from '../primitives/Sheet';
 import { useHost } from '../root/HostContext';
-import { TextProductsRow } from '../text/slots';
 
 export function MoreSheet() {
   const { MenuExtension } = useHost();
@@ -18,7 +17,6 @@ export function MoreSheet() {
   return (
     <Sheet title="More">
       <Section>
-        <TextProductsRow />
         <ListRow
           title="Settings"
           subtitle="Loop, units, time and appearance"

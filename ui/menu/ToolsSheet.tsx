@@ -4,8 +4,6 @@ import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { useAppDispatch } from '@/state/hooks';
 import { inspectMapCenter } from '@/state/map';
 
-import { ArchiveToolRow } from '../archive/slots';
-import { MultiPaneToolRow, ShareToolRow } from '../panes/slots';
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 import { returnToMap, Sheet } from '../primitives/Sheet';
@@ -29,8 +27,6 @@ export function ToolsSheet() {
           }}
         />
         <DistanceToolRow />
-        <MultiPaneToolRow />
-        <ArchiveToolRow />
         <GatedRow
           feature="sounding"
           title={title}
@@ -38,7 +34,6 @@ export function ToolsSheet() {
           icon={icon}
           onPress={() => router.replace('/sounding')}
         />
-        <ShareToolRow />
       </Section>
     </Sheet>
   );

@@ -10,7 +10,7 @@ import { ColorSchemeContext, useColors } from '@/theme/ThemeContext';
 import { useStoreRedirect } from '../store/useStoreRedirect';
 
 /** Routes under these first segments are sheets over the map. Every other route is a pushed page. */
-const SHEET_SEGMENTS = ['products', 'layers', 'tools', 'more', 'alerts', 'features', 'tracks', 'archive'];
+const SHEET_SEGMENTS = ['products', 'layers', 'tools', 'more', 'alerts', 'features', 'tracks'];
 const SHEET_OPTIONS = {
   headerShown: false,
   presentation: 'transparentModal',

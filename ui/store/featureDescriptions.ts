@@ -1,18 +1,11 @@
 import type { Icon } from 'phosphor-react-native';
-import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
-import { ArticleIcon } from 'phosphor-react-native/src/icons/Article';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
-import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { CirclesThreeIcon } from 'phosphor-react-native/src/icons/CirclesThree';
-import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { GlobeHemisphereWestIcon } from 'phosphor-react-native/src/icons/GlobeHemisphereWest';
 import { GridNineIcon } from 'phosphor-react-native/src/icons/GridNine';
 import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
-import { MapPinAreaIcon } from 'phosphor-react-native/src/icons/MapPinArea';
-import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
-import { SquareSplitVerticalIcon } from 'phosphor-react-native/src/icons/SquareSplitVertical';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import { ThermometerSimpleIcon } from 'phosphor-react-native/src/icons/ThermometerSimple';
 import { WaveSineIcon } from 'phosphor-react-native/src/icons/WaveSine';
@@ -45,12 +38,5 @@ export const FEATURE_DESCRIPTIONS: Record<Feature, FeatureDescription> = {
     icon: CirclesThreeIcon,
   },
   sounding: { title: 'Soundings', summary: 'Skew-T, hodograph, indices', icon: WaveSineIcon },
-  discussion: { title: 'Mesoscale discussions', summary: 'Where a watch may be next', icon: ChatsCircleIcon },
-  outlook: { title: 'Outlooks', summary: 'Severe, fire and rainfall risk', icon: MapTrifoldIcon },
-  stormReport: { title: 'Storm reports', summary: 'Tornado, hail, wind and flood', icon: MapPinAreaIcon },
-  textProduct: { title: 'Text products', summary: 'Discussions, statements, outlooks', icon: ArticleIcon },
-  multiPane: { title: 'Multi-pane', summary: 'Compare products side by side', icon: SquareSplitVerticalIcon },
-  archive: { title: 'Archive', summary: '30 years of radar', icon: ClockCounterClockwiseIcon },
-  bulletinArchive: { title: 'Bulletin archive', summary: '20 years of weather bulletins', icon: ArchiveIcon },
   thirdProvider: { title: 'Third radar provider', summary: 'Iowa State University', icon: BroadcastIcon },
 };

@@ -8,11 +8,6 @@ Tier = Literal[0, 1, 2]
 Feature = Literal[
     "lightning",
     "statement",
-    "discussion",
-    "outlook",
-    "stormReport",
-    "textProduct",
-    "multiPane",
     "satellite",
     "mosaic",
     "analysis",
@@ -21,8 +16,6 @@ Feature = Literal[
     "probability",
     "contour",
     "sounding",
-    "archive",
-    "bulletinArchive",
     "thirdProvider",
 ]
 
@@ -30,17 +23,17 @@ Feature = Literal[
 class FeatureTable(ApiModel):
     required_tiers: dict[Feature, Tier]
     frame_caps: dict[Tier, int]
+    # ISO 3166 codes, as in RadarSite.country.
+    regions: dict[Tier, list[str]]
+
+
+ALL_REGIONS = ["US", "CA", "DE", "FI", "DK"]
 
 
 FEATURE_TABLE = FeatureTable(
     required_tiers={
         "lightning": 1,
         "statement": 1,
-        "discussion": 1,
-        "outlook": 1,
-        "stormReport": 1,
-        "textProduct": 1,
-        "multiPane": 1,
         "satellite": 2,
         "mosaic": 2,
         "analysis": 2,
@@ -49,9 +42,8 @@ FEATURE_TABLE = FeatureTable(
         "probability": 2,
         "contour": 2,
         "sounding": 2,
-        "archive": 2,
-        "bulletinArchive": 2,
         "thirdProvider": 2,
     },
     frame_caps={0: 10, 1: 30, 2: 50},
+    regions={0: ALL_REGIONS, 1: ALL_REGIONS, 2: ALL_REGIONS},
 )

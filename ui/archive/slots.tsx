@@ -1,3 +1,0 @@
-export function ArchiveToolRow() {
-  return null;
-}

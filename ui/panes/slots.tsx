@@ -1,7 +1,0 @@
-export function MultiPaneToolRow() {
-  return null;
-}
-
-export function ShareToolRow() {
-  return null;
-}
