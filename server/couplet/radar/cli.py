@@ -13,7 +13,12 @@ from couplet.radar.encoding import ScanData, decode_scan_data, encode_sweep
 from couplet.radar.level2.container import MAX_INPUT_BYTE_COUNT, is_level2
 from couplet.radar.level2.cuts import build_sweep
 from couplet.radar.level2.reader import Level2Reader
-from couplet.radar.schemas import ProductCode, Scan
+from couplet.radar.level3.file import is_level3, open_level3
+from couplet.radar.level3.reader import read_level3_sweep
+from couplet.radar.odim.reader import is_odim, list_odim_cuts, read_odim_sweep
+from couplet.radar.product_codes import ProductCode
+from couplet.radar.schemas import Scan
+from couplet.radar.sites import get_bundled_sites
 from couplet.radar.sweep import FIRST_VALUE_CODE, Sweep
 
 commands = typer.Typer()
@@ -50,8 +55,23 @@ def read_level2(content: bytes) -> SiteSweeps:
             yield reader.site_id, build_sweep(cut, product_code)
 
 
+def read_level3(content: bytes) -> SiteSweeps:
+    product = open_level3(content)
+    suffix = product.header.site_suffix
+    site_id = next((site.id for site in get_bundled_sites() if site.id[1:] == suffix), suffix)
+    yield site_id, read_level3_sweep(product)
+
+
+def read_odim(content: bytes) -> SiteSweeps:
+    for cut in list_odim_cuts(content):
+        for product_code in cut.product_codes:
+            yield cut.site_id, read_odim_sweep(content, cut.dataset_name, product_code)
+
+
 FORMATS: dict[str, tuple[Callable[[bytes], bool], Callable[[bytes], SiteSweeps]]] = {
     "Level II": (is_level2, read_level2),
+    "ODIM": (is_odim, read_odim),
+    "Level III": (is_level3, read_level3),
 }
 
 
@@ -106,13 +126,14 @@ def decode_radar(
     product: Annotated[ProductCode | None, typer.Option(case_sensitive=False)] = None,
     tilt: Annotated[float | None, typer.Option(metavar="DEG", help="Selects the nearest tilt.")] = None,
     raw_velocity: Annotated[bool, typer.Option("--raw-velocity", help="Skip dealiasing.")] = False,
+    data_saver: Annotated[bool, typer.Option("--data-saver", help="Encode the reduced frame.")] = False,
     probe: Annotated[
         list[Probe] | None, typer.Option(parser=parse_probe, metavar="AZIMUTH_DEG,SLANT_RANGE_M")
     ] = None,
 ) -> None:
     """Print the Scan fields of the first matching sweep, its encoded size and the values at the probes."""
     site_id, sweep = select_sweep(read_sweeps(read_content(path)), product, tilt)
-    encoded = encode_sweep(sweep, keep_raw_velocity=raw_velocity)
+    encoded = encode_sweep(sweep, keep_raw_velocity=raw_velocity, data_saver=data_saver)
     # The earliest archive files state their site only in their name.
     site_id = site_id or path.name[:4]
     scan = encoded.build_scan(site_id=site_id, provider_id="file", provider_name="Local file", data_path="")

@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 from numpy.typing import NDArray
 
+from couplet.radar.data_saver import reduce_sweep
 from couplet.radar.dealias import dealias_sweep
 from couplet.radar.schemas import Scan
 from couplet.radar.sweep import FIRST_VALUE_CODE, Sweep
@@ -58,6 +59,9 @@ def quantize_sweep(sweep: Sweep) -> Sweep:
     levels = np.arange(len(values))
     if len(values) > LEVEL_COUNT:
         bin_edges = np.linspace(values[0], values[-1], LEVEL_COUNT + 1)[1:-1]
+        if sweep.product_code == "RATE":
+            # Zero keeps a level of its own. In a shared one, every dry gate would show light rain.
+            bin_edges = np.linspace(values[1], values[-1], LEVEL_COUNT)[:-1]
         levels = np.unique(np.digitize(values, bin_edges), return_inverse=True)[1]
     level_ids = np.unique(levels)
     lowest = values[np.searchsorted(levels, level_ids, "left")]
@@ -69,11 +73,13 @@ def quantize_sweep(sweep: Sweep) -> Sweep:
     return replace(sweep, codes=lookup[sweep.codes], value_table=value_table)
 
 
-def encode_sweep(sweep: Sweep, *, keep_raw_velocity: bool = False) -> EncodedScan:
+def encode_sweep(sweep: Sweep, *, keep_raw_velocity: bool = False, data_saver: bool = False) -> EncodedScan:
     if not keep_raw_velocity:
         sweep = dealias_sweep(sweep)
     if sweep.codes.dtype != np.uint8:
         sweep = quantize_sweep(sweep)
+    if data_saver:
+        sweep = reduce_sweep(sweep)
     value_table = sweep.value_table[:TABLE_SIZE]
     sweep = replace(sweep, value_table=np.pad(value_table, (0, TABLE_SIZE - len(value_table)), "edge"))
     parts = (sweep.value_table.astype("<f4"), sweep.azimuths_deg.astype("<f4"), sweep.codes)

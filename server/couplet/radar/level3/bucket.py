@@ -2,11 +2,12 @@
 
 from contextlib import suppress
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 from couplet.upstream.s3 import S3Bucket
 
 KEY_TIME_FORMAT = "%Y_%m_%d_%H_%M_%S"
+MAX_PAGE_SIZE = 1000
 
 
 @dataclass(frozen=True)
@@ -24,7 +25,9 @@ def list_product_keys(
     """
     prefix = f"{site_id[-3:]}_{product_id}_"
     keys = []
-    for entry in bucket.list_objects(prefix, start_after=f"{prefix}{start_time:{KEY_TIME_FORMAT}}"):
+    # An archive listing continues to the present, and a product has at most about one key a minute.
+    page_size = min(max((end_time - start_time) // timedelta(minutes=1), 0) + 2, MAX_PAGE_SIZE)
+    for entry in bucket.list_objects(prefix, f"{prefix}{start_time:{KEY_TIME_FORMAT}}", page_size):
         with suppress(ValueError):
             time = datetime.strptime(entry.key.removeprefix(prefix), KEY_TIME_FORMAT).replace(tzinfo=UTC)
             if time > end_time:

@@ -1,5 +1,6 @@
 from functools import cache
 
+from pydantic import PositiveFloat
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -8,6 +9,7 @@ class Level3Settings(BaseSettings):
 
     bucket_url: str = "https://unidata-nexrad-level3.s3.amazonaws.com"
     tgftp_url: str = "https://tgftp.nws.noaa.gov/SL.us008001/DF.of/DC.radar"
+    poll_interval_s: PositiveFloat = 30
 
 
 @cache

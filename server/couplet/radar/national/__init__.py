@@ -1,0 +1,1 @@
+"""The radar feeds of national weather services outside the US."""

@@ -1,0 +1,1 @@
+"""Polar radar data in the OPERA data information model (ODIM) for HDF5."""
