@@ -65,7 +65,7 @@ export function createIsotherm(value: number): SeriesPoint[] {
 }
 
 export const MIXING_RATIOS = [1, 2, 4, 8, 16];
-export const MIXING_RATIO_TOP_HPA = 600;
+const MIXING_RATIO_TOP_HPA = 600;
 
 export const ISOTHERMS: Series = createRange(-130, 50, 10).map(createIsotherm);
 export const DRY_ADIABATS: Series = createRange(-40, 200, 20).map(createDryAdiabat);

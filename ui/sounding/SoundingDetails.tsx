@@ -98,12 +98,10 @@ export const SoundingDetails = memo(function SoundingDetails({ sounding, slots }
             <HodographCard {...chartProps} />
             <IndexCard title="Shear and helicity" entries={groups.shear} />
             <IndexCard title="Storm motion" entries={groups.motion} />
+            <IndexCard title="Composite parameters" entries={groups.composites} />
+            <IndexCard title="Temperature and moisture" entries={groups.environment} />
           </>
         }
-      />
-      <Columns
-        first={<IndexCard title="Temperature and moisture" entries={groups.environment} />}
-        second={<IndexCard title="Composite parameters" entries={groups.composites} />}
       />
       <Text variant="caption" color="textSecondary">
         Tap a value for its meaning. Heights are above ground and barbs are in knots. Source:{' '}

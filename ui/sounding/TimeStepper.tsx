@@ -25,7 +25,7 @@ function LaunchCaption({ timeMs }: { timeMs: number }) {
   const timeDisplay = useAppSelector(selectTimeDisplay);
   const age = useAppSelector((state) => {
     const nowMs = selectNow(state);
-    return nowMs - timeMs < MAX_SHOWN_AGE_MS && formatAge(timeMs, nowMs);
+    return nowMs - timeMs < MAX_SHOWN_AGE_MS && formatAge(timeMs, nowMs).replaceAll(' ', '\u00A0');
   });
   const parts = [
     isRoutineTime(timeMs)

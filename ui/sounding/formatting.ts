@@ -1,4 +1,3 @@
-import { getCompassPoint } from '@/core/geo/greatCircle';
 import { formatLaunchHour } from '@/core/sounding/launches';
 import { getDirectionDeg, getSpeedMps, type Wind } from '@/core/sounding/profile';
 import { formatTime } from '@/core/time';
@@ -21,12 +20,12 @@ export function getMotion(
   return uMps === null || vMps === null ? null : { uMps, vMps };
 }
 
-/** The compass point that the wind blows from, and its speed. */
+/** The direction that the wind blows from and its speed, such as 240°/25. */
 export function formatWind(wind: Wind | null | undefined, units: UnitSystem): FormattedValue {
   if (!wind) return { value: MISSING_VALUE, unit: '' };
   if (getSpeedMps(wind) < CALM_SPEED_MPS) return { value: 'Calm', unit: '' };
   const { value, unit } = formatValue(getSpeedMps(wind), { ...QUANTITIES.speed[units], decimalCount: 0 });
-  return { value: `${getCompassPoint(getDirectionDeg(wind))} ${value}`, unit };
+  return { value: `${Math.round(getDirectionDeg(wind))}°/${value}`, unit };
 }
 
 export function formatLaunchTime(timeMs: number): string {

@@ -47,11 +47,11 @@ export function describeThermodynamics(
 export function describeWinds({ levels: [surface], indices }: Sounding, units: UnitSystem): string {
   const describeWind = (name: string, wind: Wind | null | undefined) => {
     const { value, unit } = formatWind(wind, units);
-    return wind ? `${`${name} ${value} ${unit}`.trim()}.` : '';
+    return wind ? `${`${name} ${value.replace('/', ' at ')} ${unit}`.trim()}.` : '';
   };
   return joinSentences([
     'Hodograph.',
-    describeWind('Surface wind', surface && getLevelWind(surface)),
+    describeWind('Surface wind from', surface && getLevelWind(surface)),
     describeValue('Shear in the lowest 6 kilometers', indices.shear0To6KmMps, QUANTITIES.speed, units),
     describeValue('Helicity in the lowest 3 kilometers', indices.srh0To3Km, HELICITY, units),
     describeWind('A right-moving supercell comes from', getMotion(indices, 'rightMover')),

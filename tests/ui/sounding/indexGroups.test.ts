@@ -28,6 +28,6 @@ test('marks the CAPE and the composites of a truncated parcel as bounds', () => 
 test('a storm motion names the direction that it comes from', () => {
   const indices = createIndices({ rightMoverUMps: 10, rightMoverVMps: 10 });
   expect(createIndexGroups(createSounding({ indices }), 'surfaceBased', 'metric').motion[0]?.value).toBe(
-    'SW 14',
+    '225°/14',
   );
 });

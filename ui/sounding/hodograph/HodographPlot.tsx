@@ -21,7 +21,7 @@ const LABEL_MARGIN = 18;
 const MOTION_LABELS = [
   ['rightMover', 'RM'],
   ['leftMover', 'LM'],
-  ['meanWind', 'Mean'],
+  ['meanWind', 'MW'],
 ] as const;
 
 interface PlotProps {

@@ -10,6 +10,8 @@ import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
 import type { IndexEntry } from './indexGroups';
 
+const MIN_CELL_WIDTH = 104;
+
 interface IndexCardProps {
   title: string;
   entries: IndexEntry[];
@@ -21,14 +23,16 @@ export function IndexCard({ title, entries, children }: IndexCardProps) {
   const styles = useStyles();
   const [explainedLabel, setExplainedLabel] = useState<string | null>(null);
   const explained = entries.find((entry) => entry.label === explainedLabel);
-  const hasTwoColumns = useWindowDimensions().fontScale > 1.3 || entries.length === 2;
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const hasTwoColumns = width / fontScale < 3 * MIN_CELL_WIDTH || entries.length === 2;
   return (
     <Card>
       <Text role="heading" variant="section" color="textSecondary">
         {title}
       </Text>
       {children}
-      <View style={styles.grid}>
+      <View style={styles.grid} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {entries.map(({ label, value, unit }) => (
           <Touchable
             key={label}

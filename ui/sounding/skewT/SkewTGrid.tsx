@@ -1,7 +1,7 @@
 import { Group } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import type { Series } from '@/core/sounding/profile';
+import { type Series, TOP_PRESSURE_HPA } from '@/core/sounding/profile';
 import {
   BOTTOM_PRESSURE_HPA,
   createIsotherm,
@@ -10,7 +10,6 @@ import {
   getMixingRatioDewpointC,
   ISOTHERMS,
   MIXING_RATIO_LINES,
-  MIXING_RATIO_TOP_HPA,
   MIXING_RATIOS,
   MOIST_ADIABATS,
 } from '@/core/sounding/referenceLines';
@@ -25,6 +24,7 @@ import { AXIS } from './layout';
 const ISOBARS_HPA = [1000, 850, 700, 500, 300, 200, 100, 400, 250, 150];
 // In order of priority, for when the labels would overlap.
 const PRESSURE_LABELS_HPA = [...ISOBARS_HPA, 925, 600, 800];
+const MIXING_RATIO_LABEL_HPA = 1025;
 const LABEL_SPACING = 15;
 const MIN_TEMPERATURE_LABEL_SPACING = 26;
 
@@ -46,9 +46,13 @@ export function SkewTGrid({ projection }: GridProps) {
         <Stroke lines={project([createIsotherm(0)])} color="accent" opacity={0.55} />
       </ZoomGroup>
       {MIXING_RATIOS.map((gramsPerKg) => {
-        const value = getMixingRatioDewpointC(gramsPerKg, MIXING_RATIO_TOP_HPA);
+        const value = getMixingRatioDewpointC(gramsPerKg, MIXING_RATIO_LABEL_HPA);
         return (
-          <Anchor key={gramsPerKg} {...getPoint({ pressureHpa: MIXING_RATIO_TOP_HPA, value })} minScale={1.8}>
+          <Anchor
+            key={gramsPerKg}
+            {...getPoint({ pressureHpa: MIXING_RATIO_LABEL_HPA, value })}
+            minScale={1.8}
+          >
             <Label text={`${gramsPerKg} g/kg`} color="dewpoint" />
           </Anchor>
         );
@@ -71,7 +75,7 @@ export function TemperatureAxis({ projection }: GridProps) {
   const { viewport } = useChart();
   const { width, height, getPoint } = projection;
   const getBottomX = (value: number) => getPoint({ pressureHpa: BOTTOM_PRESSURE_HPA, value }).x;
-  const topOfZero = getPoint({ pressureHpa: 100, value: 0 });
+  const topOfZero = getPoint({ pressureHpa: TOP_PRESSURE_HPA, value: 0 });
   const slope = (topOfZero.x - getBottomX(0)) / height;
   const transform = useDerivedValue(() => {
     const { scale, offsetY } = viewport.get();

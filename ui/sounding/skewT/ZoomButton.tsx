@@ -32,7 +32,7 @@ export function ZoomButton({ viewport, width, height, surfaceX }: ZoomButtonProp
   // The offsets are in points, so they are invalid after a rotation.
   useEffect(() => viewport.set(FULL_VIEWPORT), [viewport, width, height]);
   const toggleZoom = () => {
-    const screenPoint = { x: width * 0.68, y: height };
+    const screenPoint = { x: width * 0.76, y: height };
     const lowLevels = createViewport(
       { width, height },
       LOW_LEVEL_SCALE,
