@@ -115,7 +115,7 @@ def test_velocity_is_dealiased_unless_raw_velocity_is_requested(probe_cut, optio
     ("content", "message"),
     [
         (b"", "the file is empty"),
-        (b"GIF89a" * 20, "the file is not in a supported radar format (Level II)"),
+        (b"GIF89a" * 20, "the file is not in a supported radar format (Level II, ODIM, Level III)"),
         (b"".join(build_chunks(VOLUME)[:2])[:-5], "the volume is truncated after 0 cuts"),
         (build_chunks(VOLUME)[0], "the file has no radar sweep"),
     ],

@@ -9,7 +9,7 @@ import httpx
 
 from couplet.cache.disk import DiskCache
 from couplet.clock import Clock
-from couplet.errors import DecodeError
+from couplet.errors import DecodeError, NotFoundError
 from couplet.radar.national.settings import get_national_settings
 from couplet.radar.odim.attributes import MAX_FILE_BYTE_COUNT
 from couplet.radar.odim.reader import is_odim
@@ -48,9 +48,16 @@ class Downloader:
         cache_key = f"{directory_url} {self.get_interval_start(interval_s)}"
         compressed_names = self.cache.read(cache_key)
         if compressed_names is None:
-            page = fetch_bytes(self.http, directory_url, MAX_INDEX_BYTE_COUNT)
-            if INDEX_TITLE not in page:
-                raise DecodeError(f"{directory_url} is not a directory index")
-            compressed_names = gzip.compress(b" ".join(FILE_LINK.findall(page)), compresslevel=1)
+            compressed_names = gzip.compress(b" ".join(self._fetch_links(directory_url)), compresslevel=1)
             self.cache.write(cache_key, compressed_names)
         return gzip.decompress(compressed_names).decode().split()
+
+    def _fetch_links(self, directory_url: str) -> list[bytes]:
+        try:
+            page = fetch_bytes(self.http, directory_url, MAX_INDEX_BYTE_COUNT)
+        except NotFoundError:
+            # A directory is created with its first file.
+            return []
+        if INDEX_TITLE not in page:
+            raise DecodeError(f"{directory_url} is not a directory index")
+        return FILE_LINK.findall(page)

@@ -12,7 +12,7 @@ from itertools import compress
 
 from pydantic import BaseModel
 
-from couplet.errors import DecodeError, NotFoundError
+from couplet.errors import DecodeError
 from couplet.radar.national.downloads import Downloader
 from couplet.radar.national.settings import get_national_settings
 from couplet.radar.national.times import parse_name_time
@@ -115,11 +115,8 @@ class DwdFeed:
     def _has_product(self, product_code: ProductCode) -> bool:
         if product_code == "REF":
             return True
-        try:
-            url = self._get_directory_url(product_code)
-            names = self.downloader.load_file_names(url, PRODUCT_CHECK_INTERVAL_S)
-        except NotFoundError:
-            return False
+        url = self._get_directory_url(product_code)
+        names = self.downloader.load_file_names(url, PRODUCT_CHECK_INTERVAL_S)
         return any(f"_{DIRECTORIES[product_code][1]}_" in name for name in names)
 
     def _create_cuts(self, files: list[SweepFile]) -> list[CutEntry]:

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import datetime
 from functools import partial
 
-from couplet.errors import NotFoundError, ServiceUnavailableError
+from couplet.errors import ServiceUnavailableError
 from couplet.radar.national.downloads import Downloader
 from couplet.radar.national.settings import get_national_settings
 from couplet.radar.national.times import list_days, parse_name_time
@@ -22,12 +22,7 @@ def list_eccc_files(
     name_pattern = rf"(\d{{8}}T\d{{4}})Z_MSC_Radar-VolumeScans_{site_id}\.hdf5"
     for day in list_days(start_time, end_time):
         url = f"{get_national_settings().eccc_url}/{day:%Y%m%d}/WXO-DD/radar/volume-scans/{site_id}/"
-        try:
-            names = downloader.load_file_names(url)
-        except NotFoundError:
-            # A day's directory is created with its first file.
-            continue
-        for name in sorted(names, reverse=True):
+        for name in sorted(downloader.load_file_names(url), reverse=True):
             if time := parse_name_time(name, name_pattern, "%Y%m%dT%H%M"):
                 yield VolumeEntry(time, f"{url}{name}")
 
