@@ -16,7 +16,7 @@ export const HAZARDS = Object.keys(HAZARD_NAMES) as Hazard[];
 
 /** Lightness rises with probability, in hues that no warning outline uses. */
 export const PROBABILITY_STOPS: readonly ColorStop[] = [
-  { value: 0, rgba: '#7D8AA0' },
+  { value: 0, rgba: '#98A3B5' },
   { value: 25, rgba: '#4FA8F0' },
   { value: 50, rgba: '#9490FF' },
   { value: 75, rgba: '#D49BFF' },

@@ -8,6 +8,7 @@ import {
   getChip,
   LAYER_PATHS,
   launchWithLayers,
+  STORM_AREA,
   waitForData,
 } from './support/featureLayers';
 import { expect, test } from './support/fixtures';
@@ -22,11 +23,10 @@ async function switchOnAndChoose(app: App, title: string, choice: string) {
   await expect(app.page.getByRole('button', { name: 'Close' })).toHaveCount(0);
 }
 
-async function expectGapAfterReconnect(app: App, id: FeatureLayerId) {
+async function expectGapAfterRestart(app: App, id: FeatureLayerId) {
   await app.failRequests(LAYER_PATHS[id], 404, 'not_found');
-  await app.page.context().setOffline(true);
-  await app.page.context().setOffline(false);
-  await expect(app.page.getByTestId(`layer-readout-${id}`)).toContainText('No data for this time');
+  await app.page.reload();
+  await expect(getChip(app, id)).toContainText('No data for this time');
 }
 
 async function closeSheet(app: App) {
@@ -47,7 +47,7 @@ test('acceptance check 3: at tier 0, the Lightning layer opens Store and request
 });
 
 test('lightning: toggle, options, tap, inspector and gap', async ({ app, page }) => {
-  await app.launch({ tier: 1 });
+  await app.launch({ tier: 1, position: null, camera: { ...STORM_AREA, zoom: 9.5 } });
   await switchOnAndChoose(app, 'Lightning', '30 min');
   const strike = await findStrike(app);
   await app.tapMap(strike);
@@ -57,11 +57,11 @@ test('lightning: toggle, options, tap, inspector and gap', async ({ app, page })
   await expect(page.getByTestId('layer-readout-lightning')).toContainText(
     /Within 10 mi, last 30 min\d+ strikes/,
   );
-  await expectGapAfterReconnect(app, 'lightning');
+  await expectGapAfterRestart(app, 'lightning');
 });
 
 test('observations: toggle, options, tap, inspector and gap', async ({ app, page }) => {
-  await app.launch({ tier: 2, camera: { ...NORMAN, zoom: 10 } });
+  await app.launch({ tier: 2, position: null, camera: { ...NORMAN, zoom: 10 } });
   await switchOnAndChoose(app, 'Observations', 'Dewpoint');
   const station = await findStation(app);
   await app.tapMap(station);
@@ -72,11 +72,11 @@ test('observations: toggle, options, tap, inspector and gap', async ({ app, page
   await expect(page.getByTestId('layer-readout-observation')).toContainText(
     new RegExp(`${station.stationId}.*${temperatureF}/`),
   );
-  await expectGapAfterReconnect(app, 'observation');
+  await expectGapAfterRestart(app, 'observation');
 });
 
 test('probability: toggle, options, tap, inspector and gap', async ({ app, page }) => {
-  await app.launch({ tier: 2, state: { layers: { enabled: {}, opacities: {} } } });
+  await app.launch({ tier: 2, position: null, camera: { ...STORM_AREA, zoom: 9 } });
   await switchOnAndChoose(app, 'Probability of severe', 'Tornado');
   await expect(getChip(app, 'probability')).toContainText('Tornado probability');
   const storm = await findStorm(app);
@@ -86,7 +86,7 @@ test('probability: toggle, options, tap, inspector and gap', async ({ app, page 
   await closeSheet(app);
   await app.longPressMap(storm);
   await expect(page.getByTestId('layer-readout-probability')).toContainText(`${storm.tornadoPercent}%`);
-  await expectGapAfterReconnect(app, 'probability');
+  await expectGapAfterRestart(app, 'probability');
 });
 
 test('a failing layer leaves the others working', async ({ app }) => {

@@ -8,13 +8,14 @@ import {
   getChip,
   LAYER_PATHS,
   launchWithLayers,
+  STORM_AREA,
   waitForData,
 } from './support/featureLayers';
 import { expect } from './support/fixtures';
 import { defineScene } from './support/scenes';
 
 const ALL_LAYERS: FeatureLayerId[] = ['lightning', 'observation', 'probability'];
-const STORM_CAMERA = { lat: 35.15, lon: -97.4, zoom: 8.6 };
+const STORM_CAMERA = { ...STORM_AREA, zoom: 8.6 };
 
 async function showLayers(app: App, ids: FeatureLayerId[], options: LaunchOptions = {}) {
   await launchWithLayers(app, ids, { camera: STORM_CAMERA, ...options });

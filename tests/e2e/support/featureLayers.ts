@@ -13,7 +13,10 @@ export const LAYER_PATHS = {
   probability: '/layer/probability',
 };
 
-export const VALID_TIME_PATTERN = /\d:\d\d [AP]M [A-Z]+ · /;
+/** Where the mature simulated storm passes, clear of any radar's marker. */
+export const STORM_AREA: LatLon = { lat: 35.13, lon: -97.36 };
+
+const VALID_TIME_PATTERN = /\d:\d\d [AP]M [A-Z]+ · /;
 
 export const getChip = (app: App, id: FeatureLayerId) => app.page.getByTestId(`layer-status-${id}`);
 
@@ -27,8 +30,13 @@ export async function waitForData(app: App, id: FeatureLayerId) {
 }
 
 async function readLastBody<Body>(app: App, id: FeatureLayerId): Promise<Body> {
+  let body: Body | undefined;
+  await expect(async () => {
+    body = await (await app.getRequests(LAYER_PATHS[id]).at(-1)?.response())?.json();
+    expect(body).toMatchObject({ isComplete: true });
+  }).toPass({ timeout: 60_000 });
   await waitForData(app, id);
-  return (await app.getRequests(LAYER_PATHS[id]).at(-1)!.response())!.json();
+  return body!;
 }
 
 const findNearest = <Item extends LatLon>(items: Item[], target: LatLon) =>
@@ -52,7 +60,7 @@ export async function findStation(app: App, target = NORMAN) {
   );
 }
 
-export async function findStrike(app: App, target = NORMAN) {
+export async function findStrike(app: App, target = STORM_AREA) {
   const { lon, lat, timestamps } = await readLastBody<Schemas['LightningStrikes']>(app, 'lightning');
   const strikes = timestamps.map((timestamp, index) => ({ timestamp, lon: lon[index]!, lat: lat[index]! }));
   return findNearest(

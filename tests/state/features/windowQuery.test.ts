@@ -131,3 +131,10 @@ test('data of the previous area is not presented as that of a new one', async ()
   store.dispatch(setViewport(OHIO_VIEWPORT));
   expect(selectLightningStatus(store.getState())).toEqual({ kind: 'loading', validTimeMs: null });
 });
+
+test('a 404 after earlier data is a gap on the newest frame', async () => {
+  const { store, setResponse } = await startLightning();
+  setResponse({ status: 404, data: { code: 'not_found' } });
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  expect(selectLightningStatus(store.getState())).toEqual({ kind: 'gap', validTimeMs: null });
+});

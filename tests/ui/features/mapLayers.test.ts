@@ -7,6 +7,7 @@ import type { FeatureLayerId } from '@/state/features/windowQuery';
 import { setLayerOpacity } from '@/state/layers';
 import { createStrikeLayer } from '@/ui/features/lightning/strikeLayer';
 import { createStationLayer } from '@/ui/features/observation/stationLayer';
+import { STATION_OBSTACLES } from '@/ui/features/observation/stationPlacement';
 import { createStormLayer } from '@/ui/features/probability/stormLayer';
 import type { MapLayerFactory } from '@/ui/map/mapLayer';
 
@@ -77,7 +78,7 @@ test('an outline has the colour of the chosen hazard', async () => {
   const { store, getPixel } = await startMapLayer('probability', createStormBody([createStorm(1, 100)]));
   expect(getPixel(STORM_EDGE.x, STORM_EDGE.y)).toEqual([0xfb, 0xd9, 0xff, 255]);
   store.dispatch(updateFeatureOptions({ hazard: 'tornado' }));
-  expect(getPixel(STORM_EDGE.x, STORM_EDGE.y)).toEqual([0x7d, 0x8a, 0xa0, 255]);
+  expect(getPixel(STORM_EDGE.x, STORM_EDGE.y)).toEqual([0x98, 0xa3, 0xb5, 255]);
 });
 
 test('the opacity applies to an outline', async () => {
@@ -103,4 +104,10 @@ test('a variable wind has no staff', async () => {
 test('a scattered sky fills the right half of the circle', async () => {
   const { getPixel } = await startStation({ skyCover: 'SCT' });
   expect([getPixel(97, 100)[0], getPixel(102, 100)[0]]).toEqual([0x06, 0xf2]);
+});
+
+test('a plotted station is an obstacle for place names', async () => {
+  const { store } = await startStation({});
+  const boxes = STATION_OBSTACLES.getBoxes(VIEWPORT, STATION_OBSTACLES.selectInput(store.getState()));
+  expect(boxes).toEqual([{ minX: 74, maxX: 124, minY: 85, maxY: 115 }]);
 });

@@ -15,7 +15,7 @@ import { createSpritePaint, SPRITE_COUNT, SPRITE_TEXTURE_TRIANGLES, SPRITE_TRIAN
 const TAP_RADIUS_PT = 10;
 // Below this zoom, full-size marks would hide the storms that they belong to.
 const FULL_SIZE_ZOOM = 8;
-const MIN_SCALE = 0.55;
+const MIN_SCALE = 0.65;
 
 const selectInput = (state: RootState) => ({
   displayed: selectDisplayedStrikes(state),

@@ -1,21 +1,19 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 
-import { getCurrentReport, thinStations } from '@/core/features/stations';
-import { projectMercator, type Viewport } from '@/core/geo/mercator';
+import { getCurrentReport } from '@/core/features/stations';
+import type { Viewport } from '@/core/geo/mercator';
 import { selectObservationFrame } from '@/state/features/observations';
 import { selectStationProduct } from '@/state/features/options';
 import { selectLayerOpacity } from '@/state/layers';
 import { selectMapStyle, selectUnits } from '@/state/settings';
 import type { RootState } from '@/state/store';
 
-import { isWithinOverscan, type MapLayer, type MapLayerContext } from '../../map/mapLayer';
+import type { MapLayer, MapLayerContext } from '../../map/mapLayer';
 import { drawWithOpacity, findNearestMark } from '../mapDrawing';
-import { PLOT_SIZES, STATION_COLORS, StationPainter } from './StationPainter';
+import { STATION_COLORS, StationPainter } from './StationPainter';
+import { projectStations } from './stationPlacement';
 
 const TAP_RADIUS_PT = 22;
-// Thinning at the step below the zoom can only leave more room, and survives a small pinch.
-const ZOOM_STEP = 0.25;
 
 const selectInput = (state: RootState) => ({
   frame: selectObservationFrame(state),
@@ -27,22 +25,19 @@ const selectInput = (state: RootState) => ({
 
 type Input = ReturnType<typeof selectInput>;
 
+function getMarks(viewport: Viewport, { frame, product }: Input) {
+  if (!frame) return [];
+  return projectStations(viewport, frame.window.content.stations, product).flatMap(({ x, y, station }) => {
+    const report = getCurrentReport(station, frame.timeMs);
+    return report ? [{ x, y, report }] : [];
+  });
+}
+
 export function createStationLayer({ typefaces }: MapLayerContext): MapLayer<Input> {
   const painters = {
     dark: new StationPainter(typefaces, STATION_COLORS.dark),
     light: new StationPainter(typefaces, STATION_COLORS.light),
   };
-  const getThinnedStations = lruMemoize(thinStations);
-
-  function getMarks(viewport: Viewport, { frame, product }: Input) {
-    if (!frame) return [];
-    const zoom = Math.floor(viewport.zoom / ZOOM_STEP) * ZOOM_STEP;
-    return getThinnedStations(frame.window.content.stations, zoom, PLOT_SIZES[product]).flatMap((station) => {
-      const point = projectMercator(viewport, station.mercator);
-      const report = isWithinOverscan(point, viewport) && getCurrentReport(station, frame.timeMs);
-      return report ? [{ ...point, report }] : [];
-    });
-  }
 
   return {
     selectInput,

@@ -24,7 +24,7 @@ export function createStormLayer(): MapLayer<StormInput> {
       if (input.storms.length === 0) return;
       drawWithOpacity(canvas, input.opacity, () => {
         for (const mark of getStormMarks(viewport, input)) {
-          const widthPt = (1.6 + 0.016 * (mark.percent ?? 0)) * (viewport.zoom < DETAIL_ZOOM ? 0.65 : 1);
+          const widthPt = (2 + 0.012 * (mark.percent ?? 0)) * (viewport.zoom < DETAIL_ZOOM ? 0.75 : 1);
           line.setColor(getMarkColor(mark));
           line.setStrokeWidth(widthPt);
           casing.setStrokeWidth(widthPt + 2.4);

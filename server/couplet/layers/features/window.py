@@ -2,7 +2,7 @@
 
 import time
 from collections.abc import Callable, Hashable, Mapping
-from concurrent.futures import ThreadPoolExecutor, as_completed, wait
+from concurrent.futures import Future, ThreadPoolExecutor, as_completed, wait
 from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -19,6 +19,8 @@ Key = TypeVar("Key", bound=Hashable)
 Value = TypeVar("Value")
 
 THREAD_COUNT = 8
+# The newest segment runs alone for this long, because threads that decode share one core.
+HEAD_START_S = 1.5
 # A step returns what it has after PARTIAL_RESULT_TIMEOUT_S, or waits for a first success until the deadline.
 PARTIAL_RESULT_TIMEOUT_S = 3.0
 WINDOW_TIMEOUT_S = 8.5
@@ -46,7 +48,11 @@ class Window:
 def run_jobs(jobs: Mapping[Key, Callable[[], Value]], deadline: float) -> dict[Key, Value | CoupletError]:
     """Run `jobs` in order and return the finished ones. A running job still fills the cache afterwards."""
     executor = ThreadPoolExecutor(THREAD_COUNT)
-    futures = {key: executor.submit(job) for key, job in jobs.items()}
+    futures: dict[Key, Future[Value]] = {}
+    for key, job in jobs.items():
+        futures[key] = executor.submit(job)
+        if len(futures) == 1:
+            wait(futures.values(), min(HEAD_START_S, deadline - time.monotonic()))
     wait(futures.values(), min(PARTIAL_RESULT_TIMEOUT_S, deadline - time.monotonic()))
     with suppress(TimeoutError):
         for future in as_completed(futures.values(), deadline - time.monotonic()):
