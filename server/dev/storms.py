@@ -70,10 +70,15 @@ def get_site_storms(site: RadarSite, time: datetime) -> list[Storm]:
     return [create_storm(site, index, epoch + index * STORM_INTERVAL) for index in (newest - 1, newest)]
 
 
-def get_storm_sites() -> list[RadarSite]:
+def get_long_range_sites() -> list[RadarSite]:
     return [site for site in get_bundled_sites() if site.network != "TDWR" and site.valid_until is None]
 
 
+def get_storm_sites() -> list[RadarSite]:
+    """Return the sites whose storms the simulated US sources report."""
+    return [site for site in get_long_range_sites() if site.country == "US"]
+
+
 def get_storms(time: datetime) -> list[Storm]:
-    """Return every storm that is alive at `time`."""
+    """Return every US storm that is alive at `time`."""
     return [storm for site in get_storm_sites() for storm in get_site_storms(site, time)]

@@ -7,52 +7,76 @@ from typing import Any
 
 from cachetools import TTLCache
 from fastapi import FastAPI, Request, Response
+from fastapi.concurrency import run_in_threadpool
 from fastapi.datastructures import QueryParams
 from fastapi.routing import APIRoute
 from pydantic import ValidationError
 
 from couplet.context import Context
+from couplet.errors import CoupletError
 from couplet.radar.catalog import find_nearest_tilt
 from couplet.radar.index import PollState, get_poll_state_key
 from couplet.radar.queries import ScanQuery
-from couplet.radar.watches import SITE_WATCH_DURATION, WATCHED_SITES_KEY
+from couplet.radar.routing import MAX_PROVIDER_LAG, list_feed_ids
+from couplet.radar.schemas import ProductCode, ProviderId
+from couplet.radar.sites import load_site
+from couplet.radar.watches import FEED_WATCH_DURATION, WATCHED_FEEDS_KEY, get_watch_member
 
 # Delays a new sweep by at most this long, and bounds the Redis reads of a busy site.
 STATE_CACHE_TTL_S = 0.25
-MAX_CACHED_SITE_COUNT = 1024
+ROUTE_CACHE_TTL_S = 300
+MAX_CACHED_ENTRY_COUNT = 4096
 MAX_CACHED_QUERY_COUNT = 512
 
 
 class FreshnessChecker:
-    """Used only on the event loop."""
+    """Used only on the event loop. It reads no token, so it grants only what tier 0 has."""
 
     def __init__(self, context: Context) -> None:
+        def get_timestamp() -> float:
+            return context.get_time().timestamp()
+
         self.context = context
-        self.states: TTLCache[str, PollState] = TTLCache(
-            MAX_CACHED_SITE_COUNT, STATE_CACHE_TTL_S, timer=lambda: context.get_time().timestamp()
+        self.states: TTLCache[tuple[str, str], PollState] = TTLCache(
+            MAX_CACHED_ENTRY_COUNT, STATE_CACHE_TTL_S, get_timestamp
+        )
+        self.routes: TTLCache[tuple[str, ProductCode, ProviderId | None], list[str]] = TTLCache(
+            MAX_CACHED_ENTRY_COUNT, ROUTE_CACHE_TTL_S, get_timestamp
         )
 
     async def is_unchanged(self, query: ScanQuery) -> bool:
-        """Return True when a recent, successful poll found no frame newer than `query.since`."""
+        """Return True when the preferred feed is current and has no frame newer than `query.since`."""
         if query.since is None:
             return False
-        state = self.states.get(query.site) or await self._fetch_state(query.site)
+        feed_ids = self.routes.get((query.site, query.product, query.provider)) or await self._load_route(
+            query
+        )
+        state = self.states.get((query.site, feed_ids[0])) or await self._fetch_state(query.site, feed_ids)
         times = state.newest_times.get(query.product, {}) if state else {}
         nearest_deg = find_nearest_tilt(times, query.tilt)
         return nearest_deg is not None and times[nearest_deg] <= query.since
 
-    async def _fetch_state(self, site_id: str) -> PollState | None:
-        now = self.context.get_time()
+    async def _load_route(self, query: ScanQuery) -> list[str]:
+        site = await run_in_threadpool(load_site, self.context.database, query.site)
+        feed_ids = list_feed_ids(site, query.product, query.provider, tier=0)
+        self.routes[query.site, query.product, query.provider] = feed_ids
+        return feed_ids
+
+    async def _fetch_state(self, site_id: str, feed_ids: list[str]) -> PollState | None:
+        now, feed_id = self.context.get_time(), feed_ids[0]
         async with self.context.async_redis.pipeline(transaction=False) as pipeline:
-            pipeline.get(get_poll_state_key(site_id))
-            # site_id is not validated here, so xx renews a watch but never starts one.
-            pipeline.zadd(WATCHED_SITES_KEY, {site_id: (now + SITE_WATCH_DURATION).timestamp()}, xx=True)
-            pipeline.expire(WATCHED_SITES_KEY, SITE_WATCH_DURATION)
+            pipeline.get(get_poll_state_key(site_id, feed_id))
+            # The site may be closed, so xx renews a watch but never starts one.
+            expiry = {get_watch_member(site_id, feed_id): (now + FEED_WATCH_DURATION).timestamp()}
+            pipeline.zadd(WATCHED_FEEDS_KEY, expiry, xx=True)
+            pipeline.expire(WATCHED_FEEDS_KEY, FEED_WATCH_DURATION)
             stored, *_ = await pipeline.execute()
         state = None if stored is None else PollState.model_validate_json(stored)
         if state is None or state.error_message is not None or not state.is_fresh(now):
             return None
-        self.states[site_id] = state
+        if len(feed_ids) > 1 and now - (state.get_newest_time() or now) > MAX_PROVIDER_LAG:
+            return None
+        self.states[site_id, feed_id] = state
         return state
 
 
@@ -64,7 +88,10 @@ async def provide_freshness_checker(app: FastAPI) -> AsyncIterator[dict[str, Fre
 # All clients that watch one product and tilt send the same query.
 @lru_cache(MAX_CACHED_QUERY_COUNT)
 def parse_scan_query(query_string: bytes) -> ScanQuery:
-    return ScanQuery.model_validate(dict(QueryParams(query_string)))
+    query = ScanQuery.model_validate(dict(QueryParams(query_string)))
+    # Raises when SRV has no storm motion.
+    query.get_selection()
+    return query
 
 
 class UnchangedScanRoute(APIRoute):
@@ -74,8 +101,8 @@ class UnchangedScanRoute(APIRoute):
         call_endpoint = super().get_route_handler()
 
         async def handle_request(request: Request) -> Response:
-            # The endpoint reports an invalid query.
-            with suppress(ValidationError):
+            # The endpoint reports an invalid query, and checks the tier for the third provider.
+            with suppress(ValidationError, CoupletError):
                 query = parse_scan_query(request.scope["query_string"])
                 if await request.state.freshness_checker.is_unchanged(query):
                     return Response(status_code=204)

@@ -1,17 +1,18 @@
-"""The cuts of one site in Redis: polled forward for live data and extended backward for the loop."""
+"""The cuts of one site and feed in Redis: polled forward for live data and extended backward for the loop."""
 
 import logging
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import cast
 
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 
 from couplet.cache.locks import load_once
 from couplet.context import Context
 from couplet.errors import DecodeError, NotFoundError, UpstreamUnavailableError
 from couplet.radar.catalog import Catalog, NewestTimes
-from couplet.radar.provider import MAX_FUTURE_OFFSET, CutEntry, RadarFeed, VolumeEntry
+from couplet.radar.provider import MAX_FUTURE_OFFSET, CutEntry, RadarFeed, SeekableFeed, VolumeEntry
+from couplet.radar.schemas import ProductCode
 
 logger = logging.getLogger(__name__)
 
@@ -22,8 +23,9 @@ MAX_POLL_AGE = timedelta(seconds=10)
 # After a longer pause it is faster to start at the newest volume than to catch up.
 MAX_CURSOR_AGE = timedelta(minutes=2)
 # More than the cuts of the catalog's current-pattern window, duplicates included.
-RECENT_CUT_COUNT = 150
+RECENT_CUT_COUNT = 400
 UPSTREAM_ERRORS = (UpstreamUnavailableError, DecodeError, NotFoundError)
+CUT_LIST = TypeAdapter(list[CutEntry])
 
 
 class PollState(BaseModel):
@@ -38,19 +40,23 @@ class PollState(BaseModel):
     def is_fresh(self, time: datetime) -> bool:
         return time - self.attempt_time < MAX_POLL_AGE
 
+    def get_newest_time(self) -> datetime | None:
+        return max((time for times in self.newest_times.values() for time in times.values()), default=None)
+
     def check_success(self) -> None:
         if self.error_message is not None:
             raise (DecodeError if self.is_decode_error else UpstreamUnavailableError)(self.error_message)
 
 
-def get_poll_state_key(site_id: str) -> str:
-    return f"couplet:radar:{site_id}:poll"
+def get_poll_state_key(site_id: str, feed_id: str) -> str:
+    return f"couplet:radar:{site_id}:{feed_id}:poll"
 
 
 @dataclass(frozen=True)
 class CutIndex:
     context: Context
     site_id: str
+    feed_id: str
     feed: RadarFeed
 
     def read_catalog(self, max_cut_count: int | None = None) -> Catalog:
@@ -60,6 +66,31 @@ class CutIndex:
         window_start = self._get_window_start()
         return Catalog(cut for cut in cuts if cut.start_time >= window_start)
 
+    def read_state(self) -> PollState | None:
+        stored = self.context.redis.get(get_poll_state_key(self.site_id, self.feed_id))
+        return None if stored is None else PollState.model_validate_json(stored)
+
+    def seek_cuts(self, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
+        """Find and index the cuts of one frame before the first poll. Empty when only a poll can."""
+        feed, key = self.feed, self._get_key(f"seek:{product_code}:{tilt_deg}")
+        if not isinstance(feed, SeekableFeed) or self.read_state() is not None:
+            return []
+
+        def read_cuts() -> list[CutEntry] | None:
+            stored = self.context.redis.get(key)
+            return None if stored is None else CUT_LIST.validate_json(stored)
+
+        def find_cuts() -> list[CutEntry]:
+            try:
+                cuts = self._add_cuts(feed.seek_cuts(product_code, tilt_deg))
+            except UPSTREAM_ERRORS as error:
+                logger.warning("Seeking a cut of %s failed: %s", self.site_id, error)
+                cuts = []
+            self.context.redis.set(key, CUT_LIST.dump_json(cuts), ex=MAX_POLL_AGE)
+            return cuts
+
+        return load_once(self.context.redis, key, read_cuts, find_cuts)
+
     def remove_cut(self, cut: CutEntry) -> None:
         self.context.redis.zrem(self._get_key("cuts"), cut.model_dump_json())
 
@@ -68,13 +99,13 @@ class CutIndex:
         oldest_time = self.context.get_time() - max_age
 
         def read_recent_state() -> PollState | None:
-            state = self._read_state()
+            state = self.read_state()
             if state is None:
                 return None
             is_backing_off = state.error_message is not None and state.is_fresh(self.context.get_time())
             return state if state.attempt_time > oldest_time or is_backing_off else None
 
-        return load_once(self.context.redis, f"radar:{self.site_id}:poll", read_recent_state, self._poll_feed)
+        return load_once(self.context.redis, self._get_key("poll"), read_recent_state, self._poll_feed)
 
     def get_history_start(self, state: PollState) -> datetime:
         """Return the time since which no cut is missing from the index."""
@@ -101,7 +132,7 @@ class CutIndex:
             self.context.redis.set(self._get_history_key(state), new_start.timestamp(), ex=HISTORY_WINDOW)
             return new_start
 
-        lock_key = f"radar:{self.site_id}:history:{history_start.isoformat()}"
+        lock_key = self._get_key(f"history:{history_start.isoformat()}")
         load_once(self.context.redis, lock_key, read_earlier_start, index_previous_volume)
 
     def _index_volume(self, volume: VolumeEntry) -> None:
@@ -116,31 +147,34 @@ class CutIndex:
 
     def _poll_feed(self) -> PollState:
         now = self.context.get_time()
-        previous = self._read_state()
+        previous = self.read_state()
         if previous is None or now - previous.attempt_time > MAX_CURSOR_AGE:
             previous = PollState(attempt_time=now, restart_time=now)
         state = PollState(attempt_time=now, cursor=previous.cursor, restart_time=previous.restart_time)
         try:
             result = self.feed.poll_cuts(previous.cursor)
         except UPSTREAM_ERRORS as error:
-            logger.warning("Polling %s failed: %s", self.site_id, error)
+            logger.warning("Polling %s from %s failed: %s", self.site_id, self.feed_id, error)
             state.error_message, state.is_decode_error = str(error), isinstance(error, DecodeError)
         else:
             self._add_cuts(result.cuts)
             state.cursor, state.restart_time = result.cursor, result.restart_time or previous.restart_time
         state.attempt_time = self.context.get_time()
         state.newest_times = self.read_catalog(RECENT_CUT_COUNT).newest_times
-        self.context.redis.set(get_poll_state_key(self.site_id), state.model_dump_json(), ex=MAX_CURSOR_AGE)
+        key = get_poll_state_key(self.site_id, self.feed_id)
+        self.context.redis.set(key, state.model_dump_json(), ex=MAX_CURSOR_AGE)
         return state
 
-    def _add_cuts(self, cuts: list[CutEntry]) -> None:
+    def _add_cuts(self, cuts: list[CutEntry]) -> list[CutEntry]:
+        """Return the cuts that were accepted."""
         window_start, latest_time = self._get_window_start(), self.context.get_time() + MAX_FUTURE_OFFSET
-        scores = {}
+        accepted_cuts = []
         for cut in cuts:
             if window_start <= cut.start_time <= latest_time:
-                scores[cut.model_dump_json()] = cut.start_time.timestamp()
+                accepted_cuts.append(cut)
             else:
                 logger.warning("Rejected a cut of %s with start_time %s", self.site_id, cut.start_time)
+        scores = {cut.model_dump_json(): cut.start_time.timestamp() for cut in accepted_cuts}
         if scores:
             key = self._get_key("cuts")
             with self.context.redis.pipeline() as pipeline:
@@ -148,10 +182,7 @@ class CutIndex:
                 pipeline.zremrangebyscore(key, "-inf", f"({window_start.timestamp()}")
                 pipeline.expire(key, HISTORY_WINDOW)
                 pipeline.execute()
-
-    def _read_state(self) -> PollState | None:
-        stored = self.context.redis.get(get_poll_state_key(self.site_id))
-        return None if stored is None else PollState.model_validate_json(stored)
+        return accepted_cuts
 
     def _get_window_start(self) -> datetime:
         return self.context.get_time() - HISTORY_WINDOW
@@ -160,4 +191,4 @@ class CutIndex:
         return self._get_key(f"history:{state.restart_time.isoformat()}")
 
     def _get_key(self, name: str) -> str:
-        return f"couplet:radar:{self.site_id}:{name}"
+        return f"couplet:radar:{self.site_id}:{self.feed_id}:{name}"

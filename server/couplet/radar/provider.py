@@ -7,7 +7,7 @@ products and tilts that nobody watches are never encoded.
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Protocol
+from typing import Protocol, runtime_checkable
 
 from pydantic import BaseModel
 
@@ -57,6 +57,14 @@ class RadarFeed(Protocol):
     def list_cuts(self, volume: VolumeEntry) -> list[CutEntry]: ...
 
     def load_sweep(self, cut: CutEntry, product_code: ProductCode) -> Sweep: ...
+
+
+@runtime_checkable
+class SeekableFeed(Protocol):
+    """A feed whose first poll is slow, and that can find one frame without it."""
+
+    def seek_cuts(self, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
+        """Return the newest cut, or split cut, with the product at the nearest tilt. Empty means: poll."""
 
 
 @dataclass(frozen=True)

@@ -5,6 +5,7 @@ from pydantic import Field
 from couplet.errors import InvalidParameterError
 from couplet.radar.frame_options import FrameOptions, round_storm_motion
 from couplet.radar.schemas import ProductCode, ProviderId
+from couplet.radar.watches import Selection
 from couplet.schemas import ApiModel, UtcTime
 
 DEFAULT_FRAME_COUNT = 10
@@ -39,13 +40,19 @@ class TiltQuery(FrameQuery):
     tilt: Annotated[float | None, Field(ge=-2, le=90, description="Degrees. Omit for the lowest.")] = None
 
 
-class ScanQuery(TiltQuery):
+class SelectionQuery(TiltQuery):
     product: ProductCode
+
+    def get_selection(self) -> Selection:
+        options = self.get_options(self.product).restrict_to(self.product)
+        return Selection(product_code=self.product, tilt_deg=self.tilt, options=options)
+
+
+class ScanQuery(SelectionQuery):
     since: UtcTime | None = None
 
 
-class LoopQuery(TiltQuery):
-    product: ProductCode
+class LoopQuery(SelectionQuery):
     count: int = Field(DEFAULT_FRAME_COUNT, ge=1)
 
 

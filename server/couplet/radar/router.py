@@ -9,12 +9,12 @@ from couplet.context import ContextDependency
 from couplet.errors import NotFoundError
 from couplet.radar.frames import DATA_PATH_PREFIX, get_frame_cache
 from couplet.radar.freshness import UnchangedScanRoute, provide_freshness_checker
-from couplet.radar.products import describe_products
+from couplet.radar.outages import load_outages
 from couplet.radar.queries import LoopQuery, MomentsQuery, ProfileQuery, ScanQuery, SiteQuery
 from couplet.radar.routing import PROVIDERS
 from couplet.radar.schemas import Product, Provider, RadarSite, Scan, SiteOutage
+from couplet.radar.service import open_radar
 from couplet.radar.sites import load_sites
-from couplet.radar.store import open_store
 from couplet.radar.tasks import start_loop_fill
 from couplet.responses import create_immutable_response
 
@@ -28,9 +28,11 @@ poll_router = APIRouter(route_class=UnchangedScanRoute)
 @poll_router.get(
     "/scan", response_model=Scan, responses={204: {"description": "No scan is newer than `since`."}}
 )
-def get_scan(context: ContextDependency, query: Annotated[ScanQuery, Query()]) -> Scan | Response:
+def get_scan(
+    context: ContextDependency, tier: TierDependency, query: Annotated[ScanQuery, Query()]
+) -> Scan | Response:
     """Return the newest scan at the available tilt nearest to `tilt`."""
-    scan = open_store(context, query.site).load_newest_scan(query.product, query.tilt, query.since)
+    scan = open_radar(context, query, tier).load_newest_scan(query.get_selection(), query.since)
     return scan or Response(status_code=204)
 
 
@@ -43,23 +45,31 @@ def get_scans(
 ) -> list[Scan]:
     """Return the frames that are ready, newest first. `Retry-After` means that more are being loaded."""
     check_frame_count(query.count, tier)
-    loop = open_store(context, query.site).read_loop(query.product, query.tilt, query.count)
+    selection = query.get_selection()
+    loop = open_radar(context, query, tier).read_loop(selection, query.count)
     if not loop.is_complete:
-        start_loop_fill(context, query.site, query.product, loop.tilt_deg, query.count)
+        matched = selection.model_copy(update={"tilt_deg": loop.tilt_deg})
+        start_loop_fill(context, query.site, loop.feed_id, matched, query.count)
         response.headers["Retry-After"] = str(LOOP_RETRY_AFTER_S)
     return loop.scans
 
 
 @router.get("/scan/moments")
-def get_scan_moments(context: ContextDependency, query: Annotated[MomentsQuery, Query()]) -> list[Scan]:
+def get_scan_moments(
+    context: ContextDependency, tier: TierDependency, query: Annotated[MomentsQuery, Query()]
+) -> list[Scan]:
     """Return one scan of each product from the cut, or split cut, of one frame."""
-    return open_store(context, query.site).load_moments(query.time, query.tilt)
+    radar = open_radar(context, query, tier)
+    return radar.load_moments(query.product, query.time, query.tilt, query.get_options(query.product))
 
 
 @router.get("/scan/profile")
-def get_scan_profile(context: ContextDependency, query: Annotated[ProfileQuery, Query()]) -> list[Scan]:
+def get_scan_profile(
+    context: ContextDependency, tier: TierDependency, query: Annotated[ProfileQuery, Query()]
+) -> list[Scan]:
     """Return, lowest tilt first, the scan of each tilt that is nearest in time to one frame."""
-    return open_store(context, query.site).load_profile(query.product, query.time)
+    radar = open_radar(context, query, tier)
+    return radar.load_profile(query.product, query.time, query.get_options(query.product))
 
 
 @router.get("/providers")
@@ -71,7 +81,7 @@ def get_providers() -> list[Provider]:
 @router.get("/sites/outages")
 def get_site_outages(context: ContextDependency) -> list[SiteOutage]:
     """Return the sites that are known to deliver no data now."""
-    return []
+    return load_outages(context)
 
 
 @router.get(
@@ -88,9 +98,11 @@ async def get_scan_data(context: ContextDependency, name: str) -> Response:
 
 
 @router.get("/products")
-def get_products(context: ContextDependency, query: Annotated[SiteQuery, Query()]) -> list[Product]:
+def get_products(
+    context: ContextDependency, tier: TierDependency, query: Annotated[SiteQuery, Query()]
+) -> list[Product]:
     """Return the products and tilts of the site's current scan pattern."""
-    return describe_products(open_store(context, query.site).load_full_catalog())
+    return open_radar(context, query, tier).load_products()
 
 
 @router.get("/sites", response_model=list[RadarSite], responses={304: {"description": "The ETag matches."}})

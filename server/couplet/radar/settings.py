@@ -9,6 +9,10 @@ class RadarSettings(BaseSettings):
 
     archive_url: str = "https://unidata-nexrad-level2.s3.amazonaws.com"
     chunks_url: str = "https://unidata-nexrad-level2-chunks.s3.amazonaws.com"
+    nws_url: str = "https://tgftp.nws.noaa.gov/data/radar/nexrad_level2"
+    iowa_url: str = "https://mesonet-nexrad.agron.iastate.edu/level2/raw"
+    stations_url: str = "https://api.weather.gov/radar/stations"
+    max_loop_fill_count: PositiveInt = 2
     # Leaves half of the 3 s from a sweep's last chunk to its frame for download and decoding.
     poll_interval_s: PositiveFloat = 1.5
     frame_cache_mib: PositiveInt = 4096

@@ -11,7 +11,15 @@ from couplet.radar.models import RadarSiteRow
 from couplet.radar.schemas import RadarSite
 
 SITES_PATH = Path(__file__).with_name("sites.csv")
-RANGE_BY_NETWORK_M = {"WSR-88D": 230_000, "TDWR": 90_000}
+# The columns that all sites of a network share.
+NETWORK_COLUMNS: dict[str, dict[str, object]] = {
+    "WSR-88D": {"range_m": 230_000, "provider_ids": ["noaa", "nws", "iowa"]},
+    "TDWR": {"range_m": 90_000, "provider_ids": ["noaa", "nws", "iowa"]},
+    "DWD": {"range_m": 180_000, "provider_ids": ["dwd"]},
+    "FMI": {"range_m": 250_000, "provider_ids": ["fmi"]},
+    "DMI": {"range_m": 240_000, "provider_ids": ["dmi"]},
+    "ECCC": {"range_m": 240_000, "provider_ids": ["eccc"]},
+}
 
 
 @cache
@@ -19,12 +27,7 @@ def get_bundled_sites() -> list[RadarSite]:
     """Return the seed of the `radar_sites` table, which is also the app's offline copy."""
     with SITES_PATH.open(encoding="utf-8") as file:
         rows = [{column: text or None for column, text in row.items()} for row in csv.DictReader(file)]
-    return [
-        RadarSite.model_validate(
-            {**row, "provider_ids": ["noaa"], "range_m": RANGE_BY_NETWORK_M[row["network"] or ""]}
-        )
-        for row in rows
-    ]
+    return [RadarSite.model_validate({**row, **NETWORK_COLUMNS[row["network"] or ""]}) for row in rows]
 
 
 def load_sites(database: Engine) -> list[RadarSite]:

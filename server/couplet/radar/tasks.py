@@ -7,16 +7,17 @@ from redis.exceptions import LockNotOwnedError
 from couplet.context import Context
 from couplet.errors import CoupletError
 from couplet.radar.frames import get_frame_cache
-from couplet.radar.schemas import ProductCode
 from couplet.radar.settings import get_radar_settings
-from couplet.radar.store import get_download_cache, open_store
-from couplet.radar.watches import list_watched_sites
+from couplet.radar.sites import load_site
+from couplet.radar.store import FeedStore, get_download_cache
+from couplet.radar.watches import Selection, list_watched_feeds
 
 logger = logging.getLogger(__name__)
 
 POLL_SITES_TASK = "live.radar.poll_watched_sites"
-POLL_SITE_TASK = "live.radar.poll_site"
-FILL_LOOP_TASK = "radar.fill_loop"
+POLL_FEED_TASK = "live.radar.poll_feed"
+# On the live queue, so that a loop never waits behind a model or archive job.
+FILL_LOOP_TASK = "live.radar.fill_loop"
 PRUNE_TASK = "radar.prune_caches"
 POLL_TIMEOUT_S = 30
 FILL_TIMEOUT_S = 120
@@ -24,17 +25,35 @@ FILL_RETRY_DELAY_S = 15
 PRUNE_INTERVAL_S = 300
 
 
-def get_fill_key(site_id: str, product_code: ProductCode, tilt_deg: float, count: int) -> str:
-    return f"couplet:radar:{site_id}:fill:{product_code}:{tilt_deg}:{count}"
+def get_fill_key(site_id: str, feed_id: str, selection_json: str, count: int) -> str:
+    return f"couplet:radar:{site_id}:{feed_id}:fill:{selection_json}:{count}"
 
 
-def start_loop_fill(
-    context: Context, site_id: str, product_code: ProductCode, tilt_deg: float, count: int
-) -> None:
-    """Queue the backfill unless it is already queued, running or waiting to be retried."""
-    arguments = (site_id, product_code, tilt_deg, count)
-    if context.redis.set(get_fill_key(*arguments), 1, nx=True, ex=FILL_TIMEOUT_S):
-        context.task_queue.signature(FILL_LOOP_TASK, arguments).apply_async(expires=FILL_TIMEOUT_S)
+def acquire_fill_slot(context: Context) -> str | None:
+    """Return the key of a free slot. The slots bound the share of the live worker that backfill takes."""
+    for index in range(get_radar_settings().max_loop_fill_count):
+        slot_key = f"couplet:radar:fill-slot:{index}"
+        if context.redis.set(slot_key, 1, nx=True, ex=FILL_TIMEOUT_S):
+            return slot_key
+    return None
+
+
+def start_loop_fill(context: Context, site_id: str, feed_id: str, selection: Selection, count: int) -> None:
+    """Queue the backfill unless it is running or waiting to be retried. Without a slot the client retries."""
+    arguments = (site_id, feed_id, selection.model_dump_json(), count)
+    key = get_fill_key(*arguments)
+    if not context.redis.set(key, 1, nx=True, ex=FILL_TIMEOUT_S):
+        return
+    if slot_key := acquire_fill_slot(context):
+        context.task_queue.signature(FILL_LOOP_TASK, (*arguments, slot_key)).apply_async(
+            expires=FILL_TIMEOUT_S
+        )
+    else:
+        context.redis.delete(key)
+
+
+def open_feed_store(context: Context, site_id: str, feed_id: str) -> FeedStore:
+    return FeedStore(context, load_site(context.database, site_id), feed_id)
 
 
 def register_radar_tasks(context: Context) -> None:
@@ -43,31 +62,36 @@ def register_radar_tasks(context: Context) -> None:
 
     @task_queue.task(name=POLL_SITES_TASK, shared=False)
     def poll_watched_sites() -> None:
-        for site_id in list_watched_sites(context):
-            poll_site.apply_async((site_id,), expires=poll_interval_s)
+        for site_id, feed_id in list_watched_feeds(context):
+            poll_feed.apply_async((site_id, feed_id), expires=poll_interval_s)
 
-    @task_queue.task(name=POLL_SITE_TASK, shared=False)
-    def poll_site(site_id: str) -> None:
-        # A slow site occupies one thread, not one more at every interval.
-        lock = context.redis.lock(f"couplet:lock:radar:{site_id}:poll-task", timeout=POLL_TIMEOUT_S)
+    @task_queue.task(name=POLL_FEED_TASK, shared=False)
+    def poll_feed(site_id: str, feed_id: str) -> None:
+        # A slow feed occupies one thread, not one more at every interval.
+        lock = context.redis.lock(f"couplet:lock:radar:{site_id}:{feed_id}:poll-task", timeout=POLL_TIMEOUT_S)
         if not lock.acquire(blocking=False):
             return
         try:
-            open_store(context, site_id).poll_and_encode(timedelta(seconds=poll_interval_s / 4))
+            open_feed_store(context, site_id, feed_id).poll_and_encode(timedelta(seconds=poll_interval_s / 4))
+        except CoupletError as error:
+            logger.warning("Encoding the frames of %s from %s failed: %s", site_id, feed_id, error)
         finally:
             with suppress(LockNotOwnedError):
                 lock.release()
 
     @task_queue.task(name=FILL_LOOP_TASK, shared=False)
-    def fill_loop(site_id: str, product_code: ProductCode, tilt_deg: float, count: int) -> None:
-        key = get_fill_key(site_id, product_code, tilt_deg, count)
+    def fill_loop(site_id: str, feed_id: str, selection_json: str, count: int, slot_key: str) -> None:
+        key = get_fill_key(site_id, feed_id, selection_json, count)
+        selection = Selection.model_validate_json(selection_json)
         try:
-            open_store(context, site_id).fill_loop(product_code, tilt_deg, count)
+            open_feed_store(context, site_id, feed_id).fill_loop(selection, count)
         except CoupletError as error:
-            logger.warning("Filling the %s loop of %s failed: %s", product_code, site_id, error)
+            logger.warning("Filling the %s loop of %s failed: %s", selection.product_code, site_id, error)
             context.redis.expire(key, FILL_RETRY_DELAY_S)
         else:
             context.redis.delete(key)
+        finally:
+            context.redis.delete(slot_key)
 
     @task_queue.task(name=PRUNE_TASK, shared=False)
     def prune_caches() -> None:

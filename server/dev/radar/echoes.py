@@ -66,6 +66,8 @@ class ClearAirEcho:
                 return 0.68 + 0.17 * speckle
             case "PHI":
                 return 95 + 38 * speckle
+            case _:
+                raise ValueError(f"product_code {product_code} is not a base moment")
 
 
 class SupercellEcho:
@@ -112,6 +114,8 @@ class SupercellEcho:
                     self._compute_phase_deg()
                     + (2.5 + 12 * self.weakness + 50 * self.debris_fraction) * speckle
                 )
+            case _:
+                raise ValueError(f"product_code {product_code} is not a base moment")
         return values
 
     def _sample_noise(self, cell_km: float, layer: int, drift_km_per_min: float) -> Field:

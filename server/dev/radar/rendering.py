@@ -13,7 +13,7 @@ from couplet.radar.schemas import ProductCode, RadarSite
 from couplet.radar.sweep import Sweep
 from dev.radar.canvas import Geometry, SweepCanvas
 from dev.radar.echoes import ClearAirEcho, SupercellEcho
-from dev.storms import Storm, get_site_storms, get_storm_sites
+from dev.storms import Storm, get_long_range_sites, get_site_storms
 
 GEOD = Geod(a=6_371_000, f=0)
 CLEAR_AIR_RADIUS_KM = 62
@@ -27,7 +27,7 @@ MAX_STORM_SITE_DISTANCE_M = 420_000
 
 def locate_storms(site: RadarSite, time: datetime) -> Iterator[tuple[Storm, tuple[float, float]]]:
     """Yield the storms near `site` with their (east_km, north_km) offsets."""
-    for storm_site in get_storm_sites():
+    for storm_site in get_long_range_sites():
         if GEOD.inv(site.lon, site.lat, storm_site.lon, storm_site.lat)[2] < MAX_STORM_SITE_DISTANCE_M:
             for storm in get_site_storms(storm_site, time):
                 bearing_deg, _, distance_m = GEOD.inv(site.lon, site.lat, *storm.get_position(time))
@@ -36,7 +36,12 @@ def locate_storms(site: RadarSite, time: datetime) -> Iterator[tuple[Storm, tupl
 
 
 def render_sweep(
-    site: RadarSite, geometry: Geometry, product_code: ProductCode, tilt_deg: float, time: datetime
+    site: RadarSite,
+    geometry: Geometry,
+    product_code: ProductCode,
+    tilt_deg: float,
+    time: datetime,
+    has_clear_air: bool = True,
 ) -> Sweep:
     canvas = SweepCanvas(
         geometry, tilt_deg, product_code, zlib.crc32(f"{site.id} {time.timestamp()}".encode())
@@ -45,8 +50,9 @@ def render_sweep(
         create_echo = partial(SupercellEcho, storm=storm, time=time, center_km=(east_km, north_km))
         echo_center_km = (east_km + ECHO_OFFSET_KM[0], north_km + ECHO_OFFSET_KM[1])
         canvas.draw_echo(create_echo, echo_center_km, ECHO_RADIUS_KM, MIN_STORM_DBZ)
-    create_clear_air = partial(ClearAirEcho, seed=zlib.crc32(site.id.encode()))
-    canvas.draw_echo(create_clear_air, (0, 0), CLEAR_AIR_RADIUS_KM, MIN_CLEAR_AIR_DBZ)
+    if has_clear_air:
+        create_clear_air = partial(ClearAirEcho, seed=zlib.crc32(site.id.encode()))
+        canvas.draw_echo(create_clear_air, (0, 0), CLEAR_AIR_RADIUS_KM, MIN_CLEAR_AIR_DBZ)
     if product_code in ("VEL", "SW") and tilt_deg < 1.5:
         canvas.fold_second_trip()
     return Sweep(

@@ -8,6 +8,7 @@ from couplet.radar.noaa.archive import parse_volume_time
 from couplet.radar.noaa.chunk_listing import parse_chunk_time
 from couplet.radar.settings import get_radar_settings
 from dev.fake_upstream import FakeUpstream
+from dev.radar.format_replay import add_format_samples
 
 # The samples whose file name differs from the name in the bucket.
 OBJECT_NAMES = {
@@ -45,3 +46,4 @@ def add_radar_samples(upstream: FakeUpstream, samples_directory: Path, clock: Cl
         settings.chunks_url,
         lambda: {key: path for key, path in chunks.items() if is_published(parse_chunk_time(key))},
     )
+    add_format_samples(upstream, samples_directory, clock)

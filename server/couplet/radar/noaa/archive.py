@@ -5,11 +5,10 @@ from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from itertools import pairwise
 
 from couplet.errors import DecodeError, SizeLimitError
 from couplet.radar.noaa.downloads import CachedBucket
-from couplet.radar.noaa.pieces import find_record_offsets, locate_cuts
+from couplet.radar.noaa.pieces import locate_file_cuts
 from couplet.radar.provider import CutEntry, VolumeEntry
 
 ARCHIVE_SCHEME = "archive"
@@ -45,14 +44,10 @@ class Archive:
         _, key, byte_count = volume.locator.split()
         if int(byte_count) > self.objects.max_byte_count:
             raise SizeLimitError(f"{key} is larger than {self.objects.max_byte_count} bytes")
-        content = self.objects.load_object(key)
-        # The first record is metadata. A file without records is a single piece.
-        offsets = [*(find_record_offsets(content)[1:] or [0]), len(content)]
-        pieces = [content[start:end] for start, end in pairwise(offsets)]
-        cuts = []
-        for cut in locate_cuts(content[: offsets[0]], pieces):
-            start, end = offsets[cut.piece_range.start], offsets[cut.piece_range.stop]
-            cuts.append(cut.to_entry(f"{ARCHIVE_SCHEME} {key} {offsets[0]} {start} {end}"))
+        cuts = [
+            cut.to_entry(f"{ARCHIVE_SCHEME} {key} {metadata_end} {byte_range.start} {byte_range.stop}")
+            for cut, metadata_end, byte_range in locate_file_cuts(self.objects.load_object(key))
+        ]
         if not cuts:
             raise DecodeError(f"{key} has no complete Level II sweep")
         return cuts

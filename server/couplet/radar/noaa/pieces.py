@@ -7,10 +7,11 @@ import logging
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import pairwise
 
 from couplet.errors import DecodeError
 from couplet.radar.level2.container import BATCH_RECORD_COUNT, RECORD_SIZE, VOLUME_HEADER_SIZE
-from couplet.radar.level2.cuts import START_OF_CUT_STATUSES, SplitCutFilter, build_sweep
+from couplet.radar.level2.cuts import END_OF_VOLUME_STATUS, START_OF_CUT_STATUSES, SplitCutFilter, build_sweep
 from couplet.radar.level2.reader import Level2Reader
 from couplet.radar.provider import CutEntry
 from couplet.radar.schemas import ProductCode
@@ -31,6 +32,7 @@ class LocatedCut:
     # Indices of the pieces that hold the cut. The first ones may hold only the previous cut.
     piece_range: range
     is_doppler_half: bool
+    ends_volume: bool
 
     def to_entry(self, locator: str) -> CutEntry:
         return CutEntry(
@@ -76,12 +78,27 @@ def locate_cuts(metadata: bytes, pieces: Sequence[bytes]) -> Iterator[LocatedCut
                     is_doppler_half = product_codes != cut.product_codes
                     piece_range = range(first_index, end_index)
                     yield LocatedCut(
-                        cut.start_time, cut.tilt_deg, tuple(product_codes), piece_range, is_doppler_half
+                        cut.start_time,
+                        cut.tilt_deg,
+                        tuple(product_codes),
+                        piece_range,
+                        is_doppler_half,
+                        cut.radials[-1].status == END_OF_VOLUME_STATUS,
                     )
                 first_index = index
         except DecodeError as error:
             logger.warning("Skipped a piece of a volume: %s", error)
             reader, first_index = Level2Reader(metadata), end_index
+
+
+def locate_file_cuts(content: bytes, start_offset: int = 0) -> Iterator[tuple[LocatedCut, int, range]]:
+    """Yield each complete cut from `start_offset` on, with the metadata's length and its own byte range."""
+    # The first record is metadata. A file without records is a single piece.
+    record_offsets = find_record_offsets(content)[1:] or [0]
+    offsets = [*(offset for offset in record_offsets if offset >= start_offset), len(content)]
+    pieces = [content[start:end] for start, end in pairwise(offsets)]
+    for cut in locate_cuts(content[: record_offsets[0]], pieces):
+        yield cut, record_offsets[0], range(offsets[cut.piece_range.start], offsets[cut.piece_range.stop])
 
 
 def decode_sweep(content: bytes, start_time: datetime, product_code: ProductCode) -> Sweep:

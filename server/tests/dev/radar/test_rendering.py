@@ -6,8 +6,8 @@ import pytest
 
 from couplet.radar.sites import get_bundled_sites
 from couplet.radar.sweep import FIRST_VALUE_CODE, RANGE_FOLDED_CODE
+from dev.radar.patterns import GEOMETRIES
 from dev.radar.rendering import GEOD, render_sweep
-from dev.radar.simulated import GEOMETRIES
 from dev.storms import get_site_storms
 
 TIME = datetime(2026, 5, 20, 21, 0, tzinfo=UTC)

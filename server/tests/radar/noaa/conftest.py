@@ -68,7 +68,8 @@ class Radar(NoaaBuckets):
         return [self.get_offset(scan) for scan in response.json()]
 
     def list_downloaded_keys(self):
-        return [request.url.path[1:] for request in self.upstream.requests if request.url.path != "/"]
+        urls = [request.url for request in self.upstream.requests if "nexrad-level2" in request.url.host]
+        return [url.path[1:] for url in urls if url.path != "/"]
 
 
 @pytest.fixture

@@ -43,6 +43,7 @@ def test_last_frame_is_served_while_the_provider_fails(failing_radar):
 
 
 def test_failing_provider_is_not_retried_for_each_request(failing_radar):
+    failing_radar.request(since_s=-60)
     failing_radar.upstream.requests.clear()
     failing_radar.request(since_s=-60)
     failing_radar.run_worker()
@@ -72,6 +73,7 @@ def test_further_clients_cause_no_upstream_request(radar):
     radar.add_volume(-300)
     radar.add_chunks(5, -120)
     radar.get_loop_offsets()
+    radar.request("/products")
     radar.upstream.requests.clear()
     for path in ("/scan", "/scans", "/products"):
         radar.request(path, product="VEL")
