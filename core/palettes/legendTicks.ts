@@ -1,6 +1,8 @@
 import { convertToDisplay, type DisplayUnit, formatNumber } from '../units';
 
 const MAX_TICK_COUNT = 7;
+/** For labels of four digits or more. */
+const MAX_LONG_TICK_COUNT = 4;
 
 export interface LegendTick {
   label: string;
@@ -11,7 +13,8 @@ export interface LegendTick {
 /** Returns ticks at round display values. The start of the legend is left free for the unit symbol. */
 export function getLegendTicks(min: number, max: number, unit: DisplayUnit): LegendTick[] {
   const [start, end] = [convertToDisplay(min, unit), convertToDisplay(max, unit)];
-  const minStep = (end - start) / MAX_TICK_COUNT;
+  const hasLongLabels = Math.max(-start, end) >= 1000;
+  const minStep = (end - start) / (hasLongLabels ? MAX_LONG_TICK_COUNT : MAX_TICK_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
   const decimalCount = Math.max(0, -Math.floor(Math.log10(step) + 1e-9));

@@ -1,10 +1,15 @@
+import { STATION_OBSTACLES } from '../features/observation/stationPlacement';
 import { LOCATION_OBSTACLES } from '../location/locationLayer';
 import type { MapLayerContext } from '../map/mapLayer';
 import { createMarkerObstacles } from '../sites/markerLayer';
 import { selectSiteMarkers } from '../sites/siteLayers';
 import { createLabelLayer } from './labelLayer';
 
-/** Labels that keep clear of the radar sites and the location dot. */
+/** Labels that keep clear of the radar sites, the location dot and the station plots. */
 export function createHomeLabelLayer(context: MapLayerContext) {
-  return createLabelLayer(context, [createMarkerObstacles(context, selectSiteMarkers), LOCATION_OBSTACLES]);
+  return createLabelLayer(context, [
+    createMarkerObstacles(context, selectSiteMarkers),
+    LOCATION_OBSTACLES,
+    STATION_OBSTACLES,
+  ]);
 }

@@ -1,6 +1,11 @@
 import { alertLayers } from '../alerts/slots';
-import { baseLayers, labelLayers, lineLayers } from '../basemap/slots';
-import { featurePointLayers, featurePolygonLayers } from '../features/slots';
+import { createHomeLabelLayer } from '../basemap/homeLabelLayer';
+import { createGroundLayer, createLineLayer } from '../basemap/shapeLayers';
+import { createStrikeLayer } from '../features/lightning/strikeLayer';
+import { createStationLayer } from '../features/observation/stationLayer';
+import { createStormLabelLayer } from '../features/probability/stormLabelLayer';
+import { createStormLayer } from '../features/probability/stormLayer';
+import { createSelectionLayer } from '../features/selectionLayer';
 import { gridFillLayers, gridLineLayers } from '../grids/slots';
 import { inspectorLayers } from '../inspector/slots';
 import { locationLayers } from '../location/slots';
@@ -11,17 +16,20 @@ import type { MapLayerFactory } from './mapLayer';
 
 /** The home map's draw order, from bottom to top. */
 export const HOME_LAYERS: readonly MapLayerFactory[] = [
-  ...baseLayers,
+  createGroundLayer,
   ...gridFillLayers,
   ...radarLayers,
-  ...lineLayers,
+  createLineLayer,
   ...gridLineLayers,
   ...alertLayers,
-  ...featurePolygonLayers,
+  createStormLayer,
   ...trackLayers,
-  ...featurePointLayers,
-  ...labelLayers,
+  createStrikeLayer,
+  createStationLayer,
+  createHomeLabelLayer,
   ...siteLayers,
+  createStormLabelLayer,
+  createSelectionLayer,
   ...locationLayers,
   ...distanceLayers,
   ...inspectorLayers,

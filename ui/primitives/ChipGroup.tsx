@@ -31,7 +31,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={options.length === 2 ? styles.half : styles.stretched}
+          style={[options.length <= 4 && styles.stretched, options.length === 2 && styles.half]}
         />
       ))}
     </View>
@@ -40,6 +40,6 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
-  half: { flexGrow: 1, minWidth: '48%' },
+  half: { minWidth: '48%' },
   stretched: { flexGrow: 1 },
 });

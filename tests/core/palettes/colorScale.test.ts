@@ -28,3 +28,11 @@ test('legend ticks are round in the display unit', () => {
     '100',
   ]);
 });
+
+test('a legend with four-digit labels has fewer ticks', () => {
+  expect(getLegendTicks(0, 6000, QUANTITIES.height.metric).map((tick) => tick.label)).toEqual([
+    '2,000',
+    '4,000',
+    '6,000',
+  ]);
+});
