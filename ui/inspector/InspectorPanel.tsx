@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { BackHandler, type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { getBearingDeg, getDistanceM, type LatLon } from '@/core/geo/greatCircle';
@@ -41,22 +41,28 @@ function RadarReadouts({ position }: { position: LatLon }) {
   );
 }
 
+/** While a sheet or page is open, Android's back button closes that instead. */
+function useCloseOnBackButton(): void {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dispatch(setInspectedPosition(null));
+      return true;
+    });
+    return () => subscription.remove();
+  }, [dispatch, isFocused]);
+}
+
 /** Everything that is known at the inspected position. */
 export function InspectorPanel() {
   const dispatch = useAppDispatch();
   const position = useAppSelector(selectInspectedPosition);
   const isWide = useIsWideLayout();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  const closeInspector = useCallback(() => {
-    dispatch(setInspectedPosition(null));
-    return true;
-  }, [dispatch]);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', closeInspector);
-      return () => subscription.remove();
-    }, [closeInspector]),
-  );
+  const closeInspector = () => dispatch(setInspectedPosition(null));
+  useCloseOnBackButton();
   useRevealPosition(position, layout);
   if (!position) return null;
   return (
