@@ -58,7 +58,7 @@ export const PRODUCTS = {
     name: 'Differential phase',
     shortName: 'Diff. phase',
     explanation: 'Climbs along the beam in heavy rain',
-    quantity: createFixedQuantity('°', 0),
+    quantity: createFixedQuantity('deg', 0),
     palette: DIFFERENTIAL_PHASE_PALETTE,
   },
 } satisfies Record<string, ProductDefinition>;

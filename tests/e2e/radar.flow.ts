@@ -5,7 +5,7 @@ import { KTLX } from './support/App';
 import { expect, test } from './support/fixtures';
 import { createDrag, getSlider, readNumber, waitForFrame, waitForLoop } from './support/radar';
 
-const KTLX_ANTENNA_ELEVATION_M = 389;
+const KTLX_ANTENNA_ELEVATION_M = 390;
 const DANGER_COLOR = 'rgb(255, 107, 107)';
 const SHORT_LOOP = { state: { settings: { frames: 3, units: 'metric' } } };
 

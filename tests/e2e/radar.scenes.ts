@@ -5,13 +5,16 @@ import { KTLX } from './support/App';
 import { getSlider, waitForFrame, waitForLoop } from './support/radar';
 import { defineScene } from './support/scenes';
 
+/** North of the simulated warnings, so that no banner covers the map. */
+const EDMOND = { lat: 35.65, lon: -97.48 };
+
 defineScene('radar', async (app) => {
-  await app.launch();
+  await app.launch({ position: EDMOND });
   await waitForLoop(app);
 });
 
 defineScene('radar-light-map', async (app) => {
-  await app.launch({ state: { settings: { mapStyle: 'light' } } });
+  await app.launch({ position: EDMOND, state: { settings: { mapStyle: 'light' } } });
   await waitForLoop(app);
 });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Insets } from '@/core/geo/camera';
@@ -15,11 +16,19 @@ import { PickRadarHint } from '../sites/slots';
 import { ControlPanel } from './ControlPanel';
 import { SiteHeader } from './SiteHeader';
 
+interface MapOverlaysProps {
+  isInspecting: boolean;
+  onBannerHeightChange: (height: number) => void;
+}
+
 /** Banners at the top, then the layer chips and the locate button at the bottom of the visible map. */
-function MapOverlays({ isInspecting }: { isInspecting: boolean }) {
+function MapOverlays({ isInspecting, onBannerHeightChange }: MapOverlaysProps) {
   return (
     <View style={styles.overlays}>
-      <View style={styles.banners}>
+      <View
+        style={styles.banners}
+        onLayout={({ nativeEvent }) => onBannerHeightChange(nativeEvent.layout.height)}
+      >
         <AlertBanners />
         <RadarBanner />
         <LocationBanners />
@@ -41,7 +50,8 @@ function MapOverlays({ isInspecting }: { isInspecting: boolean }) {
 /** Everything over the map. In a wide layout, the header and the panel share a column at the side. */
 export function HomeControls({ isWide, margins }: { isWide: boolean; margins: Insets }) {
   const isInspecting = useAppSelector((state) => selectInspectedPosition(state) !== null);
-  const overlays = <MapOverlays isInspecting={isInspecting} />;
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const overlays = <MapOverlays isInspecting={isInspecting} onBannerHeightChange={setBannerHeight} />;
   return (
     <View style={[styles.controls, margins]}>
       <View style={[styles.column, isWide ? styles.dock : styles.fullWidth]}>
@@ -50,7 +60,7 @@ export function HomeControls({ isWide, margins }: { isWide: boolean; margins: In
           <AlertCountButton />
         </View>
         {!isWide && overlays}
-        {isInspecting ? <InspectorPanel /> : <ControlPanel />}
+        {isInspecting ? <InspectorPanel bannerHeight={bannerHeight} /> : <ControlPanel />}
       </View>
       {isWide && overlays}
     </View>

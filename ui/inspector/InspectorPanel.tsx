@@ -56,14 +56,14 @@ function useCloseOnBackButton(): void {
 }
 
 /** Everything that is known at the inspected position. */
-export function InspectorPanel() {
+export function InspectorPanel({ bannerHeight }: { bannerHeight: number }) {
   const dispatch = useAppDispatch();
   const position = useAppSelector(selectInspectedPosition);
   const isWide = useIsWideLayout();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const closeInspector = () => dispatch(setInspectedPosition(null));
   useCloseOnBackButton();
-  useRevealPosition(position, layout);
+  useRevealPosition(position, layout, bannerHeight);
   if (!position) return null;
   return (
     <MapPanel

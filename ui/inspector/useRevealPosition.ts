@@ -3,26 +3,33 @@ import type { LayoutRectangle } from 'react-native';
 
 import type { LatLon } from '@/core/geo/greatCircle';
 import { projectPosition, unprojectPoint } from '@/core/geo/mercator';
-import { useAppStore } from '@/state/hooks';
-import { selectViewport, setCameraTarget } from '@/state/map';
+import { useAppSelector, useAppStore } from '@/state/hooks';
+import { selectIsLongPressActive, selectViewport, setCameraTarget } from '@/state/map';
 
 import { useHomeLayout } from '../home/useHomeLayout';
 import { CROSSHAIR_RADIUS } from './crosshairLayer';
 
-/** Moves the map when the Inspector's panel covers `position`. `panel` is relative to the home controls. */
-export function useRevealPosition(position: LatLon | null, panel: LayoutRectangle | null): void {
+/** Moves the map when a control covers `position`. `panel` is the Inspector's, relative to the home controls. */
+export function useRevealPosition(
+  position: LatLon | null,
+  panel: LayoutRectangle | null,
+  bannerHeight: number,
+): void {
   const store = useAppStore();
   const { isWide, margins, mapInsets } = useHomeLayout();
+  const isPressing = useAppSelector(selectIsLongPressActive);
   useEffect(() => {
     const viewport = selectViewport(store.getState());
-    if (!position || !viewport || !panel) return;
+    if (!position || !viewport || !panel || isPressing) return;
     const { x, y } = projectPosition(viewport, position);
     const panelTop = margins.top + panel.y;
     const panelRight = margins.left + panel.x + panel.width;
-    if (y + CROSSHAIR_RADIUS < panelTop || x - CROSSHAIR_RADIUS > panelRight) return;
+    const bannerBottom = mapInsets.top + bannerHeight;
+    const isUnderPanel = y + CROSSHAIR_RADIUS > panelTop && x - CROSSHAIR_RADIUS < panelRight;
+    if (!isUnderPanel && y > bannerBottom) return;
     // A camera target is centred between the map's insets, which assume the shorter control panel.
     const insetCenterY = (mapInsets.top + viewport.height - mapInsets.bottom) / 2;
-    const offsetY = isWide ? 0 : insetCenterY - (mapInsets.top + panelTop) / 2;
+    const offsetY = isWide ? 0 : insetCenterY - (bannerBottom + panelTop) / 2;
     store.dispatch(setCameraTarget({ center: unprojectPoint(viewport, { x, y: y + offsetY }) }));
-  }, [store, position, panel, isWide, margins, mapInsets]);
+  }, [store, position, panel, bannerHeight, isPressing, isWide, margins, mapInsets]);
 }

@@ -23,6 +23,8 @@ import { ColorLegend } from '../primitives/ColorLegend';
 /** The padding, icons and spacing of the three chips. */
 const CHIP_CHROME_WIDTH = 144;
 const MEAN_CHARACTER_WIDTH = 6.9;
+/** In a narrower panel, a longer label needs the room of the icons. */
+const NARROW_PANEL = { width: 300, maxLabelLength: 12 };
 
 const openProductPicker = () => router.push('/products');
 
@@ -39,6 +41,7 @@ export function ProductControls() {
   const tiltLabel = tilt === null ? MISSING_VALUE : formatTilt(tilt);
   const previous = PRODUCTS[previousCode];
   const textWidth = (label + previous.shortName + tiltLabel).length * MEAN_CHARACTER_WIDTH * fontScale;
+  const hasIcons = width >= NARROW_PANEL.width || label.length <= NARROW_PANEL.maxLabelLength;
   return (
     <View style={styles.controls} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={styles.chips}>
@@ -46,7 +49,7 @@ export function ProductControls() {
           isSelected
           label={label}
           aria-label={`Product: ${label}`}
-          trailingIcon={CaretDownIcon}
+          trailingIcon={hasIcons ? CaretDownIcon : undefined}
           onPress={openProductPicker}
           style={[styles.product, fontScale <= 1.3 && styles.unwrapped]}
         />
@@ -56,7 +59,7 @@ export function ProductControls() {
           onPress={() => dispatch(setProduct(previousCode))}
         />
         <Chip
-          icon={AngleIcon}
+          icon={hasIcons ? AngleIcon : undefined}
           label={tiltLabel}
           aria-label={`Tilt: ${tiltLabel}`}
           onPress={openProductPicker}

@@ -34,17 +34,16 @@ export function RadarBanner() {
       <Banner
         icon={ProhibitIcon}
         title={`${site.id} has no ${product.name.toLowerCase()}`}
-        message="Choose another product or radar."
         action={{ label: 'Products', onPress: () => router.push('/products') }}
       />
     );
   }
-  const cause = problem === 'offline' ? 'No connection.' : 'Radar service is down.';
+  const frameText = hasFrame ? 'Showing saved frames.' : 'No saved frames.';
   return (
     <Banner
       icon={CloudSlashIcon}
       title="Offline"
-      message={`${cause} ${hasFrame ? 'Showing saved frames.' : 'No saved frames.'}`}
+      message={problem === 'offline' ? frameText : `Radar service is down. ${frameText}`}
       action={{ label: 'Retry', onPress: () => dispatch(retryRadar()) }}
     />
   );

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 import {
   selectDisplayedScan,
@@ -162,6 +164,19 @@ describe('failures', () => {
     await advanceTime(MINUTE_MS);
     expect(selectLoadedScans(store.getState())).toEqual(loop);
     expect(selectRadarProblem(store.getState())).toBe('unavailable');
+  });
+
+  test('a request that times out after 10 s keeps the frames and reports offline', async () => {
+    const { services, server, radar } = createRadarServices();
+    const loop = radar.publishLoop(3);
+    const { store } = await startRadar(services);
+    server.handlers.set('/scan', async ({ timeout }) => {
+      await new Promise((resolve) => setTimeout(resolve, timeout));
+      throw new AxiosError('timeout', AxiosError.ETIMEDOUT);
+    });
+    await advanceTime(MINUTE_MS + 10 * SECOND_MS);
+    expect(selectLoadedScans(store.getState())).toEqual(loop);
+    expect(selectRadarProblem(store.getState())).toBe('offline');
   });
 
   test('polling recovers by itself within 10 s', async () => {
