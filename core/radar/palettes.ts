@@ -1,18 +1,24 @@
 import type { ColorStop } from '../palettes/colorScale';
 
+export interface PaletteCategory extends ColorStop {
+  name: string;
+}
+
 export interface RadarPalette {
   stops: readonly ColorStop[];
   rangeFoldedColor: string;
   /** The values that the legend spans, in API units. */
   legendRange: readonly [number, number];
+  /** Present when the values are class numbers, which must not be interpolated. */
+  categories?: readonly PaletteCategory[];
 }
 
-function createPalette(legendRange: [number, number], stops: [number, string][]): RadarPalette {
+export function createPalette(legendRange: [number, number], stops: [number, string][]): RadarPalette {
   return { stops: stops.map(([value, rgba]) => ({ value, rgba })), rangeFoldedColor: '#77007D', legendRange };
 }
 
-// A value below the first stop is transparent. Only reflectivity uses that, to hide the weakest returns;
-// every other palette starts below the lowest value that a radar can report.
+// A value below the first stop is transparent. Of these palettes, only reflectivity uses that;
+// every other one starts below the lowest value that a radar can report.
 
 export const REFLECTIVITY_PALETTE = createPalette(
   [8, 75],
@@ -112,5 +118,22 @@ export const DIFFERENTIAL_PHASE_PALETTE = createPalette(
     [230, '#EE3324'],
     [290, '#F07BE0'],
     [360, '#FFFFFF'],
+  ],
+);
+
+export const SPECIFIC_PHASE_PALETTE = createPalette(
+  [-2, 8],
+  [
+    [-32, '#2A2D35'],
+    [-2, '#2A2D35'],
+    [0, '#76818F'],
+    [0.5, '#2F55C8'],
+    [1, '#2FB4E0'],
+    [1.5, '#3CC46B'],
+    [2.5, '#F2E23A'],
+    [3.5, '#F59B1E'],
+    [5, '#EE3324'],
+    [6.5, '#F07BE0'],
+    [8, '#FFFFFF'],
   ],
 );

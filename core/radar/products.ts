@@ -1,10 +1,19 @@
-import { createFixedQuantity, formatNumber, QUANTITIES, type Quantity } from '../units';
+import { createFixedQuantity, createUnit, formatNumber, QUANTITIES, type Quantity } from '../units';
+import {
+  ECHO_TOP_PALETTE,
+  HYDROMETEOR_PALETTE,
+  INTEGRATED_LIQUID_PALETTE,
+  ONE_HOUR_RAINFALL_PALETTE,
+  RAIN_RATE_PALETTE,
+  STORM_TOTAL_PALETTE,
+} from './derivedPalettes';
 import {
   CORRELATION_PALETTE,
   DIFFERENTIAL_PHASE_PALETTE,
   DIFFERENTIAL_REFLECTIVITY_PALETTE,
   type RadarPalette,
   REFLECTIVITY_PALETTE,
+  SPECIFIC_PHASE_PALETTE,
   SPECTRUM_WIDTH_PALETTE,
   VELOCITY_PALETTE,
 } from './palettes';
@@ -18,6 +27,9 @@ export interface ProductDefinition {
   palette: RadarPalette;
 }
 
+const CLASS_NUMBER = createFixedQuantity('', 0);
+const ECHO_TOP_HEIGHT = { metric: createUnit('km', 1, 0.001), imperial: createUnit('kft', 0, 1 / 304.8) };
+
 export const PRODUCTS = {
   REF: {
     name: 'Reflectivity',
@@ -30,6 +42,13 @@ export const PRODUCTS = {
     name: 'Velocity',
     shortName: 'Velocity',
     explanation: 'Wind toward (green) or away (red)',
+    quantity: QUANTITIES.speed,
+    palette: VELOCITY_PALETTE,
+  },
+  SRV: {
+    name: 'Storm-relative velocity',
+    shortName: 'Storm-relative',
+    explanation: 'Wind minus storm motion, to find rotation',
     quantity: QUANTITIES.speed,
     palette: VELOCITY_PALETTE,
   },
@@ -61,15 +80,94 @@ export const PRODUCTS = {
     quantity: createFixedQuantity('deg', 0),
     palette: DIFFERENTIAL_PHASE_PALETTE,
   },
+  KDP: {
+    name: 'Specific differential phase',
+    shortName: 'Specific phase',
+    explanation: 'Heavy rain, even when mixed with hail',
+    quantity: createFixedQuantity('°/km', 2),
+    palette: SPECIFIC_PHASE_PALETTE,
+  },
+  HCA: {
+    name: 'Hydrometeor class',
+    shortName: 'Hydrometeors',
+    explanation: 'Rain, hail, snow or clutter at this tilt',
+    quantity: CLASS_NUMBER,
+    palette: HYDROMETEOR_PALETTE,
+  },
+  CREF: {
+    name: 'Composite reflectivity',
+    shortName: 'Composite',
+    explanation: 'The strongest echo at any height',
+    quantity: QUANTITIES.reflectivity,
+    palette: REFLECTIVITY_PALETTE,
+  },
+  VIL: {
+    name: 'Vertically integrated liquid',
+    shortName: 'VIL',
+    explanation: 'Water held aloft; high values mean hail',
+    quantity: createFixedQuantity('kg/m²', 1),
+    palette: INTEGRATED_LIQUID_PALETTE,
+  },
+  ET: {
+    name: 'Echo tops',
+    shortName: 'Echo tops',
+    explanation: 'How tall the storm is, above sea level',
+    quantity: ECHO_TOP_HEIGHT,
+    palette: ECHO_TOP_PALETTE,
+  },
+  HHC: {
+    name: 'Hybrid hydrometeor class',
+    shortName: 'Hybrid class',
+    explanation: 'Rain, hail or snow nearest the ground',
+    quantity: CLASS_NUMBER,
+    palette: HYDROMETEOR_PALETTE,
+  },
+  RATE: {
+    name: 'Rain rate',
+    shortName: 'Rain rate',
+    explanation: 'How fast rain is falling now',
+    quantity: QUANTITIES.rainRate,
+    palette: RAIN_RATE_PALETTE,
+  },
+  OHA: {
+    name: 'One-hour rainfall',
+    shortName: '1-hour rain',
+    explanation: 'Estimated rain in the past hour',
+    quantity: QUANTITIES.depth,
+    palette: ONE_HOUR_RAINFALL_PALETTE,
+  },
+  STA: {
+    name: 'Storm total rainfall',
+    shortName: 'Storm total',
+    explanation: 'Estimated rain since the storm began',
+    quantity: QUANTITIES.depth,
+    palette: STORM_TOTAL_PALETTE,
+  },
 } satisfies Record<string, ProductDefinition>;
 
 export type ProductCode = keyof typeof PRODUCTS;
 
 export const PRODUCT_CODES = Object.keys(PRODUCTS) as ProductCode[];
 
+/** In the order of the Product Picker. */
+export const PRODUCT_GROUPS: readonly { title: string; hasTilts: boolean; codes: readonly ProductCode[] }[] =
+  [
+    { title: 'Reflectivity and wind', hasTilts: true, codes: ['REF', 'VEL', 'SRV', 'SW'] },
+    { title: 'Dual polarization', hasTilts: true, codes: ['ZDR', 'CC', 'PHI', 'KDP', 'HCA'] },
+    { title: 'Whole storm', hasTilts: false, codes: ['CREF', 'VIL', 'ET'] },
+    { title: 'Precipitation', hasTilts: false, codes: ['HHC', 'RATE', 'OHA', 'STA'] },
+  ];
+
+export const TERMINAL_RADAR_PRODUCT_CODES: readonly ProductCode[] = ['REF', 'VEL'];
+
+export function hasTilts(productCode: ProductCode): boolean {
+  return PRODUCT_GROUPS.some((group) => group.hasTilts && group.codes.includes(productCode));
+}
+
 /** Aliased velocity can show the wrong direction, so it is never labelled as plain velocity. */
 export function getProductLabel(productCode: ProductCode, isRawVelocity = false): string {
-  return isRawVelocity ? 'Raw velocity' : PRODUCTS[productCode].shortName;
+  if (!isRawVelocity) return PRODUCTS[productCode].shortName;
+  return productCode === 'SRV' ? 'Raw storm-relative' : 'Raw velocity';
 }
 
 export function formatTilt(tiltDeg: number): string {

@@ -14,9 +14,11 @@ export function formatReading(
   productCode: ProductCode,
   units: UnitSystem,
 ): FormattedValue {
-  return reading.kind === 'value'
-    ? formatValue(reading.value, PRODUCTS[productCode].quantity[units])
-    : { value: READING_TEXTS[reading.kind], unit: '' };
+  if (reading.kind !== 'value') return { value: READING_TEXTS[reading.kind], unit: '' };
+  const { palette, quantity } = PRODUCTS[productCode];
+  if (!palette.categories) return formatValue(reading.value, quantity[units]);
+  const category = palette.categories.find(({ value }) => value === reading.value);
+  return { value: category?.name ?? 'Unknown', unit: '' };
 }
 
 /** Radial velocity is negative toward the radar. Other readings have no direction. */
@@ -24,6 +26,7 @@ export function getReadingDirection(
   reading: GateReading,
   productCode: ProductCode,
 ): 'toward' | 'away' | null {
-  if (productCode !== 'VEL' || reading.kind !== 'value' || reading.value === 0) return null;
+  const isVelocity = productCode === 'VEL' || productCode === 'SRV';
+  if (!isVelocity || reading.kind !== 'value' || reading.value === 0) return null;
   return reading.value < 0 ? 'toward' : 'away';
 }

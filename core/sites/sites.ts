@@ -1,8 +1,11 @@
 import type { CameraTarget } from '../geo/camera';
 import { getDestination, getDistanceM, type LatLon } from '../geo/greatCircle';
+import { getBeamHeightM, getSlantRangeM } from '../radar/beam';
 
 /** Share of a radar's range that the map shows around a newly chosen site. */
 const FRAMED_RANGE_RATIO = 0.8;
+/** The site list has no scan patterns, so beams are compared at the usual lowest tilt. */
+const LOWEST_TILT_DEG = 0.5;
 
 interface Validity {
   validFrom: string | null;
@@ -21,6 +24,24 @@ export function isSiteOperating({ validFrom, validUntil }: Validity, date: strin
 /** A TDWR serves one airport, with a shorter range and fewer products than a national network's radar. */
 export function isTerminalRadar(site: { network: string }): boolean {
   return site.network === 'TDWR';
+}
+
+/** The operator of the server needs a licence for the feed of such a site, and may have it switched off. */
+export function hasLicensedFeed(site: { network: string }): boolean {
+  return site.network === 'ECCC';
+}
+
+/** Of the sites whose range covers `position`, returns the one whose beam there is lowest above sea level. */
+export function findLowestBeamRadar<Site extends Coverage & { elevationM: number }>(
+  sites: readonly Site[],
+  position: LatLon,
+): Site | undefined {
+  const getHeightM = (site: Site) =>
+    site.elevationM +
+    getBeamHeightM(getSlantRangeM(getDistanceM(site, position), LOWEST_TILT_DEG), LOWEST_TILT_DEG);
+  return sites
+    .filter((site) => getDistanceM(site, position) <= site.rangeM)
+    .sort((first, second) => getHeightM(first) - getHeightM(second))[0];
 }
 
 /** Skips terminal radars, since a long-range radar covers each of them. */

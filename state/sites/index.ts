@@ -2,7 +2,7 @@ import type { Storage } from 'redux-persist';
 
 import type { LatLon } from '@/core/geo/greatCircle';
 import { findNearestRadar } from '@/core/sites/sites';
-import { DAY_MS } from '@/core/time';
+import { DAY_MS, MINUTE_MS } from '@/core/time';
 
 import { selectUserPosition } from '../location/slice';
 import { selectCamera, setCameraTarget } from '../map';
@@ -10,9 +10,11 @@ import { persistSlice } from '../persistence';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 import { sitesApi } from './api';
+import { selectAvailableSites } from './availability';
 import { showSite } from './showSite';
 import { selectOperatingSites, selectSite, sitesSlice } from './slice';
 
+const OUTAGE_POLL_INTERVAL_MS = 5 * MINUTE_MS;
 const UNITED_STATES_CORNERS: LatLon[] = [
   { lat: 49, lon: -124.7 },
   { lat: 24.5, lon: -67 },
@@ -28,7 +30,7 @@ export function createSiteReducers(storage: Storage) {
 }
 
 function showNearestRadar(store: AppStore, position: LatLon): void {
-  const site = findNearestRadar(selectOperatingSites(store.getState()), position);
+  const site = findNearestRadar(selectAvailableSites(store.getState()), position);
   if (site) store.dispatch(showSite(site));
 }
 
@@ -53,6 +55,7 @@ export function startSiteEffects(store: AppStore): Unsubscribe {
   fitUnitedStatesOnFirstLaunch(store);
   return combineSubscriptions(
     pollQuery(store, sitesApi.endpoints.getSites, () => undefined, DAY_MS),
+    pollQuery(store, sitesApi.endpoints.getSiteOutages, () => undefined, OUTAGE_POLL_INTERVAL_MS),
     watchState(store, selectPositionWithoutSite, (position) => {
       if (position) showNearestRadar(store, position);
     }),

@@ -1,11 +1,13 @@
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
+import { getRegions } from '@/core/billing/entitlement';
 import bundledSites from '@/core/generated/sites.json';
 import { isSiteOperating } from '@/core/sites/sites';
 import type { Schemas } from '@/services/api/types';
 
 import { selectNow } from '../device';
+import { selectTier } from '../entitlement';
 import type { RootState } from '../store';
 import { sitesApi } from './api';
 
@@ -55,6 +57,9 @@ export const selectSite = createSelector(
 
 const selectUtcDate = createSelector(selectNow, (nowMs) => new Date(nowMs).toISOString().slice(0, 10));
 
-export const selectOperatingSites = createSelector([selectSites, selectUtcDate], (sites, date) =>
-  sites.filter((site) => isSiteOperating(site, date)),
+/** The sites that are in service today, in the regions that the tier grants. Some may be down. */
+export const selectOperatingSites = createSelector(
+  [selectSites, selectUtcDate, (state: RootState) => getRegions(selectTier(state))],
+  (sites, date, regions) =>
+    sites.filter((site) => isSiteOperating(site, date) && regions.includes(site.country)),
 );
