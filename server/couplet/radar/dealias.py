@@ -8,7 +8,8 @@ from dataclasses import replace
 import numpy as np
 from numpy.typing import NDArray
 
-from couplet.radar.dealias_background import Gates, find_group_offsets, limit_speckle_folds
+from couplet.radar.dealias_background import Gates, find_group_offsets, limit_unreliable_folds
+from couplet.radar.dealias_noise import smooth_noise
 from couplet.radar.dealias_regions import Borders, Floats, Indexes, merge_regions
 from couplet.radar.sweep import FIRST_VALUE_CODE, Sweep
 
@@ -91,16 +92,19 @@ def dealias_sweep(sweep: Sweep) -> Sweep:
     rows, columns = np.divmod(np.flatnonzero(is_valid), codes.shape[1])
     stated_mps = sweep.nyquist_velocities_mps[order].astype(np.float64)
     intervals_mps = 2 * np.where(stated_mps > 0, stated_mps, stated_mps.max())[rows]
-    gates = Gates(rows, columns, sweep.value_table[codes[is_valid]] / intervals_mps)
+    measured = Gates(rows, columns, sweep.value_table[codes[is_valid]] / intervals_mps)
+    smoothed_phases, is_noisy = smooth_noise(measured, azimuths_deg)
+    gates = replace(measured, phases=smoothed_phases)
 
     regions = label_regions(gates.phases, is_valid)
     borders = find_borders(gates, regions, azimuths_deg, sweep.radial_width_deg)
     region_groups, region_fold_counts = merge_regions(borders, int(regions.max()) + 1)
     groups, fold_counts = region_groups[regions], region_fold_counts[regions]
     fold_counts -= find_group_offsets(gates, fold_counts, groups, azimuths_deg)[groups]
-    fold_counts = limit_speckle_folds(gates, fold_counts, label_areas(is_valid), azimuths_deg)
+    fold_counts += np.rint(gates.phases - measured.phases)
+    fold_counts = limit_unreliable_folds(measured, fold_counts, label_areas(is_valid), is_noisy, azimuths_deg)
 
-    velocity_codes = np.rint((gates.phases + fold_counts) * intervals_mps * CODES_PER_MPS) + ZERO_CODE
+    velocity_codes = np.rint((measured.phases + fold_counts) * intervals_mps * CODES_PER_MPS) + ZERO_CODE
     codes[is_valid] = np.clip(velocity_codes, FIRST_VALUE_CODE, len(VELOCITY_TABLE) - 1)
     codes = codes[np.argsort(order)]
     return replace(sweep, codes=codes, value_table=VELOCITY_TABLE, nyquist_velocities_mps=None)

@@ -1,9 +1,11 @@
 """Checks fold counts against the large-scale wind, where continuity between gates cannot decide them."""
 
 from dataclasses import dataclass
+from typing import Self
 
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
+from numpy.typing import ArrayLike, NDArray
 
 from couplet.radar.dealias_regions import Floats, Indexes
 
@@ -12,6 +14,8 @@ RING_GATE_COUNT = 40
 WIND_REGULARIZATION = 0.05
 SECTOR_COUNT = 36
 MAX_SPECKLE_GATE_COUNT = 100
+# The surroundings of noise include this many calm gates, so that sparse noise cannot confirm its own folds.
+CALM_GATE_COUNT = 400
 
 
 @dataclass(frozen=True)
@@ -21,6 +25,31 @@ class Gates:
     rows: Indexes
     columns: Indexes
     phases: Floats
+
+
+@dataclass(frozen=True)
+class Neighborhoods:
+    """A coarse polar grid. The neighbourhood of a cell is the 3 by 3 cells around it."""
+
+    # The cell of each gate.
+    cells: Indexes
+    sector_count: int
+    ring_count: int
+
+    @classmethod
+    def create(cls, gates: Gates, azimuths_deg: Floats, sector_count: int, ring_gate_count: int) -> Self:
+        ring_count = int(gates.columns.max()) // ring_gate_count + 1
+        sectors = (azimuths_deg * sector_count / 360).astype(np.intp) % sector_count
+        return cls(
+            sectors[gates.rows] * ring_count + gates.columns // ring_gate_count, sector_count, ring_count
+        )
+
+    def sum_values(self, values: ArrayLike | None) -> Floats:
+        """Return for each cell the sum of the gates' `values` in its neighbourhood, or their count."""
+        sums = np.bincount(self.cells, values, self.sector_count * self.ring_count)
+        padded = np.pad(sums.reshape(self.sector_count, -1), ((1, 1), (0, 0)), "wrap")
+        padded = np.pad(padded, ((0, 0), (1, 1)))
+        return sliding_window_view(padded, (3, 3)).sum(axis=(2, 3), dtype=np.float64).ravel()
 
 
 def find_group_offsets(gates: Gates, fold_counts: Floats, groups: Indexes, azimuths_deg: Floats) -> Floats:
@@ -52,24 +81,19 @@ def find_group_offsets(gates: Gates, fold_counts: Floats, groups: Indexes, azimu
     return offsets
 
 
-def limit_speckle_folds(gates: Gates, fold_counts: Floats, echoes: Indexes, azimuths_deg: Floats) -> Floats:
-    """Return fold counts in which small detached echoes are folded no further than their surroundings need.
+def limit_unreliable_folds(
+    gates: Gates, fold_counts: Floats, echoes: Indexes, is_noisy: NDArray[np.bool_], azimuths_deg: Floats
+) -> Floats:
+    """Return fold counts in which noise and small detached echoes are folded only as their surroundings need.
 
     Clutter and noise are continuous only by chance, and following them builds up false extreme velocities.
     """
-    ring_count = gates.columns.max() // RING_GATE_COUNT + 1
-    sectors = (azimuths_deg * SECTOR_COUNT / 360).astype(np.intp) % SECTOR_COUNT
-    cells = sectors[gates.rows] * ring_count + gates.columns // RING_GATE_COUNT
-    speckles = np.flatnonzero(np.bincount(echoes)[echoes] <= MAX_SPECKLE_GATE_COUNT)
-
-    def sum_surroundings(values: Floats | None) -> Floats:
-        sums = np.bincount(cells, values, SECTOR_COUNT * ring_count).reshape(SECTOR_COUNT, ring_count)
-        padded = np.pad(np.pad(sums, ((1, 1), (0, 0)), "wrap"), ((0, 0), (1, 1)))
-        totals: Floats = sliding_window_view(padded, (3, 3)).sum(axis=(2, 3)).ravel()[cells[speckles]]
-        return totals
-
-    background = sum_surroundings(gates.phases + fold_counts) / sum_surroundings(None)
-    needed, proposed = np.rint(background - gates.phases[speckles]), fold_counts[speckles]
+    neighborhoods = Neighborhoods.create(gates, azimuths_deg, SECTOR_COUNT, RING_GATE_COUNT)
+    unreliable = np.flatnonzero(is_noisy | (np.bincount(echoes)[echoes] <= MAX_SPECKLE_GATE_COUNT))
+    cells = neighborhoods.cells[unreliable]
+    sums, counts = neighborhoods.sum_values(gates.phases + fold_counts), neighborhoods.sum_values(None)
+    background = sums[cells] / (counts[cells] + CALM_GATE_COUNT * is_noisy[unreliable])
+    needed, proposed = np.rint(background - gates.phases[unreliable]), fold_counts[unreliable]
     limited = fold_counts.copy()
-    limited[speckles] = np.clip(needed, np.minimum(proposed, 0), np.maximum(proposed, 0))
+    limited[unreliable] = np.clip(needed, np.minimum(proposed, 0), np.maximum(proposed, 0))
     return limited

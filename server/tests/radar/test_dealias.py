@@ -4,6 +4,7 @@ import numpy as np
 import pytest
 
 from couplet.radar.dealias import dealias_sweep
+from couplet.radar.odim.reader import read_odim_sweep
 from couplet.radar.sweep import RANGE_FOLDED_CODE
 from dev.velocity_fields import (
     compute_agreement,
@@ -72,6 +73,12 @@ def test_speckle_in_calm_air_is_not_unfolded():
     assert compute_restored_share(velocities_mps) == 1
 
 
+def test_sun_spike_is_not_unfolded():
+    velocities_mps = np.pad(create_wind(10), ((0, 0), (0, 400)), constant_values=np.nan)
+    velocities_mps[40, 120:] = np.random.default_rng(1).uniform(-25, 25, 400)
+    assert compute_restored_share(velocities_mps) >= 0.999
+
+
 def test_range_folded_gates_are_kept():
     sweep = create_aliased_sweep(create_wind(40), AZIMUTHS_DEG, 26)
     sweep.codes[:, 50:60] = RANGE_FOLDED_CODE
@@ -103,6 +110,12 @@ def test_refolded_level3_field_is_restored(samples_directory, name, nyquist_mps)
 def test_refolded_tdwr_field_is_restored(samples_directory):
     sweep = read_level2_velocity(samples_directory / "radar/level2/TDAL20191021021543V08.raw.gz")
     assert compute_restored_share(sweep.decode_values(), 16, sweep.azimuths_deg) >= 0.99
+
+
+def test_birds_at_a_low_nyquist_velocity_stay_below_20_mps(samples_directory):
+    content = (samples_directory / "radar/odim/fikor_pvol_20151010T0000Z.h5").read_bytes()
+    sweep = dealias_sweep(read_odim_sweep(content, "dataset1", "VEL"))
+    assert np.nanmax(np.abs(sweep.decode_values())) < 20
 
 
 @pytest.fixture(scope="module")
