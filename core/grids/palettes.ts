@@ -29,7 +29,7 @@ export const VISIBLE = createGridPalette([0, 100], [
 
 /** Dry air is yellow to red, moist air blue to white, and high cloud green. */
 // prettier-ignore
-export const WATER_VAPOR = createGridPalette([-80, 0], [
+export const WATER_VAPOR = createGridPalette([-78, -5], [
   [-110, '#FFFFFF'], [-82, '#F0A6E6'], [-72, '#2CB5A8'], [-62, '#14632B'], [-53, '#6DB56B'],
   [-45, '#F4F7F6'], [-38, '#97A3DC'], [-31, '#3440A8'], [-26, '#141B4F'], [-22, '#5C5A2A'],
   [-17, '#E8D82C'], [-10, '#F0861C'], [0, '#C21F1A'],
@@ -87,13 +87,13 @@ export const SHEAR = createGridPalette([5, 40], [
 ]);
 
 // prettier-ignore
-export const PRESSURE = createGridPalette([976, 1044], [
+export const PRESSURE = createGridPalette([972, 1046], [
   [860, '#FBE3F2'], [950, '#E58AE8'], [976, '#8E3BD6'], [990, '#3F55CC'], [1000, '#2F9BD6'],
   [1008, '#6FD0C0'], [1014, '#DDE8C2'], [1020, '#F2D25A'], [1030, '#F08A2E'], [1044, '#C2302A'],
 ]);
 
 // prettier-ignore
-export const CAPE = createGridPalette([0, 6000], [
+export const CAPE = createGridPalette([0, 5500], [
   [0, '#27567D00'], [100, '#27567D80'], [500, '#3A8FB7'], [1000, '#3CC46B'], [1750, '#F2E23A'],
   [2500, '#F59B1E'], [3250, '#EE3324'], [4000, '#A8163A'], [5000, '#E06AD8'], [6000, '#F7E1FA'],
 ]);
@@ -105,7 +105,7 @@ export const CIN = createGridPalette([-400, 0], [
 ]);
 
 // prettier-ignore
-export const HELICITY = createGridPalette([0, 700], [
+export const HELICITY = createGridPalette([0, 650], [
   [25, '#27567D00'], [50, '#27567D99'], [100, '#3A8FB7'], [150, '#3CC46B'], [225, '#F2E23A'],
   [300, '#F59B1E'], [400, '#EE3324'], [500, '#A8163A'], [600, '#E06AD8'], [700, '#F7E1FA'],
 ]);
@@ -130,7 +130,7 @@ export const HAIL_PROBABILITY = createGridPalette([0, 100], [
 ]);
 
 // prettier-ignore
-export const ROTATION = createGridPalette([0, 30], [
+export const ROTATION = createGridPalette([0, 36], [
   [0, '#8FF5E4'], [6, '#8FF5E4'], [10, '#38C6FF'], [15, '#7D8CFF'], [20, '#D98AFF'],
   [30, '#FFFFFF'],
 ]);

@@ -5,11 +5,8 @@ import { expect, test } from './support/fixtures';
 import { getGridChip, launchWithGrids, waitForGrid, waitForGridRequests } from './support/gridLayers';
 import { getSlider, waitForLoop } from './support/radar';
 
-// A short radar loop keeps the simulated frames, and so the flows, few.
-const SHORT_LOOP = { state: { settings: { frames: 2 } } };
-
 async function switchOnAndChoose(app: App, title: string, choices: string[]) {
-  await app.launch({ tier: 2, ...SHORT_LOOP });
+  await launchWithGrids(app, {});
   await app.pressButton('Layers');
   await app.page.getByRole('switch', { name: title }).click();
   await app.pressButton(new RegExp(`^${title}`));
@@ -71,7 +68,7 @@ test('contour: toggle, options, archive, inspector and gap', async ({ app, page 
 });
 
 test('a locked grid layer opens Store and makes no request', async ({ app, page }) => {
-  await launchWithGrids(app, { satellite: 'infrared' }, { tier: 1, ...SHORT_LOOP });
+  await launchWithGrids(app, { satellite: 'infrared' }, { tier: 1 });
   await app.pressButton('Layers');
   await app.pressButton(/^Satellite.*Tier 2/);
   await expect(page).toHaveURL(/\/store\?tier=2/);

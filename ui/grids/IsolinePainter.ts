@@ -11,7 +11,7 @@ import { CASING_COLOR, drawWithOpacity } from '../features/mapDrawing';
 import { createFillPaint, createStrokePaint, drawLabel, measureLabelWidth } from '../map/drawing';
 
 const MAX_PATH_COUNT = 2000;
-const LINE_WIDTHS_PT = { field: 1.4, threshold: 2 };
+const LINE_WIDTHS_PT = { field: 1.7, threshold: 2 };
 const CASING_WIDTH_PT = 1.8;
 const LABEL_HEIGHT_PT = 16;
 
@@ -56,7 +56,8 @@ export class IsolinePainter {
 
   draw(canvas: SkCanvas, viewport: Viewport, patches: IsolinePatch[], style: ProductStyle, opacity: number) {
     const widthPt = LINE_WIDTHS_PT[style.isContinuous ? 'field' : 'threshold'];
-    drawWithOpacity(canvas, opacity, () => {
+    // A thin line looks fainter than a fill of the same opacity.
+    drawWithOpacity(canvas, Math.sqrt(opacity), () => {
       for (const patch of patches) this.drawPatch(canvas, patch, this.casing, widthPt + CASING_WIDTH_PT);
       for (const patch of patches) this.drawPatch(canvas, patch, this.line, widthPt, style);
     });

@@ -37,6 +37,8 @@ export function launchWithGrids(
       fields: { analysis: getField('analysis'), model: getField('model') },
       modelId: modelId ?? null,
     },
+    // Each frame of a loop is one simulation on the server.
+    settings: { frames: 2 },
     ...options.state,
   };
   return app.launch({ tier: 2, ...options, state });
