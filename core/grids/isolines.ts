@@ -7,10 +7,12 @@ import { TILE_SIZE, type TilePatch } from './tiles';
 
 const LABEL_SIZE: Size = { width: 50, height: 22 };
 const SAME_LEVEL_DISTANCE_PT = 170;
-const MIN_LABELED_LENGTH_PT = 24;
+const MIN_LABELED_LENGTH_PT = 16;
+/** A label would hide a line shorter than this, so it is set above the line. */
+const MIN_INLINE_LENGTH_PT = 70;
 /** Vertices between label candidates, where one code is one point wide. */
 const CANDIDATE_STRIDE = 6;
-const WHITE_FRACTION = 0.3;
+const WHITE_FRACTION = 0.4;
 const LEVEL_SUFFIXES: Record<string, string> = { '°C': '°', '°F': '°', '%': '%', in: ' in', mm: ' mm' };
 
 export interface Level {
@@ -85,12 +87,13 @@ function getCandidates({ source: { rect }, clip }: TilePatch, { level, lines }: 
   const candidates: IsolineLabel[] = [];
   for (const { coordinates, length } of lines) {
     if (length * scale < MIN_LABELED_LENGTH_PT) continue;
+    const offsetY = length * scale < MIN_INLINE_LENGTH_PT ? -0.75 * LABEL_SIZE.height : 0;
     const vertexCount = coordinates.length / 2;
     for (let index = (vertexCount >> 1) % stride; index < vertexCount; index += stride) {
       const x = rect.x + (coordinates[2 * index] ?? 0) * scale;
       const y = rect.y + (coordinates[2 * index + 1] ?? 0) * scale;
       const isInClip = x >= clip.x && x <= clip.x + clip.width && y >= clip.y && y <= clip.y + clip.height;
-      if (isInClip) candidates.push({ x, y, level });
+      if (isInClip) candidates.push({ x, y: y + offsetY, level });
     }
   }
   return candidates;

@@ -5,6 +5,8 @@ import type { App, LaunchOptions } from './App';
 import { expect } from './fixtures';
 
 const READY_PATTERN = /\d:\d\d [AP]M [A-Z]+ · |Valid /;
+// Norman is then above the layers' chips, where a long press reaches the map.
+const CAMERA = { lat: 34.6, lon: -97.3, zoom: 8 };
 const DEFAULT_PRODUCTS: Record<GridKind, ProductId> = {
   satellite: 'infrared',
   mosaic: 'composite-reflectivity',
@@ -41,7 +43,7 @@ export function launchWithGrids(
     settings: { frames: 2 },
     ...options.state,
   };
-  return app.launch({ tier: 2, ...options, state });
+  return app.launch({ tier: 2, camera: CAMERA, ...options, state });
 }
 
 export async function waitForGrid(app: App, kind: GridKind) {

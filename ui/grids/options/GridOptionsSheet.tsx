@@ -21,7 +21,7 @@ export function GridOptionsSheet({ kind }: { kind: GridKind }) {
       <GridLegend kind={kind} />
       {isFilled && (
         <Text variant="caption" color="textSecondary">
-          Hatched areas have no coverage. One filled layer shows at a time.
+          Hatched: no coverage. One filled layer at a time.
         </Text>
       )}
     </>

@@ -42,6 +42,7 @@ export function ProductSection({ kind }: { kind: GridKind }) {
 
   const model = choices.models.find(({ id }) => id === modelId);
   const productIds = model?.productIds ?? choices.products.map(({ id }) => id);
+  const fullName = choices.products.find(({ id }) => id === productId)?.name;
   return (
     <Section>
       {choices.models.length > 0 && (
@@ -54,7 +55,7 @@ export function ProductSection({ kind }: { kind: GridKind }) {
       )}
       <ChoiceRow
         label="Product"
-        subtitle={choices.products.find(({ id }) => id === productId)?.name}
+        subtitle={fullName === PRODUCT_STYLES[productId].label ? undefined : fullName}
         options={productIds.map((value) => ({ value, label: PRODUCT_STYLES[value].label }))}
         value={productId}
         onChange={(chosen) => dispatch(setGridProduct({ kind, productId: chosen }))}
