@@ -23,7 +23,7 @@ function GridStatusChip({ kind }: { kind: GridKind }) {
   const hasTimeline = useHasTimeline(kind);
   const details = (
     <>
-      {notice && (
+      {notice !== '' && (
         <Text variant="caption" color="caution" maxFontSizeMultiplier={1.3}>
           {notice}
         </Text>

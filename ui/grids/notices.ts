@@ -1,24 +1,28 @@
 import { formatRunHour } from '@/core/grids/frames';
 import type { GridKind } from '@/core/grids/kinds';
 import { formatTime } from '@/core/time';
+import type { GridLayer } from '@/state/grids/endpoints';
 import { selectGridLayer } from '@/state/grids/frames';
 import { selectArchiveTime } from '@/state/grids/options';
 import { selectHaveBarbsFailed } from '@/state/grids/status';
 import { selectTimeDisplay } from '@/state/settings';
 import type { RootState } from '@/state/store';
 
+export function describeIncompleteRun(forecast: GridLayer['forecast'] | undefined): string | null {
+  if (!forecast) return null;
+  const runHour = formatRunHour(forecast.run.time);
+  if (!forecast.run.isComplete) return `${runHour} run incomplete, later hours missing`;
+  const { incompleteRunTime } = forecast;
+  return incompleteRunTime && `${formatRunHour(incompleteRunTime)} run incomplete, showing ${runHour}`;
+}
+
 /** Says how the map differs from what the user would assume. */
-export function selectNotice(state: RootState, kind: GridKind): string | null {
+export function selectNotice(state: RootState, kind: GridKind): string {
   const archiveTimeMs = selectArchiveTime(state, kind);
-  if (archiveTimeMs !== null)
-    return `Archive: ${formatTime(archiveTimeMs, selectTimeDisplay(state), 'dateTime')}`;
-  const forecast = selectGridLayer(state, kind)?.forecast;
-  const runHour = forecast && formatRunHour(forecast.run.time);
   const notices = [
-    forecast?.incompleteRunTime &&
-      `${formatRunHour(forecast.incompleteRunTime)} run incomplete, showing ${runHour}`,
-    forecast?.run.isComplete === false && `${runHour} run incomplete, later hours missing`,
+    archiveTimeMs !== null && `Archive: ${formatTime(archiveTimeMs, selectTimeDisplay(state), 'dateTime')}`,
+    describeIncompleteRun(selectGridLayer(state, kind)?.forecast),
     selectHaveBarbsFailed(state, kind) && 'Wind barbs unavailable',
   ];
-  return notices.filter(Boolean).join('. ') || null;
+  return notices.filter(Boolean).join('. ');
 }

@@ -9,7 +9,7 @@ import { GridLegend } from '../GridLegend';
 import { useGridStatus } from '../hooks';
 import { ArchiveSection } from './ArchiveSection';
 import { DisplaySection } from './DisplaySection';
-import { ProblemBanners } from './ProblemBanners';
+import { ProblemBanner } from './ProblemBanner';
 import { ProductSection } from './ProductSection';
 import { RunSection } from './RunSection';
 
@@ -29,7 +29,7 @@ export function GridOptionsSheet({ kind }: { kind: GridKind }) {
   const credit = layer ? `Data: ${layer.credit} (${layer.sourceLabel})` : undefined;
   return (
     <LayerOptionsSheet id={kind} status={useGridStatus(kind)} legend={legend} credit={credit}>
-      <ProblemBanners kind={kind} />
+      <ProblemBanner kind={kind} />
       <ProductSection kind={kind} />
       {kind === 'model' && <RunSection />}
       {kind === 'contour' && <ArchiveSection />}

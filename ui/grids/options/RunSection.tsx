@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { formatRun } from '@/core/grids/frames';
 import { formatTime } from '@/core/time';
+import { MISSING_VALUE } from '@/core/units';
 import { FRAME_SELECTORS, selectGridLayer } from '@/state/grids/frames';
 import { selectGridOptions, setModelRun } from '@/state/grids/options';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -12,6 +13,7 @@ import { ChoiceRow } from '../../primitives/ChoiceRow';
 import { ListRow } from '../../primitives/ListRow';
 import { Section } from '../../primitives/Section';
 import { GridTimeline, useHasTimeline } from '../GridTimeline';
+import { describeIncompleteRun } from '../notices';
 
 export function RunSection() {
   const dispatch = useAppDispatch();
@@ -37,6 +39,16 @@ export function RunSection() {
   ];
   return (
     <Section>
+      <ChoiceRow
+        label="Run"
+        subtitle={
+          describeIncompleteRun(forecast) ??
+          `Showing ${forecast ? formatRun(forecast.run.time) : MISSING_VALUE}`
+        }
+        options={options}
+        value={runTime}
+        onChange={(chosen) => dispatch(setModelRun({ modelId: listedModelId, runTime: chosen }))}
+      />
       {hasTimeline && frame && (
         <ListRow
           title="Forecast hour"
@@ -45,13 +57,6 @@ export function RunSection() {
           <GridTimeline kind="model" />
         </ListRow>
       )}
-      <ChoiceRow
-        label="Run"
-        subtitle={forecast ? `Showing ${formatRun(forecast.run.time)}` : undefined}
-        options={options}
-        value={runTime}
-        onChange={(chosen) => dispatch(setModelRun({ modelId: listedModelId, runTime: chosen }))}
-      />
     </Section>
   );
 }

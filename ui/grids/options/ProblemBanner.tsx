@@ -1,6 +1,5 @@
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { GlobeXIcon } from 'phosphor-react-native/src/icons/GlobeX';
-import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 
@@ -10,7 +9,6 @@ import { selectGridStatus } from '@/state/grids/status';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 
 import { Banner } from '../../primitives/Banner';
-import { selectNotice } from '../notices';
 
 const PROBLEMS = {
   gap: {
@@ -35,17 +33,10 @@ const PROBLEMS = {
   },
 };
 
-export function ProblemBanners({ kind }: { kind: GridKind }) {
+export function ProblemBanner({ kind }: { kind: GridKind }) {
   const dispatch = useAppDispatch();
   const statusKind = useAppSelector((state) => selectGridStatus(state, kind).kind);
-  const notice = useAppSelector((state) => selectNotice(state, kind));
+  if (statusKind === 'ready' || statusKind === 'loading') return null;
   const retry = { label: 'Retry', onPress: () => dispatch(retryGridLayer(kind)) };
-  return (
-    <>
-      {statusKind !== 'ready' && statusKind !== 'loading' && (
-        <Banner {...PROBLEMS[statusKind]} action={statusKind === 'outOfCoverage' ? undefined : retry} />
-      )}
-      {notice && <Banner icon={InfoIcon} title={notice} />}
-    </>
-  );
+  return <Banner {...PROBLEMS[statusKind]} action={statusKind === 'outOfCoverage' ? undefined : retry} />;
 }
