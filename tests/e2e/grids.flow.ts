@@ -56,6 +56,7 @@ test('model: toggle, options, forecast hour, inspector and gap', async ({ app, p
   await expect(getGridChip(app, 'model')).toContainText('Pressure · GFS 06Z +15 h');
   await page.getByRole('slider', { name: 'Forecast hour' }).click();
   await expect(getGridChip(app, 'model')).toContainText(/\+1\d\d h.*Valid /);
+  await waitForGridRequests(app);
   await expectValueThenGap(app, 'model', /\d hPa/);
 });
 
