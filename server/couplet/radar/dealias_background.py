@@ -14,8 +14,6 @@ RING_GATE_COUNT = 40
 WIND_REGULARIZATION = 0.05
 SECTOR_COUNT = 36
 MAX_SPECKLE_GATE_COUNT = 100
-# The surroundings of noise include this many calm gates, so that sparse noise cannot confirm its own folds.
-CALM_GATE_COUNT = 400
 
 
 @dataclass(frozen=True)
@@ -49,7 +47,8 @@ class Neighborhoods:
         sums = np.bincount(self.cells, values, self.sector_count * self.ring_count)
         padded = np.pad(sums.reshape(self.sector_count, -1), ((1, 1), (0, 0)), "wrap")
         padded = np.pad(padded, ((0, 0), (1, 1)))
-        return sliding_window_view(padded, (3, 3)).sum(axis=(2, 3), dtype=np.float64).ravel()
+        totals: Floats = sliding_window_view(padded, (3, 3)).sum(axis=(2, 3)).ravel()
+        return totals
 
 
 def find_group_offsets(gates: Gates, fold_counts: Floats, groups: Indexes, azimuths_deg: Floats) -> Floats:
@@ -91,8 +90,9 @@ def limit_unreliable_folds(
     neighborhoods = Neighborhoods.create(gates, azimuths_deg, SECTOR_COUNT, RING_GATE_COUNT)
     unreliable = np.flatnonzero(is_noisy | (np.bincount(echoes)[echoes] <= MAX_SPECKLE_GATE_COUNT))
     cells = neighborhoods.cells[unreliable]
-    sums, counts = neighborhoods.sum_values(gates.phases + fold_counts), neighborhoods.sum_values(None)
-    background = sums[cells] / (counts[cells] + CALM_GATE_COUNT * is_noisy[unreliable])
+    # Noise counts as calm, so that it cannot confirm its own folds.
+    sums = neighborhoods.sum_values(np.where(is_noisy, 0, gates.phases + fold_counts))
+    background = sums[cells] / neighborhoods.sum_values(None)[cells]
     needed, proposed = np.rint(background - gates.phases[unreliable]), fold_counts[unreliable]
     limited = fold_counts.copy()
     limited[unreliable] = np.clip(needed, np.minimum(proposed, 0), np.maximum(proposed, 0))

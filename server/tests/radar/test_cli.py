@@ -6,6 +6,8 @@ import pytest
 
 from couplet.cli import run_cli
 from dev.level2_builder import CutSpec, VolumeSpec, build_chunks, build_volume, create_split_cut
+from dev.level3_builder import ProductSpec, build_product
+from dev.odim_builder import DatasetSpec, build_odim_file
 
 VOLUME = VolumeSpec([*create_split_cut(0.5), CutSpec(1.5), *create_split_cut(0.5)])
 
@@ -124,3 +126,16 @@ def test_velocity_is_dealiased_unless_raw_velocity_is_requested(probe_cut, optio
 def test_unreadable_file_exits_with_its_cause(run_decode_radar, tmp_path, content, message):
     (tmp_path / "volume").write_bytes(content)
     assert run_decode_radar(tmp_path / "volume") == message
+
+
+def test_level3_file_gets_its_full_site_id(decode_file):
+    assert decode_file(build_product(ProductSpec()))["siteId"] == "KTLX"
+
+
+def test_odim_sweep_is_selected_by_tilt(decode_file):
+    scan = decode_file(build_odim_file(DatasetSpec(5.5), DatasetSpec(0.5)), "--tilt=0", "--probe=45,1750")
+    assert (scan["siteId"], scan["tilt"], scan["probes"]) == ("fikor", 0.5, [50])
+
+
+def test_data_saver_option_prints_the_reduced_frame(decode_file):
+    assert decode_file(build_product(ProductSpec()), "--data-saver")["gateSizeM"] == 500

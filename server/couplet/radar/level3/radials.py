@@ -35,7 +35,7 @@ def read_radials(packet: Mapping[str, Any], gate_size_m: float) -> Radials:
     levels = stack_rows(packet["data"], MAX_RADIAL_COUNT, MAX_GATE_COUNT)
     starts_deg, ends_deg = np.array(packet["start_az"]), np.array(packet["end_az"])
     width_deg = round(float(np.median(ends_deg - starts_deg)), 1)
-    centers_deg = np.mean([starts_deg, ends_deg], axis=0) % 360
+    centers_deg = np.asarray((starts_deg + ends_deg) / 2 % 360, np.float64)
     return Radials(levels, centers_deg, width_deg, gate_size_m, packet["first"])
 
 
