@@ -95,3 +95,15 @@ test('a failing layer leaves the others working', async ({ app }) => {
   await expect(getChip(app, 'probability')).toContainText('Unavailable');
   await waitForData(app, 'lightning');
 });
+
+test('the layers follow the radar loop without a request', async ({ app }) => {
+  await launchWithLayers(app, ['probability'], { position: null });
+  await expect(app.page.getByRole('button', { name: 'Play' })).toBeEnabled();
+  await findStorm(app);
+  const requestCount = app.getRequests(LAYER_PATHS.probability).length;
+  await app.pressButton('Play');
+  await expect
+    .poll(() => getChip(app, 'probability').textContent(), { intervals: [100] })
+    .toMatch(/\d\d min ago/);
+  expect(app.getRequests(LAYER_PATHS.probability)).toHaveLength(requestCount);
+});

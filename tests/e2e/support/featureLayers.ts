@@ -29,11 +29,14 @@ export async function waitForData(app: App, id: FeatureLayerId) {
   await expect(getChip(app, id)).toContainText(VALID_TIME_PATTERN, { timeout: 60_000 });
 }
 
-async function readLastBody<Body>(app: App, id: FeatureLayerId): Promise<Body> {
+async function readLastBody<Body extends { isComplete: boolean }>(
+  app: App,
+  id: FeatureLayerId,
+): Promise<Body> {
   let body: Body | undefined;
   await expect(async () => {
     body = await (await app.getRequests(LAYER_PATHS[id]).at(-1)?.response())?.json();
-    expect(body).toMatchObject({ isComplete: true });
+    expect(body?.isComplete).toBe(true);
   }).toPass({ timeout: 60_000 });
   await waitForData(app, id);
   return body!;
