@@ -1,4 +1,3 @@
 export { FeatureReadouts } from './FeatureReadouts';
 export { LightningRow, ObservationRow, ProbabilityRow } from './FeatureRows';
 export { FeatureStatusChips } from './FeatureStatusChips';
-export { featurePointLayers, featurePolygonLayers } from './mapLayers';
