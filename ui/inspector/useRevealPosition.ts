@@ -18,6 +18,8 @@ export function useRevealPosition(
   const store = useAppStore();
   const { isWide, margins, mapInsets } = useHomeLayout();
   const isPressing = useAppSelector(selectIsLongPressActive);
+  // After a rotation, the map reports its new size later than the panel does.
+  const viewportHeight = useAppSelector((state) => selectViewport(state)?.height);
   useEffect(() => {
     const viewport = selectViewport(store.getState());
     if (!position || !viewport || !panel || isPressing) return;
@@ -31,5 +33,5 @@ export function useRevealPosition(
     const insetCenterY = (mapInsets.top + viewport.height - mapInsets.bottom) / 2;
     const offsetY = isWide ? 0 : insetCenterY - (bannerBottom + panelTop) / 2;
     store.dispatch(setCameraTarget({ center: unprojectPoint(viewport, { x, y: y + offsetY }) }));
-  }, [store, position, panel, bannerHeight, isPressing, isWide, margins, mapInsets]);
+  }, [store, position, panel, bannerHeight, viewportHeight, isPressing, isWide, margins, mapInsets]);
 }
