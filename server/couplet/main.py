@@ -1,5 +1,9 @@
 """Production entry: `uvicorn couplet.main:app` and `celery --app couplet.main:worker`."""
 
+# These imports take seconds, which the first Level III or sounding request would otherwise wait for.
+import metpy.calc
+import metpy.io  # noqa: F401
+
 from couplet.app import create_app
 from couplet.clock import get_system_time
 from couplet.context import create_context

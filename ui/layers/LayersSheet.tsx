@@ -1,5 +1,5 @@
 import { AlertLayerRows } from '../alerts/slots';
-import { LightningRow, ObservationRow, ProbabilityRow } from '../features/slots';
+import { LightningRow, ObservationRow, ProbabilityRow } from '../features/FeatureRows';
 import { GridLayerRow } from '../grids/slots';
 import { Section } from '../primitives/Section';
 import { Sheet } from '../primitives/Sheet';
