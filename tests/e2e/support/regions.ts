@@ -1,0 +1,17 @@
+import type { LatLon } from '@/core/geo/greatCircle';
+import type { ProductCode } from '@/core/radar/products';
+
+import { waitForFrame } from './radar';
+import { defineScene } from './scenes';
+
+export function defineRegionScene(
+  name: string,
+  site: string,
+  productCode: ProductCode,
+  camera: LatLon & { zoom: number },
+) {
+  defineScene(`region-${name}`, async (app) => {
+    await app.launch({ site, camera, position: null, state: { radar: { productCode } } });
+    await waitForFrame(app);
+  });
+}
