@@ -5,13 +5,12 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from couplet.errors import CoupletError
+from couplet.radar.provider import MAX_DATA_AGE
 from couplet.radar.routing import MAX_PROVIDER_LAG
 from couplet.radar.store import FeedStore
 
 logger = logging.getLogger(__name__)
 
-# The worker retries a failed feed. Until its state is this old, no request waits for that timeout.
-FAILURE_MEMORY = timedelta(minutes=1)
 # When every feed is behind, a later one must be ahead by this much to replace an earlier one.
 MIN_LEAD = timedelta(minutes=1)
 
@@ -29,8 +28,8 @@ class FeedStatus:
             and now - self.newest_time <= MAX_PROVIDER_LAG
         )
 
-    def is_better_than(self, other: "FeedStatus") -> bool:
-        if self.has_failed or self.newest_time is None:
+    def is_better_than(self, other: "FeedStatus", now: datetime) -> bool:
+        if self.has_failed or self.newest_time is None or now - self.newest_time > MAX_DATA_AGE:
             return False
         if other.newest_time is None:
             return True
@@ -38,15 +37,11 @@ class FeedStatus:
 
 
 def load_feed_status(store: FeedStore) -> FeedStatus:
-    state = store.index.read_state()
-    has_failed_recently = (
-        state is not None
-        and state.error_message is not None
-        and store.context.get_time() - state.attempt_time < FAILURE_MEMORY
-    )
+    if store.index.has_failed_recently():
+        state = store.index.read_state()
+        return FeedStatus(store, has_failed=True, newest_time=state.get_newest_time() if state else None)
     try:
-        if state is None or not has_failed_recently:
-            state = store.index.poll()
+        state = store.index.poll()
         return FeedStatus(store, state.error_message is not None, store.load_newest_time(state))
     except CoupletError as error:
         logger.warning("The feed %s of %s failed: %s", store.feed_id, store.site.id, error)
@@ -58,10 +53,10 @@ def select_store(stores: list[FeedStore]) -> FeedStore:
     best: FeedStatus | None = None
     for store in stores:
         store.start_watch()
-        status = load_feed_status(store)
-        if status.is_current(store.context.get_time()):
+        status, now = load_feed_status(store), store.context.get_time()
+        if status.is_current(now):
             return store
-        if best is None or status.is_better_than(best):
+        if best is None or status.is_better_than(best, now):
             best = status
     assert best is not None, "a site has at least one feed"
     return best.store

@@ -24,6 +24,10 @@ MAX_POLL_AGE = timedelta(seconds=10)
 MAX_CURSOR_AGE = timedelta(minutes=2)
 # More than the cuts of the catalog's current-pattern window, duplicates included.
 RECENT_CUT_COUNT = 400
+# The worker retries a failed feed. For this long, a request that has another feed does not wait for it.
+FAILURE_MEMORY = timedelta(minutes=1)
+# A poll that takes longer to fail has timed out, and those of the provider's other sites would too.
+MIN_TIMEOUT_DURATION = timedelta(seconds=5)
 UPSTREAM_ERRORS = (UpstreamUnavailableError, DecodeError, NotFoundError)
 CUT_LIST = TypeAdapter(list[CutEntry])
 
@@ -70,10 +74,18 @@ class CutIndex:
         stored = self.context.redis.get(get_poll_state_key(self.site_id, self.feed_id))
         return None if stored is None else PollState.model_validate_json(stored)
 
+    def has_failed_recently(self) -> bool:
+        """Before the first poll of this site, a recent timeout at any other site counts."""
+        if (state := self.read_state()) is None:
+            return bool(self.context.redis.exists(self._get_timeout_key()))
+        return (
+            state.error_message is not None and self.context.get_time() - state.attempt_time < FAILURE_MEMORY
+        )
+
     def seek_cuts(self, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
         """Find and index the cuts of one frame before the first poll. Empty when only a poll can."""
         feed, key = self.feed, self._get_key(f"seek:{product_code}:{tilt_deg}")
-        if not isinstance(feed, SeekableFeed) or self.read_state() is not None:
+        if not isinstance(feed, SeekableFeed) or self.read_state() is not None or self.has_failed_recently():
             return []
 
         def read_cuts() -> list[CutEntry] | None:
@@ -160,6 +172,8 @@ class CutIndex:
             self._add_cuts(result.cuts)
             state.cursor, state.restart_time = result.cursor, result.restart_time or previous.restart_time
         state.attempt_time = self.context.get_time()
+        if state.error_message is not None and state.attempt_time - now > MIN_TIMEOUT_DURATION:
+            self.context.redis.set(self._get_timeout_key(), 1, ex=FAILURE_MEMORY)
         state.newest_times = self.read_catalog(RECENT_CUT_COUNT).newest_times
         key = get_poll_state_key(self.site_id, self.feed_id)
         self.context.redis.set(key, state.model_dump_json(), ex=MAX_CURSOR_AGE)
@@ -189,6 +203,9 @@ class CutIndex:
 
     def _get_history_key(self, state: PollState) -> str:
         return self._get_key(f"history:{state.restart_time.isoformat()}")
+
+    def _get_timeout_key(self) -> str:
+        return f"couplet:radar:timeout:{self.feed_id}"
 
     def _get_key(self, name: str) -> str:
         return f"couplet:radar:{self.site_id}:{self.feed_id}:{name}"

@@ -3,8 +3,10 @@
 import math
 from dataclasses import replace
 from datetime import datetime, timedelta
+from threading import Lock
 
 import numpy as np
+from cachetools import LRUCache, cached
 
 from couplet.radar.product_codes import (
     CATEGORICAL_PRODUCT_CODES,
@@ -22,8 +24,8 @@ LOWEST_TILT_DEG = 0.5
 MELTING_LAYER_KM = (3.1, 4.1)
 # Above this reflectivity the echo is hail, which adds no rain.
 HAIL_CAP_DBZ = 53
-ACCUMULATION_STEP = timedelta(minutes=4)
-ACCUMULATION_STEP_COUNTS: dict[ProductCode, int] = {"OHA": 15, "STA": 30}
+ACCUMULATION_STEP = timedelta(minutes=5)
+ACCUMULATION_STEP_COUNTS: dict[ProductCode, int] = {"OHA": 12, "STA": 24}
 # The lowest value that is shown and the step between codes.
 SCALES: dict[ProductCode, tuple[float, float]] = {
     "KDP": (-2, 0.05),
@@ -85,25 +87,28 @@ def estimate_values(product_code: ProductCode, sweep: Sweep) -> Field:
     return values
 
 
+# The frames of an accumulation loop share most of their sweeps.
+@cached(LRUCache(128), key=lambda site, *arguments: (site.id, *arguments), lock=Lock())
+def render_reflectivity(site: RadarSite, product_code: ProductCode, tilt_deg: float, time: datetime) -> Sweep:
+    """Return the sweep from which `product_code` is estimated."""
+    gate_size_m, beam_deg = (
+        (1000, LOWEST_TILT_DEG) if product_code in VOLUME_PRODUCT_CODES else (500, tilt_deg)
+    )
+    geometry = Geometry(360, int(site.range_m / gate_size_m) // 8 * 8, 0, gate_size_m)
+    return render_sweep(site, geometry, "REF", beam_deg, time, product_code in CATEGORICAL_PRODUCT_CODES)
+
+
 def render_derived_sweep(
     site: RadarSite, product_code: ProductCode, tilt_deg: float, time: datetime
 ) -> Sweep:
-    is_volume_product = product_code in VOLUME_PRODUCT_CODES
-    gate_size_m = 1000 if is_volume_product else 500
-    geometry = Geometry(360, int(site.range_m / gate_size_m) // 8 * 8, 0, gate_size_m)
-
-    def render_reflectivity(scan_time: datetime) -> Sweep:
-        beam_deg = LOWEST_TILT_DEG if is_volume_product else tilt_deg
-        return render_sweep(
-            site, geometry, "REF", beam_deg, scan_time, product_code in CATEGORICAL_PRODUCT_CODES
-        )
-
-    sweep = render_reflectivity(time)
-    values = estimate_values(product_code, sweep)
+    sweep = render_reflectivity(site, product_code, tilt_deg, time)
     if step_count := ACCUMULATION_STEP_COUNTS.get(product_code):
-        earlier = (render_reflectivity(time - index * ACCUMULATION_STEP) for index in range(1, step_count))
-        rates = [values, *(estimate_values(product_code, earlier_sweep) for earlier_sweep in earlier)]
+        times = (time - index * ACCUMULATION_STEP for index in range(step_count))
+        sweeps = (render_reflectivity(site, product_code, tilt_deg, step_time) for step_time in times)
+        rates = [compute_rain_rate(step_sweep.decode_values()) for step_sweep in sweeps]
         values = np.nansum(rates, axis=0) * (ACCUMULATION_STEP / timedelta(hours=1))
+    else:
+        values = estimate_values(product_code, sweep)
     first_value, step = SCALES[product_code]
     codes = np.where(
         values >= first_value, np.rint((values - first_value) / step) + FIRST_VALUE_CODE, NO_DATA_CODE

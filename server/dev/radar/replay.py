@@ -8,6 +8,7 @@ from couplet.radar.noaa.archive import parse_volume_time
 from couplet.radar.noaa.chunk_listing import parse_chunk_time
 from couplet.radar.settings import get_radar_settings
 from dev.fake_upstream import FakeUpstream
+from dev.radar.directories import add_polling_directory
 from dev.radar.format_replay import add_format_samples
 
 # The samples whose file name differs from the name in the bucket.
@@ -25,6 +26,11 @@ def get_archive_key(path: Path) -> str:
     return f"{name[4:8]}/{name[8:10]}/{name[10:12]}/{name[:4]}/{name}"
 
 
+def get_directory_path(archive_key: str) -> str:
+    site_id, name = archive_key.split("/")[-2:]
+    return f"{site_id}/{site_id}_{name[4:19]}.bz2"
+
+
 def add_radar_samples(upstream: FakeUpstream, samples_directory: Path, clock: Clock) -> None:
     directory = samples_directory / "radar" / "level2"
     volumes = {get_archive_key(path): path for path in directory.iterdir()}
@@ -38,10 +44,16 @@ def add_radar_samples(upstream: FakeUpstream, samples_directory: Path, clock: Cl
         return time is not None and time <= clock()
 
     settings = get_radar_settings()
-    upstream.add_bucket(
-        settings.archive_url,
-        lambda: {key: path for key, path in volumes.items() if is_published(parse_volume_time(key))},
-    )
+
+    def get_published_volumes() -> dict[str, Path]:
+        return {key: path for key, path in volumes.items() if is_published(parse_volume_time(key))}
+
+    def get_directory_files() -> dict[str, Path]:
+        return {get_directory_path(key): path for key, path in get_published_volumes().items()}
+
+    upstream.add_bucket(settings.archive_url, get_published_volumes)
+    add_polling_directory(upstream, settings.nws_url, get_directory_files)
+    add_polling_directory(upstream, settings.iowa_url, get_directory_files)
     upstream.add_bucket(
         settings.chunks_url,
         lambda: {key: path for key, path in chunks.items() if is_published(parse_chunk_time(key))},

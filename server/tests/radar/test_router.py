@@ -8,6 +8,7 @@ from couplet.radar.product_codes import NAMES_AND_UNITS
 from dev.sources import create_simulated_sources
 
 REFLECTIVITY = {"site": "KTLX", "product": "REF"}
+STORM_RELATIVE = {"site": "KTLX", "product": "SRV", "motionFromDeg": 240, "motionSpeedMps": 15}
 
 
 @pytest.fixture
@@ -64,6 +65,11 @@ def test_unknown_scan_data_is_404(client):
         ("/scan", {**REFLECTIVITY, "tilt": "nan"}, "tilt"),
         ("/scan", {**REFLECTIVITY, "since": "yesterday"}, "since"),
         ("/scans", {**REFLECTIVITY, "count": 0}, "count"),
+        ("/scan", {**REFLECTIVITY, "provider": "other"}, "provider"),
+        ("/scan", {"site": "KTLX", "product": "SRV", "motionSpeedMps": 10}, "motionFromDeg"),
+        ("/scan", {**STORM_RELATIVE, "motionSpeedMps": 61}, "motionSpeedMps"),
+        ("/scan", {**STORM_RELATIVE, "motionFromDeg": "nan"}, "motionFromDeg"),
+        ("/scan", {"site": "deisn", "product": "VIL"}, "product"),
         ("/products", {"site": "ZZZZ"}, "site"),
         ("/scan/moments", {"site": "KTLX"}, "time"),
     ],
@@ -108,6 +114,38 @@ def test_products_list_the_tilts_of_a_whole_volume(client):
 def test_tdwr_has_no_dual_polarization_products(client):
     products = client.get("/products", params={"site": "TDAL"}).json()
     assert [product["code"] for product in products] == ["REF", "VEL", "SRV", "SW", "CREF"]
+
+
+def test_national_site_lists_only_its_own_products(client):
+    products = client.get("/products", params={"site": "deisn", "provider": "nws"}).json()
+    assert [product["code"] for product in products] == ["REF", "VEL", "SRV", "ZDR", "CC", "PHI"]
+
+
+def test_product_without_tilts_ignores_the_tilt(client):
+    assert client.get("/scan", params={"site": "KTLX", "product": "VIL", "tilt": 2.4}).json()["tilt"] == 0
+
+
+def test_data_saver_frame_is_smaller(client):
+    scans = [
+        client.get("/scan", params={**REFLECTIVITY, "dataSaver": value}).json() for value in (False, True)
+    ]
+    full_size, saver_size = (client.get(scan["dataPath"]).num_bytes_downloaded for scan in scans)
+    assert saver_size < full_size / 2
+
+
+@pytest.mark.parametrize(("from_deg", "is_same"), [(241, True), (250, False)])
+def test_storm_motions_share_a_frame_only_within_the_rounding(client, from_deg, is_same):
+    first, second = (
+        client.get("/scan", params={**STORM_RELATIVE, "motionFromDeg": value}).json()
+        for value in (240, from_deg)
+    )
+    assert (first["dataPath"] == second["dataPath"]) == is_same
+
+
+def test_moments_include_storm_relative_velocity_when_a_motion_is_given(client):
+    params = {**STORM_RELATIVE, "site": "TDAL"}
+    scan = client.get("/scan", params=params).json()
+    assert scan in client.get("/scan/moments", params={**params, "time": scan["scanTime"]}).json()
 
 
 def test_moments_of_an_unknown_time_are_404(client):

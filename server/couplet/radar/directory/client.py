@@ -11,6 +11,7 @@ from pydantic import BaseModel
 from couplet.cache.disk import DiskCache
 from couplet.clock import Clock
 from couplet.errors import CoupletError, DecodeError, NotFoundError, UpstreamUnavailableError
+from couplet.radar.level2.container import is_level2
 from couplet.upstream.http import MEBIBYTE, fetch_bytes
 
 LIST_INTERVAL = timedelta(seconds=60)
@@ -83,6 +84,9 @@ class DirectoryClient:
         is_long_enough = min_byte_count is not None and len(content or b"") >= min_byte_count
         if content is None or not (is_long_enough or self.is_complete(name)):
             content = self._fetch_file(f"{self.site_id}/{name}", MAX_VOLUME_BYTE_COUNT)
+            # A file is empty when it has just been created.
+            if content and not is_level2(content):
+                raise DecodeError(f"{name} is not a Level II file")
             self.cache.write(self._get_cache_key(name), content)
         return content
 

@@ -1,5 +1,6 @@
 """Follows the newest file of a polling directory while it grows."""
 
+import logging
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
@@ -9,7 +10,7 @@ from pydantic import BaseModel
 
 from couplet.cache.disk import DiskCache
 from couplet.clock import Clock
-from couplet.errors import DecodeError
+from couplet.errors import DecodeError, NotFoundError
 from couplet.radar.directory.client import DirectoryClient, Listing, VolumeFile
 from couplet.radar.noaa.chunk_listing import NO_TIME
 from couplet.radar.noaa.pieces import decode_sweep, locate_file_cuts
@@ -23,6 +24,8 @@ from couplet.radar.provider import (
 )
 from couplet.radar.schemas import ProductCode, RadarSite
 from couplet.radar.sweep import Sweep
+
+logger = logging.getLogger(__name__)
 
 # After a longer pause, polling restarts at the newest file.
 MAX_UNREAD_FILE_COUNT = 3
@@ -63,7 +66,13 @@ class DirectoryFeed:
             elif state.position.has_ended or (file.byte_count is not None and file == state.position.file):
                 continue
             state.position.file = file
-            cuts += self._read_new_cuts(state.position)
+            try:
+                cuts += self._read_new_cuts(state.position)
+            except (DecodeError, NotFoundError) as error:
+                # An invalid file fails the poll only until a newer one is listed.
+                if file == files[-1]:
+                    raise
+                logger.warning("Skipped %s: %s", file.name, error)
         return PollResult(cuts, state.model_dump_json(), restart_time)
 
     def list_volumes(self, start_time: datetime, end_time: datetime) -> Iterator[VolumeEntry]:

@@ -50,3 +50,23 @@ def test_sample_is_absent_before_its_key_time(request_at):
 def test_sample_is_served_through_the_noaa_provider(request_at, site, time, product, scan_time):
     scan = request_at(time, "/scan", site=site, product=product).json()
     assert datetime.fromisoformat(scan["scanTime"]) == datetime.fromisoformat(scan_time)
+
+
+@pytest.mark.parametrize(
+    ("site", "time", "product", "provider_id"),
+    [
+        ("KLOT", "2026-07-17T19:35:00Z", "REF", "noaa-level3"),
+        ("PGUA", "2023-05-23T21:48:00Z", "VEL", "noaa-level3"),
+        ("KTLX", MOORE_TIME, "KDP", "noaa-level3"),
+        ("deisn", "2026-09-16T11:56:00Z", "REF", "dwd"),
+        ("fikor", "2026-09-15T00:07:00Z", "REF", "fmi"),
+        ("dksin", "2026-09-14T09:48:00Z", "REF", "dmi"),
+    ],
+)
+def test_sample_is_served_by_the_feed_that_has_it(request_at, site, time, product, provider_id):
+    assert request_at(time, "/scan", site=site, product=product).json()["providerId"] == provider_id
+
+
+def test_sample_is_served_from_the_polling_directory(request_at):
+    scan = request_at("2022-03-05T23:31:00Z", "/scan", site="KDMX", product="CC", provider="nws").json()
+    assert (scan["providerId"], scan["scanTime"]) == ("nws", "2022-03-05T23:26:34.517000Z")

@@ -7,6 +7,7 @@ from couplet.radar.settings import get_radar_settings
 from couplet.radar.tasks import POLL_SITES_TASK
 from dev.level2_builder import CutSpec, VolumeSpec, build_chunks, build_volume, create_split_cut
 from dev.radar.buckets import NoaaBuckets, create_archive_key, create_chunk_objects
+from dev.radar.directories import add_polling_directory
 
 # Cuts start 20 s apart. The second split cut is a SAILS repeat.
 CUTS = (
@@ -24,6 +25,7 @@ class Radar(NoaaBuckets):
         super().__init__(upstream)
         self.upstream, self.clock, self.context, self.client = upstream, clock, context, client
         self.origin = clock()
+        self.directories = {}
 
     def get_time(self, offset_s):
         return self.origin + timedelta(seconds=offset_s)
@@ -43,6 +45,18 @@ class Radar(NoaaBuckets):
         self.chunks.update(objects)
         return [key for key, _ in objects]
 
+    def add_directory_file(self, provider_id, offset_s, chunk_count=None):
+        """Publish a volume, or its first `chunk_count` records, and return its path."""
+        files = self.directories.setdefault(provider_id, {})
+        add_polling_directory(self.upstream, getattr(get_radar_settings(), f"{provider_id}_url"), files.copy)
+        time = self.get_time(offset_s)
+        path = f"KTLX/KTLX_{time:%Y%m%d_%H%M%S}.bz2"
+        files[path] = b"".join(build_chunks(VolumeSpec(CUTS, start_time=time))[:chunk_count])
+        return path
+
+    def list_requested_urls(self, prefix):
+        return [str(request.url) for request in self.upstream.requests if str(request.url).startswith(prefix)]
+
     def fail_bucket(self, name):
         url = getattr(get_radar_settings(), f"{name}_url")
         self.upstream.add_handler(f"{url}/", lambda _: httpx.Response(503))
@@ -51,9 +65,11 @@ class Radar(NoaaBuckets):
         self.clock.advance(seconds=elapsed_s)
         self.context.task_queue.signature(POLL_SITES_TASK).delay()
 
-    def request(self, path="/scan", since_s=None, **params):
+    def request(self, path="/scan", since_s=None, headers=None, **params):
         since = {} if since_s is None else {"since": self.get_time(since_s).isoformat()}
-        return self.client.get(path, params={"site": "KTLX", "product": "REF", **since, **params})
+        return self.client.get(
+            path, params={"site": "KTLX", "product": "REF", **since, **params}, headers=headers
+        )
 
     def get_offset(self, scan):
         return (datetime.fromisoformat(scan["scanTime"]) - self.origin).total_seconds()
