@@ -8,7 +8,6 @@ class Level3Settings(BaseSettings):
     model_config = SettingsConfigDict(env_prefix="LEVEL3_")
 
     bucket_url: str = "https://unidata-nexrad-level3.s3.amazonaws.com"
-    tgftp_url: str = "https://tgftp.nws.noaa.gov/SL.us008001/DF.of/DC.radar"
     poll_interval_s: PositiveFloat = 30
 
 
