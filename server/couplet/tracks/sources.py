@@ -3,12 +3,16 @@ from dataclasses import dataclass
 import httpx
 
 from couplet.clock import Clock
+from couplet.radar.level3.settings import get_level3_settings
+from couplet.tracks.noaa import NoaaTrackProvider
+from couplet.tracks.provider import TrackProvider
+from couplet.upstream.s3 import S3Bucket
 
 
 @dataclass(frozen=True)
 class TrackSources:
-    pass
+    provider: TrackProvider
 
 
 def create_track_sources(http: httpx.Client, clock: Clock) -> TrackSources:
-    return TrackSources()
+    return TrackSources(NoaaTrackProvider(S3Bucket(http, get_level3_settings().bucket_url)))

@@ -1,0 +1,63 @@
+from concurrent.futures import ThreadPoolExecutor
+from datetime import datetime, timedelta
+
+from pydantic import TypeAdapter
+
+from couplet.context import Context
+from couplet.errors import DecodeError
+from couplet.layers.errors import OutOfCoverageError
+from couplet.radar.schemas import RadarSite
+from couplet.tracks.cache import load_shared
+from couplet.tracks.provider import VolumeListing
+from couplet.tracks.schemas import TrackPage, TrackVolume
+
+TRACKED_NETWORKS = ("WSR-88D", "TDWR")
+# The longest loop has 50 frames, which are 10 minutes apart in clear air.
+MAX_HISTORY = timedelta(hours=9)
+DEFAULT_HISTORY = timedelta(hours=1)
+LISTING_TTL = timedelta(seconds=20)
+# Bounds the downloads of one request, which must end within the app's timeout.
+PAGE_SIZE = 12
+DOWNLOAD_THREAD_COUNT = 6
+LISTINGS = TypeAdapter(list[VolumeListing])
+
+
+def get_listings(context: Context, site: RadarSite) -> list[VolumeListing]:
+    def load() -> bytes:
+        now = context.get_time()
+        return LISTINGS.dump_json(context.sources.tracks.provider.list_volumes(site, now - MAX_HISTORY, now))
+
+    return LISTINGS.validate_json(load_shared(context, f"{site.id}:listing", LISTING_TTL, load))
+
+
+def get_volume(context: Context, site: RadarSite, listing: VolumeListing) -> TrackVolume | DecodeError:
+    def load() -> bytes:
+        return context.sources.tracks.provider.fetch_volume(site, listing).model_dump_json().encode()
+
+    name = f"{site.id}:{listing.time.isoformat()}:{len(listing.keys)}"
+    try:
+        return TrackVolume.model_validate_json(load_shared(context, name, MAX_HISTORY, load))
+    except DecodeError as error:
+        return error
+
+
+def get_track_page(context: Context, site: RadarSite, since: datetime | None) -> TrackPage:
+    """Return the oldest volumes after `since` and the newest one. An unreadable volume is left out."""
+    if site.network not in TRACKED_NETWORKS:
+        raise OutOfCoverageError(f"site {site.id} of the network {site.network} publishes no storm tracks")
+    since = since or context.get_time() - DEFAULT_HISTORY
+    pending = [listing for listing in get_listings(context, site) if listing.time > since]
+    has_more = len(pending) > PAGE_SIZE + 1
+    page = pending[:PAGE_SIZE] if has_more else pending
+    selected = [*page, pending[-1]] if has_more else page
+    with ThreadPoolExecutor(DOWNLOAD_THREAD_COUNT) as pool:
+        results = list(pool.map(lambda listing: get_volume(context, site, listing), selected))
+    volumes = [result for result in results if isinstance(result, TrackVolume)]
+    if not volumes and results and isinstance(results[-1], DecodeError):
+        raise results[-1]
+    return TrackPage(
+        provider=context.sources.tracks.provider.name,
+        volumes=volumes,
+        next_since=max((listing.time for listing in page if listing.is_final), default=since),
+        has_more=has_more,
+    )

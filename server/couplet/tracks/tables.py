@@ -1,0 +1,50 @@
+"""Patterns and units of the text tables in the attribute products."""
+
+import re
+from typing import Any
+
+from couplet.tracks.schemas import Bound, CellMotion, StormTrack
+
+MPS_PER_KNOT = 0.514444
+MM_PER_INCH = 25.4
+BOUNDS: dict[str, Bound] = {"<": "<", ">": ">"}
+
+CELL_ID = r"(?P<cell_id>[A-Z]\d)"
+# A circulation or TVS outside every cell has the id "??".
+OPTIONAL_CELL_ID = r"(?:(?P<cell_id>[A-Z]\d)|\?\?)"
+POSITION = r"(?P<azimuth>\d+)/ *(?P<range>\d+)"
+MOTION = r"(?:(?P<from_deg>\d+)/ *(?P<knots>\d+)|NEW)"
+HAIL = r"(?:(?P<posh>\d+)[/ ] *(?P<poh>\d+)[/ ] *(?P<hail_bound>[<>]?) *(?P<inches>\d+\.\d+)|UNKNOWN)"
+
+NST_ROW = re.compile(rf"^ *{CELL_ID} +{POSITION} +{MOTION}", re.MULTILINE)
+NST_FORECAST_INTERVAL = re.compile(r"(\d+) +\(MIN\) FORECAST INTERVAL")
+NHI_ROW = re.compile(rf"^ *{CELL_ID} +{HAIL}", re.MULTILINE)
+NTV_ROW = re.compile(rf"^ *E?TVS +{OPTIONAL_CELL_ID} +{POSITION}", re.MULTILINE)
+# "L" marks a low-core circulation and "S" a shallow one.
+NMD_ROW = re.compile(
+    rf"^ *(?P<id>\d+) +{POSITION} +(?P<rank>\d+)[LS]? +{OPTIONAL_CELL_ID} .* (?P<tvs>[YN]) ", re.MULTILINE
+)
+NCR_ROW = re.compile(
+    rf"^ *{CELL_ID} +{POSITION} +(?P<tvs>NONE|E?TVS) +(?:(?P<rank>\d+)[LS]?|NONE) +{HAIL} +(?P<vil>\d+)"
+    rf" +(?P<dbz>\d+) +[\d.]+ *(?P<top_bound>[<>]?) *(?P<top_kft>\d+\.\d) +{MOTION}",
+    re.MULTILINE,
+)
+
+# A packet of a symbology or graphic block, as MetPy decodes it.
+Packet = dict[str, Any]
+
+
+def parse_motion(row: re.Match[str]) -> CellMotion | None:
+    """The tables give the direction that the cell comes from. A new cell has no motion."""
+    if row["from_deg"] is None:
+        return None
+    speed_mps = round(int(row["knots"]) * MPS_PER_KNOT, 1)
+    return CellMotion(heading_deg=(int(row["from_deg"]) + 180) % 360, speed_mps=speed_mps)
+
+
+def add_hail(track: StormTrack, row: re.Match[str]) -> None:
+    """The hail algorithm reports UNKNOWN beyond 230 km."""
+    if row["poh"] is not None:
+        track.hail_prob, track.severe_hail_prob = int(row["poh"]), int(row["posh"])
+        track.hail_size_mm = round(float(row["inches"]) * MM_PER_INCH, 2)
+        track.hail_size_bound = BOUNDS.get(row["hail_bound"])
