@@ -15,6 +15,7 @@ import {
   UNITED_STATES_CAMERA,
 } from '@/state/map';
 import { watchState } from '@/state/subscriptions';
+import { placeDistancePoint, selectDistancePoints } from '@/state/tracks/distance';
 
 import { HOME_LAYERS } from './homeLayers';
 import { type MapHandle, MapView } from './MapView';
@@ -51,6 +52,8 @@ export const HomeMap = memo(function HomeMap({ insets }: { insets: Insets }) {
         store.dispatch(setIsLongPressActive(phase !== 'end'));
         if (phase !== 'end') store.dispatch(setInspectedPosition(position));
       }}
+      selectDragHandles={selectDistancePoints}
+      onDrag={(index, position) => store.dispatch(placeDistancePoint(index, position))}
     />
   );
 });

@@ -5,8 +5,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { type CameraTarget, getTargetCamera, type Insets } from '@/core/geo/camera';
 import type { LatLon } from '@/core/geo/greatCircle';
 import { type Camera, getWorldSize, type Size, unprojectPoint, type Viewport } from '@/core/geo/mercator';
+import type { RootState } from '@/state/store';
 
 import { createMapGesture, type LongPressPhase } from './createMapGesture';
+import { useDragHandles } from './dragHandles';
 import type { MapLayerFactory } from './mapLayer';
 import { SceneCanvas } from './SceneCanvas';
 import { MOVE_DURATION_MS, moveCamera, readCamera, useCamera } from './useCamera';
@@ -31,6 +33,9 @@ interface MapViewProps {
   /** Returns true to keep the tap from the layers. */
   interceptTap?: (position: LatLon) => boolean;
   onLongPress?: (position: LatLon, phase: LongPressPhase) => void;
+  /** Positions that a drag moves in place of the map. The function must keep its identity. */
+  selectDragHandles?: (state: RootState) => readonly LatLon[];
+  onDrag?: (handleIndex: number, position: LatLon) => void;
 }
 
 export function MapView({
@@ -42,10 +47,13 @@ export function MapView({
   onSettle,
   interceptTap,
   onLongPress,
+  selectDragHandles,
+  onDrag,
 }: MapViewProps) {
   const camera = useCamera(initialCamera);
   const [size, setSize] = useState<Size | null>(null);
   const { frame, tapScene } = useMapScene(layers, camera, size, onSettle);
+  const dragHandles = useDragHandles(selectDragHandles);
 
   useImperativeHandle<MapHandle | null, MapHandle | null>(
     ref,
@@ -66,11 +74,12 @@ export function MapView({
 
   const currentSize = size ?? { width: 0, height: 0 };
   const getViewport = () => ({ ...readCamera(camera), ...currentSize });
-  const gesture = createMapGesture(camera, currentSize, {
+  const gesture = createMapGesture(camera, currentSize, dragHandles, {
     onTap(point) {
       if (!interceptTap?.(unprojectPoint(getViewport(), point))) tapScene(point, getViewport());
     },
     onLongPress: (point, phase) => onLongPress?.(unprojectPoint(getViewport(), point), phase),
+    onDrag: (handleIndex, point) => onDrag?.(handleIndex, unprojectPoint(getViewport(), point)),
   });
 
   return (

@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { zoomAroundPoint } from '@/core/geo/camera';
 import { getWorldSize, type Point, type Size } from '@/core/geo/mercator';
 
+import { type DragHandles, findGrab } from './dragHandles';
 import { MOVE_DURATION_MS, moveCamera, readCamera, type SharedCamera } from './useCamera';
 
 const FLING_DURATION_MS = 700;
@@ -19,12 +20,14 @@ export type LongPressPhase = 'start' | 'move' | 'end';
 export interface MapGestureHandlers {
   onTap: (point: Point) => void;
   onLongPress: (point: Point, phase: LongPressPhase) => void;
+  onDrag: (handleIndex: number, point: Point) => void;
 }
 
 export function createMapGesture(
   camera: SharedCamera,
   size: Size,
-  { onTap, onLongPress }: MapGestureHandlers,
+  handles: DragHandles,
+  { onTap, onLongPress, onDrag }: MapGestureHandlers,
 ) {
   const panBy = (offsetX: number, offsetY: number, durationMs: number) => {
     'worklet';
@@ -37,14 +40,31 @@ export function createMapGesture(
     const viewport = { ...readCamera(camera), ...size };
     moveCamera(camera, zoomAroundPoint(viewport, focus, viewport.zoom + zoomChange), durationMs);
   };
+  /** Returns false when the touch did not begin on a handle. */
+  const dragHandle = ({ x, y }: Point) => {
+    'worklet';
+    const grab = handles.grab.get();
+    if (grab) scheduleOnRN(onDrag, grab.index, { x: x + grab.offsetX, y: y + grab.offsetY });
+    return grab !== null;
+  };
+  const reportLongPress = ({ x, y }: Point, phase: LongPressPhase) => {
+    'worklet';
+    if (!dragHandle({ x, y })) scheduleOnRN(onLongPress, { x, y }, phase);
+  };
 
   const pan = Gesture.Pan()
     .withTestId('map-pan')
     .averageTouches(true)
-    .onBegin(() => panBy(0, 0, 0))
-    .onChange((event) => panBy(event.changeX, event.changeY, 0))
+    .onBegin((event) => {
+      panBy(0, 0, 0);
+      handles.grab.set(findGrab(handles.points.get(), { ...readCamera(camera), ...size }, event));
+    })
+    .onChange((event) => {
+      if (event.numberOfPointers > 1) handles.grab.set(null);
+      if (!dragHandle(event)) panBy(event.changeX, event.changeY, 0);
+    })
     .onEnd(({ velocityX, velocityY }) => {
-      if (Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED_PT_S) return;
+      if (handles.grab.get() || Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED_PT_S) return;
       panBy(velocityX * FLING_DISTANCE_S, velocityY * FLING_DISTANCE_S, FLING_DURATION_MS);
     });
   const pinch = Gesture.Pinch()
@@ -54,9 +74,9 @@ export function createMapGesture(
     .withTestId('map-long-press')
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
-    .onStart(({ x, y }) => scheduleOnRN(onLongPress, { x, y }, 'start'))
-    .onUpdate(({ x, y }) => scheduleOnRN(onLongPress, { x, y }, 'move'))
-    .onEnd(({ x, y }) => scheduleOnRN(onLongPress, { x, y }, 'end'));
+    .onStart((event) => reportLongPress(event, 'start'))
+    .onUpdate((event) => reportLongPress(event, 'move'))
+    .onEnd((event) => reportLongPress(event, 'end'));
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)

@@ -1,12 +1,10 @@
 import type { MapLayerFactory } from '../map/mapLayer';
+import { createDistanceLayer } from './distance/distanceLayer';
+import { createTrackLayer } from './trackLayer';
 
-export const trackLayers: MapLayerFactory[] = [];
-export const distanceLayers: MapLayerFactory[] = [];
+export { DistancePanel } from './distance/DistancePanel';
+export { DistanceToolRow } from './distance/DistanceToolRow';
+export { TrackLayerRow, TrackStatusChip } from './TrackStatus';
 
-export function TrackLayerRow() {
-  return null;
-}
-
-export function DistanceToolRow() {
-  return null;
-}
+export const trackLayers: MapLayerFactory[] = [createTrackLayer];
+export const distanceLayers: MapLayerFactory[] = [createDistanceLayer];

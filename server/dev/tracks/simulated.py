@@ -13,8 +13,8 @@ from couplet.tracks.schemas import CellMotion, Circulation, Location, StormTrack
 from couplet.tracks.sources import TrackSources
 from dev.features.storm_geometry import project_core_offsets
 from dev.radar.echoes import MESOCYCLONE_RADIUS_KM
-from dev.radar.simulated import VOLUME_DURATION, get_volume_start
-from dev.storms import Storm, get_storms
+from dev.radar.simulated import VOLUME_DURATION
+from dev.storms import EPOCH, Storm, get_storms
 
 MIN_CELL_INTENSITY = 0.2
 MIN_TVS_INTENSITY = 0.9
@@ -62,7 +62,7 @@ class SimulatedTrackProvider:
 
     def list_volumes(self, site: RadarSite, start_time: datetime, end_time: datetime) -> list[VolumeListing]:
         # The products of a volume appear when it ends.
-        newest_time = get_volume_start(site, end_time) - VOLUME_DURATION
+        newest_time = end_time - (end_time - EPOCH) % VOLUME_DURATION - VOLUME_DURATION
         count = -((start_time - newest_time) // VOLUME_DURATION)
         times = [newest_time - index * VOLUME_DURATION for index in reversed(range(count))]
         return [VolumeListing(time, (), is_final=True) for time in times]

@@ -1,7 +1,10 @@
 from datetime import timedelta
 
 import pytest
-from track_files import (
+
+from couplet.errors import DecodeError
+from couplet.tracks.decoder import group_by_volume, merge_products, open_attribute_product
+from tests.tracks.track_files import (
     NMD,
     NST,
     VOLUME_TIME,
@@ -11,9 +14,6 @@ from track_files import (
     build_tracking,
     pack_cell,
 )
-
-from couplet.errors import DecodeError
-from couplet.tracks.decoder import group_by_volume, merge_products, open_attribute_product
 
 
 def decode_tracks(*contents):

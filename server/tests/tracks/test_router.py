@@ -2,9 +2,17 @@ from datetime import timedelta
 
 import httpx
 import pytest
-from track_files import NST, VOLUME_TIME, build_composite, build_mesocyclones, build_product, build_tracking
 
 from couplet.radar.level3.settings import get_level3_settings
+from couplet.radar.sites import get_bundled_sites
+from tests.tracks.track_files import (
+    NST,
+    VOLUME_TIME,
+    build_composite,
+    build_mesocyclones,
+    build_product,
+    build_tracking,
+)
 
 BUCKET_URL = get_level3_settings().bucket_url
 NEXT_TIME = VOLUME_TIME + timedelta(minutes=5)
@@ -35,7 +43,12 @@ def publish_volume(publish):
 def test_the_products_of_a_volume_are_merged(client, publish):
     publish_volume(publish)
     [track] = get_tracks(client).json()["volumes"][0]["tracks"]
-    assert (track["cellId"], track["hailProb"], track["tvs"], len(track["circulations"])) == ("A1", 100, True, 1)
+    assert (track["cellId"], track["hailProb"], track["tvs"], len(track["circulations"])) == (
+        "A1",
+        100,
+        True,
+        1,
+    )
 
 
 def test_a_second_user_causes_no_upstream_request(client, publish, upstream):
@@ -105,3 +118,9 @@ def test_an_upstream_failure_is_shared_between_users(client, upstream):
 @pytest.mark.parametrize("params", [{"site": "XXXX"}, {"since": "yesterday"}])
 def test_an_invalid_parameter_is_refused(client, params):
     assert get_tracks(client, **params).status_code == 422
+
+
+def test_a_site_outside_the_nexrad_networks_has_no_tracks(client):
+    site = next(site for site in get_bundled_sites() if site.network == "DWD")
+    response = get_tracks(client, site=site.id)
+    assert (response.status_code, response.json()["code"]) == (404, "out_of_coverage")

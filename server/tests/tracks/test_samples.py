@@ -25,7 +25,9 @@ def decode_samples(samples_directory):
 def decode_product(samples_directory, decode_samples):
     def decode(code):
         entries = json.loads((samples_directory / "radar" / "level3" / "expected.json").read_text())
-        samples = [(entry, decode_samples(name)) for name, entry in entries.items() if entry.get("code") == code]
+        samples = [
+            (entry, decode_samples(name)) for name, entry in entries.items() if entry.get("code") == code
+        ]
         assert samples
         return samples
 
@@ -36,7 +38,9 @@ def measure_offsets(expected, locations):
     """Return kilometres east and north of the radar, rounded to the products' resolution."""
     offsets = []
     for location in locations:
-        azimuth_deg, _, range_m = EARTH.inv(expected["lon"], expected["lat"], location["lon"], location["lat"])
+        azimuth_deg, _, range_m = EARTH.inv(
+            expected["lon"], expected["lat"], location["lon"], location["lat"]
+        )
         azimuth = math.radians(azimuth_deg)
         offsets.append([round(range_m * part / 250) / 4 for part in (math.sin(azimuth), math.cos(azimuth))])
     return offsets
@@ -101,7 +105,8 @@ def test_circulations_match(decode_product):
         symbols = {symbol["id"]: symbol for symbol in expected["symbols"]}
         rows = [re.match(r"(\d+) \d+/ ?\d+ (\d+)\w? (\w\d)", row).groups() for row in expected["table_rows"]]
         assert sorted(circulations) == sorted(
-            (cell_id, int(rank), symbols[key]["xy"], symbols[key]["radius"] * 1000) for key, rank, cell_id in rows
+            (cell_id, int(rank), symbols[key]["xy"], symbols[key]["radius"] * 1000)
+            for key, rank, cell_id in rows
         )
 
 

@@ -31,7 +31,9 @@ def pack_text(text, offset=(0, 0)):
 
 
 def pack_circulation(circulation_id, offset):
-    return pack_packet(20, pack_offset(*offset) + struct.pack(">HH", 9, 8)) + pack_text(circulation_id, offset)
+    return pack_packet(20, pack_offset(*offset) + struct.pack(">HH", 9, 8)) + pack_text(
+        circulation_id, offset
+    )
 
 
 def pack_block(block_id, body):

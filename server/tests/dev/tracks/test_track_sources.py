@@ -13,7 +13,9 @@ def test_a_simulated_mesocyclone_is_at_its_storm(context, clock):
     site, provider = load_site(context.database, "KTLX"), SimulatedTrackProvider()
     [*_, listing] = provider.list_volumes(site, datetime(2026, 5, 20, 20, tzinfo=UTC), clock())
     storm = max(get_site_storms(site, listing.time), key=lambda storm: storm.get_intensity(listing.time))
-    [track] = [track for track in provider.fetch_volume(site, listing).tracks if track.id.startswith(storm.id)]
+    [track] = [
+        track for track in provider.fetch_volume(site, listing).tracks if track.id.startswith(storm.id)
+    ]
     [circulation] = track.circulations
     assert (circulation.lon, circulation.lat) == pytest.approx(storm.get_position(listing.time), abs=1e-4)
 

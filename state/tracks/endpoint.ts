@@ -1,0 +1,69 @@
+import { type Cell, compareThreat, createCell, MAX_TRACK_AGE_MS } from '@/core/tracks/cells';
+import type { ApiClient } from '@/services/api/client';
+import { type ApiFailure, toApiFailure } from '@/services/api/failure';
+import type { Schemas } from '@/services/api/types';
+import type { Services } from '@/services/types';
+
+import { api } from '../api';
+import { selectNow } from '../device';
+import { selectFrameTimes } from '../radar/frameTime';
+import type { RootState } from '../store';
+
+export type StormCell = Cell<Schemas['StormTrack']>;
+
+export interface TrackVolume {
+  timeMs: number;
+  /** Most dangerous first. */
+  cells: StormCell[];
+}
+
+export interface TrackHistory {
+  provider: string;
+  /** Oldest first. */
+  volumes: TrackVolume[];
+  /** The time from which volumes have been requested. */
+  startMs: number;
+  nextSince: string;
+  hasMore: boolean;
+}
+
+/** The earliest volume time that a frame of the loop can show. */
+export const selectHistoryStart = (state: RootState): number =>
+  (selectFrameTimes(state)[0] ?? selectNow(state)) - MAX_TRACK_AGE_MS;
+
+async function fetchHistory(client: ApiClient, site: string, startMs: number, previous?: TrackHistory) {
+  const since =
+    previous && previous.startMs <= startMs ? previous.nextSince : new Date(startMs).toISOString();
+  const { data: page } = await client.get<Schemas['TrackPage']>({ url: '/tracks', params: { site, since } });
+  const added = page.volumes.map(({ time, tracks }) => ({
+    timeMs: Date.parse(time),
+    cells: tracks.flatMap(createCell).sort(compareThreat),
+  }));
+  const volumesByTime = new Map(
+    [...(previous?.volumes ?? []), ...added].map((volume) => [volume.timeMs, volume]),
+  );
+  const volumes = [...volumesByTime.values()]
+    .filter(({ timeMs }) => timeMs >= startMs)
+    .sort((first, second) => first.timeMs - second.timeMs);
+  return { provider: page.provider, volumes, startMs, nextSince: page.nextSince, hasMore: page.hasMore };
+}
+
+/** One cache entry for each site. A request adds the volumes that the entry lacks; a failure keeps it. */
+export const trackEndpoint = api.injectEndpoints({
+  endpoints: (build) => ({
+    getTracks: build.query<TrackHistory, string>({
+      structuralSharing: false,
+      async queryFn(siteId, { getState, extra }): Promise<{ data: TrackHistory } | { error: ApiFailure }> {
+        const state = getState() as RootState;
+        const previous = trackEndpoint.select(siteId)(state).data;
+        try {
+          return {
+            data: await fetchHistory((extra as Services).api, siteId, selectHistoryStart(state), previous),
+          };
+        } catch (error) {
+          return { error: toApiFailure(error) };
+        }
+      },
+    }),
+  }),
+}).endpoints.getTracks;

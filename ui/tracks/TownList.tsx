@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatTime } from '@/core/time';
+import { type MovingStorm, PATH_HALF_WIDTH_M } from '@/core/tracks/arrival';
+import { describeCountdown } from '@/core/tracks/text';
+import type { TownArrival } from '@/core/tracks/towns';
+import { formatValueWithUnit, QUANTITIES } from '@/core/units';
+import { selectNow } from '@/state/device';
+import { useAppSelector } from '@/state/hooks';
+import { selectTimeDisplay, selectUnits } from '@/state/settings';
+
+import { ListRow } from '../primitives/ListRow';
+import { Section } from '../primitives/Section';
+import { Text } from '../primitives/Text';
+import { useTownsInPath } from './useTownsInPath';
+
+const OVERHEAD_DISTANCE_M = 1500;
+
+function TownRow({ town }: { town: TownArrival }) {
+  const distance = formatValueWithUnit(town.distanceM, QUANTITIES.distance[useAppSelector(selectUnits)]);
+  const countdown = useAppSelector((state) => describeCountdown(town.timeMs, selectNow(state)));
+  const time = formatTime(town.timeMs, useAppSelector(selectTimeDisplay), 'clock');
+  return (
+    <ListRow
+      title={town.name}
+      subtitle={town.distanceM <= OVERHEAD_DISTANCE_M ? 'On the track' : `${distance} from the track`}
+      accessory={
+        <View testID="town-arrival" style={styles.arrival}>
+          <Text variant="bodyStrong">{time}</Text>
+          <Text variant="caption" color="textSecondary">
+            {countdown}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+export function TownList({ storm }: { storm: MovingStorm }) {
+  const towns = useTownsInPath(storm);
+  const unit = { ...QUANTITIES.distance[useAppSelector(selectUnits)], decimalCount: 0 };
+  const halfWidth = formatValueWithUnit(PATH_HALF_WIDTH_M, unit);
+  if (!towns) return null;
+  return (
+    <Section
+      title="In its path"
+      footer={`Estimates for the center of the cell, for the largest towns within ${halfWidth} of its track. Wind, hail and tornadoes can arrive earlier and farther from the track.`}
+    >
+      {towns.length === 0 && <ListRow title="No towns on the map in the next hour" />}
+      {towns.map((town) => (
+        <TownRow key={town.name} town={town} />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ arrival: { alignItems: 'flex-end' } });

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+
+import type { StormCell } from '@/state/tracks/endpoint';
+import { selectVisibleCells } from '@/state/tracks/selectors';
+
+import type { MapLayer, MapLayerContext } from '../map/mapLayer';
+import { DETAIL_ZOOM, findCellAt, getCellMarks } from './cellMarks';
+import { TrackPainter } from './TrackPainter';
+
+export function createTrackLayer({ typefaces }: MapLayerContext): MapLayer<StormCell[]> {
+  const painter = new TrackPainter(typefaces);
+  return {
+    selectInput: selectVisibleCells,
+    draw(canvas, viewport, cells) {
+      // The most dangerous cell is drawn last, and no line crosses a symbol.
+      const marks = getCellMarks(viewport, cells).reverse();
+      for (const mark of marks) painter.drawTrack(canvas, mark);
+      if (viewport.zoom >= DETAIL_ZOOM) for (const mark of marks) painter.drawCellId(canvas, mark);
+      for (const mark of marks) painter.drawSymbols(canvas, mark);
+    },
+    handleTap(point, viewport, cells) {
+      const cell = findCellAt(point, viewport, cells);
+      if (cell) router.push({ pathname: '/tracks/cell', params: { id: cell.id } });
+      return cell !== undefined;
+    },
+    dispose: () => painter.dispose(),
+  };
+}
