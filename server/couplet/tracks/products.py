@@ -115,7 +115,9 @@ def read_mesocyclones(product: AttributeProduct, cells: CellTable) -> None:
     circles = {get_offset(symbol): symbol for symbol in product.symbols if "radius" in symbol}
     offsets = {symbol["text"].strip(): get_offset(symbol) for symbol in product.symbols if "text" in symbol}
     for row in tables.NMD_ROW.finditer(product.table_text):
-        offset, rank = offsets[row["id"]], int(row["rank"])
+        table_offset, rank = convert_polar_offset(row["azimuth"], row["range"]), int(row["rank"])
+        # A weak circulation has no id symbol.
+        offset = offsets.get(row["id"]) or find_symbol_offset(list(circles.values()), table_offset)
         track = cells.ensure_track(row["cell_id"] or row["id"], offset)
         track.tvs |= row["tvs"] == "Y"
         add_circulation_rank(track, rank)

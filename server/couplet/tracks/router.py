@@ -18,4 +18,4 @@ def list_tracks(
     since: UtcTime | None = None,
 ) -> TrackPage:
     """The storm cells of each volume after `since`: by default of the last hour, at most of 9 hours."""
-    return get_track_page(context, load_site(context.database, site.upper()), since)
+    return get_track_page(context, load_site(context.database, site), since)

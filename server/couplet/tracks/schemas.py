@@ -49,7 +49,7 @@ class StormTrack(ApiModel):
     tvs_positions: list[Location] = Field([], description="Empty when the products give no position.")
     meso: bool = False
     meso_rank: int | None = Field(None, description="Strength rank of the strongest circulation.")
-    circulations: list[Circulation] = []
+    circulations: list[Circulation] = Field([], description="Includes those too weak to be a mesocyclone.")
     max_dbz: int | None = None
     vil_kg_m2: int | None = None
     top_m: int | None = Field(None, description="Height of the cell's top above the radar.")

@@ -1,0 +1,30 @@
+import type { MapLabel } from '@/core/basemap/tile';
+import { getDestination } from '@/core/geo/greatCircle';
+import { toMercator } from '@/core/geo/mercator';
+import { findTownsInPath } from '@/core/tracks/towns';
+
+const STORM = { lat: 35, lon: -98, headingDeg: 90, speedMps: 10, timeMs: 0 };
+
+function createTown(name: string, bearingDeg: number, distanceKm: number, population = 1000): MapLabel {
+  return {
+    kind: 'town',
+    name,
+    population,
+    ...toMercator(getDestination(STORM, bearingDeg, distanceKm * 1000)),
+  };
+}
+
+const findNames = (labels: MapLabel[]) => findTownsInPath(STORM, labels).map(({ name }) => name);
+
+test('towns are in the order of arrival', () => {
+  expect(findNames([createTown('Far', 90, 30, 9000), createTown('Near', 100, 10)])).toEqual(['Near', 'Far']);
+});
+
+test('towns behind the storm, beside its path or more than an hour ahead are left out', () => {
+  const labels = [createTown('Behind', 270, 10), createTown('Beside', 45, 20), createTown('Late', 90, 40)];
+  expect(findNames(labels)).toEqual([]);
+});
+
+test('a town that two tiles hold is listed once', () => {
+  expect(findNames([createTown('Moore', 90, 10), createTown('Moore', 90, 10.01)])).toEqual(['Moore']);
+});
