@@ -1,13 +1,14 @@
 """Turns feed messages into the alerts that the API serves. Performs no I/O."""
 
 import hashlib
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 
 import shapely
 from pydantic import BaseModel
 
+from couplet.alerts.decoding import join_distinct
 from couplet.alerts.geometry import convert_to_area, convert_to_coordinates, merge_areas
 from couplet.alerts.messages import AlertMessage, get_effective_messages, group_by_event
 from couplet.alerts.schemas import Alert, MultiPolygonCoordinates, PreviousVersion
@@ -39,7 +40,7 @@ def get_area_key(zone_ids: list[str]) -> str:
 
 def get_area(messages: list[AlertMessage], supplements: Supplements) -> ZoneArea:
     polygons = [message.polygon for message in messages if message.polygon]
-    is_complete = bool(polygons)
+    is_complete = bool(polygons) and all(message.is_polygon_complete for message in messages)
     if zone_ids := get_required_zone_ids(messages):
         zone_area = supplements.areas_by_key.get(get_area_key(zone_ids))
         is_complete = zone_area is not None and zone_area.is_complete
@@ -48,10 +49,6 @@ def get_area(messages: list[AlertMessage], supplements: Supplements) -> ZoneArea
         return ZoneArea(polygon=polygons[0], is_complete=is_complete)
     merged = convert_to_coordinates(merge_areas(map(convert_to_area, polygons)))
     return ZoneArea(polygon=merged, is_complete=is_complete)
-
-
-def join_distinct(separator: str, texts: Iterable[str]) -> str:
-    return separator.join(dict.fromkeys(text for text in texts if text))
 
 
 def create_alert(messages: list[AlertMessage], supplements: Supplements) -> Alert:
@@ -64,7 +61,7 @@ def create_alert(messages: list[AlertMessage], supplements: Supplements) -> Aler
         id=newest.event_id,
         kind=newest.kind,
         event=newest.event,
-        title=get_title(newest.event, threat_level, newest.watch_number),
+        title=get_title(newest.event, threat_level, newest.watch_number, newest.hazards.risk_color),
         phenomenon=newest.phenomenon,
         threat_level=threat_level,
         rank=get_rank(newest.kind, newest.phenomenon, threat_level),

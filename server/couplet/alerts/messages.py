@@ -27,6 +27,7 @@ class AlertMessage(BaseModel):
     issued: datetime
     expires: datetime
     polygon: MultiPolygonCoordinates
+    is_polygon_complete: bool = True
     zone_ids: list[str] = []
     text: str
     hazards: Hazards = Hazards()

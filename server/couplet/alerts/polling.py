@@ -1,6 +1,8 @@
 import logging
+from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import suppress
 from datetime import timedelta
+from functools import partial
 
 from redis.exceptions import LockNotOwnedError
 
@@ -17,6 +19,8 @@ logger = logging.getLogger(__name__)
 
 POLL_INTERVAL = timedelta(seconds=15)
 MAX_ATTEMPT_AGE = 3 * POLL_INTERVAL
+# Leaves time to answer within the app's 10 s timeout.
+OVERDUE_POLL_TIMEOUT_S = 6
 SUPPLEMENT_TASK_NAME = "live.alerts.load_supplements"
 SUPPLEMENT_LOCK_TIMEOUT_S = 120
 
@@ -55,16 +59,27 @@ def poll_feed(context: Context, feed: AlertFeed) -> PollRecord:
     return record
 
 
-def load_poll_record(context: Context, feed: AlertFeed) -> PollRecord:
-    """Return the worker's last poll. Poll here, once for all callers, when there is no recent one."""
+def read_recent_record(context: Context, feed: AlertFeed) -> PollRecord | None:
+    record = AlertStore(context.redis).read_poll_record(feed.id)
+    return record if record and abs(context.get_time() - record.attempted) <= MAX_ATTEMPT_AGE else None
 
-    def read_recent_record() -> PollRecord | None:
-        record = AlertStore(context.redis).read_poll_record(feed.id)
-        return record if record and abs(context.get_time() - record.attempted) <= MAX_ATTEMPT_AGE else None
 
-    return load_once(
-        context.redis, f"alerts:poll:{feed.id}", read_recent_record, lambda: poll_feed(context, feed)
-    )
+def poll_feed_once(context: Context, feed: AlertFeed) -> None:
+    """Poll once for all concurrent callers. No error propagates, because the other feeds are still served."""
+    read_record, poll = partial(read_recent_record, context, feed), partial(poll_feed, context, feed)
+    try:
+        load_once(context.redis, f"alerts:poll:{feed.id}", read_record, poll)
+    except Exception:
+        logger.exception("The poll of alert feed %s failed", feed.id)
+
+
+def poll_overdue_feeds(context: Context) -> None:
+    """Poll the feeds that the worker has not polled recently. A slow poll finishes in the background."""
+    overdue = [feed for feed in context.sources.alerts.feeds if not read_recent_record(context, feed)]
+    if overdue:
+        executor = ThreadPoolExecutor(len(overdue))
+        wait([executor.submit(poll_feed_once, context, feed) for feed in overdue], OVERDUE_POLL_TIMEOUT_S)
+        executor.shutdown(wait=False)
 
 
 def fetch_watch_text(context: Context, watch_number: int) -> str:

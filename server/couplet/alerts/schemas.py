@@ -48,6 +48,7 @@ class Hazards(ApiModel):
     flash_flood: str | None = None
     snow_squall: str | None = None
     damage_threat: str | None = None
+    risk_color: str | None = Field(None, description="Canada's risk level: `YELLOW`, `ORANGE` or `RED`.")
     motion: StormMotion | None = None
 
 
@@ -84,6 +85,8 @@ class Alert(ApiModel):
 class FeedStatus(ApiModel):
     id: str
     country: str
+    credit: str = Field(description="The attribution to show with the feed's alerts.")
+    is_enabled: bool = Field(description="False for a licensed feed that the operator has not enabled.")
     is_available: bool
     updated: UtcTime | None = Field(description="Last successful poll; null when none has succeeded.")
 

@@ -2,7 +2,7 @@ import hashlib
 from dataclasses import dataclass
 from datetime import timedelta
 
-from couplet.alerts.polling import load_poll_record
+from couplet.alerts.polling import poll_overdue_feeds
 from couplet.alerts.schemas import Alert, AlertKind, AlertList, FeedStatus
 from couplet.alerts.sources import AlertFeed
 from couplet.alerts.store import AlertStore, Publication
@@ -21,9 +21,17 @@ class AlertQuery:
 
 
 def get_feed_status(context: Context, feed: AlertFeed) -> FeedStatus:
-    succeeded = load_poll_record(context, feed).succeeded
-    is_available = succeeded is not None and context.get_time() - succeeded <= MAX_FEED_AGE
-    return FeedStatus(id=feed.id, country=feed.country, is_available=is_available, updated=succeeded)
+    is_enabled = feed in context.sources.alerts.feeds
+    record = AlertStore(context.redis).read_poll_record(feed.id) if is_enabled else None
+    succeeded = record.succeeded if record else None
+    return FeedStatus(
+        id=feed.id,
+        country=feed.country,
+        credit=feed.credit,
+        is_enabled=is_enabled,
+        is_available=succeeded is not None and context.get_time() - succeeded <= MAX_FEED_AGE,
+        updated=succeeded,
+    )
 
 
 def select_alerts(publication: Publication, query: AlertQuery) -> list[Alert]:
@@ -42,13 +50,15 @@ def select_alerts(publication: Publication, query: AlertQuery) -> list[Alert]:
 
 def create_etag(versions_by_id: dict[str, int], feeds: list[FeedStatus]) -> str:
     """The tag is weak because it ignores `updated` of an available feed, which changes with each poll."""
-    feed_states = [(feed.id, feed.is_available or feed.updated) for feed in feeds]
+    feed_states = [(feed.id, feed.is_enabled, feed.is_available or feed.updated) for feed in feeds]
     return f'W/"{hashlib.sha256(repr((versions_by_id, feed_states)).encode()).hexdigest()[:20]}"'
 
 
 def get_alert_list(context: Context, query: AlertQuery) -> tuple[AlertList, str]:
     """Return the response body and its ETag."""
-    feeds = [get_feed_status(context, feed) for feed in context.sources.alerts.feeds]
+    poll_overdue_feeds(context)
+    sources = context.sources.alerts
+    feeds = [get_feed_status(context, feed) for feed in (*sources.feeds, *sources.disabled_feeds)]
     publication, time = AlertStore(context.redis).read_publication(), context.get_time()
     alerts = [alert for alert in select_alerts(publication, query) if alert.expires >= time]
     versions_by_id = {alert.id: publication.versions_by_id[alert.id] for alert in alerts}

@@ -22,6 +22,11 @@ LEVELS_BY_DAMAGE_THREAT = {
     "DESTRUCTIVE": ThreatLevel.CATASTROPHIC,
     "CATASTROPHIC": ThreatLevel.CATASTROPHIC,
 }
+LEVELS_BY_RISK_COLOR = {
+    "YELLOW": ThreatLevel.BASE,
+    "ORANGE": ThreatLevel.CONSIDERABLE,
+    "RED": ThreatLevel.CATASTROPHIC,
+}
 RAISED_TITLES = {
     ("Tornado Warning", ThreatLevel.OBSERVED): "Confirmed Tornado Warning",
     ("Tornado Warning", ThreatLevel.CONSIDERABLE): "PDS Tornado Warning",
@@ -39,6 +44,8 @@ RAISED_TITLES = {
 def get_threat_level(phenomenon: Phenomenon, hazards: Hazards, watch_text: str) -> ThreatLevel:
     if "PARTICULARLY DANGEROUS SITUATION" in " ".join(watch_text.upper().split()):
         return ThreatLevel.CONSIDERABLE
+    if hazards.risk_color:
+        return LEVELS_BY_RISK_COLOR[hazards.risk_color]
     if hazards.damage_threat in LEVELS_BY_DAMAGE_THREAT:
         return LEVELS_BY_DAMAGE_THREAT[hazards.damage_threat]
     is_observed = phenomenon == "tornado" and hazards.tornado == "OBSERVED"
@@ -50,6 +57,9 @@ def get_rank(kind: AlertKind, phenomenon: Phenomenon, threat_level: ThreatLevel)
     return KIND_RANKS[kind] + PHENOMENON_RANKS[phenomenon] + threat_rank
 
 
-def get_title(event: str, threat_level: ThreatLevel, watch_number: int | None) -> str:
+def get_title(event: str, threat_level: ThreatLevel, watch_number: int | None, risk_color: str | None) -> str:
+    # A Canadian alert may not be altered, so it keeps its colour and takes no US threat wording.
+    if risk_color:
+        return f"{risk_color.title()} {event}"
     title = RAISED_TITLES.get((event, threat_level), event)
     return title if watch_number is None else f"{title} {watch_number}"

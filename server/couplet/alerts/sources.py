@@ -5,6 +5,8 @@ from typing import Protocol
 import httpx
 import shapely
 
+from couplet.alerts.australia.client import BomClient, BomSettings
+from couplet.alerts.canada.client import EcccClient, EcccSettings
 from couplet.alerts.messages import FeedSnapshot
 from couplet.alerts.nws.client import NwsClient, NwsSettings
 from couplet.clock import Clock
@@ -19,6 +21,9 @@ class AlertFeed(Protocol):
     @property
     def country(self) -> str: ...
 
+    @property
+    def credit(self) -> str: ...
+
     def fetch_snapshot(self) -> FeedSnapshot: ...
 
 
@@ -29,8 +34,16 @@ class AlertSources:
     feeds: Sequence[AlertFeed]
     fetch_zone: Callable[[str], shapely.MultiPolygon]
     fetch_watch_text: Callable[[int], str]
+    # Reported in the status, and never polled.
+    disabled_feeds: Sequence[AlertFeed] = ()
 
 
 def create_alert_sources(http: httpx.Client, clock: Clock) -> AlertSources:
     nws = NwsClient(http, clock, NwsSettings())
-    return AlertSources(feeds=[nws], fetch_zone=nws.fetch_zone, fetch_watch_text=nws.fetch_watch_text)
+    bom_settings = BomSettings()
+    feeds: list[AlertFeed] = [nws, EcccClient(http, clock, EcccSettings())]
+    disabled_feeds: list[AlertFeed] = []
+    (feeds if bom_settings.bom_alerts_enabled else disabled_feeds).append(
+        BomClient(http, clock, bom_settings)
+    )
+    return AlertSources(feeds, nws.fetch_zone, nws.fetch_watch_text, disabled_feeds)

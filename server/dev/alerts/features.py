@@ -12,6 +12,7 @@ from couplet.radar.schemas import RadarSite
 from dev.storms import METERS_PER_DEGREE
 
 SIMULATION_NOTICE = "This is a simulated message. It describes no real weather."
+SIMULATION_CREDIT = "Source: simulated weather"
 VTEC_TIME_FORMAT = "%y%m%dT%H%MZ"
 
 

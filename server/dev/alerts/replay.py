@@ -6,6 +6,7 @@ import httpx
 from couplet.alerts.nws.client import NwsSettings
 from couplet.clock import Clock
 from dev.alerts.features import encode_feed
+from dev.alerts.world_replay import add_world_samples
 from dev.fake_upstream import FakeUpstream
 
 RECORDING_TIMES = {
@@ -34,5 +35,6 @@ def add_alert_samples(upstream: FakeUpstream, samples_directory: Path, clock: Cl
 
     upstream.add_handler(f"{settings.nws_api_url}/alerts/active", handle_feed_request)
     upstream.add_handler(f"{settings.nws_api_url}/zones/", handle_zone_request)
+    add_world_samples(upstream, directory, clock)
     # No recorded feed has the text of its watches.
     upstream.add_handler(settings.watch_text_url, lambda _: httpx.Response(200, text="ERROR: Could not Find"))

@@ -4,12 +4,13 @@ import shapely
 
 from couplet.alerts.messages import FeedSnapshot
 from couplet.alerts.nws.decoder import decode_feed
-from couplet.alerts.sources import AlertSources
+from couplet.alerts.sources import AlertFeed, AlertSources
 from couplet.clock import Clock
 from couplet.errors import NotFoundError
 from dev.alerts.area_alerts import create_area_alerts, create_watch_text
-from dev.alerts.features import create_feature, encode_feed
+from dev.alerts.features import SIMULATION_CREDIT, create_feature, encode_feed
 from dev.alerts.storm_warnings import create_storm_warnings
+from dev.alerts.world_alerts import SimulatedAustralianFeed, SimulatedCanadianFeed
 
 
 @dataclass(frozen=True)
@@ -17,6 +18,7 @@ class SimulatedFeed:
     get_time: Clock
     id: str = "simulated"
     country: str = "US"
+    credit: str = SIMULATION_CREDIT
 
     def fetch_snapshot(self) -> FeedSnapshot:
         time = self.get_time()
@@ -29,4 +31,9 @@ def reject_zone_request(zone_id: str) -> shapely.MultiPolygon:
 
 
 def create_simulated_alert_sources(clock: Clock) -> AlertSources:
-    return AlertSources([SimulatedFeed(clock)], reject_zone_request, create_watch_text)
+    feeds: list[AlertFeed] = [
+        SimulatedFeed(clock),
+        SimulatedCanadianFeed(clock),
+        SimulatedAustralianFeed(clock),
+    ]
+    return AlertSources(feeds, reject_zone_request, create_watch_text)

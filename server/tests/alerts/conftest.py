@@ -10,6 +10,7 @@ from couplet.alerts.nws.client import NwsSettings
 from couplet.alerts.nws.events import EVENT_TYPES
 from couplet.alerts.polling import poll_feed
 from dev.alerts.features import encode_feed
+from dev.alerts.world_formats import WorldAlert
 
 API_URL = NwsSettings().nws_api_url
 
@@ -95,3 +96,20 @@ def poll_alerts(context, client, nws):
         return client.get("/alerts", params={"bbox": "-125,24,-66,50"}).json()["alerts"]
 
     return poll
+
+
+@pytest.fixture
+def create_world_alert(clock):
+    def create(**overrides):
+        fields = {
+            "id": "IDN21033",
+            "name": "Severe Thunderstorm Warning",
+            "area_name": "North",
+            "issued": clock(),
+            "expires": clock() + timedelta(hours=1),
+            "text": "Large hail is likely.",
+            "ring": [(-80, 44), (-79, 44), (-79, 45), (-80, 45)],
+        }
+        return WorldAlert(**fields | overrides)
+
+    return create

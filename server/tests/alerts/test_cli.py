@@ -8,6 +8,7 @@ from couplet.alerts.cli import commands
 from couplet.alerts.nws.events import EVENT_TYPES, find_vtec
 from couplet.errors import InvalidParameterError
 from dev.alerts.replay import RECORDING_TIMES
+from dev.alerts.world_formats import encode_bom_files
 
 
 def decode_alerts(path, time_text):
@@ -98,3 +99,45 @@ def test_sample_office_messages_form_four_watches(samples_directory):
 
     titles = sorted(alert["title"] for alert in alerts if alert["kind"] == "watch")
     assert titles == [f"Tornado Watch {number}" for number in (17, 19, 20, 21)]
+
+
+def test_rss_index_is_read_with_the_documents_beside_it(create_world_alert, clock, tmp_path):
+    for url, content in encode_bom_files("https://feed.invalid", [create_world_alert()]).items():
+        (tmp_path / url.rpartition("/")[2]).write_bytes(content)
+
+    [alert] = decode_alerts(tmp_path / "rss.xml", clock().isoformat())
+
+    assert (alert["country"], alert["event"]) == ("AU", "Severe Thunderstorm Warning")
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "2012-thunderstorm-watch",
+        "2026-thunderstorm-alert",
+        "2026-thunderstorm-update",
+        "2026-thunderstorm-ended",
+    ],
+)
+def test_canadian_cap_samples_match_the_reference(samples_directory, name):
+    directory = samples_directory / "alerts"
+    reference = json.loads((directory / "expected.json").read_text())[f"canada/cap-{name}.xml"]
+    expected = [
+        (info["headline"], "watch" if "watch" in name else "warning", reference["sent"], info["expires"])
+        for info in reference["info"]
+        if not info["headline"].endswith("ended")
+    ]
+
+    alerts = decode_alerts(directory / f"canada/cap-{name}.xml", reference["sent"])
+
+    assert expected == [
+        (alert["text"].splitlines()[0], alert["kind"], alert["issued"], alert["expires"]) for alert in alerts
+    ]
+
+
+def test_geomet_sample_is_one_statement(samples_directory):
+    path = samples_directory / "alerts/canada/geomet-current-alerts-2026-11-16.json"
+
+    [alert] = decode_alerts(path, "2026-11-16T22:00:00Z")
+
+    assert (alert["kind"], alert["country"], alert["isPolygonComplete"]) == ("statement", "CA", True)

@@ -15,11 +15,11 @@ def test_cold_start_serves_the_feed_without_a_worker(client, nws):
     assert (alert["office"], alert["text"]) == ("NWS Norman OK", "A storm is near Moore.\n\nTake cover.")
 
 
-def test_requests_share_one_upstream_poll(client, nws, upstream):
+def test_requests_share_one_poll_of_each_feed(client, nws, upstream):
     for _ in range(3):
         client.get("/alerts")
 
-    assert len(upstream.requests) == 1
+    assert sorted(request.url.host for request in upstream.requests) == ["api.weather.gov", "geo.weather.gc.ca"]
 
 
 @pytest.mark.parametrize(
@@ -119,15 +119,15 @@ def test_since_from_the_future_returns_every_alert(client, nws):
 
 
 def test_empty_feed_is_available(client, nws):
-    [feed] = client.get("/alerts").json()["feeds"]
+    feed = client.get("/alerts").json()["feeds"][0]
 
-    assert feed == {"id": "nws", "country": "US", "isAvailable": True, "updated": "2026-05-20T21:00:00Z"}
+    assert (feed["country"], feed["isAvailable"], feed["updated"]) == ("US", True, "2026-05-20T21:00:00Z")
 
 
 def test_feed_that_never_answered_is_unavailable(client, nws):
     nws.status = 503
 
-    [feed] = client.get("/alerts").json()["feeds"]
+    feed = client.get("/alerts").json()["feeds"][0]
 
     assert (feed["isAvailable"], feed["updated"]) == (False, None)
 
@@ -142,7 +142,7 @@ def test_failed_feed_keeps_its_alerts_and_reports_its_last_update(
 
     response = client.get("/alerts")
 
-    [feed] = response.json()["feeds"]
+    feed = response.json()["feeds"][0]
     assert get_events(response) == ["Tornado Warning"]
     assert (feed["isAvailable"], feed["updated"]) == (False, "2026-05-20T21:00:00Z")
 

@@ -5,8 +5,9 @@ import httpx
 import shapely
 from pydantic_settings import BaseSettings
 
+from couplet.alerts.decoding import MAX_FEED_BYTE_COUNT
 from couplet.alerts.messages import FeedSnapshot
-from couplet.alerts.nws.decoder import MAX_FEED_BYTE_COUNT, decode_feed, decode_zone
+from couplet.alerts.nws.decoder import decode_feed, decode_zone
 from couplet.clock import Clock
 from couplet.errors import NotFoundError
 from couplet.upstream.http import MEBIBYTE, fetch_bytes
@@ -29,6 +30,7 @@ class NwsClient:
     settings: NwsSettings
     id: str = "nws"
     country: str = "US"
+    credit: str = "Source: NOAA National Weather Service"
 
     def fetch_snapshot(self) -> FeedSnapshot:
         url = f"{self.settings.nws_api_url}/alerts/active"

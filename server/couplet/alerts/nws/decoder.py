@@ -1,6 +1,5 @@
 """Decodes the GeoJSON of api.weather.gov/alerts."""
 
-import hashlib
 import logging
 import re
 from datetime import datetime
@@ -9,18 +8,17 @@ from typing import Any
 import shapely
 from pydantic import ValidationError
 
+from couplet.alerts.decoding import create_event_id, decode_entries, parse_feature_collection
 from couplet.alerts.geometry import convert_to_coordinates, parse_geometry
 from couplet.alerts.messages import AlertMessage, FeedSnapshot
-from couplet.alerts.nws.documents import Feature, FeatureCollection, FeatureHeader, Properties, Zone
+from couplet.alerts.nws.documents import Feature, FeatureHeader, Properties, Zone
 from couplet.alerts.nws.events import ENDING_ACTIONS, EVENT_TYPES, TROPICAL_PHENOMENA, Vtec, find_vtec
 from couplet.alerts.nws.hazards import parse_hazards
 from couplet.alerts.schemas import MultiPolygonCoordinates
-from couplet.errors import DecodeError, SizeLimitError
-from couplet.upstream.http import MEBIBYTE
+from couplet.errors import DecodeError
 
 logger = logging.getLogger(__name__)
 
-MAX_FEED_BYTE_COUNT = 32 * MEBIBYTE
 ZONE_URL_PATTERN = re.compile(r"/zones/([a-z]+/[A-Z]{3}\d{3})$")
 GUAM_OFFICE = "PGUM"
 NATIONAL_WATCH_OFFICE = "NWS Storm Prediction Center"
@@ -43,8 +41,7 @@ def get_event_id(properties: Properties, vtec: Vtec | None, zone_ids: list[str])
     """The id omits the year, which a continuation does not state and which can change during an event."""
     if vtec is None:
         original = min(properties.references or [], key=lambda reference: reference.sent, default=None)
-        original_id = original.identifier if original else properties.id
-        return f"US-{hashlib.sha256(original_id.encode()).hexdigest()[:16]}"
+        return create_event_id("US", original.identifier if original else properties.id)
     office = "KWNS" if vtec.is_national_watch else vtec.office
     event_id = f"US-{office}-{vtec.code.replace('.', '-')}-{vtec.event_number}"
     if zone_ids and EVENT_TYPES[properties.event].phenomenon in TROPICAL_PHENOMENA:
@@ -91,33 +88,18 @@ def decode_feature(feature: Feature) -> AlertMessage | None:
     )
 
 
-def decode_features(features: list[Any]) -> list[AlertMessage]:
-    messages, malformed_count = [], 0
-    for feature in features:
-        try:
-            is_served = FeatureHeader.model_validate(feature).properties.event in EVENT_TYPES
-            if is_served and (message := decode_feature(Feature.model_validate(feature))):
-                messages.append(message)
-        except ValidationError:
-            malformed_count += 1
-    if malformed_count and not messages:
-        # After a format change, an empty result would read as "no warnings".
-        raise DecodeError(f"the alert feed has {malformed_count} malformed features and no readable alert")
-    if malformed_count:
-        logger.warning("Skipped %d malformed features of the alert feed", malformed_count)
-    return messages
+def decode_served_feature(document: Any) -> AlertMessage | None:
+    is_served = FeatureHeader.model_validate(document).properties.event in EVENT_TYPES
+    return decode_feature(Feature.model_validate(document)) if is_served else None
 
 
 def decode_feed(content: bytes, received: datetime) -> FeedSnapshot:
-    if len(content) > MAX_FEED_BYTE_COUNT:
-        raise SizeLimitError(f"the alert feed is larger than {MAX_FEED_BYTE_COUNT} bytes")
-    try:
-        collection = FeatureCollection.model_validate_json(content)
-    except ValidationError as error:
-        raise DecodeError(f"the file is not an NWS alert feed: {error.errors()[0]['msg']}") from error
+    collection = parse_feature_collection(content)
     # A time in the future would make every later snapshot look stale.
     generated = min(collection.updated or received, received)
-    return FeedSnapshot(generated=generated, messages=decode_features(collection.features))
+    return FeedSnapshot(
+        generated=generated, messages=decode_entries(collection.features, decode_served_feature)
+    )
 
 
 def decode_zone(content: bytes) -> shapely.MultiPolygon:

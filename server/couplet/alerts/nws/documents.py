@@ -42,8 +42,3 @@ class Feature(ApiModel):
 
 class Zone(ApiModel):
     geometry: dict[str, Any]
-
-
-class FeatureCollection(ApiModel):
-    features: list[Any]
-    updated: UtcTime | None = None

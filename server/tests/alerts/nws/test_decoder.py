@@ -3,8 +3,9 @@ from datetime import timedelta
 import pytest
 import shapely
 
+from couplet.alerts.decoding import MAX_FEED_BYTE_COUNT
 from couplet.alerts.geometry import convert_to_area
-from couplet.alerts.nws.decoder import MAX_FEED_BYTE_COUNT, decode_feed, decode_zone
+from couplet.alerts.nws.decoder import decode_feed, decode_zone
 from couplet.alerts.nws.events import EVENT_TYPES
 from couplet.errors import DecodeError, SizeLimitError
 from dev.alerts.features import encode_feed

@@ -4,7 +4,7 @@ import shapely
 from couplet.alerts.assembly import Supplements, assemble_alerts
 from couplet.alerts.geometry import convert_to_area
 from couplet.alerts.severity import PHENOMENON_RANKS
-from dev.alerts.simulated import SimulatedFeed
+from dev.alerts.simulated import SimulatedFeed, create_simulated_alert_sources
 from dev.storms import get_storms
 
 
@@ -37,3 +37,11 @@ def test_national_count_is_that_of_an_outbreak(clock):
 
 def test_every_text_says_that_it_is_simulated(clock):
     assert all("simulated" in alert.text for alert in get_alerts(clock))
+
+
+def test_each_country_has_alerts(clock):
+    feeds = create_simulated_alert_sources(clock).feeds
+
+    countries = {message.country for feed in feeds for message in feed.fetch_snapshot().messages}
+
+    assert countries == {"US", "CA", "AU"}
