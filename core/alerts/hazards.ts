@@ -27,6 +27,7 @@ function describeAmount(
 export function describeHazards(hazards: Hazards, units: UnitSystem): HazardValue[] {
   const getPrefix = (isUpperBound: boolean) => (isUpperBound ? 'Up to ' : '');
   return [
+    describeTag('Risk level', hazards.riskColor),
     describeTag('Tornado', hazards.tornado),
     describeTag('Waterspout', hazards.waterspout),
     describeTag('Flash flood', hazards.flashFlood),

@@ -23,8 +23,10 @@ const PHENOMENON_COLORS: Record<AlertFields['phenomenon'], HazardColors> = {
   other: { outline: '#E8EDF5', dark: '#51657F' },
 };
 
-export function getHazardColors({ phenomenon, threatLevel }: AlertFields): HazardColors {
-  return phenomenon === 'tornado' && threatLevel === 3 ? EMERGENCY_COLORS : PHENOMENON_COLORS[phenomenon];
+export function getHazardColors({ phenomenon, threatLevel, hazards }: AlertFields): HazardColors {
+  // Canada's red level is not a tornado emergency.
+  const isEmergency = phenomenon === 'tornado' && threatLevel === 3 && !hazards.riskColor;
+  return isEmergency ? EMERGENCY_COLORS : PHENOMENON_COLORS[phenomenon];
 }
 
 /** The background of a warning's icon and banner. Darkened yellow is brown, so yellow stays light. */
@@ -39,12 +41,6 @@ export interface Stroke {
   isDashed?: boolean;
 }
 
-export interface OutlineStyle {
-  fillColor: string | null;
-  /** From bottom to top. */
-  strokes: Stroke[];
-}
-
 function getWarningStrokes(alert: AlertFields, color: string): Stroke[] {
   const createOutline = (width: number) => [
     { color: CASING_COLOR, width: width + 2.4 },
@@ -57,16 +53,15 @@ function getWarningStrokes(alert: AlertFields, color: string): Stroke[] {
   return [...createOutline(5), { color: CASING_COLOR, width: 1.4 }];
 }
 
-export function getOutlineStyle(alert: AlertFields): OutlineStyle {
+/** From bottom to top. No alert is filled: a watch can cover the screen, and would tint the radar's colours. */
+export function getOutlineStrokes(alert: AlertFields): Stroke[] {
   const color = getHazardColors(alert).outline;
-  if (alert.kind === 'warning') return { fillColor: null, strokes: getWarningStrokes(alert, color) };
+  if (alert.kind === 'warning') return getWarningStrokes(alert, color);
   const isRaised = alert.threatLevel > 0;
   const width = isRaised ? 2 : 1.2;
-  return {
-    fillColor: `${color}${isRaised ? '12' : '08'}`,
-    strokes: [
-      { color: `${CASING_COLOR}80`, width: width + 1.2 },
-      { color, width, isDashed: isRaised },
-    ],
-  };
+  return [
+    { color: `${color}24`, width: width + 8 },
+    { color: `${CASING_COLOR}80`, width: width + 1.2 },
+    { color, width, isDashed: isRaised },
+  ];
 }

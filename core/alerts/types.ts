@@ -29,6 +29,7 @@ export interface Hazards {
   flashFlood: string | null;
   snowSquall: string | null;
   damageThreat: string | null;
+  riskColor: string | null;
   motion: StormMotion | null;
 }
 

@@ -24,7 +24,7 @@ export function createAlertReducers(storage: Storage) {
       version: 1,
       keys: ['alerts', 'cursor'],
     }),
-    alertHealth: persistSlice(storage, alertHealthSlice, { version: 1, keys: ['feeds', 'confirmedMs'] }),
+    alertHealth: persistSlice(storage, alertHealthSlice, { version: 1, keys: ['feeds', 'respondedMs'] }),
     alertBanners: persistSlice(storage, alertBannerSlice, { version: 1, keys: ['announcedById'] }),
   };
 }

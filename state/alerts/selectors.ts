@@ -1,15 +1,22 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
+import { getCountriesAround } from '@/core/alerts/countries';
 import { containsPosition, intersectsCoverage } from '@/core/alerts/geometry';
 import { isExpired } from '@/core/alerts/list';
-import { describeOutage, type FeedState, getFeedState } from '@/core/alerts/status';
+import {
+  describeOutage,
+  type FeedState,
+  getFeedHealth,
+  getFeedState,
+  UNSUPPORTED_TEXT,
+} from '@/core/alerts/status';
 
 import type { Alert } from './types';
 import { selectNow } from '../device';
 import { selectUserPosition } from '../location/slice';
 import { selectTimeDisplay } from '../settings';
-import { selectSite } from '../sites/slice';
+import { selectSite, selectSites } from '../sites/slice';
 import type { RootState } from '../store';
 import { selectStatementResult } from './statements';
 
@@ -62,13 +69,58 @@ export const selectBanners = createSelector(
       .map((alert) => ({ alert, isUpgrade: visibleById[alert.id] === 'upgraded' })),
 );
 
+/** The countries whose warnings concern the radar's range or the user's position. */
+export const selectLocalCountries = createSelector(
+  [
+    (state: RootState) => selectSites(state),
+    (state: RootState) => selectSite(state),
+    (state: RootState) => selectUserPosition(state),
+  ],
+  (sites, site, position) => [
+    ...new Set([site, position].flatMap((origin) => (origin ? getCountriesAround(origin, sites) : []))),
+  ],
+  STABLE_LIST,
+);
+
+/** Alerts of a local country that may be in the radar's range, because their outline is incomplete. */
+export const selectUnlocatedAlerts = createSelector(
+  [selectActiveAlerts, selectNearbyAlerts, selectLocalCountries],
+  (alerts, nearby, countries) =>
+    alerts.filter(
+      (alert) => !alert.isPolygonComplete && countries.includes(alert.country) && !nearby.includes(alert),
+    ),
+);
+
+export const selectFeeds = (state: RootState) => state.alertHealth.feeds;
+
+export const selectAlertCredit = (state: RootState, alert: Alert): string | undefined =>
+  selectFeeds(state).find((feed) => feed.country === alert.country)?.credit;
+
+export const selectFeedHealth = createSelector(
+  [
+    (state: RootState) => state.alertHealth,
+    selectLocalCountries,
+    (state: RootState) => selectSite(state)?.country,
+  ],
+  getFeedHealth,
+);
+
+export const selectCountryFeedHealth = createSelector(
+  [(state: RootState) => state.alertHealth, (_: RootState, country: string) => country],
+  (health, country) => getFeedHealth(health, [country], country),
+);
+
 export const selectFeedState = (state: RootState): FeedState =>
-  getFeedState(state.alertHealth, selectNow(state));
-export const selectConfirmedTime = (state: RootState): number | null => state.alertHealth.confirmedMs;
-export const selectHasRequestFailed = (state: RootState): boolean => state.alertHealth.hasRequestFailed;
+  getFeedState(selectFeedHealth(state), selectNow(state));
+export const selectConfirmedTime = (state: RootState): number | null => selectFeedHealth(state).confirmedMs;
 
 /** "Warnings unavailable since …", or null while there is no outage. */
-export function selectOutageText(state: RootState): string | null {
-  if (selectFeedState(state) !== 'unavailable') return null;
-  return describeOutage(selectConfirmedTime(state), selectNow(state), selectTimeDisplay(state));
+export const selectOutageText = (state: RootState): string | null =>
+  describeOutage(selectFeedHealth(state), selectNow(state), selectTimeDisplay(state));
+
+/** Why the absence of a warning means nothing, or null while the list is current. */
+export function selectFeedNotice(state: RootState): string | null {
+  const feedState = selectFeedState(state);
+  if (feedState === 'checking') return 'Checking for warnings';
+  return feedState === 'unsupported' ? UNSUPPORTED_TEXT : selectOutageText(state);
 }

@@ -1,22 +1,22 @@
 import { getOutlineCenter, getOutlinePositions } from '@/core/alerts/geometry';
 import { getDistanceM } from '@/core/geo/greatCircle';
-import { findNearestRadar } from '@/core/sites/sites';
 
 import type { Alert } from './types';
 import { setLayerEnabled } from '../layers';
 import { setCameraTarget } from '../map';
-import { selectOperatingSites, selectSite, setSite } from '../sites/slice';
+import { selectLowestBeamSite } from '../sites/availability';
+import { selectSite, setSite } from '../sites/slice';
 import type { AppThunk } from '../store';
 import { LAYER_IDS } from './selectors';
 
-/** Fits the alert's outline on the map, under a radar that covers it. */
+/** Fits the alert's outline on the map, under a radar that covers it when there is one. */
 export function zoomToAlert(alert: Alert): AppThunk {
   return (dispatch, getState) => {
     const center = getOutlineCenter(alert);
     const currentSite = selectSite(getState());
     if (!currentSite || getDistanceM(currentSite, center) > currentSite.rangeM) {
-      const nearestSite = findNearestRadar(selectOperatingSites(getState()), center);
-      if (nearestSite) dispatch(setSite(nearestSite.id));
+      const coveringSite = selectLowestBeamSite(getState(), center);
+      if (coveringSite) dispatch(setSite(coveringSite.id));
     }
     dispatch(setLayerEnabled({ id: LAYER_IDS[alert.kind], isEnabled: true }));
     dispatch(setCameraTarget({ positions: getOutlinePositions(alert) }));

@@ -72,3 +72,12 @@ test('a warning cannot be tapped while its layer is off', async ({ app, page }) 
 
   await expect(page.getByRole('heading', { name: /^Tornado Watch \d+/ })).toBeVisible();
 });
+
+test('a Canadian warning over the user shows its risk level and credit', async ({ app, page }) => {
+  await app.launch({ site: 'KBUF', position: { lat: 44.35, lon: -79.8 } });
+
+  await app.pressButton(/Red Tornado Warning.*For your location/);
+
+  await expect(page.getByText('Risk level')).toBeVisible();
+  await expect(page.getByText('Source: simulated weather')).toBeAttached();
+});

@@ -1,3 +1,4 @@
+import { FAILED_FEEDS } from '../support/alerts';
 import {
   fetchWarning,
   openAlertList,
@@ -11,8 +12,6 @@ import { defineScene } from './support/scenes';
 
 // The KTLX tornado warning has just become an emergency.
 test.use({ weather: { mode: 'simulated', time: '2026-05-20T20:48:00Z' } });
-
-const FAILED_FEEDS = [{ id: 'nws', country: 'US', isAvailable: false, updated: '2026-05-20T20:12:00Z' }];
 
 async function launchInsideWarning(app: App) {
   const { center } = await fetchWarning(app);
@@ -113,3 +112,30 @@ for (const [name, transform] of Object.entries(LIST_TRANSFORMS)) {
     await openAlertList(app);
   });
 }
+
+const BARRIE = { lat: 44.35, lon: -79.8 };
+
+defineScene('alerts-world-canada-detail', async (app) => {
+  await app.launch({ site: 'CASKR', position: BARRIE, camera: { ...BARRIE, lat: 43.7, zoom: 7.5 } });
+  await app.pressButton(/Red Tornado Warning.*For your location/);
+});
+
+defineScene('alerts-world-canada-outage', async (app) => {
+  await transformAlertList(app, ({ feeds }) => ({
+    feeds: feeds.map((feed) => ({ ...feed, isAvailable: feed.country !== 'CA' })),
+  }));
+  await app.launch({ site: 'KBUF', position: null, camera: { ...BARRIE, zoom: 7 } });
+  await app.page.getByRole('button', { name: /^Canadian warnings unavailable/ }).click();
+});
+
+defineScene('alerts-world-germany', async (app) => {
+  await app.launch({ site: 'deisn', position: null });
+  await app.pressButton('Warnings aren’t available in this country');
+});
+
+defineScene('alerts-world-australia', async (app) => {
+  await app.launch({ position: { lat: -27.56, lon: 151.95 } });
+  await waitForWarnings(app);
+  await openAlertList(app);
+  await app.pressButton(/Darling Downs/);
+});

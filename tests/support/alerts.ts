@@ -22,6 +22,7 @@ export function createHazards(overrides: Partial<Alert['hazards']> = {}): Alert[
     flashFlood: null,
     snowSquall: null,
     damageThreat: null,
+    riskColor: null,
     motion: null,
     ...overrides,
   };
@@ -66,9 +67,15 @@ export function createThunderstormWarning(overrides: Partial<Alert> = {}): Alert
   });
 }
 
-export function createAlertList(alerts: Alert[], overrides: Partial<AlertList> = {}): AlertList {
-  const feeds = [{ id: 'nws', country: 'US', isAvailable: true, updated: getTimeAfter(0) }];
-  return { version: 1, alerts, unchangedIds: [], feeds, ...overrides };
+type Feed = AlertList['feeds'][number];
+
+export function createFeed(overrides: Partial<Feed> = {}): Feed {
+  const status = { isEnabled: true, isAvailable: true, updated: getTimeAfter(0) };
+  return { id: 'nws', country: 'US', credit: 'Source: NWS', ...status, ...overrides };
 }
 
-export const FAILED_FEEDS = [{ id: 'nws', country: 'US', isAvailable: false, updated: getTimeAfter(-48) }];
+export function createAlertList(alerts: Alert[], overrides: Partial<AlertList> = {}): AlertList {
+  return { version: 1, alerts, unchangedIds: [], feeds: [createFeed()], ...overrides };
+}
+
+export const FAILED_FEEDS = [createFeed({ isAvailable: false, updated: getTimeAfter(-48) })];

@@ -6,6 +6,7 @@ import { Share, StyleSheet, View } from 'react-native';
 import { reflowText } from '@/core/alerts/text';
 import type { Alert } from '@/state/alerts/types';
 import { formatTime, type TimeDisplay } from '@/core/time';
+import { selectAlertCredit } from '@/state/alerts/selectors';
 import { zoomToAlert } from '@/state/alerts/zoom';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay } from '@/state/settings';
@@ -16,15 +17,16 @@ import { Button } from '../primitives/Button';
 import { IconButton } from '../primitives/IconButton';
 import { returnToMap } from '../primitives/Sheet';
 
-function createShareMessage(alert: Alert, display: TimeDisplay): string {
+function createShareMessage(alert: Alert, display: TimeDisplay, credit = ''): string {
   const heading = `${alert.title} until ${formatTime(alert.expires, display, 'dateTime')}`;
   const paragraphs = reflowText(alert.text).map(({ label, body }) => (label ? `${label}: ${body}` : body));
-  return [[heading, alert.areaNames, alert.office].join('\n'), ...paragraphs].join('\n\n');
+  return [[heading, alert.areaNames, alert.office].join('\n'), ...paragraphs, credit].join('\n\n').trim();
 }
 
 export function AlertActions({ alert }: { alert: Alert }) {
   const dispatch = useAppDispatch();
   const display = useAppSelector(selectTimeDisplay);
+  const credit = useAppSelector((state) => selectAlertCredit(state, alert));
   const [hasShareFailed, setHasShareFailed] = useState(false);
 
   function zoomToOutline() {
@@ -34,7 +36,7 @@ export function AlertActions({ alert }: { alert: Alert }) {
 
   function shareAlert() {
     setHasShareFailed(false);
-    Share.share({ message: createShareMessage(alert, display) }).catch(() => setHasShareFailed(true));
+    Share.share({ message: createShareMessage(alert, display, credit) }).catch(() => setHasShareFailed(true));
   }
 
   return (

@@ -3,7 +3,13 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { StyleSheet } from 'react-native';
 
 import { MISSING_VALUE } from '@/core/units';
-import { countNearbyAlerts, selectFeedState, selectOutageText } from '@/state/alerts/selectors';
+import {
+  countNearbyAlerts,
+  isWarning,
+  selectFeedNotice,
+  selectOutageText,
+  selectUnlocatedAlerts,
+} from '@/state/alerts/selectors';
 import { useAppSelector } from '@/state/hooks';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -15,7 +21,8 @@ import { openAlertList } from './navigation';
 
 function useAppearance() {
   const count = useAppSelector((state) => countNearbyAlerts(state, 'warning'));
-  const isChecking = useAppSelector(selectFeedState) === 'checking';
+  const hasUnlocatedWarning = useAppSelector((state) => selectUnlocatedAlerts(state).some(isWarning));
+  const notice = useAppSelector(selectFeedNotice);
   const outageText = useAppSelector(selectOutageText);
   if (outageText) {
     return { icon: WarningIcon, color: 'caution', text: `${count || ''}?`, label: outageText } as const;
@@ -24,13 +31,11 @@ function useAppearance() {
     const label = count === 1 ? '1 warning' : `${count} warnings`;
     return { icon: WarningIcon, color: 'danger', text: String(count), label } as const;
   }
-  return isChecking
-    ? ({
-        icon: WarningIcon,
-        color: 'textSecondary',
-        text: MISSING_VALUE,
-        label: 'Checking for warnings',
-      } as const)
+  if (hasUnlocatedWarning) {
+    return { icon: WarningIcon, color: 'caution', text: '?', label: 'Warnings without an outline' } as const;
+  }
+  return notice
+    ? ({ icon: WarningIcon, color: 'textSecondary', text: MISSING_VALUE, label: notice } as const)
     : ({ icon: ShieldCheckIcon, color: 'success', text: '0', label: 'No warnings' } as const);
 }
 

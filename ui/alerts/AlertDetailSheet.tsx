@@ -6,7 +6,7 @@ import { describeAllHazards } from '@/core/alerts/hazards';
 import { isExpired } from '@/core/alerts/list';
 import { formatTimeLeft, formatValidPeriod } from '@/core/alerts/times';
 import type { Alert } from '@/state/alerts/types';
-import { selectAlertById, selectFeedState } from '@/state/alerts/selectors';
+import { selectAlertById, selectAlertCredit, selectFeedState } from '@/state/alerts/selectors';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import { selectSettings } from '@/state/settings';
@@ -25,22 +25,26 @@ import { OutageNotice } from './OutageNotice';
 
 const LIST_ACTION = { label: 'See current', onPress: () => router.dismissTo('/alerts') };
 
+const ENDED_STATE = (
+  <StateView
+    icon={ClockCounterClockwiseIcon}
+    title="No longer in effect"
+    message="This warning or watch has expired or was cancelled."
+    action={LIST_ACTION}
+  />
+);
+
 const MISSING_STATES = {
   checking: <StateView title="Checking for warnings" />,
-  current: (
-    <StateView
-      icon={ClockCounterClockwiseIcon}
-      title="No longer in effect"
-      message="This warning or watch has expired or was cancelled."
-      action={LIST_ACTION}
-    />
-  ),
+  current: ENDED_STATE,
+  unsupported: ENDED_STATE,
   unavailable: <OutageNotice isFullSize />,
 };
 
 function AlertDetail({ alert, hasEnded }: { alert: Alert; hasEnded: boolean }) {
   const { units, timeDisplay } = useAppSelector(selectSettings);
   const nowMs = useAppSelector(selectNow);
+  const credit = useAppSelector((state) => selectAlertCredit(state, alert));
   const hazards = describeAllHazards(alert.hazards, units);
   const subtitle = (
     <>
@@ -61,7 +65,7 @@ function AlertDetail({ alert, hasEnded }: { alert: Alert; hasEnded: boolean }) {
           action={LIST_ACTION}
         />
       )}
-      <OutageNotice />
+      <OutageNotice country={alert.country} />
       {hazards.length > 0 && (
         <Card>
           <StatGrid stats={hazards} />
@@ -70,6 +74,9 @@ function AlertDetail({ alert, hasEnded }: { alert: Alert; hasEnded: boolean }) {
       {!hasEnded && <AlertFacts alert={alert} />}
       {!hasEnded && <AlertActions alert={alert} />}
       <AlertText alert={alert} />
+      <Text variant="caption" color="textSecondary">
+        {credit}
+      </Text>
     </Sheet>
   );
 }

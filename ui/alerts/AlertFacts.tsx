@@ -3,16 +3,16 @@ import { ArrowCircleUpIcon } from 'phosphor-react-native/src/icons/ArrowCircleUp
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 
-import { getArrivalTimeMs } from '@/core/alerts/arrival';
+import { describeApproach, estimateWarningApproach } from '@/core/alerts/arrival';
 import { describeUpdate } from '@/core/alerts/changes';
 import type { Alert } from '@/state/alerts/types';
-import { formatDuration, formatTime, MINUTE_MS } from '@/core/time';
 import { selectAlertsOverUser } from '@/state/alerts/selectors';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import { selectUserPosition } from '@/state/location/slice';
-import { selectSettings, selectTimeDisplay } from '@/state/settings';
+import { selectSettings } from '@/state/settings';
 
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
@@ -24,22 +24,12 @@ const UPDATE_ICONS = {
   Updated: ArrowsClockwiseIcon,
 };
 
-function UserPositionRow({ alert }: { alert: Alert }) {
+function useApproachText({ hazards: { motion } }: Alert): string | null {
   const position = useAppSelector(selectUserPosition);
   const nowMs = useAppSelector(selectNow);
-  const display = useAppSelector(selectTimeDisplay);
-  const arrivalMs = position && alert.hazards.motion && getArrivalTimeMs(alert.hazards.motion, position);
-  if (!arrivalMs || arrivalMs < nowMs || arrivalMs > Date.parse(alert.expires)) {
-    return <ListRow icon={NavigationArrowIcon} title={`You are inside this ${alert.kind}`} />;
-  }
-  const delay = arrivalMs - nowMs < MINUTE_MS ? 'under 1 min' : formatDuration(arrivalMs - nowMs);
-  return (
-    <ListRow
-      icon={NavigationArrowIcon}
-      title="You are in the path"
-      subtitle={`Storm arrives about ${formatTime(arrivalMs, display, 'clock')}, in ${delay}. Hazards can come sooner.`}
-    />
-  );
+  const { units, timeDisplay } = useAppSelector(selectSettings);
+  const approach = position && motion && estimateWarningApproach(motion, position);
+  return approach && describeApproach(approach, { nowMs, units, timeDisplay });
 }
 
 /** What the alert means for the user's position, what its last update changed, and any gap in its outline. */
@@ -48,10 +38,18 @@ export function AlertFacts({ alert }: { alert: Alert }) {
   const isOverUser = useAppSelector((state) => selectAlertsOverUser(state).includes(alert));
   const issuedText = useAlertTime(alert.issued);
   const update = describeUpdate(alert, units, timeDisplay);
-  if (!isOverUser && !update && alert.isPolygonComplete) return null;
+  const approachText = useApproachText(alert);
+  if (!isOverUser && !approachText && !update && alert.isPolygonComplete) return null;
   return (
     <Section>
-      {isOverUser && <UserPositionRow alert={alert} />}
+      {isOverUser && <ListRow icon={NavigationArrowIcon} title={`You are inside this ${alert.kind}`} />}
+      {approachText && (
+        <ListRow
+          icon={TimerIcon}
+          title={approachText}
+          subtitle="Estimate from the warning’s motion. Storms can turn or speed up."
+        />
+      )}
       {update && (
         <ListRow
           icon={UPDATE_ICONS[update.verb]}
@@ -62,9 +60,7 @@ export function AlertFacts({ alert }: { alert: Alert }) {
       {!alert.isPolygonComplete && (
         <ListRow
           icon={MapTrifoldIcon}
-          title={
-            alert.polygon.length > 0 ? 'The outline may be incomplete' : 'The outline isn’t available yet'
-          }
+          title={alert.polygon.length > 0 ? 'The outline may be incomplete' : 'No outline is available'}
           subtitle="Check the list of areas below."
         />
       )}

@@ -4,9 +4,11 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { formatAge } from '@/core/time';
 import {
   countNearbyAlerts,
+  isWarning,
   selectConfirmedTime,
   selectFeedState,
   selectOutageText,
+  selectUnlocatedAlerts,
 } from '@/state/alerts/selectors';
 import { selectStatementResult } from '@/state/alerts/statements';
 import { selectNow } from '@/state/device';
@@ -18,17 +20,24 @@ import { ListRow } from '../primitives/ListRow';
 import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
 import { GatedRow } from '../store/GatedRow';
 
+const PENDING_SUMMARIES = {
+  checking: 'Checking…',
+  unavailable: 'Unavailable',
+  unsupported: 'Not available in this country',
+};
+
 function selectWarningSummary(state: RootState): string {
-  const confirmedMs = selectConfirmedTime(state);
-  if (selectFeedState(state) !== 'current' || confirmedMs === null)
-    return selectOutageText(state) ?? 'Checking…';
+  const feedState = selectFeedState(state);
+  if (feedState !== 'current') return selectOutageText(state) ?? PENDING_SUMMARIES[feedState];
   const count = countNearbyAlerts(state, 'warning');
-  return `${count > 0 ? `${count} active` : 'No warnings'} · updated ${formatAge(confirmedMs, selectNow(state))}`;
+  const emptyText = selectUnlocatedAlerts(state).some(isWarning) ? 'None on the map' : 'No warnings';
+  const nowMs = selectNow(state);
+  return `${count > 0 ? `${count} active` : emptyText} · updated ${formatAge(selectConfirmedTime(state) ?? nowMs, nowMs)}`;
 }
 
 function selectWatchSummary(state: RootState): string {
   const feedState = selectFeedState(state);
-  if (feedState !== 'current') return feedState === 'checking' ? 'Checking…' : 'Unavailable';
+  if (feedState !== 'current') return PENDING_SUMMARIES[feedState];
   const count = countNearbyAlerts(state, 'watch');
   return count > 0 ? `${count} active` : 'No watches';
 }
@@ -37,9 +46,11 @@ function StatementRow() {
   const { title, summary, icon } = FEATURE_DESCRIPTIONS.statement;
   const result = useAppSelector(selectStatementResult);
   const count = useAppSelector((state) => countNearbyAlerts(state, 'statement'));
-  const hasFailed = result?.error !== undefined || result?.data?.feeds.some((feed) => !feed.isAvailable);
+  const feedState = useAppSelector(selectFeedState);
+  const hasFailed = result !== undefined && (result.error !== undefined || feedState === 'unavailable');
   const countText = count > 0 ? `${count} active` : 'No statements';
-  const statusText = result?.data ? countText : 'Checking…';
+  const loadedText = feedState === 'unsupported' ? PENDING_SUMMARIES.unsupported : countText;
+  const statusText = result?.data ? loadedText : PENDING_SUMMARIES.checking;
   return (
     <GatedRow
       feature="statement"

@@ -1,22 +1,29 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { type ReactNode, useState } from 'react';
 
-import type { Alert } from '@/state/alerts/types';
+import { getCountryAdjective, getCountryName } from '@/core/alerts/countries';
+import { UNSUPPORTED_TEXT } from '@/core/alerts/status';
+import type { Alert, AlertList } from '@/state/alerts/types';
 import { formatAge } from '@/core/time';
 import {
   isWarning,
   selectActiveAlerts,
   selectAlertsOverUser,
   selectConfirmedTime,
+  selectFeeds,
   selectFeedState,
+  selectLocalCountries,
   selectNearbyAlerts,
+  selectUnlocatedAlerts,
 } from '@/state/alerts/selectors';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import { selectSite } from '@/state/sites/slice';
 import type { RootState } from '@/state/store';
 
+import { Banner } from '../primitives/Banner';
 import { Glyph } from '../primitives/Glyph';
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
@@ -58,48 +65,75 @@ function AlertSection({ title, alerts, children }: { title: string; alerts: Aler
   );
 }
 
+const UNSUPPORTED_MESSAGE = 'Check the national weather service for warnings around this radar.';
+
+function describeCoverage(feeds: AlertList['feeds']): string {
+  const names = feeds.filter((feed) => feed.isEnabled).map((feed) => getCountryName(feed.country));
+  const disabledNotices = feeds
+    .filter((feed) => !feed.isEnabled)
+    .map((feed) => `${getCountryAdjective(feed.country)} warnings are unavailable.`);
+  return [`Countries covered: ${names.join(', ')}.`, ...disabledNotices].join(' ');
+}
+
 function AlertSections({ alerts }: { alerts: Alert[] }) {
   const site = useAppSelector(selectSite);
   const nearby = useAppSelector(selectNearbyAlerts);
-  const isCurrent = useAppSelector(selectFeedState) === 'current';
-  const others = alerts.filter((alert) => !nearby.includes(alert));
-  const unlocated = others.filter((alert) => !alert.isPolygonComplete);
-  const hasNoWarning = isCurrent && ![...nearby, ...unlocated].some(isWarning);
+  const unlocated = useAppSelector(selectUnlocatedAlerts);
+  const localCountries = useAppSelector(selectLocalCountries);
+  const feeds = useAppSelector(selectFeeds);
+  const feedState = useAppSelector(selectFeedState);
+  const local = [...nearby, ...unlocated];
+  const others = alerts.filter((alert) => !local.includes(alert));
+  const countries = [...new Set([...localCountries, ...others.map((alert) => alert.country)])];
   return (
     <>
       <OutageNotice />
-      <AlertSection title={site ? `Near ${site.id} · ${site.name}` : 'United States'} alerts={nearby}>
-        {hasNoWarning && (
+      {feedState === 'unsupported' && (
+        <Banner icon={InfoIcon} tone="accent" title={UNSUPPORTED_TEXT} message={UNSUPPORTED_MESSAGE} />
+      )}
+      <AlertSection title={site ? `Near ${site.id} · ${site.name}` : 'All areas'} alerts={nearby}>
+        {feedState === 'current' && !local.some(isWarning) && (
           <ListRow icon={ShieldCheckIcon} title="No warnings" subtitle="None within this radar’s range" />
         )}
       </AlertSection>
-      <AlertSection title="Area not on the map yet" alerts={unlocated} />
-      <AlertSection title="Elsewhere" alerts={others.filter((alert) => alert.isPolygonComplete)} />
+      <AlertSection title="Area not on the map" alerts={unlocated} />
+      {countries.map((country) => (
+        <AlertSection
+          key={country}
+          title={`Elsewhere · ${getCountryName(country)}`}
+          alerts={others.filter((alert) => alert.country === country)}
+        />
+      ))}
       <Text variant="caption" color="textSecondary">
-        Warnings are listed nationwide, and watches around the selected radar.
+        Warnings are listed nationwide, and watches around the selected radar. {describeCoverage(feeds)}
       </Text>
     </>
   );
 }
 
-const EMPTY_STATES = {
-  checking: <StateView title="Checking for warnings" />,
-  current: (
+function EmptyList() {
+  const feeds = useAppSelector(selectFeeds);
+  const feedState = useAppSelector(selectFeedState);
+  if (feedState === 'checking') return <StateView title="Checking for warnings" />;
+  if (feedState === 'unavailable') return <OutageNotice isFullSize />;
+  if (feedState === 'unsupported') {
+    const message = `${UNSUPPORTED_MESSAGE} ${describeCoverage(feeds)}`;
+    return <StateView icon={InfoIcon} title={UNSUPPORTED_TEXT} message={message} />;
+  }
+  return (
     <StateView
       icon={ShieldCheckIcon}
       title="No warnings"
-      message="No severe weather warning is in effect in the United States. Couplet keeps checking while it is open."
+      message="No severe weather warning is in effect around this radar. Couplet keeps checking while it is open."
     />
-  ),
-  unavailable: <OutageNotice isFullSize />,
-};
+  );
+}
 
 export function AlertListSheet() {
   const alerts = useAppSelector(selectActiveAlerts);
-  const feedState = useAppSelector(selectFeedState);
   return (
     <Sheet title="Warnings and watches" subtitle={useAppSelector(selectSubtitle)}>
-      {alerts.length > 0 ? <AlertSections alerts={alerts} /> : EMPTY_STATES[feedState]}
+      {alerts.length > 0 ? <AlertSections alerts={alerts} /> : <EmptyList />}
     </Sheet>
   );
 }

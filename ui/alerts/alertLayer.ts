@@ -1,13 +1,13 @@
-import { FillType, type SkCanvas, Skia } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia } from '@shopify/react-native-skia';
 
 import { containsPosition, toLatLon } from '@/core/alerts/geometry';
-import { getOutlineStyle } from '@/core/alerts/style';
+import { getOutlineStrokes } from '@/core/alerts/style';
 import type { Alert } from '@/state/alerts/types';
 import { type Point, projectMercator, toMercator, unprojectPoint, type Viewport } from '@/core/geo/mercator';
 import { selectDrawnAlerts } from '@/state/alerts/selectors';
 
-import { createFillPaint, createStrokePaint } from '../map/drawing';
-import { type MapLayer, OVERSCAN_PT } from '../map/mapLayer';
+import { createStrokePaint } from '../map/drawing';
+import { type MapLayer, type MapLayerFactory, OVERSCAN_PT } from '../map/mapLayer';
 import { openAlertDetail } from './navigation';
 
 const DASH_INTERVALS = [5, 5];
@@ -49,16 +49,14 @@ function drawAlert(canvas: SkCanvas, viewport: Viewport, alert: Alert): void {
     .map((ring) => projectRing(ring, viewport))
     .filter((points) => !isOffScreen(points, viewport));
   if (rings.length === 0) return;
-  const builder = Skia.PathBuilder.Make().setFillType(FillType.EvenOdd);
+  const builder = Skia.PathBuilder.Make();
   rings.forEach((points) => builder.addPoly(points, true));
   const path = builder.detach();
-  const { fillColor, strokes } = getOutlineStyle(alert);
-  const paints = strokes.map(({ color, width, isDashed }) => {
+  const paints = getOutlineStrokes(alert).map(({ color, width, isDashed }) => {
     const paint = createStrokePaint(color, width);
     if (isDashed) paint.setPathEffect(Skia.PathEffect.MakeDash(DASH_INTERVALS));
     return paint;
   });
-  if (fillColor) paints.unshift(createFillPaint(fillColor));
   paints.forEach((paint) => canvas.drawPath(path, paint));
   [builder, path, ...paints].forEach((resource) => resource.dispose());
 }
@@ -79,3 +77,5 @@ export function createAlertLayer(): MapLayer<readonly Alert[]> {
     },
   };
 }
+
+export const alertLayers: MapLayerFactory[] = [createAlertLayer];

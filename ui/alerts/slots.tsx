@@ -1,9 +1,5 @@
-import type { MapLayerFactory } from '../map/mapLayer';
-import { createAlertLayer } from './alertLayer';
-
 export { AlertBanners } from './AlertBanners';
 export { AlertCountButton } from './AlertCountButton';
+export { alertLayers } from './alertLayer';
 export { AlertLayerRows } from './AlertLayerRows';
 export { CoveringAlerts } from './CoveringAlerts';
-
-export const alertLayers: MapLayerFactory[] = [createAlertLayer];

@@ -19,7 +19,10 @@ def test_requests_share_one_poll_of_each_feed(client, nws, upstream):
     for _ in range(3):
         client.get("/alerts")
 
-    assert sorted(request.url.host for request in upstream.requests) == ["api.weather.gov", "geo.weather.gc.ca"]
+    assert sorted(request.url.host for request in upstream.requests) == [
+        "api.weather.gov",
+        "geo.weather.gc.ca",
+    ]
 
 
 @pytest.mark.parametrize(

@@ -11,6 +11,7 @@ import {
   createAlert,
   createAlertList,
   createBox,
+  createFeed,
   createThunderstormWarning,
   FAILED_FEEDS,
   NOW_MS,
@@ -142,6 +143,19 @@ test('a failed feed reports its own last update, also after a 304', async () => 
   expect(selectOutageText(store.getState())).toBe('Warnings unavailable since 20:12\u00A0UTC');
 });
 
+test.each([
+  ['KTLX', 'current'],
+  ['CASKR', 'unavailable'],
+])('while the Canadian feed fails, the state at %s is %s', async (siteId, expectedState) => {
+  const feeds = [createFeed(), createFeed({ country: 'CA', isAvailable: false })];
+  const { store } = await startAtKtlx(createAlertList([], { feeds }));
+
+  store.dispatch(setSite(siteId));
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+  expect(selectFeedState(store.getState())).toBe(expectedState);
+});
+
 test('an outage ends by itself', async () => {
   const { store, serve } = await startAtKtlx();
   serve(() => ({ status: 503 }));
@@ -167,7 +181,8 @@ test.each([
 
 test.each([
   ['inside the range keeps the radar', createBox(-98.3, 36.4, -98, 36.6), 'KTLX'],
-  ['outside the range selects the nearest radar', createBox(-96.5, 41.3, -96.3, 41.4), 'KOAX'],
+  ['outside the range selects the radar with the lowest beam', createBox(-96.5, 41.3, -96.3, 41.4), 'KOAX'],
+  ['that no radar covers keeps the radar', createBox(150, -34, 151, -33), 'KTLX'],
 ])('Zoom on a warning %s', async (_, polygon, expectedSiteId) => {
   const { store } = await startAtKtlx();
 

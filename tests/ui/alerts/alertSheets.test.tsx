@@ -62,13 +62,13 @@ test('Zoom is disabled for an alert without an outline', async () => {
   expect(screen.getByRole('button', { name: 'Zoom' })).toBeDisabled();
 });
 
-test('Share sends the title and the full text', async () => {
+test('Share sends the title, the full text and the credit', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await renderWithList(<AlertDetailSheet id="tornado" />, createAlertList([createAlert()]));
 
   fireEvent.press(screen.getByRole('button', { name: 'Share' }));
 
   expect(share).toHaveBeenCalledWith({
-    message: expect.stringMatching(/^Tornado Warning until [^]*near Moore\.$/),
+    message: expect.stringMatching(/^Tornado Warning until [^]*near Moore\.\s+Source: NWS$/),
   });
 });
