@@ -27,7 +27,9 @@ if (Number.isNaN(clockOffsetMs)) {
   process.exit(1);
 }
 
-const cacheDirectory = path.join(SERVER_DIRECTORY, '.cache', `dev-${API_PORT}`);
+// Shell commands use relative paths, which never contain a space.
+const cachePath = `.cache/dev-${API_PORT}`;
+const cacheDirectory = path.join(SERVER_DIRECTORY, cachePath);
 const env = {
   ...process.env,
   ...(SAMPLES_DIR && { SAMPLES_DIR: path.resolve(SAMPLES_DIR) }),
@@ -45,10 +47,10 @@ if (!prepareServer(env)) process.exit(1);
 rmSync(cacheDirectory, { recursive: true, force: true });
 mkdirSync(cacheDirectory, { recursive: true });
 
-const serverArguments = getServerArguments(API_HOST, Number(API_PORT), path.join(cacheDirectory, 'beat'));
+const serverArguments = getServerArguments(API_HOST, Number(API_PORT), `${cachePath}/beat`);
 const serverCommands = Object.entries(serverArguments).map(([name, pythonArguments]) => ({
   name,
-  command: [PYTHON_PATH, ...pythonArguments].map((argument) => `"${argument}"`).join(' '),
+  command: [path.relative(SERVER_DIRECTORY, PYTHON_PATH), ...pythonArguments].join(' '),
   cwd: SERVER_DIRECTORY,
   env,
 }));
