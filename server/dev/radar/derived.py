@@ -65,7 +65,7 @@ def classify_hydrometeors(sweep: Sweep) -> Field:
         ((dbz < 12) & (height_km < 1.5), HydrometeorClass.BIOLOGICAL),
     ]
     conditions, values = zip(*classes, strict=True)
-    return np.select(list(conditions), list(values), HydrometeorClass.RAIN).astype(np.float32)
+    return np.asarray(np.select(list(conditions), list(values), HydrometeorClass.RAIN), np.float32)
 
 
 def estimate_values(product_code: ProductCode, sweep: Sweep) -> Field:

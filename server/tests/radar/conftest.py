@@ -45,13 +45,13 @@ class Radar(NoaaBuckets):
         self.chunks.update(objects)
         return [key for key, _ in objects]
 
-    def add_directory_file(self, provider_id, offset_s, chunk_count=None):
+    def add_directory_file(self, provider_id, offset_s, chunk_count=None, chunks_per_cut=2):
         """Publish a volume, or its first `chunk_count` records, and return its path."""
         files = self.directories.setdefault(provider_id, {})
         add_polling_directory(self.upstream, getattr(get_radar_settings(), f"{provider_id}_url"), files.copy)
         time = self.get_time(offset_s)
         path = f"KTLX/KTLX_{time:%Y%m%d_%H%M%S}.bz2"
-        files[path] = b"".join(build_chunks(VolumeSpec(CUTS, start_time=time))[:chunk_count])
+        files[path] = b"".join(build_chunks(VolumeSpec(CUTS, start_time=time), chunks_per_cut)[:chunk_count])
         return path
 
     def list_requested_urls(self, prefix):

@@ -79,22 +79,30 @@ class DirectoryClient:
         return listing
 
     def load_volume(self, name: str, min_byte_count: int | None) -> bytes:
-        """Download unless the cached copy is complete or has `min_byte_count` bytes."""
-        content = self.cache.read(self._get_cache_key(name))
-        is_long_enough = min_byte_count is not None and len(content or b"") >= min_byte_count
-        if content is None or not (is_long_enough or self.is_complete(name)):
-            content = self._fetch_file(f"{self.site_id}/{name}", MAX_VOLUME_BYTE_COUNT)
-            # A file is empty when it has just been created.
-            if content and not is_level2(content):
-                raise DecodeError(f"{name} is not a Level II file")
-            self.cache.write(self._get_cache_key(name), content)
+        """Use a cached copy that has `min_byte_count` bytes, or, without a size, is complete or current."""
+        key = self._get_cache_key(name)
+        content = self.cache.read(key)
+        if min_byte_count is None:
+            listed_key = f"{key} {self.load_listing().request_time}"
+            if content is None or not (
+                self.cache.contains(listed_key) or self.cache.contains(f"{key} complete")
+            ):
+                content = self._download_volume(name)
+                self.cache.write(listed_key, b"")
+        elif content is None or len(content) < min_byte_count:
+            content = self._download_volume(name)
         return content
 
-    def is_complete(self, name: str) -> bool:
-        return self.cache.contains(self._get_cache_key(f"{name} complete"))
-
     def mark_complete(self, name: str) -> None:
-        self.cache.write(self._get_cache_key(f"{name} complete"), b"")
+        self.cache.write(f"{self._get_cache_key(name)} complete", b"")
+
+    def _download_volume(self, name: str) -> bytes:
+        content = self._fetch_file(f"{self.site_id}/{name}", MAX_VOLUME_BYTE_COUNT)
+        # A file is empty when it has just been created.
+        if content and not is_level2(content):
+            raise DecodeError(f"{name} is not a Level II file")
+        self.cache.write(self._get_cache_key(name), content)
+        return content
 
     def _load_list_name(self) -> str:
         key = f"{self.base_url}/config.cfg"

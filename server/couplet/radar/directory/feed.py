@@ -1,7 +1,7 @@
 """Follows the newest file of a polling directory while it grows."""
 
 import logging
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -13,7 +13,8 @@ from couplet.clock import Clock
 from couplet.errors import DecodeError, NotFoundError
 from couplet.radar.directory.client import DirectoryClient, Listing, VolumeFile
 from couplet.radar.noaa.chunk_listing import NO_TIME
-from couplet.radar.noaa.pieces import decode_sweep, locate_file_cuts
+from couplet.radar.noaa.pieces import decode_sweep, find_record_offsets, locate_file_cuts
+from couplet.radar.noaa.seeking import seek_located_cuts
 from couplet.radar.provider import (
     MAX_DATA_AGE,
     MAX_FUTURE_OFFSET,
@@ -74,6 +75,25 @@ class DirectoryFeed:
                     raise
                 logger.warning("Skipped %s: %s", file.name, error)
         return PollResult(cuts, state.model_dump_json(), restart_time)
+
+    def seek_cuts(self, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
+        files = self._select_unread_files(self.client.load_listing(), None)
+        if not files:
+            return []
+        name = files[-1].name
+        content = self.client.load_volume(name, files[-1].byte_count)
+        # The last record is left out, because it may be incomplete.
+        offsets = [0, *find_record_offsets(content)[1:]]
+
+        def load_records(indices: Iterable[int]) -> list[bytes]:
+            return [content[offsets[index] : offsets[index + 1]] for index in indices]
+
+        return [
+            cut.to_entry(
+                f"{name} {offsets[1]} {offsets[cut.piece_range.start]} {offsets[cut.piece_range.stop]}"
+            )
+            for cut in seek_located_cuts(len(offsets) - 1, load_records, product_code, tilt_deg)
+        ]
 
     def list_volumes(self, start_time: datetime, end_time: datetime) -> Iterator[VolumeEntry]:
         for file in reversed(self.client.load_listing().files):

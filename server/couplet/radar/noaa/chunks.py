@@ -1,6 +1,6 @@
 """Follows one volume through the chunk bucket."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
 from itertools import takewhile
@@ -10,7 +10,9 @@ from pydantic import BaseModel
 from couplet.radar.noaa.chunk_listing import ChunkListing, ChunkVolume, add_volume_numbers
 from couplet.radar.noaa.downloads import CachedBucket
 from couplet.radar.noaa.pieces import is_interior_piece, locate_cuts
+from couplet.radar.noaa.seeking import seek_located_cuts
 from couplet.radar.provider import CutEntry, VolumeEntry
+from couplet.radar.schemas import ProductCode
 
 CHUNKS_SCHEME = "chunks"
 
@@ -64,6 +66,18 @@ class ChunkReader:
         if interior_count == len(new_keys):
             return [], position
         return self._locate_new_cuts(position, keys, new_keys[0]), position
+
+    def seek_cuts(self, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
+        volume = self.listing.find_newest_volume()
+        keys = self.listing.list_keys(volume) if volume else []
+
+        def load_chunks(indices: Iterable[int]) -> list[bytes]:
+            return self.objects.load_objects([keys[index] for index in indices])
+
+        return [
+            cut.to_entry(" ".join([CHUNKS_SCHEME, keys[0], *(keys[index] for index in cut.piece_range)]))
+            for cut in seek_located_cuts(len(keys), load_chunks, product_code, tilt_deg)
+        ]
 
     def load_cut_content(self, cut: CutEntry) -> bytes:
         return b"".join(self.objects.load_objects(cut.locator.split()[1:]))

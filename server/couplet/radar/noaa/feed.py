@@ -14,7 +14,6 @@ from couplet.radar.noaa.chunks import ChunkReader
 from couplet.radar.noaa.downloads import CachedBucket
 from couplet.radar.noaa.pieces import decode_sweep
 from couplet.radar.noaa.polling import Poll
-from couplet.radar.noaa.seeking import seek_chunk_cuts
 from couplet.radar.provider import MAX_FUTURE_OFFSET, CutEntry, PollResult, RadarProvider, VolumeEntry
 from couplet.radar.schemas import ProductCode, RadarSite
 from couplet.radar.settings import get_radar_settings
@@ -45,7 +44,7 @@ class NoaaFeed:
         return Poll(self.chunks, self.archive, cursor, self.get_time()).run()
 
     def seek_cuts(self, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
-        return seek_chunk_cuts(self.chunks, product_code, tilt_deg)
+        return self.chunks.seek_cuts(product_code, tilt_deg)
 
     def list_volumes(self, start_time: datetime, end_time: datetime) -> Iterator[VolumeEntry]:
         """The archive lags, so the volumes after its newest one come from the chunks."""

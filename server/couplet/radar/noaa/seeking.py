@@ -1,19 +1,19 @@
-"""Finds one frame in a long run of chunks by binary search on the cut numbers of the scan pattern."""
+"""Finds one frame among the pieces of a long volume, by binary search on the planned cut numbers."""
 
 from bisect import bisect_left, bisect_right
+from collections.abc import Callable, Iterable
+from dataclasses import replace
 from functools import cache
 from itertools import groupby
 
 from couplet.errors import DecodeError
 from couplet.radar.catalog import find_nearest_tilt, is_same_tilt
 from couplet.radar.level2.reader import Level2Reader
-from couplet.radar.noaa.chunks import CHUNKS_SCHEME, ChunkReader
-from couplet.radar.noaa.pieces import locate_cuts
-from couplet.radar.provider import CutEntry
+from couplet.radar.noaa.pieces import LocatedCut, locate_cuts
 from couplet.radar.schemas import ProductCode
 
-# The search reads about this many chunks, so a shorter volume is read whole.
-MIN_CHUNK_COUNT = 24
+# The search reads about this many pieces, so a shorter volume is read whole.
+MIN_PIECE_COUNT = 24
 
 
 def list_tilt_runs(elevations_deg: list[float], tilt_deg: float) -> list[list[int]]:
@@ -29,35 +29,37 @@ def read_planned_elevations(metadata: bytes) -> list[float]:
     return list(reader.coverage_pattern.elevations_deg) if reader.coverage_pattern else []
 
 
-def read_first_cut_number(chunk: bytes) -> int:
-    reader = Level2Reader(chunk)
+def read_first_cut_number(piece: bytes) -> int:
+    reader = Level2Reader(piece)
     if (cut := reader.read_cut() or reader.finish()) is None:
-        raise DecodeError("a chunk has no radial")
+        raise DecodeError("a piece of the volume has no radial")
     return cut.number
 
 
-def seek_chunk_cuts(chunks: ChunkReader, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
-    volume = chunks.listing.find_newest_volume()
-    keys = chunks.listing.list_keys(volume) if volume else []
-    if len(keys) < MIN_CHUNK_COUNT or not keys[0].endswith("S"):
+def seek_located_cuts(
+    piece_count: int,
+    load_pieces: Callable[[Iterable[int]], list[bytes]],
+    product_code: ProductCode,
+    tilt_deg: float | None,
+) -> list[LocatedCut]:
+    """Return the newest run of cuts that has the product. Piece 0 is the metadata."""
+    if piece_count < MIN_PIECE_COUNT:
         return []
-    metadata_key = keys.pop(0)
-    metadata, _ = chunks.objects.load_objects([metadata_key, keys[-1]])
-    elevations_deg = read_planned_elevations(metadata)
+    metadata, last_piece = load_pieces([0, piece_count - 1])
+    elevations_deg, last_number = read_planned_elevations(metadata), read_first_cut_number(last_piece)
     if (nearest_deg := find_nearest_tilt(elevations_deg, tilt_deg)) is None:
         return []
-    load_cut_number = cache(lambda key: read_first_cut_number(chunks.objects.load_object(key)))
+    indices = range(piece_count)
+    load_cut_number = cache(lambda index: read_first_cut_number(*load_pieces([index])))
     for run in list_tilt_runs(elevations_deg, nearest_deg):
-        if run[0] > load_cut_number(keys[-1]):
+        if run[0] > last_number:
             continue
-        # A cut can begin in the middle of the preceding chunk.
-        start = max(bisect_left(keys, run[0], key=load_cut_number) - 1, 0) if run[0] > 1 else 0
-        run_keys = keys[start : bisect_right(keys, run[-1], key=load_cut_number)]
+        # A cut can begin in the middle of the preceding piece.
+        start = max(bisect_left(indices, run[0], lo=1, key=load_cut_number) - 1, 1) if run[0] > 1 else 1
+        stop = bisect_right(indices, run[-1], lo=1, key=load_cut_number)
         cuts = [
-            cut.to_entry(
-                " ".join([CHUNKS_SCHEME, metadata_key, *(run_keys[index] for index in cut.piece_range)])
-            )
-            for cut in locate_cuts(metadata, chunks.objects.load_objects(run_keys))
+            replace(cut, piece_range=range(start + cut.piece_range.start, start + cut.piece_range.stop))
+            for cut in locate_cuts(metadata, load_pieces(range(start, stop)))
             if is_same_tilt(cut.tilt_deg, nearest_deg)
         ]
         if any(product_code in cut.product_codes for cut in cuts):

@@ -1,5 +1,6 @@
 import pytest
 
+from couplet.radar.index import get_poll_state_key
 from couplet.radar.settings import get_radar_settings
 
 
@@ -75,3 +76,10 @@ def test_invalid_file_does_not_block_the_next_one(radar):
     radar.add_directory_file("nws", 0, chunk_count=3)
     radar.run_worker(elapsed_s=60)
     assert radar.get_newest_offset(provider="nws") == 0
+
+
+def test_first_request_seeks_in_a_long_file_without_a_poll(radar):
+    path = radar.add_directory_file("nws", -120, chunk_count=34, chunks_per_cut=6)
+    radar.directories["nws"][path] = radar.directories["nws"][path][:-10]
+    assert radar.get_newest_offset(provider="nws", product="VEL") == -40
+    assert not radar.context.redis.exists(get_poll_state_key("KTLX", "nws"))
