@@ -71,7 +71,7 @@ export function AboutPage() {
             </Section>
             <CreditSection
               title="Weather data"
-              footer="Couplet decodes, resamples and redraws this data. Its publishers do not endorse Couplet."
+              footer="Couplet decodes, dealiases, resamples and redraws this data. Its publishers do not endorse Couplet."
               credits={WEATHER_CREDITS}
             />
           </>

@@ -58,7 +58,7 @@ const CASING_STYLES = HIGHWAY_STYLES.map(({ layer, width }) =>
 
 /** Over the radar, from bottom to top. The land's outline keeps the coast visible under a hurricane. */
 export const LINE_STYLES: ShapeStyle[] = [
-  createLine('land', 'coast', createRamp(7, 0.75, 10.5, 0.3), createRamp(3, 0.8, 10, 1)),
+  createLine('land', 'coast', createRamp(5.5, 0.75, 7.5, 0.32), createRamp(3, 0.8, 10, 1)),
   createLine('county', 'county', createRamp(5.5, 0.12, 9, 0.36), createRamp(6, 0.5, 11, 1)),
   createLine('state', 'border', createRamp(3, 0.3, 7, 0.65), createRamp(3, 0.6, 9, 1.6)),
   createLine('country', 'border', createRamp(3, 0.5, 7, 0.8), createRamp(3, 0.8, 9, 2)),

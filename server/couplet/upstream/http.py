@@ -14,7 +14,6 @@ def create_http_client(operator_contact: str, transport: httpx.BaseTransport | N
     return httpx.Client(
         headers={"User-Agent": f"Couplet/{VERSION} ({operator_contact})"},
         timeout=UPSTREAM_TIMEOUT_S,
-        follow_redirects=True,
         transport=transport,
     )
 
@@ -25,10 +24,13 @@ def fetch_bytes(
     max_byte_count: int,
     params: Mapping[str, str | int] | None = None,
     headers: Mapping[str, str] | None = None,
+    follow_redirects: bool = True,
 ) -> bytes:
     """GET `url`. Raises NotFoundError on 404, SizeLimitError, or UpstreamUnavailableError."""
     try:
-        with http.stream("GET", url, params=params, headers=headers) as response:
+        with http.stream(
+            "GET", url, params=params, headers=headers, follow_redirects=follow_redirects
+        ) as response:
             if response.status_code == httpx.codes.NOT_FOUND:
                 raise NotFoundError(f"{url} does not exist upstream")
             if not response.is_success:
