@@ -21,7 +21,7 @@ RASTER_GATES_PER_CELL = 2
 class Radials:
     levels: NDArray[np.uint8] | NDArray[np.uint16]
     # Radial centres.
-    azimuths_deg: NDArray[np.float64]
+    azimuths_deg: NDArray[np.floating]
     width_deg: float
     gate_size_m: float
     first_gate_index: int = 0
@@ -35,7 +35,7 @@ def read_radials(packet: Mapping[str, Any], gate_size_m: float) -> Radials:
     levels = stack_rows(packet["data"], MAX_RADIAL_COUNT, MAX_GATE_COUNT)
     starts_deg, ends_deg = np.array(packet["start_az"]), np.array(packet["end_az"])
     width_deg = round(float(np.median(ends_deg - starts_deg)), 1)
-    centers_deg = np.asarray((starts_deg + ends_deg) / 2 % 360, np.float64)
+    centers_deg = (starts_deg + ends_deg) / 2 % 360
     return Radials(levels, centers_deg, width_deg, gate_size_m, packet["first"])
 
 
