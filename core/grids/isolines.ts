@@ -99,6 +99,11 @@ function getCandidates({ source: { rect }, clip }: TilePatch, { level, lines }: 
   return candidates;
 }
 
+export function getLabelBox({ x, y }: Point) {
+  const { width, height } = LABEL_SIZE;
+  return { minX: x - width / 2, minY: y - height / 2, maxX: x + width / 2, maxY: y + height / 2 };
+}
+
 function areTooClose(first: IsolineLabel, second: IsolineLabel): boolean {
   const [dx, dy] = [Math.abs(first.x - second.x), Math.abs(first.y - second.y)];
   if (first.level.value === second.level.value) return dx * dx + dy * dy < SAME_LEVEL_DISTANCE_PT ** 2;
