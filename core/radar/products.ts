@@ -28,7 +28,10 @@ export interface ProductDefinition {
 }
 
 const CLASS_NUMBER = createFixedQuantity('', 0);
-const ECHO_TOP_HEIGHT = { metric: createUnit('km', 1, 0.001), imperial: createUnit('kft', 0, 1 / 304.8) };
+export const STORM_HEIGHT: Quantity = {
+  metric: createUnit('km', 1, 0.001),
+  imperial: createUnit('kft', 0, 1 / 304.8),
+};
 
 export const PRODUCTS = {
   REF: {
@@ -112,7 +115,7 @@ export const PRODUCTS = {
     name: 'Echo tops',
     shortName: 'Echo tops',
     explanation: 'How tall the storm is, above sea level',
-    quantity: ECHO_TOP_HEIGHT,
+    quantity: STORM_HEIGHT,
     palette: ECHO_TOP_PALETTE,
   },
   HHC: {
@@ -149,16 +152,32 @@ export type ProductCode = keyof typeof PRODUCTS;
 
 export const PRODUCT_CODES = Object.keys(PRODUCTS) as ProductCode[];
 
+interface ProductGroup {
+  title: string;
+  hasTilts: boolean;
+  codes: readonly ProductCode[];
+}
+
 /** In the order of the Product Picker. */
-export const PRODUCT_GROUPS: readonly { title: string; hasTilts: boolean; codes: readonly ProductCode[] }[] =
-  [
-    { title: 'Reflectivity and wind', hasTilts: true, codes: ['REF', 'VEL', 'SRV', 'SW'] },
-    { title: 'Dual polarization', hasTilts: true, codes: ['ZDR', 'CC', 'PHI', 'KDP', 'HCA'] },
-    { title: 'Whole storm', hasTilts: false, codes: ['CREF', 'VIL', 'ET'] },
-    { title: 'Precipitation', hasTilts: false, codes: ['HHC', 'RATE', 'OHA', 'STA'] },
-  ];
+const PRODUCT_GROUPS: readonly ProductGroup[] = [
+  { title: 'Reflectivity and wind', hasTilts: true, codes: ['REF', 'VEL', 'SRV', 'SW'] },
+  { title: 'Dual polarization', hasTilts: true, codes: ['ZDR', 'CC', 'PHI', 'KDP', 'HCA'] },
+  { title: 'Whole storm', hasTilts: false, codes: ['CREF', 'VIL', 'ET'] },
+  { title: 'Precipitation', hasTilts: false, codes: ['HHC', 'RATE', 'OHA', 'STA'] },
+];
 
 export const TERMINAL_RADAR_PRODUCT_CODES: readonly ProductCode[] = ['REF', 'VEL'];
+
+export function getProductGroups(availableCodes: readonly ProductCode[] = PRODUCT_CODES): ProductGroup[] {
+  return PRODUCT_GROUPS.map((group) => ({
+    ...group,
+    codes: group.codes.filter((code) => availableCodes.includes(code)),
+  })).filter((group) => group.codes.length > 0);
+}
+
+export function isReflectivity(productCode: ProductCode): boolean {
+  return PRODUCTS[productCode].quantity === QUANTITIES.reflectivity;
+}
 
 export function hasTilts(productCode: ProductCode): boolean {
   return PRODUCT_GROUPS.some((group) => group.hasTilts && group.codes.includes(productCode));

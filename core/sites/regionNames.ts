@@ -64,8 +64,10 @@ const COUNTRY_NAMES: Record<string, string> = {
   US: 'United States',
 };
 
+export const getCountryName = (country: string): string => COUNTRY_NAMES[country] ?? country;
+
 /** Returns "Oklahoma" for a US state, and "ON, Canada" or "Finland" elsewhere. */
 export function getRegionName({ state, country }: { state: string | null; country: string }): string {
   const usStateName = country === 'US' && state ? US_STATE_NAMES[state] : undefined;
-  return usStateName ?? [state, COUNTRY_NAMES[country] ?? country].filter(Boolean).join(', ');
+  return usStateName ?? [state, getCountryName(country)].filter(Boolean).join(', ');
 }

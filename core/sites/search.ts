@@ -8,6 +8,8 @@ export interface PickerItem extends LatLon {
   description: string;
   /** Further searchable words, such as a state's abbreviation. */
   keywords?: string;
+  /** Why the item has no data, shown as a badge. */
+  problem?: string;
   /** A minor item yields its place on the map to the others. */
   isMinor?: boolean;
 }

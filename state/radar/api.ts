@@ -1,18 +1,32 @@
+import type { ProductCode } from '@/core/radar/products';
 import { type DecodedScan, decodeScan, getScanByteCount } from '@/core/radar/scan';
-import { loadImmutableBytes } from '@/services/api/client';
+import { type ApiRequest, loadImmutableBytes } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 import type { Services } from '@/services/types';
 
 import { api } from '../api';
+import { type FrameOptions, getProviderFeature } from '../radarOptions/selectors';
 import type { Scan } from './slice';
+
+type SiteParams = Pick<FrameOptions, 'provider'> & { site: string };
+type FrameParams = FrameOptions & { site: string; product: ProductCode; time: string };
+
+/** Only a paid provider needs the tier token. */
+export function createRadarRequest(url: string, params: SiteParams): ApiRequest {
+  return { url, params, requiresTier: getProviderFeature(params.provider) !== undefined };
+}
 
 export const radarApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getProducts: build.query<Schemas['Product'][], string>({
-      query: (site) => ({ url: '/products', params: { site } }),
+    getProviders: build.query<Schemas['Provider'][], void>({ query: () => ({ url: '/providers' }) }),
+    getProducts: build.query<Schemas['Product'][], SiteParams>({
+      query: (params) => createRadarRequest('/products', params),
     }),
-    getMoments: build.query<Scan[], { site: string; time: string; tilt: number }>({
-      query: (params) => ({ url: '/scan/moments', params }),
+    getMoments: build.query<Scan[], FrameParams & { tilt: number }>({
+      query: (params) => createRadarRequest('/scan/moments', params),
+    }),
+    getProfile: build.query<Scan[], FrameParams>({
+      query: (params) => createRadarRequest('/scan/profile', params),
     }),
   }),
 });

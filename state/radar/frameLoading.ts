@@ -10,7 +10,7 @@ import { RETRY_INTERVAL_MS } from './polling';
 import { selectFrameStatuses, selectLoopScans } from './selectors';
 import { markFramesUnloaded, removeScan, retryFailedFrames, type Scan, setFrameStatus } from './slice';
 
-const CONCURRENT_LOAD_COUNT = 3;
+export const CONCURRENT_LOAD_COUNT = 3;
 
 /** Holds the loaded frames, by `dataPath`, outside the store. */
 export interface FrameSink {

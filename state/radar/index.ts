@@ -4,13 +4,13 @@ import { MINUTE_MS } from '@/core/time';
 import type { Services } from '@/services/types';
 
 import { persistSlice } from '../persistence';
-import { selectSite } from '../sites/slice';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, pollQuery, type Unsubscribe } from '../subscriptions';
 import { radarApi } from './api';
 import { startPlayback } from './playback';
 import { startScanPolling } from './polling';
-import { selectDisplayedScan } from './selectors';
+import { selectProductListParams } from './productList';
+import { selectDisplayedScan, selectRadarProblem } from './selectors';
 import { radarSlice } from './slice';
 
 const PRODUCT_POLL_INTERVAL_MS = 10 * MINUTE_MS;
@@ -25,14 +25,16 @@ export function createRadarReducers(storage: Storage) {
 }
 
 /** The product list is fetched ahead of the Product Picker, but after the first frame. */
-const selectProductListSite = (state: RootState) =>
-  selectDisplayedScan(state) ? (selectSite(state)?.id ?? null) : null;
+const selectPrefetchParams = (state: RootState) =>
+  selectDisplayedScan(state) || selectRadarProblem(state) === 'missingProduct'
+    ? selectProductListParams(state)
+    : null;
 
 /** Frames are loaded by the map layer that holds them; see `startFrameLoading`. */
 export function startRadarEffects(store: AppStore, services: Services): Unsubscribe {
   return combineSubscriptions(
     startScanPolling(store, services.api),
     startPlayback(store),
-    pollQuery(store, radarApi.endpoints.getProducts, selectProductListSite, PRODUCT_POLL_INTERVAL_MS),
+    pollQuery(store, radarApi.endpoints.getProducts, selectPrefetchParams, PRODUCT_POLL_INTERVAL_MS),
   );
 }

@@ -7,7 +7,14 @@ import { selectIsConnected, selectIsForeground } from '../device';
 import { selectFrameCount } from '../settings';
 import type { AppStore, RootState } from '../store';
 import { type Unsubscribe, watchState } from '../subscriptions';
-import { getLoopKey, type LoopSelection, selectLoopSelection, selectNewestScan } from './selectors';
+import { createRadarRequest } from './api';
+import {
+  getLoopKey,
+  getRadarProblem,
+  type LoopSelection,
+  selectLoopSelection,
+  selectNewestScan,
+} from './selectors';
 import { addScans, type Scan, setPollFailure } from './slice';
 
 export const RETRY_INTERVAL_MS = 10 * SECOND_MS;
@@ -38,9 +45,9 @@ class LoopPoller {
       if (this.fillAttemptCount === 0) await this.updateNewestScan();
       if (!this.isListCurrent && !signal.aborted) delayMs = await this.updateScanList();
     } catch (error) {
-      const { kind } = toApiFailure(error);
-      failure = { key: getLoopKey(this.selection), kind };
-      if (kind === 'offline' || kind === 'unavailable') delayMs = RETRY_INTERVAL_MS;
+      failure = { key: getLoopKey(this.selection), ...toApiFailure(error) };
+      const problem = getRadarProblem(failure);
+      if (problem === 'offline' || problem === 'unavailable') delayMs = RETRY_INTERVAL_MS;
       this.fillAttemptCount = 0;
     }
     if (signal.aborted) return;
@@ -86,9 +93,21 @@ class LoopPoller {
     }
   }
 
-  private sendRequest<Body>(url: string, params: object, requiresTier = false) {
+  /** A paid provider needs a token. When that request fails, the default provider keeps the loop current. */
+  private async sendRequest<Body>(url: string, params: object, isPaidCount = false) {
     const { signal } = this.controller;
-    return this.api.get<Body>({ url, params: { ...this.selection, ...params }, requiresTier, signal });
+    const request = createRadarRequest(url, { ...this.selection, ...params });
+    try {
+      return await this.api.get<Body>({
+        ...request,
+        requiresTier: request.requiresTier || isPaidCount,
+        signal,
+      });
+    } catch (error) {
+      if (!request.requiresTier || signal.aborted) throw error;
+      const defaultParams = { ...request.params, provider: undefined };
+      return this.api.get<Body>({ url, params: defaultParams, requiresTier: isPaidCount, signal });
+    }
   }
 
   private storeScans(scans: Scan[], isComplete: boolean): void {

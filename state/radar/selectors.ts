@@ -1,23 +1,25 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findNearestScan, getLoopScans, isScanStale } from '@/core/radar/loop';
-import { getProductLabel, type ProductCode } from '@/core/radar/products';
-import type { FailureKind } from '@/services/api/failure';
+import { getProductLabel, hasTilts, type ProductCode } from '@/core/radar/products';
+import type { ApiFailure, FailureKind } from '@/services/api/failure';
 
 import { selectIsConnected, selectNow } from '../device';
+import { type FrameOptions, selectFrameOptions } from '../radarOptions/selectors';
 import { selectFrameCount } from '../settings';
+import { selectSiteOutage } from '../sites/availability';
 import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
 import type { Scan } from './slice';
 
 /** The query parameters that name one loop. */
-export interface LoopSelection {
+export interface LoopSelection extends FrameOptions {
   site: string;
   product: ProductCode;
   tilt: number | undefined;
 }
 
-export type RadarProblem = 'offline' | 'unavailable' | 'noRecentData' | 'missingProduct';
+export type RadarProblem = 'offline' | 'unavailable' | 'noRecentData' | 'feedOff' | 'missingProduct';
 
 const PROBLEMS: Record<FailureKind, RadarProblem> = {
   offline: 'offline',
@@ -29,8 +31,11 @@ const PROBLEMS: Record<FailureKind, RadarProblem> = {
 
 const NO_SCANS: readonly Scan[] = [];
 
-export const getLoopKey = ({ site, product, tilt }: LoopSelection): string =>
-  `${site}/${product}/${tilt ?? 'lowest'}`;
+export const getRadarProblem = ({ kind, code }: ApiFailure): RadarProblem =>
+  code === 'feed_not_licensed' ? 'feedOff' : PROBLEMS[kind];
+
+/** Options that are undefined are left out. */
+export const getLoopKey = (selection: LoopSelection): string => JSON.stringify(selection);
 
 export const selectProductCode = (state: RootState): ProductCode => state.radar.productCode;
 export const selectPreviousProductCode = (state: RootState): ProductCode => state.radar.previousProductCode;
@@ -39,15 +44,15 @@ export const selectIsPlaying = (state: RootState): boolean => state.radar.isPlay
 export const selectIsPanelCollapsed = (state: RootState): boolean => state.radar.isPanelCollapsed;
 export const selectFrameStatuses = (state: RootState) => state.radar.frameStatuses;
 
+const selectTiltParameter = (state: RootState) =>
+  hasTilts(selectProductCode(state)) ? (selectRequestedTilt(state) ?? undefined) : undefined;
+
 export const selectLoopSelection = createSelector(
-  [(state: RootState) => selectSite(state)?.id, selectProductCode, selectRequestedTilt],
-  (site, product, tilt): LoopSelection | null => (site ? { site, product, tilt: tilt ?? undefined } : null),
+  [(state: RootState) => selectSite(state)?.id, selectProductCode, selectTiltParameter, selectFrameOptions],
+  (site, product, tilt, options): LoopSelection | null => (site ? { site, product, tilt, ...options } : null),
 );
 
-function selectLoopKey(state: RootState): string | null {
-  const selection = selectLoopSelection(state);
-  return selection && getLoopKey(selection);
-}
+const selectLoopKey = createSelector(selectLoopSelection, (selection) => selection && getLoopKey(selection));
 
 function selectStoredScans(state: RootState): readonly Scan[] {
   const key = selectLoopKey(state);
@@ -86,9 +91,11 @@ export function selectIsDataStale(state: RootState): boolean {
 
 const selectDescribedScan = (state: RootState) => selectDisplayedScan(state) ?? selectNewestScan(state);
 
-/** The tilt that the server matched, or the requested one before it has answered. */
+/** The tilt that the server matched, or the requested one before it has answered. Null without tilts. */
 export const selectTilt = (state: RootState): number | null =>
-  selectDescribedScan(state)?.tilt ?? selectRequestedTilt(state);
+  hasTilts(selectProductCode(state))
+    ? (selectDescribedScan(state)?.tilt ?? selectRequestedTilt(state))
+    : null;
 
 export const selectProductLabel = (state: RootState): string =>
   getProductLabel(selectProductCode(state), selectDescribedScan(state)?.isRawVelocity);
@@ -96,7 +103,9 @@ export const selectProductLabel = (state: RootState): string =>
 export function selectRadarProblem(state: RootState): RadarProblem | null {
   const { pollFailure, frameStatuses } = state.radar;
   if (!selectIsConnected(state)) return 'offline';
-  if (pollFailure?.key === selectLoopKey(state)) return PROBLEMS[pollFailure.kind];
+  if (pollFailure?.key === selectLoopKey(state)) return getRadarProblem(pollFailure);
+  // The outage list can be minutes old, so a current frame overrules it.
+  if (selectSiteOutage(state) && selectIsDataStale(state)) return 'noRecentData';
   const statuses = selectLoopScans(state).map((scan) => frameStatuses[scan.dataPath]);
   return statuses.includes('failed') || statuses.includes('retrying') ? 'offline' : null;
 }

@@ -3,7 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { getFrameCap } from '@/core/billing/entitlement';
 import { getScanTimeMs, mergeScans } from '@/core/radar/loop';
 import type { ProductCode } from '@/core/radar/products';
-import type { FailureKind } from '@/services/api/failure';
+import type { ApiFailure } from '@/services/api/failure';
 import type { Schemas } from '@/services/api/types';
 
 import { inspectMapCenter, setInspectedPosition } from '../map';
@@ -22,9 +22,9 @@ interface RadarState {
   previousProductCode: ProductCode;
   /** Null follows the lowest tilt of each site. */
   tilt: number | null;
-  /** Scans, oldest first, for each site, product and tilt. The most recently updated loop is last. */
+  /** Scans, oldest first, for each `LoopSelection`. The most recently updated loop is last. */
   loops: { key: string; scans: Scan[] }[];
-  pollFailure: { key: string; kind: FailureKind } | null;
+  pollFailure: (ApiFailure & { key: string }) | null;
   /** Raised to poll at once. */
   retryCount: number;
   /** By `dataPath`. */
@@ -66,11 +66,14 @@ export const radarSlice = createSlice({
     setTilt(state, action: PayloadAction<number | null>) {
       state.tilt = action.payload;
     },
-    /** A complete list also replaces the stored scans of the period that it covers. */
+    /** A complete list also replaces the stored scans of the period that it covers, and those of other providers. */
     addScans(state, { payload }: PayloadAction<{ key: string; scans: Scan[]; isComplete: boolean }>) {
       const replacedFromMs = payload.isComplete ? Math.min(...payload.scans.map(getScanTimeMs)) : Infinity;
       const storedScans = state.loops.find((loop) => loop.key === payload.key)?.scans ?? [];
-      const keptScans = storedScans.filter((scan) => getScanTimeMs(scan) < replacedFromMs);
+      const providerId = payload.isComplete ? payload.scans[0]?.providerId : undefined;
+      const keptScans = storedScans.filter(
+        (scan) => getScanTimeMs(scan) < replacedFromMs && (!providerId || scan.providerId === providerId),
+      );
       const scans = mergeScans(keptScans, payload.scans).slice(-MAX_STORED_SCAN_COUNT);
       const otherLoops = state.loops.filter((loop) => loop.key !== payload.key);
       state.loops = [...otherLoops, { key: payload.key, scans }].slice(-MAX_STORED_LOOP_COUNT);

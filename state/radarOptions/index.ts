@@ -1,14 +1,16 @@
 import type { Storage } from 'redux-persist';
 
-import type { Services } from '@/services/types';
+import { persistSlice } from '../persistence';
+import { radarOptionsSlice } from './slice';
 
-import type { AppStore } from '../store';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+export { startStormMotion as startRadarOptionEffects } from './stormMotion';
 
-export function createRadarOptionReducers(_storage: Storage) {
-  return {};
-}
-
-export function startRadarOptionEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return combineSubscriptions();
+export function createRadarOptionReducers(storage: Storage) {
+  return {
+    // A manual motion suits one storm, so it does not survive a restart.
+    radarOptions: persistSlice(storage, radarOptionsSlice, {
+      version: 1,
+      keys: ['providerId', 'isDataSaverOn', 'minReflectivityDbz', 'appliedMotion'],
+    }),
+  };
 }

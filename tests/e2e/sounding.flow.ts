@@ -44,7 +44,7 @@ test('a subscriber chooses a station, a time and a parcel', async ({ app, page }
   await expect(page.getByTestId('launch-time')).toContainText(/18Z May 20, 2026.*Special/);
 
   await app.pressButton(/^Station KOUN/);
-  await page.getByLabel('Search by ID, name or state').fill('nebraska oma');
+  await page.getByLabel('Search by ID, name or region').fill('nebraska oma');
   await app.pressButton(/^KOAX/);
   await expect(page.getByText('Omaha, NE')).toBeVisible();
 

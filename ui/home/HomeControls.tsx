@@ -12,6 +12,7 @@ import { GridStatusChips } from '../grids/slots';
 import { InspectorPanel } from '../inspector/InspectorPanel';
 import { LocateButton, LocationBanners } from '../location/slots';
 import { RadarBanner } from '../radar/RadarBanner';
+import { RadarOptionChips } from '../radarOptions/RadarOptionChips';
 import { PickRadarHint } from '../sites/slots';
 import { ControlPanel } from './ControlPanel';
 import { SiteHeader } from './SiteHeader';
@@ -37,6 +38,7 @@ function MapOverlays({ isInspecting, onBannerHeightChange }: MapOverlaysProps) {
       {!isInspecting && (
         <View style={styles.footer}>
           <View style={styles.chips}>
+            <RadarOptionChips />
             <GridStatusChips />
             <FeatureStatusChips />
           </View>

@@ -8,6 +8,7 @@ import { COLORS, SPACING } from '@/theme/tokens';
 
 import { HomeMap } from '../map/HomeMap';
 import { HomeControls } from './HomeControls';
+import { MapSummary } from './MapSummary';
 import { useHomeLayout } from './useHomeLayout';
 
 export function HomeScreen() {
@@ -18,6 +19,7 @@ export function HomeScreen() {
     <ColorSchemeContext value={mapStyle}>
       <View style={[styles.screen, { backgroundColor: background }]}>
         <HomeMap insets={mapInsets} />
+        <MapSummary />
         {/* Keeps the status bar legible over bright echoes. */}
         <LinearGradient
           colors={[`${background}D9`, `${background}00`]}

@@ -38,7 +38,7 @@ export function GateValue({ scan, position }: { scan: Scan; position: PolarPosit
   const reading = sampleGate(position);
   const { value, unit } = formatReading(reading, scan.productCode, units);
   if (reading.kind !== 'value' && reading.kind !== 'rangeFolded') return <GateNotice text={value} />;
-  const { stops, rangeFoldedColor } = PRODUCTS[scan.productCode].palette;
+  const { stops, rangeFoldedColor, categories } = PRODUCTS[scan.productCode].palette;
   const color =
     reading.kind === 'value' ? formatColor(getScaleColor(stops, reading.value)) : rangeFoldedColor;
   const suffix = [unit, getReadingDirection(reading, scan.productCode)].filter(Boolean).join(' ');
@@ -46,7 +46,7 @@ export function GateValue({ scan, position }: { scan: Scan; position: PolarPosit
     <View style={styles.row}>
       <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.divider }]} />
       <Text
-        variant={reading.kind === 'value' ? 'display' : 'title'}
+        variant={reading.kind === 'value' && !categories ? 'display' : 'title'}
         maxFontSizeMultiplier={1.3}
         style={styles.text}
       >

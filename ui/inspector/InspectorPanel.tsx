@@ -3,12 +3,9 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useEffect, useState } from 'react';
 import { BackHandler, type LayoutRectangle, StyleSheet, View } from 'react-native';
 
-import { getBearingDeg, getDistanceM, type LatLon } from '@/core/geo/greatCircle';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectInspectedPosition, setInspectedPosition } from '@/state/map';
-import { selectDisplayedScan } from '@/state/radar/selectors';
-import { selectSite } from '@/state/sites/slice';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
 import { CoveringAlerts } from '../alerts/slots';
 import { FeatureReadouts } from '../features/slots';
@@ -16,30 +13,8 @@ import { GridReadouts } from '../grids/slots';
 import { MapPanel } from '../home/MapPanel';
 import { IconButton } from '../primitives/IconButton';
 import { useIsWideLayout } from '../primitives/useIsWideLayout';
-import { ProductCaption } from '../radar/ProductCaption';
-import { BeamStats } from './BeamStats';
-import { GateNotice, GateValue } from './GateValue';
-import { MomentStats } from './MomentStats';
+import { RadarReadouts } from './RadarReadouts';
 import { useRevealPosition } from './useRevealPosition';
-
-function RadarReadouts({ position }: { position: LatLon }) {
-  const site = useAppSelector(selectSite);
-  const scan = useAppSelector(selectDisplayedScan);
-  const polar = site && {
-    bearingDeg: getBearingDeg(site, position),
-    groundRangeM: getDistanceM(site, position),
-  };
-  return (
-    <>
-      <View accessible testID="inspector-value" style={styles.headline}>
-        <ProductCaption />
-        {scan && polar ? <GateValue scan={scan} position={polar} /> : <GateNotice text="No radar data" />}
-      </View>
-      {site && polar && <BeamStats site={site} position={polar} />}
-      {scan && polar && <MomentStats scan={scan} position={polar} />}
-    </>
-  );
-}
 
 /** While a sheet or page is open, Android's back button closes that instead. */
 function useCloseOnBackButton(): void {
@@ -93,6 +68,5 @@ export function InspectorPanel({ bannerHeight }: { bannerHeight: number }) {
 const styles = StyleSheet.create({
   bottomPanel: { maxHeight: '54%' },
   content: { gap: SPACING.sm + 2, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md + 2 },
-  headline: { marginRight: MIN_TOUCH_SIZE, marginBottom: -SPACING.xs },
   close: { position: 'absolute', top: SPACING.md + 2, right: SPACING.md + 2 },
 });

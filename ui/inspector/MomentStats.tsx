@@ -8,6 +8,7 @@ import { MISSING_VALUE, type UnitSystem } from '@/core/units';
 import { useAppSelector } from '@/state/hooks';
 import { radarApi } from '@/state/radar/api';
 import type { Scan } from '@/state/radar/slice';
+import { selectFrameOptions } from '@/state/radarOptions/selectors';
 import { selectUnits } from '@/state/settings';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
@@ -31,10 +32,13 @@ function getMomentStat(scan: Scan, samplers: GateSamplers, position: PolarPositi
 export function MomentStats({ scan, position }: { scan: Scan; position: PolarPosition }) {
   const styles = useStyles();
   const units = useAppSelector(selectUnits);
+  const options = useAppSelector(selectFrameOptions);
   const { currentData: moments, isError } = radarApi.useGetMomentsQuery({
     site: scan.siteId,
+    product: scan.productCode,
     time: scan.scanTime,
     tilt: scan.tilt,
+    ...options,
   });
   const otherScans = useMemo(
     () =>

@@ -3,7 +3,7 @@ import { projectPosition } from '@/core/geo/mercator';
 import { selectInspectedPosition } from '@/state/map';
 
 import { createStrokePaint } from '../map/drawing';
-import type { MapLayer } from '../map/mapLayer';
+import type { MapLayer, MapLayerFactory } from '../map/mapLayer';
 
 export const CROSSHAIR_RADIUS = 20;
 /** The ticks stop short of the centre, so that the inspected gate stays visible. */
@@ -33,3 +33,5 @@ export function createCrosshairLayer(): MapLayer<LatLon | null> {
     dispose: () => paints.forEach((paint) => paint.dispose()),
   };
 }
+
+export const inspectorLayers: MapLayerFactory[] = [createCrosshairLayer];

@@ -1,4 +1,1 @@
-import type { MapLayerFactory } from '../map/mapLayer';
-import { createCrosshairLayer } from './crosshairLayer';
-
-export const inspectorLayers: MapLayerFactory[] = [createCrosshairLayer];
+export { inspectorLayers } from './crosshairLayer';

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { createGateSampler, type GateSampler } from '@/core/radar/sampling';
+import type { GateSampler } from '@/core/radar/sampling';
 import { selectIsConnected } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
-import { loadScanData } from '@/state/radar/api';
+import { loadGateSamplers } from '@/state/radar/gateSamplers';
 import type { Scan } from '@/state/radar/slice';
 
 import { useHost } from '../root/HostContext';
@@ -23,11 +23,7 @@ export function useGateSamplers(scans: readonly Scan[]): GateSamplers {
         ...Object.fromEntries(scans.map((scan) => [scan.dataPath, previous[scan.dataPath]])),
         [dataPath]: sampler,
       }));
-    for (const scan of scans) {
-      void loadScanData(services, scan, controller.signal)
-        .then(createGateSampler, () => 'failed' as const)
-        .then((sampler) => controller.signal.aborted || storeSampler(scan.dataPath, sampler));
-    }
+    loadGateSamplers(services, scans, controller.signal, storeSampler);
     return () => controller.abort();
     // A reconnection loads the failed scans again.
   }, [services, scans, isConnected]);

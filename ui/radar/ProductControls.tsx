@@ -4,9 +4,10 @@ import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatTilt, PRODUCTS } from '@/core/radar/products';
+import { formatTilt, hasTilts, PRODUCTS } from '@/core/radar/products';
 import { MISSING_VALUE } from '@/core/units';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectIsProductMissing } from '@/state/radar/productList';
 import {
   selectPreviousProductCode,
   selectProductCode,
@@ -14,11 +15,10 @@ import {
   selectTilt,
 } from '@/state/radar/selectors';
 import { setProduct } from '@/state/radar/slice';
-import { selectUnits } from '@/state/settings';
 import { SPACING } from '@/theme/tokens';
 
 import { Chip } from '../primitives/Chip';
-import { ColorLegend } from '../primitives/ColorLegend';
+import { ProductLegend } from './ProductLegend';
 
 /** The padding, icons and spacing of the three chips. */
 const CHIP_CHROME_WIDTH = 144;
@@ -33,11 +33,11 @@ export function ProductControls() {
   const dispatch = useAppDispatch();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
-  const { palette, quantity } = PRODUCTS[useAppSelector(selectProductCode)];
+  const productCode = useAppSelector(selectProductCode);
   const label = useAppSelector(selectProductLabel);
   const previousCode = useAppSelector(selectPreviousProductCode);
   const tilt = useAppSelector(selectTilt);
-  const units = useAppSelector(selectUnits);
+  const isPreviousMissing = useAppSelector((state) => selectIsProductMissing(state, previousCode));
   const tiltLabel = tilt === null ? MISSING_VALUE : formatTilt(tilt);
   const previous = PRODUCTS[previousCode];
   const textWidth = (label + previous.shortName + tiltLabel).length * MEAN_CHARACTER_WIDTH * fontScale;
@@ -53,19 +53,23 @@ export function ProductControls() {
           onPress={openProductPicker}
           style={[styles.product, fontScale <= 1.3 && styles.unwrapped]}
         />
-        <Chip
-          label={CHIP_CHROME_WIDTH + textWidth <= width ? previous.shortName : previousCode}
-          aria-label={`Switch to ${previous.name}`}
-          onPress={() => dispatch(setProduct(previousCode))}
-        />
-        <Chip
-          icon={hasIcons ? AngleIcon : undefined}
-          label={tiltLabel}
-          aria-label={`Tilt: ${tiltLabel}`}
-          onPress={openProductPicker}
-        />
+        {!isPreviousMissing && (
+          <Chip
+            label={CHIP_CHROME_WIDTH + textWidth <= width ? previous.shortName : previousCode}
+            aria-label={`Switch to ${previous.name}`}
+            onPress={() => dispatch(setProduct(previousCode))}
+          />
+        )}
+        {hasTilts(productCode) && (
+          <Chip
+            icon={hasIcons ? AngleIcon : undefined}
+            label={tiltLabel}
+            aria-label={`Tilt: ${tiltLabel}`}
+            onPress={openProductPicker}
+          />
+        )}
       </View>
-      <ColorLegend stops={palette.stops} range={palette.legendRange} unit={quantity[units]} />
+      <ProductLegend productCode={productCode} />
     </View>
   );
 }

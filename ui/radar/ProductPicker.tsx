@@ -1,68 +1,84 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { Fragment } from 'react';
 
-import { PRODUCT_CODES } from '@/core/radar/products';
+import { getProductGroups, hasTilts, type ProductCode } from '@/core/radar/products';
+import type { ApiFailure } from '@/services/api/failure';
 import { getQueryFailure } from '@/state/api';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { radarApi } from '@/state/radar/api';
-import { selectProductCode, selectTilt } from '@/state/radar/selectors';
+import { selectProductListParams } from '@/state/radar/productList';
+import { getRadarProblem, selectProductCode, selectTilt } from '@/state/radar/selectors';
 import { setProduct, setTilt } from '@/state/radar/slice';
 import { selectSite } from '@/state/sites/slice';
 
 import { Banner } from '../primitives/Banner';
 import { Section } from '../primitives/Section';
 import { returnToMap, Sheet } from '../primitives/Sheet';
+import { ProductOptionRow } from '../radarOptions/ProductOptionRow';
 import { ProductRow } from './ProductRow';
 import { TiltSelector } from './TiltSelector';
 
 /** The scan pattern, and with it the tilts, can change with any volume. */
 const MAX_PRODUCT_LIST_AGE_S = 60;
+const RANGE_FOLDING_NOTE = 'Dark purple marks range-folded gates, where the radar can’t measure.';
+
+function getFailureMessage(failure: ApiFailure): string {
+  const problem = getRadarProblem(failure);
+  if (problem === 'feedOff') return 'This service doesn’t carry this radar’s feed.';
+  return problem === 'noRecentData' ? 'This radar has no recent data.' : 'Can’t reach the radar service.';
+}
+
+function ProductSections({ availableCodes }: { availableCodes: ProductCode[] | undefined }) {
+  const dispatch = useAppDispatch();
+  const selectedCode = useAppSelector(selectProductCode);
+  const chooseProduct = (code: ProductCode) => {
+    dispatch(setProduct(code));
+    returnToMap();
+  };
+  return getProductGroups(availableCodes).map(({ title, codes }) => (
+    <Section key={title} title={title} footer={codes.includes('VEL') ? RANGE_FOLDING_NOTE : undefined}>
+      {codes.map((code) => (
+        <Fragment key={code}>
+          <ProductRow code={code} isSelected={code === selectedCode} onPress={() => chooseProduct(code)} />
+          {code === selectedCode && <ProductOptionRow productCode={code} />}
+        </Fragment>
+      ))}
+    </Section>
+  ));
+}
 
 export function ProductPicker() {
   const dispatch = useAppDispatch();
   const site = useAppSelector(selectSite);
   const productCode = useAppSelector(selectProductCode);
   const tilt = useAppSelector(selectTilt);
-  const query = radarApi.useGetProductsQuery(site?.id ?? skipToken, {
+  const query = radarApi.useGetProductsQuery(useAppSelector(selectProductListParams) ?? skipToken, {
     refetchOnMountOrArgChange: MAX_PRODUCT_LIST_AGE_S,
   });
   const products = query.currentData;
   const failure = products || query.isFetching ? null : getQueryFailure(query.error);
-  // Without the site's list, every product stays selectable, because its frames may be cached.
-  const codes = PRODUCT_CODES.filter((code) => products?.some((product) => product.code === code) ?? true);
-  const tilts = (products?.find((product) => product.code === productCode) ?? products?.[0])?.tilts;
+  const tilts = products?.find((product) => product.code === productCode)?.tilts;
+  const hasTiltSelector = site && !failure && hasTilts(productCode) && (!products || tilts);
   return (
     <Sheet isPartial title="Products" subtitle={site ? `${site.id} ${site.name}` : undefined}>
       {failure && (
         <Banner
           icon={CloudSlashIcon}
           title="Tilts are unavailable"
-          message={
-            failure.kind === 'gap' ? 'This radar has no recent data.' : 'Can’t reach the radar service.'
-          }
+          message={getFailureMessage(failure)}
           action={{ label: 'Retry', onPress: () => void query.refetch() }}
         />
       )}
-      {site && !failure && (
+      {hasTiltSelector && (
         <TiltSelector
           tilts={tilts}
           tilt={tilt}
           onChange={(selectedTilt) => dispatch(setTilt(selectedTilt))}
         />
       )}
-      <Section title="Product" footer="Dark purple marks range-folded gates, where the radar can’t measure.">
-        {codes.map((code) => (
-          <ProductRow
-            key={code}
-            code={code}
-            isSelected={code === productCode}
-            onPress={() => {
-              dispatch(setProduct(code));
-              returnToMap();
-            }}
-          />
-        ))}
-      </Section>
+      {/* Without the site's list, every product stays selectable, because its frames may be cached. */}
+      <ProductSections availableCodes={products?.map((product) => product.code)} />
     </Sheet>
   );
 }

@@ -5,15 +5,27 @@ import { StyleSheet, View } from 'react-native';
 import { formatColor, getScaleColor } from '@/core/palettes/colorScale';
 import type { RadarPalette } from '@/core/radar/palettes';
 import { type ProductCode, PRODUCTS } from '@/core/radar/products';
+import { useAppSelector } from '@/state/hooks';
+import { selectUnits } from '@/state/settings';
 import { COLORS } from '@/theme/tokens';
 
 import { Glyph } from '../primitives/Glyph';
 import { ListRow } from '../primitives/ListRow';
+import { Text } from '../primitives/Text';
 
 const RAMP_STEP_COUNT = 32;
 const CHECK_SIZE = 18;
 
-function ColorRamp({ palette: { stops, legendRange } }: { palette: RadarPalette }) {
+function ColorRamp({ palette: { stops, legendRange, categories } }: { palette: RadarPalette }) {
+  if (categories) {
+    return (
+      <View style={styles.ramp}>
+        {categories.map(({ value, rgba }) => (
+          <View key={value} style={[styles.category, { backgroundColor: rgba }]} />
+        ))}
+      </View>
+    );
+  }
   const [min, max] = legendRange;
   const getColor = (step: number) =>
     formatColor(getScaleColor(stops, min + ((max - min) * step) / RAMP_STEP_COUNT));
@@ -35,12 +47,20 @@ interface ProductRowProps {
 }
 
 export function ProductRow({ code, isSelected, onPress }: ProductRowProps) {
-  const { name, explanation, palette } = PRODUCTS[code];
+  const units = useAppSelector(selectUnits);
+  const { name, explanation, palette, quantity } = PRODUCTS[code];
   return (
     <ListRow
       title={name}
       subtitle={explanation}
-      leading={<ColorRamp palette={palette} />}
+      leading={
+        <View aria-hidden style={styles.legend}>
+          <ColorRamp palette={palette} />
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            {quantity[units].symbol || (palette.categories ? 'classes' : 'ratio')}
+          </Text>
+        </View>
+      }
       accessory={
         <View style={styles.check}>
           {isSelected && <Glyph icon={CheckIcon} size={CHECK_SIZE} color="accent" weight="bold" />}
@@ -53,6 +73,15 @@ export function ProductRow({ code, isSelected, onPress }: ProductRowProps) {
 }
 
 const styles = StyleSheet.create({
-  ramp: { width: 56, height: 24, borderRadius: 8, backgroundColor: COLORS.dark.background },
+  legend: { alignItems: 'center', gap: 1, paddingTop: 2 },
+  ramp: {
+    width: 52,
+    height: 16,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: 6,
+    backgroundColor: COLORS.dark.background,
+  },
+  category: { flex: 1 },
   check: { width: CHECK_SIZE },
 });

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 
@@ -10,6 +9,7 @@ import { retryRadar } from '@/state/radar/slice';
 import { selectSite } from '@/state/sites/slice';
 
 import { Banner } from '../primitives/Banner';
+import { SiteDownBanner } from './SiteDownBanner';
 
 /** Says why the radar is not current, and what to do about it. */
 export function RadarBanner() {
@@ -19,15 +19,8 @@ export function RadarBanner() {
   const product = PRODUCTS[useAppSelector(selectProductCode)];
   const hasFrame = useAppSelector((state) => selectDisplayedScan(state) !== undefined);
   if (!site || !problem) return null;
-  if (problem === 'noRecentData') {
-    return (
-      <Banner
-        icon={BroadcastIcon}
-        title={`No recent data from ${site.id}`}
-        message="The radar may be down. Try one nearby."
-        action={{ label: 'Radars', onPress: () => router.push('/sites') }}
-      />
-    );
+  if (problem === 'noRecentData' || problem === 'feedOff') {
+    return <SiteDownBanner site={site} isFeedOff={problem === 'feedOff'} />;
   }
   if (problem === 'missingProduct') {
     return (

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { createColorLookup } from '@/core/palettes/colorScale';
 import type { RadarPalette } from '@/core/radar/palettes';
-import type { DecodedScan, ScanGeometry } from '@/core/radar/scan';
+import { type DecodedScan, RANGE_FOLDED_CODE, type ScanGeometry } from '@/core/radar/scan';
 import { createRowLookup, createWedgeRows, getStartAzimuthDeg, getWedges } from '@/core/radar/wedges';
 
 import { createCodeImage, createLookupImage } from '../map/codeImages';
@@ -42,6 +42,12 @@ export class RadarFrame {
       );
     this.paletteImages.set(palette, image);
     return image;
+  }
+
+  /** The first code whose value is at least `minValue`; one past the last code when there is none. */
+  findMinCode(minValue: number): number {
+    const minCode = this.valueTable.findIndex((value, code) => code > RANGE_FOLDED_CODE && value >= minValue);
+    return minCode === -1 ? this.valueTable.length : minCode;
   }
 
   dispose(): void {

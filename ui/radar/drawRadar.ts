@@ -12,7 +12,10 @@ export interface RadarDrawing {
   frame: RadarFrame;
   site: LatLon;
   palette: RadarPalette;
+  /** Ignored for a palette of categories. */
   isSmoothed: boolean;
+  /** Gates with a lower value are transparent. */
+  minValue?: number | null;
 }
 
 let compiledEffect: SkRuntimeEffect | null = null;
@@ -39,7 +42,8 @@ function getCoverageBounds(viewport: Viewport, { frame: { geometry }, site }: Ra
 }
 
 /** In the order that the shader declares them. */
-function getUniforms(viewport: Viewport, { frame, site, isSmoothed }: RadarDrawing): number[] {
+function getUniforms(viewport: Viewport, drawing: RadarDrawing): number[] {
+  const { frame, site, palette, isSmoothed, minValue } = drawing;
   const { tilt, gateStartM, gateSizeM, gateCount } = frame.geometry;
   const sitePoint = projectPosition(viewport, site);
   return Object.values({
@@ -55,7 +59,8 @@ function getUniforms(viewport: Viewport, { frame, site, isSmoothed }: RadarDrawi
     gateCount,
     rowCount: frame.rowCount,
     startAzimuthTurns: frame.startAzimuthDeg / 360,
-    isSmoothed: Number(isSmoothed),
+    isSmoothed: Number(isSmoothed && !palette.categories),
+    minCode: frame.findMinCode(minValue ?? -Infinity),
   });
 }
 

@@ -1,11 +1,12 @@
 import { PRODUCTS } from '@/core/radar/products';
 import { startFrameLoading } from '@/state/radar/frameLoading';
 import { selectDisplayedScan } from '@/state/radar/selectors';
+import { selectWeakEchoThreshold } from '@/state/radarOptions/selectors';
 import { selectSettings } from '@/state/settings';
 import { selectSite } from '@/state/sites/slice';
 import type { RootState } from '@/state/store';
 
-import type { MapLayer, MapLayerContext } from '../map/mapLayer';
+import type { MapLayer, MapLayerContext, MapLayerFactory } from '../map/mapLayer';
 import { drawRadar } from './drawRadar';
 import { FrameCache } from './FrameCache';
 
@@ -16,6 +17,7 @@ function selectInput(state: RootState) {
     palette: scan && PRODUCTS[scan.productCode].palette,
     site: selectSite(state),
     isSmoothed: selectSettings(state).smoothing,
+    minValue: selectWeakEchoThreshold(state),
   };
 }
 
@@ -28,9 +30,9 @@ export function createRadarLayer({
   const stopLoading = startFrameLoading(store, services, frames);
   return {
     selectInput,
-    draw(canvas, viewport, { dataPath, palette, site, isSmoothed }) {
+    draw(canvas, viewport, { dataPath, palette, site, ...style }) {
       const frame = dataPath && frames.get(dataPath);
-      if (frame && palette && site) drawRadar(canvas, viewport, { frame, palette, site, isSmoothed });
+      if (frame && palette && site) drawRadar(canvas, viewport, { frame, palette, site, ...style });
     },
     dispose() {
       stopLoading();
@@ -38,3 +40,5 @@ export function createRadarLayer({
     },
   };
 }
+
+export const radarLayers: MapLayerFactory[] = [createRadarLayer];

@@ -27,6 +27,7 @@ uniform float gateCount;
 uniform float rowCount;
 uniform float startAzimuthTurns;
 uniform float isSmoothed;
+uniform float minCode;
 
 const float PI = 3.14159265359;
 const float EARTH_RADIUS_M = ${EARTH_RADIUS_M.toFixed(1)};
@@ -109,6 +110,7 @@ half4 main(float2 point) {
   float2 position = float2(gate, getRow(getAzimuthTurns(offset)));
   float code = readCode(floor(position));
   if (isSmoothed > 0.5 && code > RANGE_FOLDED_CODE) code = interpolateCode(position);
+  if (code > RANGE_FOLDED_CODE && code < minCode) return half4(0);
   return palette.eval(float2(code + 0.5, 0.5));
 }
 `;

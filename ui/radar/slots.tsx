@@ -1,4 +1,1 @@
-import type { MapLayerFactory } from '../map/mapLayer';
-import { createRadarLayer } from './radarLayer';
-
-export const radarLayers: MapLayerFactory[] = [createRadarLayer];
+export { radarLayers } from './radarLayer';

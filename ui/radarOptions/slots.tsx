@@ -1,3 +1,1 @@
-export function RadarDataSection() {
-  return null;
-}
+export { RadarDataSection } from './RadarDataSection';

@@ -71,7 +71,7 @@ export function MapListPicker<Item extends PickerItem>(props: MapListPickerProps
         <View style={styles.search}>
           <View style={styles.field}>
             <SearchField
-              label="Search by ID, name or state"
+              label="Search by ID, name or region"
               value={query ?? ''}
               onChangeText={setQuery}
               onFocus={() => setQuery(query ?? '')}

@@ -10,6 +10,7 @@ import { selectUnits } from '@/state/settings';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
+import { Badge } from '../primitives/Badge';
 import { Glyph } from '../primitives/Glyph';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
@@ -59,6 +60,7 @@ export function PickerItemRow({
               {offset ? `${offset} · ${item.description}` : item.description}
             </Text>
           </View>
+          {item.problem && <Badge label={item.problem} tone="caution" />}
           {isSelected && <Glyph icon={CheckIcon} size={18} color="accent" weight="bold" />}
         </Touchable>
         {favorite && (

@@ -1,30 +1,13 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 
-import { getRegionName } from '@/core/sites/regionNames';
-import { isTerminalRadar } from '@/core/sites/sites';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectPickerItems } from '@/state/sites/pickerItems';
 import { showSite } from '@/state/sites/showSite';
-import {
-  type RadarSite,
-  selectFavoriteSiteIds,
-  selectOperatingSites,
-  selectSite,
-  toggleFavoriteSite,
-} from '@/state/sites/slice';
+import { type RadarSite, selectFavoriteSiteIds, selectSite, toggleFavoriteSite } from '@/state/sites/slice';
 
 import { Page } from '../primitives/Page';
 import { MapListPicker } from './MapListPicker';
-
-const selectPickerItems = createSelector(selectOperatingSites, (sites) =>
-  sites.map((site) => ({
-    ...site,
-    description: isTerminalRadar(site) ? `${getRegionName(site)} · TDWR` : getRegionName(site),
-    keywords: site.state ?? '',
-    isMinor: isTerminalRadar(site),
-  })),
-);
 
 export function RadarPickerScreen() {
   const dispatch = useAppDispatch();

@@ -11,7 +11,7 @@ import { type RadarSite, selectOperatingSites, selectSite, setSite } from '@/sta
 import { COLORS, type ColorScheme } from '@/theme/tokens';
 
 import { createStrokePaint } from '../map/drawing';
-import type { MapLayer, MapLayerContext } from '../map/mapLayer';
+import type { MapLayer, MapLayerContext, MapLayerFactory } from '../map/mapLayer';
 import { createMarkerLayer } from './markerLayer';
 
 const RING_VERTEX_COUNT = 360;
@@ -76,3 +76,5 @@ export function createRangeRingLayer(): MapLayer<{ site: RadarSite | null; mapSt
     },
   };
 }
+
+export const siteLayers: MapLayerFactory[] = [createRangeRingLayer, createSiteMarkerLayer];

@@ -1,6 +1,2 @@
-import type { MapLayerFactory } from '../map/mapLayer';
-import { createRangeRingLayer, createSiteMarkerLayer } from './siteLayers';
-
 export { PickRadarHint } from './PickRadarHint';
-
-export const siteLayers: MapLayerFactory[] = [createRangeRingLayer, createSiteMarkerLayer];
+export { siteLayers } from './siteLayers';

@@ -1,5 +1,6 @@
 import { getBearingDeg, getDestination, getDistanceM, type LatLon } from '@/core/geo/greatCircle';
 import { toMercator, unprojectPoint } from '@/core/geo/mercator';
+import { HYDROMETEOR_PALETTE } from '@/core/radar/derivedPalettes';
 import { REFLECTIVITY_PALETTE, type RadarPalette } from '@/core/radar/palettes';
 import { createGateSampler } from '@/core/radar/sampling';
 import { drawRadar } from '@/ui/radar/drawRadar';
@@ -30,6 +31,7 @@ interface View {
   zoom?: number;
   isSmoothed?: boolean;
   palette?: RadarPalette;
+  minValue?: number;
 }
 
 /** Draws the sweep with the pixel (CENTER, CENTER) at the view's bearing and range from the site. */
@@ -40,7 +42,7 @@ function renderSweep(options: SweepOptions, view: View) {
   const viewport = { ...center, zoom, width: SIZE, height: SIZE };
   const frame = new RadarFrame(scan);
   const getPixel = renderPixels(viewport, (canvas) =>
-    drawRadar(canvas, viewport, { frame, site, palette, isSmoothed }),
+    drawRadar(canvas, viewport, { frame, site, palette, isSmoothed, minValue: view.minValue }),
   );
   frame.dispose();
   const pixels = Array.from({ length: SIZE * SIZE }, (_, index) => {
@@ -165,9 +167,23 @@ describe('smoothing', () => {
     expect(centerColor[0]).toBe(150);
   });
 
+  test('never blends hydrometeor classes', () => {
+    const getCode = (radialIndex: number) => (radialIndex === 0 ? 12 : 2);
+    expect(renderSweep({ getCode }, { ...view, palette: HYDROMETEOR_PALETTE }).colors.size).toBe(2);
+  });
+
   test('never blends no-data or range-folded gates', () => {
     const getCode = (radialIndex: number, gateIndex: number) => [0, 1, 200][(radialIndex + gateIndex) % 3]!;
     const expectedColors = [TRANSPARENT, RANGE_FOLDED, [200, 0, 0, 255]].map((color) => color.join());
     expect(renderSweep({ getCode }, view).colors).toEqual(new Set(expectedColors));
   });
+});
+
+test.each([
+  [19, TRANSPARENT],
+  [20, [20, 0, 0, 255]],
+  [1, RANGE_FOLDED],
+])('with a minValue of 20, code %i is drawn as %j', (code, expectedColor) => {
+  const view = { bearingDeg: 45, rangeM: 50_000, minValue: 20 };
+  expect(renderSweep({ getCode: () => code }, view).centerColor).toEqual(expectedColor);
 });

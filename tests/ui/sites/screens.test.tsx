@@ -36,7 +36,7 @@ async function searchRadars(query: string) {
   const services = createFakeServices();
   services.location.allow({ lat: 35.2226, lon: -97.4395 });
   const { store } = await renderScreen(<RadarPickerScreen />, services);
-  fireEvent.changeText(screen.getByLabelText('Search by ID, name or state'), query);
+  fireEvent.changeText(screen.getByLabelText('Search by ID, name or region'), query);
   await advanceTime(100);
   return store;
 }

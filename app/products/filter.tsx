@@ -1,0 +1,1 @@
+export { WeakEchoSheet as default } from '@/ui/radarOptions/WeakEchoSheet';

@@ -1,0 +1,1 @@
+export { StormMotionSheet as default } from '@/ui/radarOptions/StormMotionSheet';
