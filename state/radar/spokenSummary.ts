@@ -1,7 +1,7 @@
 import { describeNearestWarning, describeRadar } from '@/core/radar/spokenSummary';
 
 import { selectNearestWarning } from '../alerts/nearest';
-import { selectFeedNotice, selectFeedState } from '../alerts/selectors';
+import { selectFeedNotice } from '../alerts/selectors';
 import { selectNow } from '../device';
 import { selectUnits } from '../settings';
 import { selectSite } from '../sites/slice';
@@ -15,14 +15,14 @@ function selectRadarSentence(state: RootState): string {
   return describeRadar({ site, productCode, scan, isStale: selectIsDataStale(state) }, selectNow(state));
 }
 
-/** Only a current feed can report that there are no warnings. */
+/** Without a notice the feed is current, and only then can it report that there are no warnings. */
 function selectWarningSentences(state: RootState): string[] {
-  const warning = selectNearestWarning(state);
-  const notice = selectFeedNotice(state);
-  const sentences = warning ? [describeNearestWarning(warning, selectUnits(state))] : [];
-  if (notice) return [`${notice}.`, ...sentences];
-  if (warning) return sentences;
-  return [selectFeedState(state) === 'current' ? 'No active warnings.' : 'Checking for warnings.'];
+  const [warning, notice] = [selectNearestWarning(state), selectFeedNotice(state)];
+  const sentences = [
+    ...(notice ? [`${notice}.`] : []),
+    ...(warning ? [describeNearestWarning(warning, selectUnits(state))] : []),
+  ];
+  return sentences.length > 0 ? sentences : ['No active warnings.'];
 }
 
 export const selectSpokenSummary = (state: RootState): string =>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Insets } from '@/core/geo/camera';
 import { useAppSelector } from '@/state/hooks';
 import { selectInspectedPosition } from '@/state/map';
+import { selectIsMeasuring } from '@/state/tracks/distance';
 import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
 
 import { AlertBanners, AlertCountButton } from '../alerts/slots';
@@ -14,6 +15,7 @@ import { LocateButton, LocationBanners } from '../location/slots';
 import { RadarBanner } from '../radar/RadarBanner';
 import { RadarOptionChips } from '../radarOptions/RadarOptionChips';
 import { PickRadarHint } from '../sites/slots';
+import { DistancePanel, TrackStatusChip } from '../tracks/slots';
 import { ControlPanel } from './ControlPanel';
 import { SiteHeader } from './SiteHeader';
 
@@ -41,6 +43,7 @@ function MapOverlays({ isInspecting, onBannerHeightChange }: MapOverlaysProps) {
             <RadarOptionChips />
             <GridStatusChips />
             <FeatureStatusChips />
+            <TrackStatusChip />
           </View>
           <LocateButton />
         </View>
@@ -52,6 +55,7 @@ function MapOverlays({ isInspecting, onBannerHeightChange }: MapOverlaysProps) {
 /** Everything over the map. In a wide layout, the header and the panel share a column at the side. */
 export function HomeControls({ isWide, margins }: { isWide: boolean; margins: Insets }) {
   const isInspecting = useAppSelector((state) => selectInspectedPosition(state) !== null);
+  const mapPanel = useAppSelector(selectIsMeasuring) ? <DistancePanel /> : <ControlPanel />;
   const [bannerHeight, setBannerHeight] = useState(0);
   const overlays = <MapOverlays isInspecting={isInspecting} onBannerHeightChange={setBannerHeight} />;
   return (
@@ -62,7 +66,7 @@ export function HomeControls({ isWide, margins }: { isWide: boolean; margins: In
           <AlertCountButton />
         </View>
         {!isWide && overlays}
-        {isInspecting ? <InspectorPanel bannerHeight={bannerHeight} /> : <ControlPanel />}
+        {isInspecting ? <InspectorPanel bannerHeight={bannerHeight} /> : mapPanel}
       </View>
       {isWide && overlays}
     </View>

@@ -5,7 +5,7 @@ import { updateRadarOptions } from '@/state/radarOptions/slice';
 import { MANUAL_MOTION_DEBOUNCE_MS } from '@/state/radarOptions/stormMotion';
 import { setSite } from '@/state/sites/slice';
 
-import { createAlert, createAlertList, createHazards, getTimeAfter } from '../../support/alerts';
+import { createAlert, createAlertList, createHazards, getTimeAfter, MOORE } from '../../support/alerts';
 import { advanceTime, createRadarServices, startRadar } from '../radar/startRadar';
 
 type Motion = { headingDeg: number; speedMps: number };
@@ -21,8 +21,11 @@ async function startStormRelativeLoop(warningMotion: Motion | null, trackMotion?
     server.handlers.set('/alerts', () => ({ data: list }));
   };
   setWarningMotion(warningMotion);
-  const volumes = [{ time: getTimeAfter(0), cells: [{ motion: trackMotion ?? null }] }];
-  server.handlers.set('/tracks', () => ({ data: { siteId: 'KTLX', volumes } }));
+  const time = getTimeAfter(0);
+  const tracks = [{ time, positions: [{ ...MOORE, time }], motion: trackMotion ?? null }];
+  server.handlers.set('/tracks', () => ({
+    data: { volumes: [{ time, tracks }], nextSince: time, hasMore: false },
+  }));
   const { store } = await startRadar(services);
   store.dispatch(setProduct('SRV'));
   await advanceTime();
