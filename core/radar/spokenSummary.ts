@@ -1,3 +1,4 @@
+import { formatSiteId } from '../sites/sites';
 import { formatAge } from '../time';
 import { convertToDisplay, formatNumber, QUANTITIES, type UnitSystem } from '../units';
 import { hasTilts, type ProductCode, PRODUCTS } from './products';
@@ -27,7 +28,7 @@ interface WarningSummary {
 }
 
 export function describeRadar({ site, productCode, scan, isStale }: RadarSummary, nowMs: number): string {
-  const subject = `${site.id}, ${site.name}. ${PRODUCTS[productCode].name}`;
+  const subject = `${formatSiteId(site.id)}, ${site.name}. ${PRODUCTS[productCode].name}`;
   if (!scan) return `${subject}, no data.`;
   const phrases = [
     subject,

@@ -3,6 +3,7 @@ import RBush, { type BBox } from 'rbush';
 import { createBox, isInViewport } from '../basemap/placement';
 import type { LatLon } from '../geo/greatCircle';
 import { type Point, projectPosition, type Size, type Viewport } from '../geo/mercator';
+import { formatSiteId } from './sites';
 
 const PILL_HEIGHT_PT = 20;
 const PILL_PADDING_PT = 7;
@@ -52,7 +53,10 @@ export function placeMarkers(
     const center = projectPosition(viewport, marker);
     if (viewport.zoom < marker.minZoom || !isInViewport(center, viewport, marginPt)) continue;
     if (viewport.zoom >= marker.labelMinZoom) {
-      const size = { width: measureText(marker.id) + 2 * PILL_PADDING_PT, height: PILL_HEIGHT_PT };
+      const size = {
+        width: measureText(formatSiteId(marker.id)) + 2 * PILL_PADDING_PT,
+        height: PILL_HEIGHT_PT,
+      };
       if (placeShape(marker, center, 'pill', size)) continue;
     }
     if (marker.isSelected) placeShape(marker, center, 'ring', RING_SIZE);

@@ -21,6 +21,9 @@ export function isSiteOperating({ validFrom, validUntil }: Validity, date: strin
   return (validFrom === null || validFrom <= date) && (validUntil === null || date <= validUntil);
 }
 
+/** European ids are in lower case in the API. */
+export const formatSiteId = (id: string): string => id.toUpperCase();
+
 /** A TDWR serves one airport, with a shorter range and fewer products than a national network's radar. */
 export function isTerminalRadar(site: { network: string }): boolean {
   return site.network === 'TDWR';

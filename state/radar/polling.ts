@@ -45,14 +45,14 @@ class LoopPoller {
       if (this.fillAttemptCount === 0) await this.updateNewestScan();
       if (!this.isListCurrent && !signal.aborted) delayMs = await this.updateScanList();
     } catch (error) {
-      failure = { key: getLoopKey(this.selection), ...toApiFailure(error) };
+      failure = toApiFailure(error);
       const problem = getRadarProblem(failure);
       if (problem === 'offline' || problem === 'unavailable') delayMs = RETRY_INTERVAL_MS;
       this.fillAttemptCount = 0;
     }
     if (signal.aborted) return;
     this.timer = setTimeout(() => void this.poll(), delayMs);
-    this.store.dispatch(setPollFailure(failure));
+    this.store.dispatch(setPollFailure(failure && { ...failure, key: getLoopKey(this.selection) }));
   }
 
   stop(): void {

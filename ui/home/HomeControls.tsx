@@ -7,15 +7,18 @@ import { selectInspectedPosition } from '@/state/map';
 import { selectIsMeasuring } from '@/state/tracks/distance';
 import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
 
-import { AlertBanners, AlertCountButton } from '../alerts/slots';
-import { FeatureStatusChips } from '../features/slots';
-import { GridStatusChips } from '../grids/slots';
+import { AlertBanners } from '../alerts/AlertBanners';
+import { AlertCountButton } from '../alerts/AlertCountButton';
+import { FeatureStatusChips } from '../features/FeatureStatusChips';
+import { GridStatusChips } from '../grids/GridStatusChips';
 import { InspectorPanel } from '../inspector/InspectorPanel';
-import { LocateButton, LocationBanners } from '../location/slots';
+import { LocateButton } from '../location/LocateButton';
+import { LocationBanners } from '../location/LocationBanners';
 import { RadarBanner } from '../radar/RadarBanner';
 import { RadarOptionChips } from '../radarOptions/RadarOptionChips';
-import { PickRadarHint } from '../sites/slots';
-import { DistancePanel, TrackStatusChip } from '../tracks/slots';
+import { PickRadarHint } from '../sites/PickRadarHint';
+import { DistancePanel } from '../tracks/distance/DistancePanel';
+import { TrackStatusChip } from '../tracks/TrackStatus';
 import { ControlPanel } from './ControlPanel';
 import { SiteHeader } from './SiteHeader';
 

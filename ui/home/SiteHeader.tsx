@@ -3,6 +3,7 @@ import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
+import { formatSiteId } from '@/core/sites/sites';
 import { useAppSelector } from '@/state/hooks';
 import { selectDisplayedScan, selectRadarProblem } from '@/state/radar/selectors';
 import { selectSite } from '@/state/sites/slice';
@@ -49,7 +50,7 @@ export function SiteHeader() {
         <View style={styles.lines}>
           <View style={styles.titleLine}>
             <Text variant="bodyStrong" style={styles.title} {...textProps}>
-              {site?.id ?? 'Choose a radar'}
+              {site ? formatSiteId(site.id) : 'Choose a radar'}
               {site && (
                 <Text color="textSecondary" style={styles.name} {...textProps}>{` ${site.name}`}</Text>
               )}

@@ -1,34 +1,20 @@
-import { useIsFocused } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useEffect, useState } from 'react';
-import { BackHandler, type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectInspectedPosition, setInspectedPosition } from '@/state/map';
 import { SPACING } from '@/theme/tokens';
 
-import { CoveringAlerts } from '../alerts/slots';
-import { FeatureReadouts } from '../features/slots';
-import { GridReadouts } from '../grids/slots';
+import { CoveringAlerts } from '../alerts/CoveringAlerts';
+import { FeatureReadouts } from '../features/FeatureReadouts';
+import { GridReadouts } from '../grids/GridReadouts';
 import { MapPanel } from '../home/MapPanel';
+import { useBackButton } from '../home/useBackButton';
 import { IconButton } from '../primitives/IconButton';
 import { useIsWideLayout } from '../primitives/useIsWideLayout';
 import { RadarReadouts } from './RadarReadouts';
 import { useRevealPosition } from './useRevealPosition';
-
-/** While a sheet or page is open, Android's back button closes that instead. */
-function useCloseOnBackButton(): void {
-  const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dispatch(setInspectedPosition(null));
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dispatch, isFocused]);
-}
 
 /** Everything that is known at the inspected position. */
 export function InspectorPanel({ bannerHeight }: { bannerHeight: number }) {
@@ -37,7 +23,7 @@ export function InspectorPanel({ bannerHeight }: { bannerHeight: number }) {
   const isWide = useIsWideLayout();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const closeInspector = () => dispatch(setInspectedPosition(null));
-  useCloseOnBackButton();
+  useBackButton(closeInspector);
   useRevealPosition(position, layout, bannerHeight);
   if (!position) return null;
   return (

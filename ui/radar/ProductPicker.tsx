@@ -3,6 +3,7 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { Fragment } from 'react';
 
 import { getProductGroups, hasTilts, type ProductCode } from '@/core/radar/products';
+import { formatSiteId } from '@/core/sites/sites';
 import type { ApiFailure } from '@/services/api/failure';
 import { getQueryFailure } from '@/state/api';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -61,7 +62,7 @@ export function ProductPicker() {
   const tilts = products?.find((product) => product.code === productCode)?.tilts;
   const hasTiltSelector = site && !failure && hasTilts(productCode) && (!products || tilts);
   return (
-    <Sheet isPartial title="Products" subtitle={site ? `${site.id} ${site.name}` : undefined}>
+    <Sheet isPartial title="Products" subtitle={site ? `${formatSiteId(site.id)} ${site.name}` : undefined}>
       {failure && (
         <Banner
           icon={CloudSlashIcon}

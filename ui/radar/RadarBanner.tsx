@@ -3,6 +3,7 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 
 import { PRODUCTS } from '@/core/radar/products';
+import { formatSiteId } from '@/core/sites/sites';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectDisplayedScan, selectProductCode, selectRadarProblem } from '@/state/radar/selectors';
 import { retryRadar } from '@/state/radar/slice';
@@ -26,7 +27,7 @@ export function RadarBanner() {
     return (
       <Banner
         icon={ProhibitIcon}
-        title={`${site.id} has no ${product.name.toLowerCase()}`}
+        title={`${formatSiteId(site.id)} has no ${product.name.toLowerCase()}`}
         action={{ label: 'Products', onPress: () => router.push('/products') }}
       />
     );

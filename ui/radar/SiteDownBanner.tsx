@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 
+import { formatSiteId } from '@/core/sites/sites';
 import { formatAge } from '@/core/time';
 import { selectNow } from '@/state/device';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -21,7 +22,8 @@ export function SiteDownBanner({ site, isFeedOff }: { site: RadarSite; isFeedOff
   const replacement = useAppSelector(selectReplacementSite);
   const isKnownOutage = useAppSelector(selectSiteOutage) !== undefined;
   const lastDataAge = useAppSelector(selectLastDataAge);
-  const downTitle = isKnownOutage ? `${site.id} is down` : `No recent data from ${site.id}`;
+  const siteLabel = formatSiteId(site.id);
+  const downTitle = isKnownOutage ? `${siteLabel} is down` : `No recent data from ${siteLabel}`;
   const sentences = [
     isFeedOff && 'This service doesn’t carry its licensed feed.',
     lastDataAge && `Last scan ${lastDataAge}.`,
@@ -30,11 +32,11 @@ export function SiteDownBanner({ site, isFeedOff }: { site: RadarSite; isFeedOff
   return (
     <Banner
       icon={BroadcastIcon}
-      title={isFeedOff ? `${site.id} is unavailable` : downTitle}
+      title={isFeedOff ? `${siteLabel} is unavailable` : downTitle}
       message={sentences.filter(Boolean).join(' ')}
       action={
         replacement
-          ? { label: `Use ${replacement.id}`, onPress: () => dispatch(setSite(replacement.id)) }
+          ? { label: `Use ${formatSiteId(replacement.id)}`, onPress: () => dispatch(setSite(replacement.id)) }
           : { label: 'Radars', onPress: () => router.push('/sites') }
       }
     />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createPickerRows } from '@/core/sites/pickerRows';
 import type { PickerItem } from '@/core/sites/search';
+import { formatSiteId } from '@/core/sites/sites';
 import { useAppSelector } from '@/state/hooks';
 import { selectUserPosition } from '@/state/location/slice';
 import { selectSite } from '@/state/sites/slice';
@@ -33,7 +34,7 @@ function useOrigin(itemNoun: string) {
   const position = useAppSelector(selectUserPosition);
   const site = useAppSelector(selectSite);
   if (position) return { origin: position, title: 'Nearest to you' };
-  return { origin: site, title: site ? `Nearest to ${site.id}` : `All ${itemNoun}` };
+  return { origin: site, title: site ? `Nearest to ${formatSiteId(site.id)}` : `All ${itemNoun}` };
 }
 
 /** A map and a searchable list of the same items. It fills a `Page` that has `isScrollable={false}`. */

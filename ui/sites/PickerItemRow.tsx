@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getBearingDeg, getCompassPoint, getDistanceM, type LatLon } from '@/core/geo/greatCircle';
 import type { PickerItem } from '@/core/sites/search';
+import { formatSiteId } from '@/core/sites/sites';
 import { formatValueWithUnit, QUANTITIES, type UnitSystem } from '@/core/units';
 import { useAppSelector } from '@/state/hooks';
 import { selectUnits } from '@/state/settings';
@@ -44,6 +45,7 @@ export function PickerItemRow({
   favorite,
 }: PickerItemRowProps) {
   const styles = useStyles();
+  const idLabel = formatSiteId(item.id);
   const offset = formatOffset(origin, item, useAppSelector(selectUnits));
   return (
     <View style={[styles.card, isFirst && styles.firstCard, isLast && styles.lastCard]}>
@@ -52,7 +54,7 @@ export function PickerItemRow({
           <View style={styles.text}>
             <Text>
               <Text variant="bodyStrong" color={isSelected ? 'accent' : 'text'}>
-                {item.id}
+                {idLabel}
               </Text>
               {`  ${item.name}`}
             </Text>
@@ -68,7 +70,7 @@ export function PickerItemRow({
             hasHaptic
             icon={StarIcon}
             variant="plain"
-            label={favorite.isFavorite ? `Remove ${item.id} from favorites` : `Add ${item.id} to favorites`}
+            label={favorite.isFavorite ? `Remove ${idLabel} from favorites` : `Add ${idLabel} to favorites`}
             color={favorite.isFavorite ? 'accent' : 'textSecondary'}
             weight={favorite.isFavorite ? 'fill' : 'regular'}
             onPress={favorite.onToggle}

@@ -2,6 +2,7 @@ import { type SkCanvas, type SkFont } from '@shopify/react-native-skia';
 
 import type { Viewport } from '@/core/geo/mercator';
 import { findTappedMarker, type Marker, type PlacedMarker, placeMarkers } from '@/core/sites/markers';
+import { formatSiteId } from '@/core/sites/sites';
 import { selectMapStyle } from '@/state/settings';
 import type { RootState } from '@/state/store';
 import { COLORS, type ColorScheme, PRIMARY_GRADIENT } from '@/theme/tokens';
@@ -54,8 +55,8 @@ function drawPill(
   const pill = { rect, rx: rect.height / 2, ry: rect.height / 2 };
   canvas.drawRRect(pill, fill);
   canvas.drawRRect(pill, outline);
-  const x = center.x - measureLabelWidth(marker.id, font) / 2;
-  canvas.drawText(marker.id, x, center.y + 0.35 * FONT_SIZE_PT, text, font);
+  const x = center.x - measureLabelWidth(formatSiteId(marker.id), font) / 2;
+  canvas.drawText(formatSiteId(marker.id), x, center.y + 0.35 * FONT_SIZE_PT, text, font);
 }
 
 function drawMarker(canvas: SkCanvas, placed: PlacedMarker, font: SkFont, paints: Paints): void {
