@@ -1,3 +1,4 @@
+import { isWithinBounds } from '../geo/bounds';
 import type { LatLon } from '../geo/greatCircle';
 import { SECOND_MS } from '../time';
 
@@ -69,17 +70,11 @@ export function getValidTime({ periods, metadata }: FeatureWindow<unknown>, time
   return Math.min(timeMs, period.endMs);
 }
 
-function containsPosition(bounds: readonly number[], { lat, lon }: LatLon): boolean {
-  const [west = 0, south = 0, east = 0, north = 0] = bounds;
-  const isWithinLongitudes = west > east ? lon >= west || lon <= east : lon >= west && lon <= east;
-  return isWithinLongitudes && lat >= south && lat <= north;
-}
-
 /** Whether the window was requested for an area that includes `position`. */
 export function isWithinRequest({ request }: FeatureWindow<unknown>, position: LatLon): boolean {
-  return containsPosition(request.bbox.split(',').map(Number), position);
+  return isWithinBounds(request.bbox.split(',').map(Number), position);
 }
 
 export function isWithinCoverage({ metadata }: FeatureWindow<unknown>, position: LatLon): boolean {
-  return metadata.coverage.some((bounds) => containsPosition(bounds, position));
+  return metadata.coverage.some((bounds) => isWithinBounds(bounds, position));
 }

@@ -4,8 +4,8 @@ import { type FeatureWindow, getValidTime, isWithinCoverage, isWithinRequest } f
 import type { LatLon } from '@/core/geo/greatCircle';
 import { fromMercator } from '@/core/geo/mercator';
 import type { LayerStatus, LayerStatusKind } from '@/core/layers/status';
-import type { ApiFailure } from '@/services/api/failure';
 
+import { getFailureStatusKind } from '../layerFailure';
 import { selectIsLayerActive } from '../layers';
 import { selectCamera } from '../map';
 import { selectPastFrameTime } from '../radar/frameTime';
@@ -17,12 +17,6 @@ export interface FeatureFrame<Content> {
   window: FeatureWindow<Content>;
   timeMs: number;
   validTimeMs: number;
-}
-
-function getFailureStatusKind({ kind, code }: ApiFailure): LayerStatusKind {
-  if (code === 'out_of_coverage') return 'outOfCoverage';
-  if (kind === 'gap' || code === 'time_out_of_range') return 'gap';
-  return kind === 'offline' ? 'offline' : 'error';
 }
 
 /** The selector gives null for a layer that is off, locked, loading or in a gap. */

@@ -6,12 +6,13 @@ import { formatCode } from '@/core/grids/readout';
 import { getTileZoom, sampleCode } from '@/core/grids/tiles';
 import type { LayerStatus } from '@/core/layers/status';
 
+import { getFailureStatusKind } from '../layerFailure';
 import { selectViewport } from '../map';
 import { selectUnits } from '../settings';
 import type { RootState } from '../store';
 import { selectTileStatuses } from './data';
 import { selectGridLayer } from './frames';
-import { findTileFailure, getGridFailureKind, selectDrawnFrame, selectGridStatus } from './status';
+import { findTileFailure, selectDrawnFrame, selectGridStatus } from './status';
 import type { TileCache } from './TileCache';
 
 /** The value of the picture at `position`. Without a value, the status gives the reason. */
@@ -34,7 +35,7 @@ export function selectGridReadout(
     const failure = findTileFailure(selectTileStatuses(state, frame.tilePath));
     return {
       value: null,
-      status: { kind: failure ? getGridFailureKind(failure) : 'loading', validTimeMs: null },
+      status: { kind: failure ? getFailureStatusKind(failure) : 'loading', validTimeMs: null },
     };
   }
   return {

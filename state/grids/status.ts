@@ -1,12 +1,13 @@
 import { fromMercator, type Viewport } from '@/core/geo/mercator';
 import { getScreenTiles } from '@/core/geo/tiles';
-import { isWithinBounds } from '@/core/grids/bounds';
+import { isWithinBounds } from '@/core/geo/bounds';
 import { findNearestFrame, findObservedFrame } from '@/core/grids/frames';
 import { createByKind, type GridKind } from '@/core/grids/kinds';
 import { findSourceTile, getTileKey, getTileZoom, type IsTileLoaded } from '@/core/grids/tiles';
 import type { LayerStatus, LayerStatusKind } from '@/core/layers/status';
 import type { ApiFailure } from '@/services/api/failure';
 
+import { getFailureStatusKind } from '../layerFailure';
 import { selectViewport } from '../map';
 import type { RootState } from '../store';
 import { selectListing, selectTiles, selectTileStatuses, type TileStatuses } from './data';
@@ -19,18 +20,6 @@ import {
   selectRequestedTime,
 } from './frames';
 import { selectHasBarbs, selectIsFilled } from './options';
-
-const STATUS_KINDS: Record<string, LayerStatusKind> = {
-  still_loading: 'loading',
-  out_of_coverage: 'outOfCoverage',
-  time_out_of_range: 'gap',
-  gap: 'gap',
-  offline: 'offline',
-};
-
-export function getGridFailureKind({ code, kind }: ApiFailure): LayerStatusKind {
-  return STATUS_KINDS[code ?? ''] ?? STATUS_KINDS[kind] ?? 'error';
-}
 
 export function getDrawnTemplate(frame: GridFrame, isFilled: boolean): string | null {
   return isFilled ? frame.tilePath : frame.isolinePath;
@@ -90,7 +79,7 @@ function selectStatusKind(state: RootState, kind: GridKind): LayerStatusKind {
   const [listing, viewport] = [selectListing(state, kind), selectViewport(state)];
   const display = DISPLAY_SELECTORS[kind](state);
   const failure = listing?.failure ?? display?.failure;
-  if (failure) return getGridFailureKind(failure);
+  if (failure) return getFailureStatusKind(failure);
   if (!listing?.layer || !viewport) return 'loading';
   const isCovered = isWithinBounds(listing.layer.bounds, fromMercator(viewport));
   if (isCovered && display) return display.isComplete ? 'ready' : 'loading';

@@ -1,5 +1,5 @@
 import { toMercator } from '@/core/geo/mercator';
-import { isWithinBounds } from '@/core/grids/bounds';
+import { isWithinBounds } from '@/core/geo/bounds';
 import { getNeighborhood, getTileKey, getTilePatches, locateCode, sampleCode } from '@/core/grids/tiles';
 
 const TILE_VIEWPORT = { x: 5.5 / 8, y: 3.5 / 8, zoom: 4, width: 512, height: 512 };
