@@ -3,7 +3,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { type FeatureWindow, getValidTime, isWithinCoverage, isWithinRequest } from '@/core/features/window';
 import type { LatLon } from '@/core/geo/greatCircle';
 import { fromMercator } from '@/core/geo/mercator';
-import type { LayerStatus, LayerStatusKind } from '@/core/layers/status';
+import type { LayerStatus } from '@/core/layers/status';
 
 import { getFailureStatusKind } from '../layerFailure';
 import { selectIsLayerActive } from '../layers';

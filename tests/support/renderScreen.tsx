@@ -2,11 +2,11 @@ import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { createStore } from '@/state/store';
 import { DatePicker } from '@/ui/primitives/DatePicker';
 import { AppProviders } from '@/ui/root/AppProviders';
 
 import { createFakeServices } from './fakeServices';
+import { startStore } from './startStore';
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -16,7 +16,7 @@ const METRICS = {
 /** Renders one screen on the real store with fake timers. */
 export async function renderScreen(screen: ReactElement, services = createFakeServices()) {
   jest.useFakeTimers();
-  const store = await createStore(services);
+  const { store } = await startStore(services);
   const host = { services, DatePicker, typefaces: await services.loadTypefaces() };
   render(
     <SafeAreaProvider initialMetrics={METRICS}>

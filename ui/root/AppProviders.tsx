@@ -1,9 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
-import { startEffects } from '@/state/effects';
 import { useAppSelector } from '@/state/hooks';
 import type { AppStore } from '@/state/store';
 import { ColorSchemeContext } from '@/theme/ThemeContext';
@@ -27,7 +26,6 @@ export interface AppProvidersProps {
 }
 
 export function AppProviders({ host, store, children }: AppProvidersProps) {
-  useEffect(() => startEffects(store, host.services), [store, host]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <HostContext value={host}>

@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { startEffects } from '@/state/effects';
 import { createStore } from '@/state/store';
 
 import { AppProviders, type AppProvidersProps } from './AppProviders';
@@ -12,9 +13,13 @@ const routes = require.context('../../app', true, /\.tsx$/);
 export function Root({ host }: { host: Host }) {
   const [providerProps, setProviderProps] = useState<Omit<AppProvidersProps, 'children'> | null>(null);
   useEffect(() => {
-    void Promise.all([createStore(host.services), host.services.loadTypefaces()]).then(([store, typefaces]) =>
+    const storeLoaded = createStore(host.services);
+    // Requests start before the first render, so that the network and the layout work in parallel.
+    const effectsStarted = storeLoaded.then((store) => startEffects(store, host.services));
+    void Promise.all([storeLoaded, host.services.loadTypefaces()]).then(([store, typefaces]) =>
       setProviderProps({ store, host: { ...host, typefaces } }),
     );
+    return () => void effectsStarted.then((stopEffects) => stopEffects());
   }, [host]);
   return (
     providerProps && (
