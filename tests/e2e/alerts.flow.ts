@@ -74,9 +74,10 @@ test('a warning cannot be tapped while its layer is off', async ({ app, page }) 
 });
 
 test('a Canadian warning over the user shows its risk level and credit', async ({ app, page }) => {
-  await app.launch({ site: 'KBUF', position: { lat: 44.35, lon: -79.8 } });
+  const { center } = await fetchWarning(app, 'CA-');
+  await app.launch({ position: center });
 
-  await app.pressButton(/Red Tornado Warning.*For your location/);
+  await app.pressButton(/(Yellow|Orange|Red) .*Warning.*For your location/);
 
   await expect(page.getByText('Risk level')).toBeVisible();
   await expect(page.getByText('Source: simulated weather')).toBeAttached();

@@ -6,7 +6,7 @@ import {
   transformAlertList,
   waitForWarnings,
 } from './support/alerts';
-import type { App } from './support/App';
+import { type App, KTLX } from './support/App';
 import { test } from './support/fixtures';
 import { defineScene } from './support/scenes';
 
@@ -48,6 +48,12 @@ defineScene('alerts-outlines', async (app) => {
     }),
   }));
   await app.launch({ position: OUTSIDE_WARNINGS, camera: { ...center, lat: center.lat - 0.25, zoom: 8.5 } });
+  await waitForWarnings(app);
+});
+
+defineScene('alerts-watch-light-map', async (app) => {
+  const state = { settings: { mapStyle: 'light' } };
+  await app.launch({ position: null, camera: { ...KTLX, zoom: 6.5 }, state });
   await waitForWarnings(app);
 });
 
@@ -113,18 +119,21 @@ for (const [name, transform] of Object.entries(LIST_TRANSFORMS)) {
   });
 }
 
-const BARRIE = { lat: 44.35, lon: -79.8 };
-
 defineScene('alerts-world-canada-detail', async (app) => {
-  await app.launch({ site: 'CASKR', position: BARRIE, camera: { ...BARRIE, lat: 43.7, zoom: 7.5 } });
-  await app.pressButton(/Red Tornado Warning.*For your location/);
+  const { center } = await fetchWarning(app, 'CA-');
+  await app.launch({
+    site: 'CASKR',
+    position: center,
+    camera: { ...center, lat: center.lat - 0.6, zoom: 7.5 },
+  });
+  await app.pressButton(/Warning.*For your location/);
 });
 
 defineScene('alerts-world-canada-outage', async (app) => {
   await transformAlertList(app, ({ feeds }) => ({
     feeds: feeds.map((feed) => ({ ...feed, isAvailable: feed.country !== 'CA' })),
   }));
-  await app.launch({ site: 'KBUF', position: null, camera: { ...BARRIE, zoom: 7 } });
+  await app.launch({ site: 'KBUF', position: null });
   await app.page.getByRole('button', { name: /^Canadian warnings unavailable/ }).click();
 });
 

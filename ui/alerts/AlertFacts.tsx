@@ -3,7 +3,6 @@ import { ArrowCircleUpIcon } from 'phosphor-react-native/src/icons/ArrowCircleUp
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
-import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 
 import { describeApproach, estimateWarningApproach } from '@/core/alerts/arrival';
 import { describeUpdate } from '@/core/alerts/changes';
@@ -17,6 +16,8 @@ import { selectSettings } from '@/state/settings';
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 import { useAlertTime } from './useAlertTime';
+
+const ESTIMATE_NOTE = 'An estimate from the warning’s motion.';
 
 const UPDATE_ICONS = {
   Upgraded: ArrowCircleUpIcon,
@@ -39,15 +40,15 @@ export function AlertFacts({ alert }: { alert: Alert }) {
   const issuedText = useAlertTime(alert.issued);
   const update = describeUpdate(alert, units, timeDisplay);
   const approachText = useApproachText(alert);
-  if (!isOverUser && !approachText && !update && alert.isPolygonComplete) return null;
+  const positionTitle = isOverUser ? `You are inside this ${alert.kind}` : approachText;
+  if (!positionTitle && !update && alert.isPolygonComplete) return null;
   return (
     <Section>
-      {isOverUser && <ListRow icon={NavigationArrowIcon} title={`You are inside this ${alert.kind}`} />}
-      {approachText && (
+      {positionTitle && (
         <ListRow
-          icon={TimerIcon}
-          title={approachText}
-          subtitle="Estimate from the warning’s motion. Storms can turn or speed up."
+          icon={NavigationArrowIcon}
+          title={positionTitle}
+          subtitle={approachText ? `${isOverUser ? `${approachText}. ` : ''}${ESTIMATE_NOTE}` : undefined}
         />
       )}
       {update && (

@@ -9,8 +9,9 @@ from couplet.clock import Clock
 from couplet.errors import NotFoundError
 from dev.alerts.area_alerts import create_area_alerts, create_watch_text
 from dev.alerts.features import SIMULATION_CREDIT, create_feature, encode_feed
-from dev.alerts.storm_warnings import create_storm_warnings
+from dev.alerts.storm_warnings import create_storm_warnings, is_in_outbreak
 from dev.alerts.world_alerts import SimulatedAustralianFeed, SimulatedCanadianFeed
+from dev.storms import get_storms
 
 
 @dataclass(frozen=True)
@@ -22,7 +23,8 @@ class SimulatedFeed:
 
     def fetch_snapshot(self) -> FeedSnapshot:
         time = self.get_time()
-        messages = [*create_storm_warnings(time), *create_area_alerts(time)]
+        storms = filter(is_in_outbreak, get_storms(time))
+        messages = [*create_storm_warnings(storms, time), *create_area_alerts(time)]
         return decode_feed(encode_feed([create_feature(message) for message in messages], time), time)
 
 

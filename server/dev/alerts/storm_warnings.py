@@ -3,14 +3,14 @@
 import math
 import random
 import textwrap
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from couplet.alerts.nws.hazards import MPH_PER_KNOT, MPS_PER_KNOT
 from couplet.alerts.schemas import Position
 from dev.alerts.features import SimulatedMessage, offset_position
-from dev.storms import EPOCH, METERS_PER_DEGREE, STORM_LIFETIME, Storm, get_storms
+from dev.storms import EPOCH, METERS_PER_DEGREE, STORM_LIFETIME, Storm
 
 # Two overlapping warnings cover the mature half of a storm's lifetime.
 WARNING_INTERVAL = STORM_LIFETIME / 4
@@ -148,9 +148,9 @@ def is_in_outbreak(storm: Storm) -> bool:
     return -103 < storm.site.lon < -82 and 29 < storm.site.lat < 44
 
 
-def create_storm_warnings(time: datetime) -> Iterator[SimulatedMessage]:
+def create_storm_warnings(storms: Iterable[Storm], time: datetime) -> Iterator[SimulatedMessage]:
     """Yield each warning's newest message and the message that it supersedes."""
-    for storm in filter(is_in_outbreak, get_storms(time)):
+    for storm in storms:
         for warning_index in (1, 2):
             first_issued = (storm.start_time + warning_index * WARNING_INTERVAL).replace(
                 second=0, microsecond=0

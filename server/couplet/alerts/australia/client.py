@@ -42,7 +42,9 @@ class BomClient:
     def fetch_message(self, link: str) -> AlertMessage | None:
         if get_origin(link) != get_origin(self.url):
             raise DecodeError("the feed links to a host other than that of BOM_ALERTS_URL")
-        return decode_cap_document(fetch_bytes(self.http, link, MAX_DOCUMENT_BYTE_COUNT))
+        return decode_cap_document(
+            fetch_bytes(self.http, link, MAX_DOCUMENT_BYTE_COUNT, follow_redirects=False)
+        )
 
     def fetch_snapshot(self) -> FeedSnapshot:
         content = fetch_bytes(self.http, self.url, MAX_DOCUMENT_BYTE_COUNT)

@@ -108,6 +108,17 @@ def test_link_to_another_host_is_not_followed(bom, files, upstream, link):
     assert [request.url for request in upstream.requests] == [INDEX_URL]
 
 
+def test_redirect_of_a_document_is_not_followed(bom, files, upstream):
+    link = f"{DIRECTORY_URL}/a.xml"
+    files[INDEX_URL] = encode_index([link])
+    files[link] = httpx.Response(302, headers={"Location": "https://other.invalid/a.xml"})
+
+    with pytest.raises(UpstreamUnavailableError):
+        bom.fetch_snapshot()
+
+    assert [request.url for request in upstream.requests] == [INDEX_URL, link]
+
+
 def test_malformed_document_is_skipped(bom, files, create_world_alert):
     files.update(encode_bom_files(DIRECTORY_URL, [create_world_alert(), create_world_alert(id="IDQ21033")]))
     files[list(files)[-1]] = b"<html>"
