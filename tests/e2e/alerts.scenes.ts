@@ -122,7 +122,7 @@ for (const [name, transform] of Object.entries(LIST_TRANSFORMS)) {
 defineScene('alerts-world-canada-detail', async (app) => {
   const { center } = await fetchWarning(app, 'CA-');
   await app.launch({
-    site: 'CASKR',
+    site: 'CASSM',
     position: center,
     camera: { ...center, lat: center.lat - 0.6, zoom: 7.5 },
   });
