@@ -1,6 +1,6 @@
-import { AlertLayerRows } from '../alerts/slots';
+import { AlertLayerRows } from '../alerts/AlertLayerRows';
 import { LightningRow, ObservationRow, ProbabilityRow } from '../features/FeatureRows';
-import { GridLayerRow } from '../grids/slots';
+import { GridLayerRow } from '../grids/GridLayerRow';
 import { Section } from '../primitives/Section';
 import { Sheet } from '../primitives/Sheet';
 import { TrackLayerRow } from '../tracks/slots';

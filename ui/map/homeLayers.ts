@@ -1,4 +1,4 @@
-import { alertLayers } from '../alerts/slots';
+import { alertLayers } from '../alerts/alertLayer';
 import { createHomeLabelLayer } from '../basemap/homeLabelLayer';
 import { createGroundLayer, createLineLayer } from '../basemap/shapeLayers';
 import { createStrikeLayer } from '../features/lightning/strikeLayer';
@@ -6,11 +6,11 @@ import { createStationLayer } from '../features/observation/stationLayer';
 import { createStormLabelLayer } from '../features/probability/stormLabelLayer';
 import { createStormLayer } from '../features/probability/stormLayer';
 import { createSelectionLayer } from '../features/selectionLayer';
-import { gridFillLayers, gridLineLayers } from '../grids/slots';
-import { inspectorLayers } from '../inspector/slots';
+import { gridFillLayers, gridLineLayers } from '../grids/mapLayers';
+import { inspectorLayers } from '../inspector/crosshairLayer';
 import { locationLayers } from '../location/slots';
-import { radarLayers } from '../radar/slots';
-import { siteLayers } from '../sites/slots';
+import { radarLayers } from '../radar/radarLayer';
+import { siteLayers } from '../sites/siteLayers';
 import { distanceLayers, trackLayers } from '../tracks/slots';
 import type { MapLayerFactory } from './mapLayer';
 

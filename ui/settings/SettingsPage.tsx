@@ -14,7 +14,7 @@ import { ListRow } from '../primitives/ListRow';
 import { Page } from '../primitives/Page';
 import { Section } from '../primitives/Section';
 import { Toggle } from '../primitives/Toggle';
-import { RadarDataSection } from '../radarOptions/slots';
+import { RadarDataSection } from '../radarOptions/RadarDataSection';
 import { FrameCountRow } from './FrameCountRow';
 
 const LOOP_SPEEDS = [

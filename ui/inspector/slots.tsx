@@ -1,1 +1,0 @@
-export { inspectorLayers } from './crosshairLayer';

@@ -1,1 +1,0 @@
-export { radarLayers } from './radarLayer';

@@ -1,1 +1,0 @@
-export { RadarDataSection } from './RadarDataSection';

@@ -1,2 +1,0 @@
-export { PickRadarHint } from './PickRadarHint';
-export { siteLayers } from './siteLayers';
