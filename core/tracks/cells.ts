@@ -1,6 +1,5 @@
 import type { LatLon } from '../geo/greatCircle';
 import { MINUTE_MS } from '../time';
-import type { MovingStorm } from './arrival';
 import type { Motion } from './motion';
 
 /** Tracks appear when their volume ends, so the newest frame can be two clear-air volumes ahead of them. */
@@ -55,10 +54,6 @@ export function compareThreat(first: Cell, second: Cell): number {
     getDifference((cell) => cell.hailProb) ||
     getDifference((cell) => cell.maxDbz)
   );
-}
-
-export function toMovingStorm({ lat, lon, timeMs, motion }: Cell): MovingStorm | null {
-  return motion && { lat, lon, timeMs, ...motion };
 }
 
 /** Returns the volume that belongs to a frame. `volumes` are oldest first. */

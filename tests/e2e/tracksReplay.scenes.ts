@@ -29,3 +29,15 @@ defineScene('replay-distance', async (app) => {
   await app.tapMap(getDestination(cell, cell.motion!.headingDeg + 15, 25_000));
   await expect(app.page.getByTestId('approach')).toBeVisible();
 });
+
+defineScene('tracks-unavailable', async (app) => {
+  await app.failRequests('/tracks', 502);
+  await app.launch();
+  await expect(app.page.getByTestId('layer-status-tracks')).toContainText('Tracks unavailable');
+});
+
+defineScene('replay-tracks-layer-row', async (app) => {
+  await launchOnCell(app);
+  await app.pressButton('Layers');
+  await expect(app.page.getByText(/^22 cells/)).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { useMemo } from 'react';
 
 import { formatAge, formatTime } from '@/core/time';
-import { toMovingStorm } from '@/core/tracks/cells';
+import { getPathOrigins } from '@/core/tracks/towns';
 import { selectNow } from '@/state/device';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay } from '@/state/settings';
@@ -24,7 +24,7 @@ function CellDetails({ cell }: { cell: StormCell }) {
   const provider = useAppSelector((state) => selectTrackHistory(state)?.provider);
   const time = formatTime(cell.timeMs, useAppSelector(selectTimeDisplay));
   const age = useAppSelector((state) => formatAge(cell.timeMs, selectNow(state)));
-  const storm = useMemo(() => toMovingStorm(cell), [cell]);
+  const origins = useMemo(() => getPathOrigins(cell), [cell]);
   useMapSelection(cell);
   const measureFromCell = () => {
     dispatch(startMeasuring());
@@ -39,7 +39,7 @@ function CellDetails({ cell }: { cell: StormCell }) {
       trailing={<IconButton icon={RulerIcon} label="Measure from this cell" onPress={measureFromCell} />}
     >
       <CellAttributes cell={cell} />
-      {storm && <TownList storm={storm} />}
+      {origins.length > 0 && <TownList origins={origins} />}
       <Text variant="caption" color="textSecondary">
         Detected automatically by the radar; this is not a warning. Data: {provider}
       </Text>

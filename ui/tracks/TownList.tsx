@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatTime } from '@/core/time';
-import { type MovingStorm, PATH_HALF_WIDTH_M } from '@/core/tracks/arrival';
+import { PATH_HALF_WIDTH_M } from '@/core/tracks/arrival';
 import { describeCountdown } from '@/core/tracks/text';
-import type { TownArrival } from '@/core/tracks/towns';
+import type { PathOrigin, TownArrival } from '@/core/tracks/towns';
 import { formatValueWithUnit, QUANTITIES } from '@/core/units';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
@@ -15,6 +15,7 @@ import { Text } from '../primitives/Text';
 import { useTownsInPath } from './useTownsInPath';
 
 const OVERHEAD_DISTANCE_M = 1500;
+const PART_NAMES = { center: 'Cell center', mesocyclone: 'Mesocyclone', tvs: 'Vortex signature' };
 
 function TownRow({ town }: { town: TownArrival }) {
   const distance = formatValueWithUnit(town.distanceM, QUANTITIES.distance[useAppSelector(selectUnits)]);
@@ -23,7 +24,8 @@ function TownRow({ town }: { town: TownArrival }) {
   return (
     <ListRow
       title={town.name}
-      subtitle={town.distanceM <= OVERHEAD_DISTANCE_M ? 'On the track' : `${distance} from the track`}
+      subtitle={`${PART_NAMES[town.part]} ${town.distanceM <= OVERHEAD_DISTANCE_M ? 'overhead' : `${distance} away`}`}
+      subtitleColor={town.part === 'tvs' ? 'danger' : 'textSecondary'}
       accessory={
         <View testID="town-arrival" style={styles.arrival}>
           <Text variant="bodyStrong">{time}</Text>
@@ -36,15 +38,15 @@ function TownRow({ town }: { town: TownArrival }) {
   );
 }
 
-export function TownList({ storm }: { storm: MovingStorm }) {
-  const towns = useTownsInPath(storm);
+export function TownList({ origins }: { origins: PathOrigin[] }) {
+  const towns = useTownsInPath(origins);
   const unit = { ...QUANTITIES.distance[useAppSelector(selectUnits)], decimalCount: 0 };
   const halfWidth = formatValueWithUnit(PATH_HALF_WIDTH_M, unit);
   if (!towns) return null;
   return (
     <Section
       title="In its path"
-      footer={`Estimates for the center of the cell, for the largest towns within ${halfWidth} of its track. Wind, hail and tornadoes can arrive earlier and farther from the track.`}
+      footer={`Estimates for the largest towns that the cell’s center or rotation passes within ${halfWidth}. Wind, hail and tornadoes can arrive earlier and reach farther.`}
     >
       {towns.length === 0 && <ListRow title="No towns on the map in the next hour" />}
       {towns.map((town) => (

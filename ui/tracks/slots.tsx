@@ -1,10 +1,9 @@
 import type { MapLayerFactory } from '../map/mapLayer';
 import { createDistanceLayer } from './distance/distanceLayer';
-import { createTrackLayer } from './trackLayer';
+import { createTrackLineLayer, createTrackSymbolLayer } from './trackLayer';
 
-export { DistancePanel } from './distance/DistancePanel';
 export { DistanceToolRow } from './distance/DistanceToolRow';
-export { TrackLayerRow, TrackStatusChip } from './TrackStatus';
+export { TrackLayerRow } from './TrackStatus';
 
-export const trackLayers: MapLayerFactory[] = [createTrackLayer];
-export const distanceLayers: MapLayerFactory[] = [createDistanceLayer];
+export const trackLayers: MapLayerFactory[] = [createTrackLineLayer];
+export const distanceLayers: MapLayerFactory[] = [createTrackSymbolLayer, createDistanceLayer];

@@ -7,14 +7,25 @@ import type { MapLayer, MapLayerContext } from '../map/mapLayer';
 import { DETAIL_ZOOM, findCellAt, getCellMarks } from './cellMarks';
 import { TrackPainter } from './TrackPainter';
 
-export function createTrackLayer({ typefaces }: MapLayerContext): MapLayer<StormCell[]> {
+export function createTrackLineLayer({ typefaces }: MapLayerContext): MapLayer<StormCell[]> {
   const painter = new TrackPainter(typefaces);
   return {
     selectInput: selectVisibleCells,
     draw(canvas, viewport, cells) {
-      // The most dangerous cell is drawn last, and no line crosses a symbol.
+      for (const mark of getCellMarks(viewport, cells).reverse()) painter.drawTrack(canvas, mark);
+    },
+    dispose: () => painter.dispose(),
+  };
+}
+
+/** Belongs above the labels, so that a town's name never hides a TVS. */
+export function createTrackSymbolLayer({ typefaces }: MapLayerContext): MapLayer<StormCell[]> {
+  const painter = new TrackPainter(typefaces);
+  return {
+    selectInput: selectVisibleCells,
+    draw(canvas, viewport, cells) {
+      // The most dangerous cell is drawn last.
       const marks = getCellMarks(viewport, cells).reverse();
-      for (const mark of marks) painter.drawTrack(canvas, mark);
       if (viewport.zoom >= DETAIL_ZOOM) for (const mark of marks) painter.drawCellId(canvas, mark);
       for (const mark of marks) painter.drawSymbols(canvas, mark);
     },

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { getNearestWorldCopy, getWorldSize, toMercator, type Viewport } from '@/core/geo/mercator';
 import type { MovingStorm } from '@/core/tracks/arrival';
-import { findTownsInPath, getPathEnd, type TownArrival } from '@/core/tracks/towns';
+import { findTownsInPath, getPathEnd, type PathOrigin, type TownArrival } from '@/core/tracks/towns';
 import { useAppStore } from '@/state/hooks';
 
 import { connectTileCache } from '../basemap/TileCache';
@@ -24,17 +24,17 @@ function getPathViewport(storm: MovingStorm): Viewport {
   };
 }
 
-/** Reads the bundled base map. Null until it has opened. `storm` must keep its identity. */
-export function useTownsInPath(storm: MovingStorm): TownArrival[] | null {
+/** Reads the bundled base map. Null until it has opened. `origins` must keep their identity. */
+export function useTownsInPath(origins: PathOrigin[]): TownArrival[] | null {
   const store = useAppStore();
   const { services, typefaces } = useHost();
   const [towns, setTowns] = useState<TownArrival[] | null>(null);
   useEffect(() => {
     const findTowns = () => {
-      const labels = cache.getVisibleTiles(getPathViewport(storm)).flatMap((tile) => tile.labels);
-      setTowns(findTownsInPath(storm, labels));
+      const tiles = origins.flatMap((origin) => cache.getVisibleTiles(getPathViewport(origin)));
+      setTowns(findTownsInPath(origins, [...new Set(tiles.map((tile) => tile.labels))].flat()));
     };
     const cache = connectTileCache({ store, services, typefaces, redraw: findTowns });
-  }, [store, services, typefaces, storm]);
+  }, [store, services, typefaces, origins]);
   return towns;
 }

@@ -1,9 +1,12 @@
 import type { MapLabel } from '@/core/basemap/tile';
 import { getDestination } from '@/core/geo/greatCircle';
 import { toMercator } from '@/core/geo/mercator';
-import { findTownsInPath } from '@/core/tracks/towns';
+import { createCell } from '@/core/tracks/cells';
+import { findTownsInPath, getPathOrigins } from '@/core/tracks/towns';
 
-const STORM = { lat: 35, lon: -98, headingDeg: 90, speedMps: 10, timeMs: 0 };
+import { createTrack } from '../../support/tracks';
+
+const STORM = { lat: 35, lon: -98, headingDeg: 90, speedMps: 10, timeMs: 0, part: 'center' as const };
 
 function createTown(name: string, bearingDeg: number, distanceKm: number, population = 1000): MapLabel {
   return {
@@ -14,7 +17,7 @@ function createTown(name: string, bearingDeg: number, distanceKm: number, popula
   };
 }
 
-const findNames = (labels: MapLabel[]) => findTownsInPath(STORM, labels).map(({ name }) => name);
+const findNames = (labels: MapLabel[]) => findTownsInPath([STORM], labels).map(({ name }) => name);
 
 test('towns are in the order of arrival', () => {
   expect(findNames([createTown('Far', 90, 30, 9000), createTown('Near', 100, 10)])).toEqual(['Near', 'Far']);
@@ -27,4 +30,11 @@ test('towns behind the storm, beside its path or more than an hour ahead are lef
 
 test('a town that two tiles hold is listed once', () => {
   expect(findNames([createTown('Moore', 90, 10), createTown('Moore', 90, 10.01)])).toEqual(['Moore']);
+});
+
+test("a town behind the cell's center but ahead of its TVS is listed", () => {
+  const tvsPositions = [getDestination(STORM, 270, 15_000)];
+  const [cell] = createCell(createTrack(0, { position: STORM, tvs: true, tvsPositions }));
+  const towns = findTownsInPath(getPathOrigins(cell!), [createTown('Moore', 270, 10)]);
+  expect(towns).toMatchObject([{ name: 'Moore', part: 'tvs' }]);
 });

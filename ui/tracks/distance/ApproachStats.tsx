@@ -27,7 +27,7 @@ export function ApproachStats({ storm, target }: { storm: MovingStorm; target: L
     <View testID="approach" style={styles.approach}>
       {hasTime ? <StatGrid stats={stats} /> : <Text variant="value">{title}</Text>}
       <Text variant="caption" color="textSecondary">
-        Estimate from the {formatTime(storm.timeMs, display)} scan, moving {describeMotion(storm, units)}
+        Estimate from the {formatTime(storm.timeMs, display, 'clock')} scan · {describeMotion(storm, units)}
       </Text>
     </View>
   );

@@ -1,9 +1,7 @@
-import { useFocusEffect } from 'expo-router';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useCallback } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getBearingDeg, getCompassPoint, getDistanceM, type LatLon } from '@/core/geo/greatCircle';
 import { formatValue, QUANTITIES } from '@/core/units';
@@ -21,6 +19,7 @@ import { selectVisibleCells } from '@/state/tracks/selectors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { MapPanel } from '../../home/MapPanel';
+import { useBackButton } from '../../home/useBackButton';
 import { Chip } from '../../primitives/Chip';
 import { IconButton } from '../../primitives/IconButton';
 import { Text } from '../../primitives/Text';
@@ -80,15 +79,7 @@ function Instructions({ hasStart }: { hasStart: boolean }) {
 export function DistancePanel() {
   const dispatch = useAppDispatch();
   const { start, end } = useAppSelector(selectDistance);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        dispatch(stopMeasuring());
-        return true;
-      });
-      return () => subscription.remove();
-    }, [dispatch]),
-  );
+  useBackButton(() => dispatch(stopMeasuring()));
   return (
     <MapPanel testID="distance">
       <View style={styles.content}>
