@@ -7,7 +7,7 @@ import type { Cell } from './cells';
 
 /** The radar's own forecast ends here too. */
 const PATH_DURATION_MS = HOUR_MS;
-const MAX_TOWN_COUNT = 12;
+const MAX_ARRIVAL_COUNT = 12;
 
 export type StormPart = 'center' | 'mesocyclone' | 'tvs';
 
@@ -17,7 +17,6 @@ export interface PathOrigin extends MovingStorm {
 
 export interface TownArrival extends Approach {
   name: string;
-  /** The part of the storm that arrives first. */
   part: StormPart;
 }
 
@@ -27,6 +26,10 @@ interface RotatingCell extends Cell {
 }
 
 const compareTimes = (first: Approach, second: Approach) => first.timeMs - second.timeMs;
+
+/** A TVS has its own entry, so that a town never looks passed while a TVS is still to come. */
+const isSameEvent = (first: TownArrival, second: TownArrival) =>
+  first.name === second.name && (first.part === 'tvs') === (second.part === 'tvs');
 
 /** A tornado can be 15 km from the cell's center, so each signature has a path. Empty without a motion. */
 export function getPathOrigins(cell: RotatingCell): PathOrigin[] {
@@ -54,13 +57,13 @@ function getArrivals(origin: PathOrigin, towns: MapLabel[]) {
     .filter(({ kind, timeMs }) => kind === 'arriving' && timeMs - origin.timeMs <= PATH_DURATION_MS);
 }
 
-/** Returns the largest towns in the path of any of `origins`, each with its first arrival, earliest first. */
+/** Returns the first arrival at each of the largest towns in the paths of `origins`, earliest first. */
 export function findTownsInPath(origins: readonly PathOrigin[], labels: readonly MapLabel[]): TownArrival[] {
   const towns = labels.filter((label) => label.kind === 'town');
   const arrivals = origins.flatMap((origin) => getArrivals(origin, towns)).sort(compareTimes);
   return arrivals
-    .filter((town, index) => arrivals.findIndex(({ name }) => name === town.name) === index)
+    .filter((town, index) => arrivals.findIndex((other) => isSameEvent(other, town)) === index)
     .sort((first, second) => second.population - first.population)
-    .slice(0, MAX_TOWN_COUNT)
+    .slice(0, MAX_ARRIVAL_COUNT)
     .sort(compareTimes);
 }

@@ -50,7 +50,7 @@ export function TownList({ origins }: { origins: PathOrigin[] }) {
     >
       {towns.length === 0 && <ListRow title="No towns on the map in the next hour" />}
       {towns.map((town) => (
-        <TownRow key={town.name} town={town} />
+        <TownRow key={`${town.name} ${town.part}`} town={town} />
       ))}
     </Section>
   );

@@ -6,7 +6,7 @@ import type { Typefaces } from '@/services/typefaces';
 
 import { CASING_COLOR, drawPolygon } from '../features/mapDrawing';
 import { createFillPaint, createStrokePaint, drawLabel, type LabelStyle } from '../map/drawing';
-import type { CellMark } from './cellMarks';
+import { type CellMark, getCellIdCenter } from './cellMarks';
 
 const WHITE = '#FFFFFF';
 const TVS_COLOR = '#FF3B3B';
@@ -15,7 +15,6 @@ const TICK_HALF_LENGTH_PT = 4;
 /** Closer ticks would merge into a bar. */
 const MIN_TICK_SPACING_PT = 6;
 const RING_RADIUS_PT = 10;
-const LABEL_OFFSET_PT = 19;
 
 /** A negative `radiusPt` points the triangle down. */
 function getTriangle({ x, y }: Point, radiusPt: number): Point[] {
@@ -28,7 +27,7 @@ function getTriangle({ x, y }: Point, radiusPt: number): Point[] {
 }
 
 /** Strokes a line from `start` through `points`, with a tick across each of them. */
-export function drawTickedLine(canvas: SkCanvas, start: Point, points: Point[], paints: SkPaint[]): void {
+function drawTickedLine(canvas: SkCanvas, start: Point, points: Point[], paints: SkPaint[]): void {
   for (const paint of paints) {
     points.forEach(({ x, y }, index) => {
       const previous = points[index - 1] ?? start;
@@ -84,11 +83,8 @@ export class TrackPainter {
     for (const point of mark.vortices) drawPolygon(canvas, getTriangle(point, -9), [casing, tvs, line]);
   }
 
-  /** The id goes beside the track, clear of the past and forecast positions. */
-  drawCellId(canvas: SkCanvas, { x, y, cell }: CellMark): void {
-    const angle = (((cell.motion?.headingDeg ?? 90) % 180) * Math.PI) / 180;
-    const center = { x: x - LABEL_OFFSET_PT * Math.cos(angle), y: y - LABEL_OFFSET_PT * Math.sin(angle) };
-    drawLabel(canvas, cell.cellId, center, this.label);
+  drawCellId(canvas: SkCanvas, mark: CellMark): void {
+    drawLabel(canvas, mark.cell.cellId, getCellIdCenter(mark), this.label);
   }
 
   dispose(): void {

@@ -1,4 +1,4 @@
-import type { LatLon } from '@/core/geo/greatCircle';
+import { type LatLon, toRadians } from '@/core/geo/greatCircle';
 import { type Point, projectPosition, type Viewport } from '@/core/geo/mercator';
 import { isSevere } from '@/core/tracks/cells';
 import type { StormCell } from '@/state/tracks/endpoint';
@@ -13,6 +13,7 @@ const MIN_ZOOM = 5;
 const ALL_CELLS_ZOOM = 6.5;
 const MIN_SPACING_PT = 30;
 const TAP_RADIUS_PT = 22;
+const CELL_ID_OFFSET_PT = 19;
 
 export interface CellMark extends Point {
   cell: StormCell;
@@ -64,4 +65,10 @@ export function findCellAt(point: Point, viewport: Viewport, cells: readonly Sto
     [mark, ...mark.mesocyclones, ...mark.vortices].map(({ x, y }) => ({ x, y, cell: mark.cell })),
   );
   return findNearestMark(symbols, point, TAP_RADIUS_PT)?.cell;
+}
+
+/** The id goes beside the track, clear of the past and forecast positions. */
+export function getCellIdCenter({ x, y, cell }: CellMark): Point {
+  const angle = toRadians((cell.motion?.headingDeg ?? 90) % 180);
+  return { x: x - CELL_ID_OFFSET_PT * Math.cos(angle), y: y - CELL_ID_OFFSET_PT * Math.sin(angle) };
 }

@@ -1,11 +1,31 @@
 import { router } from 'expo-router';
 
+import { createBox } from '@/core/basemap/placement';
+import { selectIsPastFrame, selectIsPlaying } from '@/state/radar/selectors';
 import type { StormCell } from '@/state/tracks/endpoint';
 import { selectVisibleCells } from '@/state/tracks/selectors';
 
+import type { ObstacleSource } from '../basemap/labelLayer';
 import type { MapLayer, MapLayerContext } from '../map/mapLayer';
-import { DETAIL_ZOOM, findCellAt, getCellMarks } from './cellMarks';
+import { DETAIL_ZOOM, findCellAt, getCellIdCenter, getCellMarks } from './cellMarks';
 import { TrackPainter } from './TrackPainter';
+
+const SYMBOL_SIZE = { width: 14, height: 12 };
+
+/** Only for the still, newest frame: labels would otherwise be placed again, and jump, as the loop steps. */
+export const TRACK_OBSTACLES: ObstacleSource<StormCell[] | null> = {
+  selectInput: (state) =>
+    selectIsPlaying(state) || selectIsPastFrame(state) ? null : selectVisibleCells(state),
+  getBoxes: (viewport, cells) =>
+    getCellMarks(viewport, cells ?? [])
+      .flatMap((mark) => [
+        mark,
+        ...mark.mesocyclones,
+        ...mark.vortices,
+        ...(viewport.zoom >= DETAIL_ZOOM ? [getCellIdCenter(mark)] : []),
+      ])
+      .map((point) => createBox(point, SYMBOL_SIZE)),
+};
 
 export function createTrackLineLayer({ typefaces }: MapLayerContext): MapLayer<StormCell[]> {
   const painter = new TrackPainter(typefaces);

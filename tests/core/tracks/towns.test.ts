@@ -38,3 +38,9 @@ test("a town behind the cell's center but ahead of its TVS is listed", () => {
   const towns = findTownsInPath(getPathOrigins(cell!), [createTown('Moore', 270, 10)]);
   expect(towns).toMatchObject([{ name: 'Moore', part: 'tvs' }]);
 });
+
+test('a TVS that follows the center has its own arrival', () => {
+  const tvs = { ...STORM, ...getDestination(STORM, 270, 5000), part: 'tvs' as const };
+  const towns = findTownsInPath([tvs, STORM], [createTown('Moore', 90, 1)]);
+  expect(towns.map(({ part }) => part)).toEqual(['center', 'tvs']);
+});
