@@ -10,7 +10,7 @@ import type { MapLayer, MapLayerContext } from '../map/mapLayer';
 import { DETAIL_ZOOM, findCellAt, getCellIdCenter, getCellMarks } from './cellMarks';
 import { TrackPainter } from './TrackPainter';
 
-const SYMBOL_SIZE = { width: 14, height: 12 };
+const SYMBOL_SIZE = { width: 16, height: 14 };
 
 /** Only for the still, newest frame: labels would otherwise be placed again, and jump, as the loop steps. */
 export const TRACK_OBSTACLES: ObstacleSource<StormCell[] | null> = {
