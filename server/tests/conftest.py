@@ -21,6 +21,11 @@ from dev.fake_upstream import FakeUpstream
 from dev.settings import DevSettings
 
 
+def pytest_make_parametrize_id(val, argname):
+    """Compressed bytes hold a timestamp, and parallel workers must agree on every test id."""
+    return argname if isinstance(val, bytes) else None
+
+
 class ManualClock:
     def __init__(self, time):
         self.time = time
