@@ -15,7 +15,6 @@ from dev.radar.simulated import create_simulated_radar_sources
 from dev.settings import DevSettings
 from dev.soundings.replay import add_sounding_samples
 from dev.soundings.simulated import create_simulated_sounding_sources
-from dev.tracks.replay import add_track_samples
 from dev.tracks.simulated import create_simulated_track_sources
 
 
@@ -37,7 +36,6 @@ def create_replay_upstream(samples_directory: Path, clock: Clock) -> FakeUpstrea
     add_grid_samples(upstream, samples_directory, clock)
     add_feature_samples(upstream, samples_directory, clock)
     add_sounding_samples(upstream, samples_directory, clock)
-    add_track_samples(upstream, samples_directory, clock)
     return upstream
 
 

@@ -4,14 +4,16 @@ import { LOCATION_OBSTACLES } from '../location/locationLayer';
 import type { MapLayerContext } from '../map/mapLayer';
 import { createMarkerObstacles } from '../sites/markerLayer';
 import { selectSiteMarkers } from '../sites/siteLayers';
+import { TRACK_OBSTACLES } from '../tracks/trackLayer';
 import { createLabelLayer } from './labelLayer';
 
-/** Labels that keep clear of the radar sites, the location dot, the station plots and the isoline labels. */
+/** Labels that keep clear of the markers and labels of the other layers. */
 export function createHomeLabelLayer(context: MapLayerContext) {
   return createLabelLayer(context, [
     createMarkerObstacles(context, selectSiteMarkers),
     LOCATION_OBSTACLES,
     STATION_OBSTACLES,
+    TRACK_OBSTACLES,
     ...createIsolineObstacles(context),
   ]);
 }

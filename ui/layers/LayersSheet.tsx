@@ -3,7 +3,7 @@ import { LightningRow, ObservationRow, ProbabilityRow } from '../features/Featur
 import { GridLayerRow } from '../grids/GridLayerRow';
 import { Section } from '../primitives/Section';
 import { Sheet } from '../primitives/Sheet';
-import { TrackLayerRow } from '../tracks/slots';
+import { TrackLayerRow } from '../tracks/TrackStatus';
 
 export function LayersSheet() {
   return (

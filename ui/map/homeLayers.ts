@@ -8,10 +8,11 @@ import { createStormLayer } from '../features/probability/stormLayer';
 import { createSelectionLayer } from '../features/selectionLayer';
 import { gridFillLayers, gridLineLayers } from '../grids/mapLayers';
 import { inspectorLayers } from '../inspector/crosshairLayer';
-import { locationLayers } from '../location/slots';
+import { createLocationLayer } from '../location/locationLayer';
 import { radarLayers } from '../radar/radarLayer';
 import { siteLayers } from '../sites/siteLayers';
-import { distanceLayers, trackLayers } from '../tracks/slots';
+import { createDistanceLayer } from '../tracks/distance/distanceLayer';
+import { createTrackLineLayer, createTrackSymbolLayer } from '../tracks/trackLayer';
 import type { MapLayerFactory } from './mapLayer';
 
 /** The home map's draw order, from bottom to top. */
@@ -23,14 +24,15 @@ export const HOME_LAYERS: readonly MapLayerFactory[] = [
   ...gridLineLayers,
   ...alertLayers,
   createStormLayer,
-  ...trackLayers,
+  createTrackLineLayer,
   createStrikeLayer,
   createStationLayer,
   createHomeLabelLayer,
+  createTrackSymbolLayer,
   ...siteLayers,
   createStormLabelLayer,
   createSelectionLayer,
-  ...locationLayers,
-  ...distanceLayers,
+  createLocationLayer,
+  createDistanceLayer,
   ...inspectorLayers,
 ];

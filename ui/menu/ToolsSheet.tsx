@@ -9,7 +9,7 @@ import { Section } from '../primitives/Section';
 import { returnToMap, Sheet } from '../primitives/Sheet';
 import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
 import { GatedRow } from '../store/GatedRow';
-import { DistanceToolRow } from '../tracks/slots';
+import { DistanceToolRow } from '../tracks/distance/DistanceToolRow';
 
 export function ToolsSheet() {
   const dispatch = useAppDispatch();

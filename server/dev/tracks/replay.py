@@ -1,8 +1,0 @@
-from pathlib import Path
-
-from couplet.clock import Clock
-from dev.fake_upstream import FakeUpstream
-
-
-def add_track_samples(upstream: FakeUpstream, samples_directory: Path, clock: Clock) -> None:
-    pass
