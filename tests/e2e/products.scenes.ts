@@ -8,6 +8,7 @@ import { defineScene } from './support/scenes';
 
 /** North of the simulated warnings, so that no banner covers the map. */
 const EDMOND = { lat: 35.65, lon: -97.48 };
+const SHEET_ANIMATION_MS = 2000;
 
 async function launchProduct(app: App, productCode: string, radarOptions = {}) {
   await app.launch({
@@ -17,8 +18,14 @@ async function launchProduct(app: App, productCode: string, radarOptions = {}) {
   await waitForFrame(app);
 }
 
+/** Playwright scrolls to a control that is still off the screen, which displaces an opening sheet. */
+async function openSheet(app: App, buttonName: RegExp) {
+  await app.pressButton(buttonName);
+  await app.page.waitForTimeout(SHEET_ANIMATION_MS);
+}
+
 async function listOutages(app: App) {
-  const lastDataTime = new Date(Date.now() - 5 * HOUR_MS).toISOString();
+  const lastDataTime = new Date(Date.now() + app.api.clockOffsetMs - 5 * HOUR_MS).toISOString();
   const json = [
     { siteId: 'KTLX', reason: 'no_recent_data', lastDataTime },
     { siteId: 'CASKR', reason: 'feed_not_licensed', lastDataTime: null },
@@ -26,10 +33,9 @@ async function listOutages(app: App) {
   await app.page.route('**/sites/outages', (route) => route.fulfill({ json }));
 }
 
-defineScene('products-all', async (app) => {
-  await launchProduct(app, 'VIL');
+defineScene('products-picker', async (app) => {
+  await launchProduct(app, 'REF');
   await app.pressButton(/^Product:/);
-  await app.page.getByText('Storm total rainfall').scrollIntoViewIfNeeded();
 });
 
 defineScene('products-hydrometeor-class', (app) => launchProduct(app, 'HCA'));
@@ -38,20 +44,20 @@ defineScene('products-storm-relative', (app) => launchProduct(app, 'SRV', { isDa
 
 defineScene('products-storm-motion', async (app) => {
   await launchProduct(app, 'SRV');
-  await app.pressButton(/Motion of the/);
+  await openSheet(app, /Motion of the/);
   await app.page.getByRole('switch', { name: 'Set by hand' }).click();
 });
 
 defineScene('products-weak-echo-filter', async (app) => {
   await launchProduct(app, 'REF');
-  await app.pressButton(/^Product:/);
-  await app.pressButton(/Weak-echo filter/);
+  await openSheet(app, /^Product:/);
+  await openSheet(app, /Weak-echo filter/);
   await app.page.getByRole('radio', { name: '30' }).click();
 });
 
 defineScene('products-vertical-profile', async (app) => {
   await launchProduct(app, 'REF');
-  await app.longPressMap(getDestination(KTLX, 285, 28_000));
+  await app.longPressMap(getDestination(KTLX, 205, 30_000));
   await app.pressButton('Load vertical profile');
   await app.page.getByTestId('vertical-profile').waitFor();
   await expect(app.page.getByText(/Loading tilt/)).toBeHidden({ timeout: 60_000 });

@@ -1,4 +1,4 @@
-import { CellSignalLowIcon } from 'phosphor-react-native/src/icons/CellSignalLow';
+import { LeafIcon } from 'phosphor-react-native/src/icons/Leaf';
 
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectIsDataSaverOn } from '@/state/radarOptions/selectors';
@@ -18,7 +18,7 @@ export function RadarDataSection() {
         <ListRow
           title="Data saver"
           subtitle="Smaller, coarser frames that keep the strongest values."
-          icon={CellSignalLowIcon}
+          icon={LeafIcon}
           control={
             <Toggle
               label="Data saver"

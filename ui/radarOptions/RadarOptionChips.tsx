@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
 import type { Icon } from 'phosphor-react-native';
-import { CellSignalLowIcon } from 'phosphor-react-native/src/icons/CellSignalLow';
+import { LeafIcon } from 'phosphor-react-native/src/icons/Leaf';
 import { FunnelIcon } from 'phosphor-react-native/src/icons/Funnel';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { StyleSheet, View } from 'react-native';
@@ -68,7 +68,7 @@ export function RadarOptionChips() {
         />
       )}
       {isDataSaverOn && (
-        <OptionChip icon={CellSignalLowIcon} title="Data saver" detail="Less detail" href="/settings" />
+        <OptionChip icon={LeafIcon} title="Data saver" detail="Less detail" href="/settings" />
       )}
     </>
   );
