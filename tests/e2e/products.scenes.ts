@@ -33,11 +33,6 @@ async function listOutages(app: App) {
   await app.page.route('**/sites/outages', (route) => route.fulfill({ json }));
 }
 
-defineScene('products-picker', async (app) => {
-  await launchProduct(app, 'REF');
-  await app.pressButton(/^Product:/);
-});
-
 defineScene('products-hydrometeor-class', (app) => launchProduct(app, 'HCA'));
 
 defineScene('products-storm-relative', (app) => launchProduct(app, 'SRV', { isDataSaverOn: true }));
