@@ -39,7 +39,7 @@ function createRootReducer(storage: Storage) {
     ...createFeatureReducers(storage),
     ...createSoundingReducers(storage),
     ...createRadarOptionReducers(storage),
-    ...createTrackReducers(storage),
+    ...createTrackReducers(),
   });
 }
 

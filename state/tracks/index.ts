@@ -1,7 +1,4 @@
-import type { Storage } from 'redux-persist';
-
 import { SECOND_MS } from '@/core/time';
-import type { Services } from '@/services/types';
 
 import { selectIsForeground } from '../device';
 import { selectIsLayerActive } from '../layers';
@@ -16,7 +13,7 @@ import { selectIsHistoryIncomplete, selectTrackResult } from './selectors';
 /** Lets a loop that is still filling add its frames to one request. */
 const BACKFILL_DELAY_MS = SECOND_MS;
 
-export function createTrackReducers(_storage: Storage) {
+export function createTrackReducers() {
   return { distance: distanceSlice.reducer };
 }
 
@@ -32,7 +29,7 @@ function selectBackfillSiteId(state: RootState): string | null {
   return isIdle && selectIsHistoryIncomplete(state) ? selectPolledSiteId(state) : null;
 }
 
-export function startTrackEffects(store: AppStore, _services: Services): Unsubscribe {
+export function startTrackEffects(store: AppStore): Unsubscribe {
   return combineSubscriptions(
     pollQuery(store, trackEndpoint, selectPolledSiteId),
     watchState(store, selectBackfillSiteId, (siteId) => {

@@ -1,6 +1,7 @@
 import { fromMercator } from '@/core/geo/mercator';
 
 import { fetchWarning, openAlertList, OUTSIDE_WARNINGS, waitForWarnings } from './support/alerts';
+import { WITHOUT_TRACKS } from './support/App';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 4: tapping a warning polygon shows its event, times and text', async ({
@@ -8,7 +9,7 @@ test('acceptance check 4: tapping a warning polygon shows its event, times and t
   page,
 }) => {
   const { center } = await fetchWarning(app);
-  await app.launch({ position: OUTSIDE_WARNINGS, camera: { ...center, zoom: 9 } });
+  await app.launch({ position: OUTSIDE_WARNINGS, camera: { ...center, zoom: 9 }, state: WITHOUT_TRACKS });
   await waitForWarnings(app);
 
   await app.tapMap(center);
@@ -62,7 +63,7 @@ test('the full text of a warning is readable after a restart offline', async ({ 
 
 test('a warning cannot be tapped while its layer is off', async ({ app, page }) => {
   const { center } = await fetchWarning(app);
-  await app.launch({ position: OUTSIDE_WARNINGS, camera: { ...center, zoom: 9 } });
+  await app.launch({ position: OUTSIDE_WARNINGS, camera: { ...center, zoom: 9 }, state: WITHOUT_TRACKS });
   await waitForWarnings(app);
   await app.pressButton('Layers');
   await page.getByRole('switch', { name: 'Warnings' }).click();

@@ -47,7 +47,7 @@ test('acceptance check 3: at tier 0, the Lightning layer opens Store and request
 });
 
 test('lightning: toggle, options, tap, inspector and gap', async ({ app, page }) => {
-  await app.launch({ tier: 1, position: null, camera: { ...STORM_AREA, zoom: 9.5 } });
+  await app.launch({ tier: 1, position: null, camera: { ...STORM_AREA, zoom: 9.5 }, state: WITHOUT_TRACKS });
   await switchOnAndChoose(app, 'Lightning', '30 min');
   const strike = await findStrike(app);
   await app.tapMap(strike);
@@ -61,7 +61,7 @@ test('lightning: toggle, options, tap, inspector and gap', async ({ app, page })
 });
 
 test('observations: toggle, options, tap, inspector and gap', async ({ app, page }) => {
-  await app.launch({ tier: 2, position: null, camera: { ...NORMAN, zoom: 10 } });
+  await app.launch({ tier: 2, position: null, camera: { ...NORMAN, zoom: 10 }, state: WITHOUT_TRACKS });
   await switchOnAndChoose(app, 'Observations', 'Dewpoint');
   const station = await findStation(app);
   await app.tapMap(station);
@@ -76,7 +76,7 @@ test('observations: toggle, options, tap, inspector and gap', async ({ app, page
 });
 
 test('probability: toggle, options, tap, inspector and gap', async ({ app, page }) => {
-  await app.launch({ tier: 2, position: null, camera: { ...STORM_AREA, zoom: 9 } });
+  await app.launch({ tier: 2, position: null, camera: { ...STORM_AREA, zoom: 9 }, state: WITHOUT_TRACKS });
   await switchOnAndChoose(app, 'Probability of severe', 'Tornado');
   await expect(getChip(app, 'probability')).toContainText('Tornado probability');
   const storm = await findStorm(app);

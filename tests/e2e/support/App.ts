@@ -7,6 +7,9 @@ import { type Camera, type Point, projectPosition, toMercator } from '@/core/geo
 export const KTLX: LatLon = { lat: 35.3334, lon: -97.2778 };
 export const NORMAN: LatLon = { lat: 35.2226, lon: -97.4395 };
 
+/** For a flow that taps near a storm, where a track symbol would take the tap. */
+export const WITHOUT_TRACKS = { layers: { enabled: { warnings: true, watches: true } } };
+
 const STORAGE_PREFIX = 'simulated:';
 
 export interface LaunchOptions {
