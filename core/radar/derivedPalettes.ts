@@ -3,8 +3,8 @@ import { createPalette, type PaletteCategory, type RadarPalette } from './palett
 // These products report 0 over dry areas, so each palette starts above 0.
 
 const HYDROMETEOR_CLASSES: readonly PaletteCategory[] = [
-  { value: 1, name: 'Birds, insects', rgba: '#A8AEB8' },
-  { value: 2, name: 'Clutter', rgba: '#5C6470' },
+  { value: 1, name: 'Birds, insects', rgba: '#7F8896' },
+  { value: 2, name: 'Clutter', rgba: '#454D5A' },
   { value: 3, name: 'Ice crystals', rgba: '#FFC2D1' },
   { value: 4, name: 'Dry snow', rgba: '#6FE3F5' },
   { value: 5, name: 'Wet snow', rgba: '#2F7BE8' },

@@ -51,7 +51,7 @@ export const PRODUCTS = {
   SRV: {
     name: 'Storm-relative velocity',
     shortName: 'Storm-relative',
-    explanation: 'Wind minus storm motion, to find rotation',
+    explanation: 'Rotation, with storm motion removed',
     quantity: QUANTITIES.speed,
     palette: VELOCITY_PALETTE,
   },

@@ -18,6 +18,7 @@ for (const productCode of PRODUCT_CODES) {
   defineScene(`moore-${productCode.toLowerCase()}`, async (app) => {
     const previousProductCode = productCode === 'REF' ? 'VEL' : 'REF';
     await app.launch({ camera: HOOK_CAMERA, state: { radar: { productCode, previousProductCode } } });
+    if (productCode === 'SRV') await app.page.getByText(/^Motion of the/).waitFor({ timeout: 60_000 });
     await waitForFrame(app);
   });
 }

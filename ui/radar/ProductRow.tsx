@@ -14,6 +14,7 @@ import { ListRow } from '../primitives/ListRow';
 import { Text } from '../primitives/Text';
 
 const RAMP_STEP_COUNT = 32;
+export const RAMP_WIDTH = 52;
 const CHECK_SIZE = 18;
 
 function ColorRamp({ palette: { stops, legendRange, categories } }: { palette: RadarPalette }) {
@@ -75,7 +76,7 @@ export function ProductRow({ code, isSelected, onPress }: ProductRowProps) {
 const styles = StyleSheet.create({
   legend: { alignItems: 'center', gap: 1, paddingTop: 2 },
   ramp: {
-    width: 52,
+    width: RAMP_WIDTH,
     height: 16,
     flexDirection: 'row',
     overflow: 'hidden',
