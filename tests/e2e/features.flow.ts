@@ -1,6 +1,6 @@
 import type { FeatureLayerId } from '@/state/features/windowQuery';
 
-import { type App, NORMAN } from './support/App';
+import { type App, NORMAN, WITHOUT_TRACKS } from './support/App';
 import {
   findStation,
   findStorm,
