@@ -5,7 +5,6 @@ import httpx
 
 from couplet.alerts.nws.client import NwsSettings
 from couplet.clock import Clock
-from dev.alerts.features import encode_feed
 from dev.alerts.world_replay import add_world_samples
 from dev.fake_upstream import FakeUpstream
 
@@ -20,14 +19,15 @@ REPLAY_DURATION = timedelta(hours=1)
 
 
 def add_alert_samples(upstream: FakeUpstream, samples_directory: Path, clock: Clock) -> None:
-    """Serve each recorded feed for REPLAY_DURATION from its own time, and an empty feed otherwise."""
+    """Serve each recorded feed for REPLAY_DURATION from its own time."""
     directory, settings = samples_directory / "alerts", NwsSettings()
 
     def handle_feed_request(_: httpx.Request) -> httpx.Response:
         for name, recording_time in RECORDING_TIMES.items():
             if recording_time <= clock() < recording_time + REPLAY_DURATION:
                 return httpx.Response(200, content=(directory / "nws-api" / name).read_bytes())
-        return httpx.Response(200, content=encode_feed([], clock()))
+        # An empty feed would be a false all-clear over the replayed storms.
+        return httpx.Response(503)
 
     def handle_zone_request(request: httpx.Request) -> httpx.Response:
         path = directory / "nws-zones" / f"{Path(request.url.path).name}.json"
