@@ -3,6 +3,7 @@ import { setPlayingKind } from '@/state/grids/options';
 import { seekGridFrame } from '@/state/grids/playback';
 import { selectGridStatus } from '@/state/grids/status';
 import { MAX_TILE_COUNTS } from '@/state/grids/TileCache';
+import { getLoopKey, selectLoopSelection } from '@/state/radar/selectors';
 import { addScans, type Scan, setFrameStatus, setSelectedTime } from '@/state/radar/slice';
 import { updateSettings } from '@/state/settings';
 import { setSite } from '@/state/sites/slice';
@@ -21,7 +22,8 @@ async function startRadarLoop(mosaicAgesMin: number[], radarAgesMin: number[]) {
   );
   store.dispatch(updateSettings({ frames: 50 }));
   store.dispatch(setSite('KTLX'));
-  store.dispatch(addScans({ key: 'KTLX/REF/lowest', scans, isComplete: true }));
+  const key = getLoopKey(selectLoopSelection(store.getState())!);
+  store.dispatch(addScans({ key, scans, isComplete: true }));
   for (const { dataPath } of scans) store.dispatch(setFrameStatus({ dataPath, status: 'loaded' }));
   const showRadarFrame = async (ageMin: number) => {
     await dispatch(setSelectedTime(getMinutesAgo(ageMin)));
