@@ -30,7 +30,7 @@ const selectPrefetchParams = (state: RootState) =>
     ? selectProductListParams(state)
     : null;
 
-/** Frames are loaded by the map layer that holds them; see `startFrameLoading`. */
+/** Frames are Skia images, so `startFrameCache` in ui/ starts their loading. */
 export function startRadarEffects(store: AppStore, services: Services): Unsubscribe {
   return combineSubscriptions(
     startScanPolling(store, services.api),

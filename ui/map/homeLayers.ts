@@ -9,7 +9,7 @@ import { createSelectionLayer } from '../features/selectionLayer';
 import { gridFillLayers, gridLineLayers } from '../grids/mapLayers';
 import { inspectorLayers } from '../inspector/crosshairLayer';
 import { createLocationLayer } from '../location/locationLayer';
-import { radarLayers } from '../radar/radarLayer';
+import { createRadarLayer } from '../radar/radarLayer';
 import { siteLayers } from '../sites/siteLayers';
 import { createDistanceLayer } from '../tracks/distance/distanceLayer';
 import { createTrackLineLayer, createTrackSymbolLayer } from '../tracks/trackLayer';
@@ -19,7 +19,7 @@ import type { MapLayerFactory } from './mapLayer';
 export const HOME_LAYERS: readonly MapLayerFactory[] = [
   createGroundLayer,
   ...gridFillLayers,
-  ...radarLayers,
+  createRadarLayer,
   createLineLayer,
   ...gridLineLayers,
   ...alertLayers,

@@ -1,5 +1,8 @@
 import type { DecodedScan } from '@/core/radar/scan';
-import type { FrameSink } from '@/state/radar/frameLoading';
+import type { Services } from '@/services/types';
+import { type FrameSink, startFrameLoading } from '@/state/radar/frameLoading';
+import type { AppStore } from '@/state/store';
+import { combineSubscriptions, type Unsubscribe } from '@/state/subscriptions';
 
 import { RadarFrame } from './RadarFrame';
 
@@ -41,4 +44,18 @@ export class FrameCache implements FrameSink {
     this.frames.forEach((frame) => frame.dispose());
     this.frames.clear();
   }
+}
+
+const cachesByStore = new WeakMap<AppStore, FrameCache>();
+
+export function getFrameCache(store: AppStore): FrameCache {
+  const cache = cachesByStore.get(store) ?? new FrameCache();
+  cachesByStore.set(store, cache);
+  return cache;
+}
+
+/** Keeps the selected loop in the cache. It needs no map, so the first frame can load before the first render. */
+export function startFrameCache(store: AppStore, services: Services): Unsubscribe {
+  const cache = getFrameCache(store);
+  return combineSubscriptions(startFrameLoading(store, services, cache), () => cache.dispose());
 }

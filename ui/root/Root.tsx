@@ -3,7 +3,9 @@ import { useEffect, useState } from 'react';
 
 import { startEffects } from '@/state/effects';
 import { createStore } from '@/state/store';
+import { combineSubscriptions } from '@/state/subscriptions';
 
+import { startFrameCache } from '../radar/FrameCache';
 import { AppProviders, type AppProvidersProps } from './AppProviders';
 import type { Host } from './HostContext';
 
@@ -15,7 +17,9 @@ export function Root({ host }: { host: Host }) {
   useEffect(() => {
     const storeLoaded = createStore(host.services);
     // Requests start before the first render, so that the network and the layout work in parallel.
-    const effectsStarted = storeLoaded.then((store) => startEffects(store, host.services));
+    const effectsStarted = storeLoaded.then((store) =>
+      combineSubscriptions(startEffects(store, host.services), startFrameCache(store, host.services)),
+    );
     void Promise.all([storeLoaded, host.services.loadTypefaces()]).then(([store, typefaces]) =>
       setProviderProps({ store, host: { ...host, typefaces } }),
     );
