@@ -117,7 +117,9 @@ export class App {
         type: index === 0 ? 'touchStart' : 'touchMove',
         touchPoints,
       });
-      if (index === 0) await this.page.waitForTimeout(holdMs);
+      // The page's own timer fires after the recogniser's, however busy its thread is.
+      if (index === 0 && holdMs > 0)
+        await this.page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), holdMs);
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
