@@ -27,7 +27,9 @@ export function SiteDownBanner({ site, isFeedOff }: { site: RadarSite; isFeedOff
   const sentences = [
     isFeedOff && 'This service doesn’t carry its licensed feed.',
     lastDataAge && `Last scan ${lastDataAge}.`,
-    replacement ? `${formatSiteId(replacement.id)} has the lowest beam here.` : 'No other radar covers this area.',
+    replacement
+      ? `${formatSiteId(replacement.id)} has the lowest beam here.`
+      : 'No other radar covers this area.',
   ];
   return (
     <Banner
