@@ -34,13 +34,16 @@ export function hasLicensedFeed(site: { network: string }): boolean {
   return site.network === 'ECCC';
 }
 
-/** Of the sites whose range covers `position`, returns the one whose beam there is lowest above sea level. */
-export function findLowestBeamRadar<Site extends Coverage & { elevationM: number }>(
+/**
+ * Of the sites whose range covers `position`, returns the one whose beam there is lowest above sea level.
+ * An antenna of unknown elevation counts as being at sea level.
+ */
+export function findLowestBeamRadar<Site extends Coverage & { elevationM: number | null }>(
   sites: readonly Site[],
   position: LatLon,
 ): Site | undefined {
   const getHeightM = (site: Site) =>
-    site.elevationM +
+    (site.elevationM ?? 0) +
     getBeamHeightM(getSlantRangeM(getDistanceM(site, position), LOWEST_TILT_DEG), LOWEST_TILT_DEG);
   return sites
     .filter((site) => getDistanceM(site, position) <= site.rangeM)

@@ -28,7 +28,7 @@ export function BeamStats({ site, position }: { site: RadarSite; position: Polar
   const heightUnit = QUANTITIES.height[units];
   const heightStat = {
     label: 'Beam height',
-    ...formatValue(heightM === null ? null : heightM + site.elevationM, heightUnit),
+    ...formatValue(heightM === null ? null : heightM + (site.elevationM ?? 0), heightUnit),
   };
   const stats = [
     ...(hasBeam ? [heightStat] : []),
@@ -38,7 +38,12 @@ export function BeamStats({ site, position }: { site: RadarSite; position: Polar
   return (
     <View style={styles.stats}>
       <StatGrid stats={stats} />
-      {heightM !== null && (
+      {heightM !== null && site.elevationM === null && (
+        <Text variant="caption" color="textSecondary">
+          above the antenna, whose elevation is not known
+        </Text>
+      )}
+      {heightM !== null && site.elevationM !== null && (
         <Text variant="caption" color="textSecondary">
           {'above sea level, '}
           <Text variant="captionStrong">

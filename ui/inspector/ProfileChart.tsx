@@ -19,6 +19,8 @@ const LABEL_FONT = { fontFamily: FONT_FAMILY.regular, fontSize: 11 };
 interface ProfileChartProps {
   levels: ProfileLevel[];
   productCode: ProductCode;
+  /** What the heights are above. */
+  heightReference: string;
 }
 
 interface PlotProps extends ProfileChartProps {
@@ -28,7 +30,7 @@ interface PlotProps extends ProfileChartProps {
   topHeightM: number;
 }
 
-function Axes({ productCode, width, height, valueRange, topHeightM }: PlotProps) {
+function Axes({ productCode, heightReference, width, height, valueRange, topHeightM }: PlotProps) {
   const colors = useColors();
   const units = useAppSelector(selectUnits);
   const { palette, quantity } = PRODUCTS[productCode];
@@ -44,7 +46,7 @@ function Axes({ productCode, width, height, valueRange, topHeightM }: PlotProps)
   return (
     <>
       <SvgText x={-MARGIN.left} y={-9} {...labelProps}>
-        {`${STORM_HEIGHT[units].symbol} above sea level`}
+        {`${STORM_HEIGHT[units].symbol} above ${heightReference}`}
       </SvgText>
       <Line x1={0} x2={width} y1={height} y2={height} stroke={colors.track} />
       {getLegendTicks(0, topHeightM, { ...STORM_HEIGHT[units], symbol: '' }).map(({ label, fraction }) => (
@@ -111,7 +113,7 @@ function Series({ levels, productCode, width, height, valueRange: [min, max], to
 }
 
 /** Plots value against height. Screen readers read `ProfileTable` instead. */
-export function ProfileChart({ levels, productCode }: ProfileChartProps) {
+export function ProfileChart({ levels, productCode, heightReference }: ProfileChartProps) {
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   const values = [
     ...PRODUCTS[productCode].palette.legendRange,
@@ -120,6 +122,7 @@ export function ProfileChart({ levels, productCode }: ProfileChartProps) {
   const plot: PlotProps | null = size && {
     levels,
     productCode,
+    heightReference,
     width: size.width - MARGIN.left - MARGIN.right,
     height: size.height - MARGIN.top - MARGIN.bottom,
     valueRange: [Math.min(...values), Math.max(...values)],

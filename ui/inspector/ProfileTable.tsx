@@ -45,9 +45,11 @@ interface ProfileTableProps {
   levels: ProfileLevel[];
   productCode: ProductCode;
   selectedTilt: number;
+  /** What the heights are above. */
+  heightReference: string;
 }
 
-export function ProfileTable({ levels, productCode, selectedTilt }: ProfileTableProps) {
+export function ProfileTable({ levels, productCode, selectedTilt, heightReference }: ProfileTableProps) {
   const units = useAppSelector(selectUnits);
   const heightUnit = { ...STORM_HEIGHT[units], decimalCount: 1 };
   const { quantity, palette } = PRODUCTS[productCode];
@@ -56,7 +58,7 @@ export function ProfileTable({ levels, productCode, selectedTilt }: ProfileTable
     <View>
       <TableRow
         cells={['Tilt', heightUnit.symbol, valueTitle]}
-        spokenLabel="Tilt, height above sea level, and value"
+        spokenLabel={`Tilt, height above ${heightReference}, and value`}
         color="textSecondary"
       />
       {[...levels].reverse().map(({ tilt, heightM, reading }) => {

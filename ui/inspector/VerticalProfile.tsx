@@ -43,15 +43,21 @@ function ProfileLevels(props: VerticalProfileProps & { sweeps: Scan[]; onRetry: 
     const sampleGate = samplers[dataPath];
     return { tilt, reading: typeof sampleGate === 'function' ? sampleGate(position) : undefined };
   });
-  const levels = getProfileLevels(samples, position.groundRangeM, site.elevationM);
+  const levels = getProfileLevels(samples, position.groundRangeM, site.elevationM ?? 0);
+  const heightReference = site.elevationM === null ? 'the antenna' : 'sea level';
   const settledCount = sweeps.filter(({ dataPath }) => samplers[dataPath]).length;
   const failedCount = sweeps.filter(({ dataPath }) => samplers[dataPath] === 'failed').length;
   if (levels.length === 0) return <ProfileNotice text="No tilt reaches this point." />;
   return (
     <>
       <View testID="vertical-profile" style={styles.columns}>
-        <ProfileChart levels={levels} productCode={scan.productCode} />
-        <ProfileTable levels={levels} productCode={scan.productCode} selectedTilt={scan.tilt} />
+        <ProfileChart heightReference={heightReference} levels={levels} productCode={scan.productCode} />
+        <ProfileTable
+          heightReference={heightReference}
+          levels={levels}
+          productCode={scan.productCode}
+          selectedTilt={scan.tilt}
+        />
       </View>
       {settledCount < sweeps.length ? (
         <ProfileNotice isBusy text={`Loading tilt ${settledCount + 1} of ${sweeps.length}…`} />

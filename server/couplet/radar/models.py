@@ -16,7 +16,7 @@ class RadarSiteRow(Base):
     network: Mapped[str]
     lat: Mapped[float]
     lon: Mapped[float]
-    elevation_m: Mapped[float]
+    elevation_m: Mapped[float | None]
     tower_height_m: Mapped[float | None]
     range_m: Mapped[float]
     provider_ids: Mapped[list[str]] = mapped_column(ARRAY(String))

@@ -32,7 +32,7 @@ class RadarSite(ApiModel):
     network: str
     lat: float
     lon: float
-    elevation_m: float = Field(description="Antenna height above sea level.")
+    elevation_m: float | None = Field(description="Antenna height above sea level, where it is known.")
     tower_height_m: float | None = Field(description="Antenna height above the ground, where it is known.")
     range_m: float = Field(description="Radius of the range ring and of the area that the site covers.")
     provider_ids: list[str]

@@ -19,7 +19,7 @@ def upgrade() -> None:
         sa.Column("network", sa.String(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lon", sa.Double(), nullable=False),
-        sa.Column("elevation_m", sa.Double(), nullable=False),
+        sa.Column("elevation_m", sa.Double(), nullable=True),
         sa.Column("tower_height_m", sa.Double()),
         sa.Column("range_m", sa.Double(), nullable=False),
         sa.Column("provider_ids", sa.ARRAY(sa.String()), nullable=False),
