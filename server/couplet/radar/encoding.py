@@ -14,6 +14,8 @@ from couplet.radar.sweep import FIRST_VALUE_CODE, Sweep
 TABLE_SIZE = 256
 LEVEL_COUNT = TABLE_SIZE - FIRST_VALUE_CODE
 GZIP_WINDOW_BITS = 31
+# 254 steps of 0.5 m/s. Beyond it a WSR-88D also changes to steps of 1 m/s, which saves a bit in each gate.
+WIDE_VELOCITY_RANGE_MPS = 127
 # A low level gives short deflate blocks, whose Huffman codes follow the change of values with azimuth.
 DEFLATE_MEMORY_LEVEL = 6
 
@@ -51,13 +53,27 @@ class ScanData:
     codes: NDArray[np.uint8]
 
 
+def group_values(values: NDArray[np.float64], max_span: float) -> NDArray[np.intp]:
+    """Number the fewest runs of ascending `values` that each span at most `max_span`."""
+    levels = np.empty(len(values), np.intp)
+    start = level = 0
+    while start < len(values):
+        end = int(np.searchsorted(values, values[start] + max_span, "right"))
+        levels[start:end] = level
+        start, level = end, level + 1
+    return levels
+
+
 def quantize_sweep(sweep: Sweep) -> Sweep:
-    """Reduce 16-bit codes to 254 ascending levels, exactly where the sweep has no more distinct values."""
+    """Reduce 16-bit codes to at most 254 ascending levels, each within half of a 254th of the range."""
     used_codes = np.flatnonzero(np.bincount(sweep.codes[sweep.codes >= FIRST_VALUE_CODE]))
     used_codes = used_codes[np.argsort(sweep.value_table[used_codes])]
     values = sweep.value_table[used_codes].astype(np.float64)
     levels = np.arange(len(values))
-    if len(values) > LEVEL_COUNT:
+    value_range = float(np.ptp(values)) if len(values) else 0
+    if sweep.product_code in ("VEL", "SRV") and value_range >= WIDE_VELOCITY_RANGE_MPS:
+        levels = group_values(values, value_range / LEVEL_COUNT)
+    elif len(values) > LEVEL_COUNT:
         bin_edges = np.linspace(values[0], values[-1], LEVEL_COUNT + 1)[1:-1]
         if sweep.product_code == "RATE":
             # Zero keeps a level of its own. In a shared one, every dry gate would show light rain.

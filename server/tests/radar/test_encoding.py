@@ -63,6 +63,26 @@ def test_wide_sweep_is_within_half_of_a_254th_of_its_range(value_count):
     assert np.abs(decode_values(encode_sweep(sweep)) - values).max() <= np.ptp(values) / 508
 
 
+def create_dealiased_sweep(range_mps):
+    return replace(create_sweep([np.arange(2 * range_mps + 1) + 2], np.uint16), product_code="VEL")
+
+
+def test_velocity_with_a_range_under_127_mps_is_exact():
+    sweep = create_dealiased_sweep(126)
+    assert decode_values(encode_sweep(sweep)).tolist() == sweep.decode_values().tolist()
+
+
+def test_velocity_with_a_wider_range_has_steps_of_1_mps():
+    values = decode_values(encode_sweep(create_dealiased_sweep(150)))
+    assert np.median(np.diff(np.unique(values))) == 1
+
+
+@pytest.mark.parametrize("range_mps", [127, 150, 254, 400])
+def test_wide_velocity_is_within_half_of_a_254th_of_its_range(range_mps):
+    sweep = create_dealiased_sweep(range_mps)
+    assert np.abs(decode_values(encode_sweep(sweep)) - sweep.decode_values()).max() <= range_mps / 508
+
+
 def test_wide_sweep_keeps_no_data_and_range_folding():
     encoded = encode_sweep(create_sweep([[0, 1, 900]], np.uint16))
     assert decode_scan_data(encoded.data, 1).codes.tolist() == [[0, 1, 2]]
