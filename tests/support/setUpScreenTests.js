@@ -9,3 +9,8 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useLocalSearchParams: jest.fn(() => ({})),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
