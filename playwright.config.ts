@@ -11,6 +11,8 @@ export default defineConfig({
   reporter: 'list',
   workers: 1,
   forbidOnly: true,
+  // Gestures depend on event timing. A flow that passes only on a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   timeout: 90_000,
   expect: { timeout: 20_000 },
   use: {

@@ -61,7 +61,7 @@ test('lightning: toggle, options, tap, inspector and gap', async ({ app, page })
 });
 
 test('observations: toggle, options, tap, inspector and gap', async ({ app, page }) => {
-  await app.launch({ tier: 2, position: null, camera: { ...NORMAN, zoom: 10 }, state: WITHOUT_TRACKS });
+  await app.launch({ tier: 2, position: null, camera: { ...NORMAN, zoom: 9.5 }, state: WITHOUT_TRACKS });
   await switchOnAndChoose(app, 'Observations', 'Dewpoint');
   const station = await findStation(app);
   await app.tapMap(station);

@@ -24,7 +24,9 @@ async function dragEast({ page }: App, stepDurationMs: number) {
   for (const [index, touchPoints] of steps.entries()) {
     const type = index === 0 ? 'touchStart' : touchPoints.length > 0 ? 'touchMove' : 'touchEnd';
     const timestamp = (startMs + index * stepDurationMs) / 1000;
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+    const sent = session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+    // The first events go together, so that a busy page cannot take the touch for a long press.
+    if (index >= 2) await sent;
   }
 }
 

@@ -69,6 +69,9 @@ test('the Product Picker changes the tilt and the product', async ({ app, page }
 test('an offline restart shows the saved loop under a banner, and recovers', async ({ app, page }) => {
   await app.launch(SHORT_LOOP);
   await waitForLoop(app, 3);
+  const countSavedFrames = () =>
+    page.evaluate(async () => (await (await caches.open('simulated')).keys()).length);
+  await expect.poll(countSavedFrames).toBeGreaterThanOrEqual(3);
   const reconnect = await app.failRequests('/', null);
   await page.reload();
   await waitForLoop(app, 3);

@@ -18,6 +18,8 @@ export const STORM_AREA: LatLon = { lat: 35.13, lon: -97.36 };
 
 const VALID_TIME_PATTERN = /\d:\d\d [AP]M [A-Z]+ · /;
 
+const MIN_STATION_SPACING_M = 10_000;
+
 export const getChip = (app: App, id: FeatureLayerId) => app.page.getByTestId(`layer-status-${id}`);
 
 export function launchWithLayers(app: App, ids: FeatureLayerId[], options: LaunchOptions = {}) {
@@ -57,8 +59,13 @@ export async function findStorm(app: App, target = NORMAN) {
 export async function findStation(app: App, target = NORMAN) {
   const { features } = await readLastBody<Schemas['ObservationCollection']>(app, 'observation');
   const reports = features.map((feature) => ({ ...getStationPosition(feature), ...feature.properties }));
+  // A station with a close neighbour may be thinned out, and then cannot be tapped.
+  const isIsolated = (report: (typeof reports)[number]) =>
+    reports.every(
+      (other) => other.stationId === report.stationId || getDistanceM(other, report) > MIN_STATION_SPACING_M,
+    );
   return findNearest(
-    reports.sort((first, second) => second.time.localeCompare(first.time)),
+    reports.filter(isIsolated).sort((first, second) => second.time.localeCompare(first.time)),
     target,
   );
 }
