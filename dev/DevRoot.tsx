@@ -12,6 +12,7 @@ import { Root } from '@/ui/root/Root';
 
 import { browserBasemap } from './browser/basemap';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { browserDocuments } from './browser/documents';
 import { createBrowserFileStore } from './browser/fileStore';
 import { browserLocation } from './browser/location';
 import { DeveloperMenu } from './DeveloperMenu';
@@ -44,7 +45,12 @@ const fileStore = isBrowser ? createBrowserFileStore(profile) : createDeviceFile
 const host: Host = {
   services: {
     ...createDeviceServices(apiUrl, billing, fileStore),
-    ...(isBrowser && { basemap: browserBasemap, location: browserLocation }),
+    ...(isBrowser && {
+      basemap: browserBasemap,
+      documents: browserDocuments,
+      location: browserLocation,
+      secureStorage: storage,
+    }),
     storage,
     getTime,
   },

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 
 import { createApiClient } from './api/client';
 import { bundledBasemap } from './basemap';
 import type { Billing } from './billing';
+import { deviceDocuments } from './documents';
 import { createFileCache, type FileStore } from './fileCache';
 import { deviceLocation } from './location';
+import { deviceSecureStorage } from './secureStorage';
 import { deviceConnectivity, deviceForeground } from './signals';
 import { loadBundledTypefaces } from './typefaces';
 import type { Services } from './types';
@@ -15,10 +18,13 @@ export function createDeviceServices(apiUrl: string, billing: Billing, fileStore
     basemap: bundledBasemap,
     billing,
     connectivity: deviceConnectivity,
+    documents: deviceDocuments,
     fileCache: createFileCache(fileStore),
     foreground: deviceForeground,
     location: deviceLocation,
+    secureStorage: deviceSecureStorage,
     storage: AsyncStorage,
+    createUuid: randomUUID,
     getTime: Date.now,
     loadTypefaces: loadBundledTypefaces,
   };

@@ -3,8 +3,10 @@ import type { Storage } from 'redux-persist';
 import type { ApiClient } from './api/client';
 import type { BasemapService } from './basemap';
 import type { Billing } from './billing';
+import type { Documents } from './documents';
 import type { FileCache } from './fileCache';
 import type { LocationService } from './location';
+import type { SecureStorage } from './secureStorage';
 import type { BooleanSignal } from './signals';
 import type { Typefaces } from './typefaces';
 
@@ -14,10 +16,13 @@ export interface Services {
   basemap: BasemapService;
   billing: Billing;
   connectivity: BooleanSignal;
+  documents: Documents;
   fileCache: FileCache;
   foreground: BooleanSignal;
   location: LocationService;
+  secureStorage: SecureStorage;
   storage: Storage;
+  createUuid: () => string;
   /** Epoch milliseconds. */
   getTime: () => number;
   loadTypefaces: () => Promise<Typefaces>;

@@ -15,7 +15,7 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure, object, Response
   { extra, signal },
 ) => {
   try {
-    const { data, status, headers } = await (extra as Services).api.get({ ...request, signal });
+    const { data, status, headers } = await (extra as Services).api.send({ ...request, signal });
     const hasBody = status !== 204 && status !== 304;
     return {
       data: hasBody ? data : null,

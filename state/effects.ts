@@ -11,6 +11,14 @@ import { startSiteEffects } from './sites';
 import type { AppStore } from './store';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
 import { startRadarOptionEffects } from './radarOptions';
+import { startArchiveEffects } from './archive';
+import { startPaneEffects } from './panes';
+import { startTextEffects } from './text';
+import { startAccountEffects } from './account';
+import { startReportEffects } from './reports';
+import { startPaletteEffects } from './palettes';
+import { startSavedLocationEffects } from './savedLocations';
+import { startPushEffects } from './push';
 import { startTrackEffects } from './tracks';
 
 const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
@@ -24,6 +32,14 @@ const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
   startFeatureEffects,
   startRadarOptionEffects,
   startTrackEffects,
+  startArchiveEffects,
+  startPaneEffects,
+  startTextEffects,
+  startAccountEffects,
+  startReportEffects,
+  startPaletteEffects,
+  startSavedLocationEffects,
+  startPushEffects,
 ];
 
 /** Starts every timer, poll and device subscription. */

@@ -5,7 +5,21 @@ import type { Feature } from '@/core/billing/entitlement';
 import { selectIsUnlocked } from './entitlement';
 import type { RootState } from './store';
 
-export type PaidLayerId = Exclude<Feature, 'sounding' | 'thirdProvider'>;
+export type PaidLayerId = Extract<
+  Feature,
+  | 'lightning'
+  | 'statement'
+  | 'outlook'
+  | 'discussion'
+  | 'stormReport'
+  | 'satellite'
+  | 'mosaic'
+  | 'analysis'
+  | 'model'
+  | 'observation'
+  | 'probability'
+  | 'contour'
+>;
 export type LayerId = 'warnings' | 'watches' | 'tracks' | PaidLayerId;
 
 interface LayersState {

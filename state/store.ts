@@ -18,6 +18,14 @@ import { settingsSlice } from './settings';
 import { createSiteReducers } from './sites';
 import { createSoundingReducers } from './sounding';
 import { createRadarOptionReducers } from './radarOptions';
+import { createArchiveReducers } from './archive';
+import { createPaneReducers } from './panes';
+import { createTextReducers } from './text';
+import { createAccountReducers } from './account';
+import { createReportReducers } from './reports';
+import { createPaletteReducers } from './palettes';
+import { createSavedLocationReducers } from './savedLocations';
+import { createPushReducers } from './push';
 import { createTrackReducers } from './tracks';
 
 function createRootReducer(storage: Storage) {
@@ -39,6 +47,14 @@ function createRootReducer(storage: Storage) {
     ...createFeatureReducers(storage),
     ...createSoundingReducers(storage),
     ...createRadarOptionReducers(storage),
+    ...createArchiveReducers(storage),
+    ...createPaneReducers(storage),
+    ...createTextReducers(storage),
+    ...createAccountReducers(storage),
+    ...createReportReducers(storage),
+    ...createPaletteReducers(storage),
+    ...createSavedLocationReducers(storage),
+    ...createPushReducers(storage),
     ...createTrackReducers(),
   });
 }

@@ -2,26 +2,38 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from couplet import VERSION, health
+from couplet.accounts.router import router as account_router
 from couplet.alerts.router import router as alert_router
+from couplet.basemaps.router import router as basemap_router
+from couplet.billing.router import router as billing_router
 from couplet.context import Context
 from couplet.error_handlers import add_error_handlers
 from couplet.layers.features.router import router as feature_router
 from couplet.layers.grids.router import router as grid_router
 from couplet.lightning.router import router as lightning_router
+from couplet.push.router import router as push_router
 from couplet.radar.router import router as radar_router
+from couplet.reports.router import router as report_router
 from couplet.schemas import ErrorBody
 from couplet.soundings.router import router as sounding_router
+from couplet.text.router import router as text_router
 from couplet.tracks.router import router as track_router
 
-# feature_router precedes grid_router: its fixed /layer/ paths must match before /layer/{kind}.
+# text_router and feature_router precede grid_router: their /layer/ paths must match before /layer/{kind}.
 ROUTERS = [
     radar_router,
     alert_router,
+    text_router,
     feature_router,
     grid_router,
     lightning_router,
     sounding_router,
     track_router,
+    basemap_router,
+    billing_router,
+    account_router,
+    report_router,
+    push_router,
 ]
 
 

@@ -9,6 +9,7 @@ from sqlalchemy import Engine
 
 from couplet.clock import Clock
 from couplet.database import create_database_engine
+from couplet.integrations import Integrations
 from couplet.settings import Settings
 from couplet.sources import Sources
 from couplet.task_queue import create_task_queue
@@ -23,18 +24,20 @@ class Context:
     settings: Settings
     get_time: Clock
     sources: Sources
+    integrations: Integrations
     database: Engine
     redis: Redis
     async_redis: AsyncRedis
     task_queue: Celery
 
 
-def create_context(settings: Settings, clock: Clock, sources: Sources) -> Context:
+def create_context(settings: Settings, clock: Clock, sources: Sources, integrations: Integrations) -> Context:
     """Build the clients. None of them connects before its first use."""
     return Context(
         settings=settings,
         get_time=clock,
         sources=sources,
+        integrations=integrations,
         database=create_database_engine(settings.database_url),
         redis=Redis.from_url(settings.redis_url, socket_timeout=REDIS_TIMEOUT_S),
         async_redis=AsyncRedis.from_url(settings.redis_url, socket_timeout=REDIS_TIMEOUT_S),

@@ -7,13 +7,15 @@ import metpy.io  # noqa: F401
 from couplet.app import create_app
 from couplet.clock import get_system_time
 from couplet.context import create_context
+from couplet.integrations import create_integrations
 from couplet.settings import load_settings
 from couplet.sources import create_upstream_sources
 from couplet.upstream.http import create_http_client
 from couplet.worker import create_worker
 
 settings = load_settings()
-sources = create_upstream_sources(create_http_client(settings.operator_contact), get_system_time)
-context = create_context(settings, get_system_time, sources)
+http = create_http_client(settings.operator_contact)
+sources = create_upstream_sources(http, get_system_time)
+context = create_context(settings, get_system_time, sources, create_integrations(http, get_system_time))
 app = create_app(context)
 worker = create_worker(context)

@@ -3,11 +3,13 @@ from dataclasses import dataclass
 import httpx
 
 from couplet.alerts.sources import AlertSources, create_alert_sources
+from couplet.basemaps.sources import BasemapSources, create_basemap_sources
 from couplet.clock import Clock
 from couplet.layers.features.sources import FeatureSources, create_feature_sources
 from couplet.layers.grids.sources import GridSources, create_grid_sources
 from couplet.radar.sources import RadarSources, create_radar_sources
 from couplet.soundings.sources import SoundingSources, create_sounding_sources
+from couplet.text.sources import TextSources, create_text_sources
 from couplet.tracks.sources import TrackSources, create_track_sources
 
 
@@ -21,6 +23,8 @@ class Sources:
     features: FeatureSources
     soundings: SoundingSources
     tracks: TrackSources
+    basemaps: BasemapSources
+    text: TextSources
 
 
 def create_upstream_sources(http: httpx.Client, clock: Clock) -> Sources:
@@ -30,5 +34,7 @@ def create_upstream_sources(http: httpx.Client, clock: Clock) -> Sources:
         grids=create_grid_sources(http, clock),
         features=create_feature_sources(http, clock),
         soundings=create_sounding_sources(http, clock),
+        text=create_text_sources(http, clock),
+        basemaps=create_basemap_sources(http, clock),
         tracks=create_track_sources(http, clock),
     )

@@ -1,11 +1,15 @@
 from celery import Celery
 
+from couplet.accounts.tasks import register_account_tasks
 from couplet.alerts.tasks import register_alert_tasks
+from couplet.billing.tasks import register_billing_tasks
 from couplet.context import Context
 from couplet.layers.features.tasks import register_feature_tasks
 from couplet.layers.grids.tasks import register_grid_tasks
 from couplet.radar.tasks import register_radar_tasks
+from couplet.reports.tasks import register_report_tasks
 from couplet.soundings.tasks import register_sounding_tasks
+from couplet.text.tasks import register_text_tasks
 
 
 def create_worker(context: Context) -> Celery:
@@ -15,4 +19,8 @@ def create_worker(context: Context) -> Celery:
     register_grid_tasks(context)
     register_feature_tasks(context)
     register_sounding_tasks(context)
+    register_text_tasks(context)
+    register_account_tasks(context)
+    register_billing_tasks(context)
+    register_report_tasks(context)
     return context.task_queue

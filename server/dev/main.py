@@ -8,6 +8,7 @@ from couplet.app import create_app
 from couplet.clock import get_system_time
 from couplet.context import create_context
 from couplet.worker import create_worker
+from dev.integrations import create_fake_integrations
 from dev.router import router
 from dev.settings import DevSettings
 from dev.sources import create_dev_sources
@@ -19,7 +20,10 @@ def get_offset_time() -> datetime:
     return get_system_time() + timedelta(milliseconds=settings.clock_offset_ms)
 
 
-context = create_context(settings, get_offset_time, create_dev_sources(settings, get_offset_time))
+sources = create_dev_sources(settings, get_offset_time)
+context = create_context(
+    settings, get_offset_time, sources, create_fake_integrations(settings, get_offset_time)
+)
 worker = create_worker(context)
 app = create_app(context)
 app.include_router(router)

@@ -5,6 +5,7 @@ from couplet.sources import Sources, create_upstream_sources
 from couplet.upstream.http import create_http_client
 from dev.alerts.replay import add_alert_samples
 from dev.alerts.simulated import create_simulated_alert_sources
+from dev.basemaps.simulated import create_simulated_basemap_sources
 from dev.fake_upstream import FakeUpstream
 from dev.features.replay import add_feature_samples
 from dev.features.simulated import create_simulated_feature_sources
@@ -15,6 +16,8 @@ from dev.radar.simulated import create_simulated_radar_sources
 from dev.settings import DevSettings
 from dev.soundings.replay import add_sounding_samples
 from dev.soundings.simulated import create_simulated_sounding_sources
+from dev.text.replay import add_text_samples
+from dev.text.simulated import create_simulated_text_sources
 from dev.tracks.simulated import create_simulated_track_sources
 
 
@@ -25,6 +28,8 @@ def create_simulated_sources(clock: Clock) -> Sources:
         grids=create_simulated_grid_sources(clock),
         features=create_simulated_feature_sources(clock),
         soundings=create_simulated_sounding_sources(clock),
+        text=create_simulated_text_sources(clock),
+        basemaps=create_simulated_basemap_sources(clock),
         tracks=create_simulated_track_sources(clock),
     )
 
@@ -36,6 +41,7 @@ def create_replay_upstream(samples_directory: Path, clock: Clock) -> FakeUpstrea
     add_grid_samples(upstream, samples_directory, clock)
     add_feature_samples(upstream, samples_directory, clock)
     add_sounding_samples(upstream, samples_directory, clock)
+    add_text_samples(upstream, samples_directory, clock)
     return upstream
 
 

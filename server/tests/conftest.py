@@ -18,6 +18,7 @@ from couplet.upstream.http import create_http_client
 from couplet.worker import create_worker
 from dev.database import create_database, drop_database
 from dev.fake_upstream import FakeUpstream
+from dev.integrations import create_fake_integrations
 from dev.settings import DevSettings
 
 
@@ -100,10 +101,20 @@ def sources(http, clock):
 
 
 @pytest.fixture
-def context(database_url, redis_url, tmp_path, clock, sources):
+def settings(database_url, redis_url, tmp_path):
+    return DevSettings(database_url=database_url, redis_url=redis_url, cache_directory=tmp_path / "cache")
+
+
+@pytest.fixture
+def integrations(settings, clock):
+    """The development fakes. Override this fixture to use others."""
+    return create_fake_integrations(settings, clock)
+
+
+@pytest.fixture
+def context(settings, clock, sources, integrations):
     """Real PostgreSQL and Redis. Tasks that are started with `apply_async` or `delay` run inline."""
-    settings = DevSettings(database_url=database_url, redis_url=redis_url, cache_directory=tmp_path / "cache")
-    context = create_context(settings, clock, sources)
+    context = create_context(settings, clock, sources, integrations)
     create_worker(context).conf.update(
         broker_url="memory://", task_always_eager=True, task_eager_propagates=True
     )

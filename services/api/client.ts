@@ -5,7 +5,10 @@ import type { FileCache } from '../fileCache';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-export interface ApiRequest extends Pick<AxiosRequestConfig, 'params' | 'signal' | 'responseType'> {
+export interface ApiRequest extends Pick<
+  AxiosRequestConfig,
+  'method' | 'params' | 'data' | 'signal' | 'responseType'
+> {
   url: string;
   headers?: Record<string, string>;
   /** Sends the tier token. Base features leave it out, so they work while the store is unreachable. */
@@ -13,8 +16,8 @@ export interface ApiRequest extends Pick<AxiosRequestConfig, 'params' | 'signal'
 }
 
 export interface ApiClient {
-  /** Resolves for 2xx and 304. Pass a rejection to `toApiFailure`. */
-  get<Body>(request: ApiRequest): Promise<AxiosResponse<Body>>;
+  /** Sends a GET unless `method` says otherwise. Resolves for 2xx and 304. Pass a rejection to `toApiFailure`. */
+  send<Body>(request: ApiRequest): Promise<AxiosResponse<Body>>;
   /** Called whenever the server answers 403. */
   onLocked(listener: () => void): () => void;
 }
@@ -60,7 +63,7 @@ export function createApiClient(
   }
 
   return {
-    async get<Body>(request: ApiRequest) {
+    async send<Body>(request: ApiRequest) {
       try {
         return await (request.requiresTier
           ? sendWithToken<Body>(request, true)
@@ -86,7 +89,7 @@ export async function loadImmutableBytes(
   const cached = await fileCache.read(request.url);
   if (cached?.length === expectedByteCount) return cached;
   const bytes = new Uint8Array(
-    (await api.get<ArrayBuffer>({ ...request, responseType: 'arraybuffer' })).data,
+    (await api.send<ArrayBuffer>({ ...request, responseType: 'arraybuffer' })).data,
   );
   // A captive portal answers 200 with its own page.
   if (bytes.length !== expectedByteCount) {

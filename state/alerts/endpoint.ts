@@ -10,7 +10,7 @@ import { selectAlertBbox } from './bbox';
 
 function downloadAlerts(bbox: string | null, cursor: ListCursor | null): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
-    const response = await services.api.get<AlertList>({
+    const response = await services.api.send<AlertList>({
       url: '/alerts',
       params: { bbox, since: cursor?.version },
       headers: cursor?.etag ? { 'If-None-Match': cursor.etag } : {},

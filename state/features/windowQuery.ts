@@ -75,7 +75,7 @@ async function fetchWindow<Body extends ResponseMetadata, Content>(
   const heldUntilMs = previous ? Date.parse(previous.metadata.validTime) - overlapMs : startMs;
   const bodyStartMs = Math.max(startMs, floorTime(heldUntilMs, MINUTE_MS));
   const params = { bbox, start: new Date(bodyStartMs).toISOString() };
-  const { data: body } = await services.api.get<Body>({ url, params, requiresTier: true });
+  const { data: body } = await services.api.send<Body>({ url, params, requiresTier: true });
   const { validTime, periods, maxLagS, isComplete, credit, coverage, unavailableSources } = body;
   return {
     request,

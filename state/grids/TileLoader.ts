@@ -20,7 +20,7 @@ const STILL_LOADING_ATTEMPT_COUNT = 4;
 async function downloadTile(services: Services, planned: PlannedTile, signal: AbortSignal) {
   const request = { url: planned.path, signal, requiresTier: true };
   if (planned.type === 'codes') return loadImmutableBytes(services, request, TILE_SIZE ** 2);
-  const { data } = await services.api.get<Schemas['IsolineCollection']>(request);
+  const { data } = await services.api.send<Schemas['IsolineCollection']>(request);
   return projectIsolines(data.features, planned.tile);
 }
 

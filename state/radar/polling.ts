@@ -98,7 +98,7 @@ class LoopPoller {
     const { signal } = this.controller;
     const request = createRadarRequest(url, { ...this.selection, ...params });
     try {
-      return await this.api.get<Body>({
+      return await this.api.send<Body>({
         ...request,
         requiresTier: request.requiresTier || isPaidCount,
         signal,
@@ -106,7 +106,7 @@ class LoopPoller {
     } catch (error) {
       if (!request.requiresTier || signal.aborted) throw error;
       const defaultParams = { ...request.params, provider: undefined };
-      return this.api.get<Body>({ url, params: defaultParams, requiresTier: isPaidCount, signal });
+      return this.api.send<Body>({ url, params: defaultParams, requiresTier: isPaidCount, signal });
     }
   }
 

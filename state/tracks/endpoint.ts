@@ -34,7 +34,7 @@ export const selectHistoryStart = (state: RootState): number =>
 async function fetchHistory(client: ApiClient, site: string, startMs: number, previous?: TrackHistory) {
   const since =
     previous && previous.startMs <= startMs ? previous.nextSince : new Date(startMs).toISOString();
-  const { data: page } = await client.get<Schemas['TrackPage']>({ url: '/tracks', params: { site, since } });
+  const { data: page } = await client.send<Schemas['TrackPage']>({ url: '/tracks', params: { site, since } });
   const added = page.volumes.map(({ time, tracks }) => ({
     timeMs: Date.parse(time),
     cells: tracks.flatMap(createCell).sort(compareThreat),

@@ -16,7 +16,7 @@ async function requestFromLoopback(listener: RequestListener) {
     disconnectedBilling,
   );
   return client
-    .get({ url: '/' })
+    .send({ url: '/' })
     .then((response) => response.status, toApiFailure)
     .finally(() => {
       server.close();
@@ -43,7 +43,7 @@ test("a proxy's HTML error page counts as an unavailable server", async () => {
 test('a base request carries no token', async () => {
   const { api, server } = createFakeServices({ tier: 2 });
   server.handlers.set('/scan', () => ({}));
-  await api.get({ url: '/scan' });
+  await api.send({ url: '/scan' });
   expect(server.requests[0]!.headers.Authorization).toBeUndefined();
 });
 
@@ -54,7 +54,7 @@ test('an expired token is replaced once for concurrent requests, which are sent 
   server.handlers.set('/layer', ({ headers }) => ({
     status: headers.Authorization === 'Bearer expired' ? 401 : 200,
   }));
-  const responses = await Promise.all([1, 2].map(() => api.get({ url: '/layer', requiresTier: true })));
+  const responses = await Promise.all([1, 2].map(() => api.send({ url: '/layer', requiresTier: true })));
   expect([responses.map(({ status }) => status), fetchTierToken.mock.calls.length]).toEqual([[200, 200], 2]);
 });
 

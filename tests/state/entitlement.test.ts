@@ -40,6 +40,6 @@ test('the cached entitlement holds after a restart while the store is unreachabl
 test('a 403 locks the paid features', async () => {
   const { store, services } = await startStore(createFakeServices({ tier: 2 }));
   services.server.handlers.set('/layer', () => ({ status: 403 }));
-  await services.api.get({ url: '/layer', requiresTier: true }).catch(() => {});
+  await services.api.send({ url: '/layer', requiresTier: true }).catch(() => {});
   expect(selectTier(store.getState())).toBe(0);
 });

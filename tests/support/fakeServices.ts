@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { BASE_ENTITLEMENT, type Tier } from '@/core/billing/entitlement';
@@ -7,6 +9,7 @@ import { createFileCache, type FileStore } from '@/services/fileCache';
 import type { Services } from '@/services/types';
 
 import { createFakeBasemap } from './fakeBasemap';
+import { createFakeDocuments } from './fakeDocuments';
 import { createFakeLocation } from './fakeLocation';
 import { loadTestTypefaces } from './skia';
 
@@ -81,10 +84,13 @@ export function createFakeServices({ tier = 0 }: { tier?: Tier } = {}) {
     basemap: createFakeBasemap(),
     billing,
     connectivity: createFakeSignal(),
+    documents: createFakeDocuments(),
     fileCache: createFileCache(createMemoryFileStore()),
     foreground: createFakeSignal(),
     location: createFakeLocation(),
+    secureStorage: createMemoryStorage(),
     storage,
+    createUuid: randomUUID,
     getTime,
     loadTypefaces: async () => loadTestTypefaces(),
   } satisfies Services;

@@ -16,7 +16,9 @@ import { LocateButton } from '../location/LocateButton';
 import { LocationBanners } from '../location/LocationBanners';
 import { RadarBanner } from '../radar/RadarBanner';
 import { RadarOptionChips } from '../radarOptions/RadarOptionChips';
+import { ReportStatusChips } from '../reports/ReportStatusChips';
 import { PickRadarHint } from '../sites/PickRadarHint';
+import { TextStatusChips } from '../text/TextStatusChips';
 import { DistancePanel } from '../tracks/distance/DistancePanel';
 import { TrackStatusChip } from '../tracks/TrackStatus';
 import { ControlPanel } from './ControlPanel';
@@ -43,9 +45,11 @@ function MapOverlays({ isInspecting, onBannerHeightChange }: MapOverlaysProps) {
       {!isInspecting && (
         <View style={styles.footer}>
           <View style={styles.chips}>
+            <ReportStatusChips />
             <RadarOptionChips />
             <GridStatusChips />
             <FeatureStatusChips />
+            <TextStatusChips />
             <TrackStatusChip />
           </View>
           <LocateButton />

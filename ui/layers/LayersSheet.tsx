@@ -3,6 +3,7 @@ import { LightningRow, ObservationRow, ProbabilityRow } from '../features/Featur
 import { GridLayerRow } from '../grids/GridLayerRow';
 import { Section } from '../primitives/Section';
 import { Sheet } from '../primitives/Sheet';
+import { TextLayerRows } from '../text/TextLayerRows';
 import { TrackLayerRow } from '../tracks/TrackStatus';
 
 export function LayersSheet() {
@@ -12,6 +13,7 @@ export function LayersSheet() {
         <AlertLayerRows />
         <TrackLayerRow />
         <LightningRow />
+        <TextLayerRows />
       </Section>
       <Section title="Environment">
         <GridLayerRow kind="satellite" />

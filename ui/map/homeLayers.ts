@@ -1,5 +1,6 @@
 import { alertLayers } from '../alerts/alertLayer';
 import { createHomeLabelLayer } from '../basemap/homeLabelLayer';
+import { onlineGroundLayers, onlineLineLayers } from '../basemap/onlineLayers';
 import { createGroundLayer, createLineLayer } from '../basemap/shapeLayers';
 import { createStrikeLayer } from '../features/lightning/strikeLayer';
 import { createStationLayer } from '../features/observation/stationLayer';
@@ -10,7 +11,9 @@ import { gridFillLayers, gridLineLayers } from '../grids/mapLayers';
 import { inspectorLayers } from '../inspector/crosshairLayer';
 import { createLocationLayer } from '../location/locationLayer';
 import { createRadarLayer } from '../radar/radarLayer';
+import { savedLocationLayers } from '../savedLocations/mapLayers';
 import { siteLayers } from '../sites/siteLayers';
+import { stormReportLayers, textAreaLayers } from '../text/mapLayers';
 import { createDistanceLayer } from '../tracks/distance/distanceLayer';
 import { createTrackLineLayer, createTrackSymbolLayer } from '../tracks/trackLayer';
 import type { MapLayerFactory } from './mapLayer';
@@ -18,20 +21,25 @@ import type { MapLayerFactory } from './mapLayer';
 /** The home map's draw order, from bottom to top. */
 export const HOME_LAYERS: readonly MapLayerFactory[] = [
   createGroundLayer,
+  ...onlineGroundLayers,
   ...gridFillLayers,
   createRadarLayer,
+  ...onlineLineLayers,
   createLineLayer,
   ...gridLineLayers,
+  ...textAreaLayers,
   ...alertLayers,
   createStormLayer,
   createTrackLineLayer,
   createStrikeLayer,
+  ...stormReportLayers,
   createStationLayer,
   createHomeLabelLayer,
   createTrackSymbolLayer,
   ...siteLayers,
   createStormLabelLayer,
   createSelectionLayer,
+  ...savedLocationLayers,
   createLocationLayer,
   createDistanceLayer,
   ...inspectorLayers,

@@ -4,9 +4,12 @@ import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { useAppDispatch } from '@/state/hooks';
 import { inspectMapCenter } from '@/state/map';
 
+import { ArchiveToolRow } from '../archive/ArchiveToolRow';
+import { PaneToolRow } from '../panes/PaneToolRow';
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 import { returnToMap, Sheet } from '../primitives/Sheet';
+import { ShareToolRow } from '../share/ShareToolRow';
 import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
 import { GatedRow } from '../store/GatedRow';
 import { DistanceToolRow } from '../tracks/distance/DistanceToolRow';
@@ -27,6 +30,8 @@ export function ToolsSheet() {
           }}
         />
         <DistanceToolRow />
+        <PaneToolRow />
+        <ArchiveToolRow />
         <GatedRow
           feature="sounding"
           title={title}
@@ -34,6 +39,7 @@ export function ToolsSheet() {
           icon={icon}
           onPress={() => router.replace('/sounding')}
         />
+        <ShareToolRow />
       </Section>
     </Sheet>
   );

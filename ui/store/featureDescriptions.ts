@@ -1,11 +1,23 @@
 import type { Icon } from 'phosphor-react-native';
+import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
+import { ArticleIcon } from 'phosphor-react-native/src/icons/Article';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
+import { CellSignalFullIcon } from 'phosphor-react-native/src/icons/CellSignalFull';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
+import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { CirclesThreeIcon } from 'phosphor-react-native/src/icons/CirclesThree';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { DevicesIcon } from 'phosphor-react-native/src/icons/Devices';
 import { GlobeHemisphereWestIcon } from 'phosphor-react-native/src/icons/GlobeHemisphereWest';
 import { GridNineIcon } from 'phosphor-react-native/src/icons/GridNine';
 import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
+import { MapPinLineIcon } from 'phosphor-react-native/src/icons/MapPinLine';
+import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
+import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
+import { RoadHorizonIcon } from 'phosphor-react-native/src/icons/RoadHorizon';
+import { SquareSplitVerticalIcon } from 'phosphor-react-native/src/icons/SquareSplitVertical';
+import { SwatchesIcon } from 'phosphor-react-native/src/icons/Swatches';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import { ThermometerSimpleIcon } from 'phosphor-react-native/src/icons/ThermometerSimple';
 import { WaveSineIcon } from 'phosphor-react-native/src/icons/WaveSine';
@@ -39,4 +51,28 @@ export const FEATURE_DESCRIPTIONS: Record<Feature, FeatureDescription> = {
   },
   sounding: { title: 'Soundings', summary: 'Skew-T, hodograph, indices', icon: WaveSineIcon },
   thirdProvider: { title: 'Third radar provider', summary: 'Iowa State University', icon: BroadcastIcon },
+  textProducts: { title: 'Text products', summary: 'Discussions, statements, outlooks', icon: ArticleIcon },
+  outlook: { title: 'Outlooks', summary: 'Severe, fire and excessive rainfall', icon: MapTrifoldIcon },
+  discussion: {
+    title: 'Mesoscale discussions',
+    summary: 'Where a watch may be needed',
+    icon: ChatsCircleIcon,
+  },
+  stormReport: { title: 'Storm reports', summary: 'Tornado, hail, wind and flood', icon: MapPinLineIcon },
+  multiPane: { title: 'Multi-pane', summary: 'Products side by side', icon: SquareSplitVerticalIcon },
+  radarPalettes: { title: 'Custom radar palettes', summary: 'Edit, import and export', icon: PaletteIcon },
+  archive: { title: 'Radar archive', summary: '30 years of scans', icon: ClockCounterClockwiseIcon },
+  bulletinArchive: { title: 'Bulletin archive', summary: '20 years of forecast text', icon: ArchiveIcon },
+  layerPalettes: {
+    title: 'Custom layer palettes',
+    summary: 'Satellite, mosaic, analysis, models',
+    icon: SwatchesIcon,
+  },
+  richBaseMaps: {
+    title: 'More base maps',
+    summary: 'Satellite imagery and detailed roads',
+    icon: RoadHorizonIcon,
+  },
+  push: { title: 'Instant updates', summary: 'Scans and warnings as they arrive', icon: CellSignalFullIcon },
+  deviceSharing: { title: 'Five devices', summary: 'One subscription on iOS and Android', icon: DevicesIcon },
 };

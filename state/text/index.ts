@@ -1,0 +1,14 @@
+import type { Storage } from 'redux-persist';
+
+import type { Services } from '@/services/types';
+
+import type { AppStore } from '../store';
+import type { Unsubscribe } from '../subscriptions';
+
+export function createTextReducers(_storage: Storage) {
+  return {};
+}
+
+export function startTextEffects(_store: AppStore, _services: Services): Unsubscribe {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export function PaneToolRow() {
+  return null;
+}

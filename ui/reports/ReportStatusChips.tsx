@@ -1,0 +1,3 @@
+export function ReportStatusChips() {
+  return null;
+}

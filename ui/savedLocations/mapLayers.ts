@@ -1,0 +1,3 @@
+import type { MapLayerFactory } from '../map/mapLayer';
+
+export const savedLocationLayers: MapLayerFactory[] = [];

@@ -1,0 +1,3 @@
+export function TextLayerRows() {
+  return null;
+}

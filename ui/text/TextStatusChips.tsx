@@ -1,0 +1,3 @@
+export function TextStatusChips() {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type { MapLayerFactory } from '../map/mapLayer';
+
+export const textAreaLayers: MapLayerFactory[] = [];
+export const stormReportLayers: MapLayerFactory[] = [];
