@@ -9,19 +9,25 @@ import { PrimaryFill } from './PrimaryFill';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const LABEL_COLORS = { primary: 'onPrimary', secondary: 'accent', destructive: 'danger' } as const;
+
 interface ButtonProps extends TouchableProps {
   label: string;
   icon?: Icon;
-  variant?: 'primary' | 'secondary';
+  variant?: keyof typeof LABEL_COLORS;
   isBusy?: boolean;
 }
 
 export function Button({ label, icon, variant = 'primary', isBusy, style, ...props }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
-  const color = variant === 'primary' ? 'onPrimary' : 'accent';
+  const color = LABEL_COLORS[variant];
   return (
-    <Touchable aria-busy={isBusy} style={[styles.button, style]} {...props}>
+    <Touchable
+      aria-busy={isBusy}
+      style={[styles.button, variant === 'destructive' && styles.destructive, style]}
+      {...props}
+    >
       {variant === 'primary' && <PrimaryFill />}
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
@@ -47,5 +53,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentMuted,
   },
+  destructive: { backgroundColor: colors.dangerMuted },
   label: { flexShrink: 1, textAlign: 'center' },
 }));
