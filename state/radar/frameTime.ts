@@ -2,12 +2,18 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { getScanTimeMs } from '@/core/radar/loop';
 
+import { selectArchiveWindow } from '../archive/slice';
 import type { RootState } from '../store';
 import { selectDisplayedScan, selectIsPastFrame, selectLoopScans } from './selectors';
 
-/** Scan time of the displayed frame in epoch milliseconds, or null while the newest frame, or none, shows. */
+/**
+ * Scan time of the displayed frame in epoch milliseconds, or null while the newest live frame, or none, shows.
+ * In the archive it is never null: without a frame it is the chosen time.
+ */
 export function selectPastFrameTime(state: RootState): number | null {
   const scan = selectDisplayedScan(state);
+  const archiveWindow = selectArchiveWindow(state);
+  if (archiveWindow) return scan ? getScanTimeMs(scan) : archiveWindow.timeMs;
   return scan && selectIsPastFrame(state) ? getScanTimeMs(scan) : null;
 }
 
