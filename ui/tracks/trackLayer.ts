@@ -1,59 +1,21 @@
 import { router } from 'expo-router';
 
-import { createBox } from '@/core/basemap/placement';
-import { selectIsPastFrame, selectIsPlaying } from '@/state/radar/selectors';
 import type { StormCell } from '@/state/tracks/endpoint';
-import { selectVisibleCells } from '@/state/tracks/selectors';
 
-import type { ObstacleSource } from '../basemap/labelLayer';
 import type { MapLayer, MapLayerContext } from '../map/mapLayer';
-import { DETAIL_ZOOM, findCellAt, getCellIdCenter, getCellMarks } from './cellMarks';
-import { TrackPainter } from './TrackPainter';
+import { createCellSymbolLayer } from './cellLayers';
+import { findCellAt } from './cellMarks';
 
-const SYMBOL_SIZE = { width: 16, height: 14 };
+export { createTrackLineLayer, TRACK_OBSTACLES } from './cellLayers';
 
-/** Only for the still, newest frame: labels would otherwise be placed again, and jump, as the loop steps. */
-export const TRACK_OBSTACLES: ObstacleSource<StormCell[] | null> = {
-  selectInput: (state) =>
-    selectIsPlaying(state) || selectIsPastFrame(state) ? null : selectVisibleCells(state),
-  getBoxes: (viewport, cells) =>
-    getCellMarks(viewport, cells ?? [])
-      .flatMap((mark) => [
-        mark,
-        ...mark.mesocyclones,
-        ...mark.vortices,
-        ...(viewport.zoom >= DETAIL_ZOOM ? [getCellIdCenter(mark)] : []),
-      ])
-      .map((point) => createBox(point, SYMBOL_SIZE)),
-};
-
-export function createTrackLineLayer({ typefaces }: MapLayerContext): MapLayer<StormCell[]> {
-  const painter = new TrackPainter(typefaces);
+/** The symbols, with a tap that opens the cell's sheet. */
+export function createTrackSymbolLayer(context: MapLayerContext): MapLayer<StormCell[]> {
   return {
-    selectInput: selectVisibleCells,
-    draw(canvas, viewport, cells) {
-      for (const mark of getCellMarks(viewport, cells).reverse()) painter.drawTrack(canvas, mark);
-    },
-    dispose: () => painter.dispose(),
-  };
-}
-
-/** Belongs above the labels, so that a town's name never hides a TVS. */
-export function createTrackSymbolLayer({ typefaces }: MapLayerContext): MapLayer<StormCell[]> {
-  const painter = new TrackPainter(typefaces);
-  return {
-    selectInput: selectVisibleCells,
-    draw(canvas, viewport, cells) {
-      // The most dangerous cell is drawn last.
-      const marks = getCellMarks(viewport, cells).reverse();
-      if (viewport.zoom >= DETAIL_ZOOM) for (const mark of marks) painter.drawCellId(canvas, mark);
-      for (const mark of marks) painter.drawSymbols(canvas, mark);
-    },
+    ...createCellSymbolLayer(context),
     handleTap(point, viewport, cells) {
       const cell = findCellAt(point, viewport, cells);
       if (cell) router.push({ pathname: '/tracks/cell', params: { id: cell.id } });
       return cell !== undefined;
     },
-    dispose: () => painter.dispose(),
   };
 }
