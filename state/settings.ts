@@ -5,8 +5,10 @@ import { getFrameCap } from '@/core/billing/entitlement';
 import type { TimeDisplay } from '@/core/time';
 import type { UnitSystem } from '@/core/units';
 
-import { selectTier } from './entitlement';
+import { selectIsUnlocked, selectTier } from './entitlement';
 import type { RootState } from './store';
+
+export type BaseMap = 'standard' | 'satellite' | 'transportation';
 
 export interface Settings {
   units: UnitSystem;
@@ -16,6 +18,8 @@ export interface Settings {
   loopMs: number;
   smoothing: boolean;
   mapStyle: 'dark' | 'light';
+  /** The user's choice. `selectBaseMap` applies the tier. */
+  baseMap: BaseMap;
   appearance: 'system' | 'light' | 'dark';
   timeDisplay: TimeDisplay;
 }
@@ -28,6 +32,7 @@ export const settingsSlice = createSlice({
     loopMs: 250,
     smoothing: false,
     mapStyle: 'dark',
+    baseMap: 'standard',
     appearance: 'system',
     timeDisplay: 'local',
   }),
@@ -43,6 +48,10 @@ export const { updateSettings } = settingsSlice.actions;
 export const selectSettings = (state: RootState): Settings => state.settings;
 export const selectUnits = (state: RootState): UnitSystem => state.settings.units;
 export const selectTimeDisplay = (state: RootState): TimeDisplay => state.settings.timeDisplay;
-export const selectMapStyle = (state: RootState): Settings['mapStyle'] => state.settings.mapStyle;
+export const selectBaseMap = (state: RootState): BaseMap =>
+  selectIsUnlocked(state, 'richBaseMaps') ? state.settings.baseMap : 'standard';
+/** Imagery is dark, so it takes the dark style's lines, labels and controls. */
+export const selectMapStyle = (state: RootState): Settings['mapStyle'] =>
+  selectBaseMap(state) === 'satellite' ? 'dark' : state.settings.mapStyle;
 export const selectFrameCount = (state: RootState): number =>
   Math.min(state.settings.frames, getFrameCap(selectTier(state)));

@@ -1,11 +1,11 @@
-import { REFLECTIVITY_PALETTE } from '../radar/palettes';
+import { type RadarPalette, REFLECTIVITY_PALETTE } from '../radar/palettes';
 import { createFixedQuantity, createUnit, QUANTITIES, type Quantity } from '../units';
 import * as palettes from './palettes';
 
 export interface ProductStyle {
   /** Short enough for a chip. */
   label: string;
-  palette: palettes.GridPalette;
+  palette: RadarPalette;
   quantity: Quantity;
   hasIsolines: boolean;
   /** False for fields of cell maxima, which follow the radar's smoothing setting. */
@@ -20,7 +20,7 @@ const PER_SECOND = createUnit('/s', 3, 0.001);
 const AZIMUTHAL_SHEAR: Quantity = { metric: PER_SECOND, imperial: PER_SECOND };
 const { depth, percentage, pressure, rainRate, reflectivity, speed, temperature } = QUANTITIES;
 
-function createField(label: string, palette: palettes.GridPalette, quantity: Quantity): ProductStyle {
+function createField(label: string, palette: RadarPalette, quantity: Quantity): ProductStyle {
   return { label, palette, quantity, hasIsolines: true, isContinuous: true, emptyText: 'None' };
 }
 

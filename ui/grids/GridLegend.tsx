@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatLevel, getLevelColor, isLevelDisplayed } from '@/core/grids/isolines';
 import type { GridKind } from '@/core/grids/kinds';
-import { PRODUCT_STYLES } from '@/core/grids/products';
 import { selectGridLayer } from '@/state/grids/frames';
 import { selectProductId } from '@/state/grids/options';
 import { useAppSelector } from '@/state/hooks';
+import { selectProductStyle } from '@/state/palettes/selectors';
 import { selectUnits } from '@/state/settings';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -15,7 +15,7 @@ import { Text } from '../primitives/Text';
 
 /** The thresholds of a contour layer, or else the colour scale, in the user's units. */
 export function GridLegend({ kind }: { kind: GridKind }) {
-  const style = PRODUCT_STYLES[useAppSelector((state) => selectProductId(state, kind))];
+  const style = useAppSelector((state) => selectProductStyle(state, selectProductId(state, kind)));
   const units = useAppSelector(selectUnits);
   const allLevels = useAppSelector((state) => selectGridLayer(state, kind)?.contourLevels);
   const levels = allLevels?.filter((level) => isLevelDisplayed(level, style, units)) ?? [];

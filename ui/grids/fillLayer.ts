@@ -1,4 +1,3 @@
-import { PRODUCT_STYLES } from '@/core/grids/products';
 import { getTilePatches, getTileZoom } from '@/core/grids/tiles';
 import { selectTileStatuses } from '@/state/grids/data';
 import { selectGridLayer } from '@/state/grids/frames';
@@ -6,6 +5,7 @@ import { selectFilledKinds } from '@/state/grids/options';
 import { createLoadedTest, selectDrawnFrame } from '@/state/grids/status';
 import { getTileCache } from '@/state/grids/TileCache';
 import { selectLayerOpacity } from '@/state/layers';
+import { selectProductStyle } from '@/state/palettes/selectors';
 import { selectSettings } from '@/state/settings';
 import type { RootState } from '@/state/store';
 
@@ -17,7 +17,7 @@ function selectInput(state: RootState) {
   const layer = kind && selectGridLayer(state, kind);
   if (!kind || !layer) return null;
   const template = selectDrawnFrame(state, kind)?.tilePath;
-  const { palette, isContinuous } = PRODUCT_STYLES[layer.product.id];
+  const { palette, isContinuous } = selectProductStyle(state, layer.product.id);
   return {
     template,
     statuses: selectTileStatuses(state, template),

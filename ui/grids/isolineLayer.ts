@@ -1,15 +1,15 @@
 import type { Viewport } from '@/core/geo/mercator';
 import { getLabelBox, isLevelDisplayed, placeLabels } from '@/core/grids/isolines';
 import type { GridKind } from '@/core/grids/kinds';
-import { PRODUCT_STYLES } from '@/core/grids/products';
 import { getTilePatches, getTileZoom } from '@/core/grids/tiles';
 import { selectTileStatuses } from '@/state/grids/data';
 import type { GridFrame } from '@/state/grids/endpoints';
 import { createLatestSelector, FRAME_SELECTORS, selectGridLayer } from '@/state/grids/frames';
-import { selectIsFilled } from '@/state/grids/options';
+import { selectIsFilled, selectProductId } from '@/state/grids/options';
 import { createLoadedTest, selectDrawnFrame } from '@/state/grids/status';
 import { getTileCache, type TileCache } from '@/state/grids/TileCache';
 import { selectLayerOpacity } from '@/state/layers';
+import { selectProductStyle } from '@/state/palettes/selectors';
 import { selectUnits } from '@/state/settings';
 import type { RootState } from '@/state/store';
 
@@ -29,7 +29,8 @@ function createInputSelector(kind: GridKind, selectFrame: (state: RootState) => 
     (state: RootState) => selectTileStatuses(state, selectTemplate(state)),
     selectUnits,
     (state: RootState) => selectLayerOpacity(state, kind),
-    (layer, template, statuses, units, opacity) => {
+    (state: RootState) => selectProductStyle(state, selectProductId(state, kind)),
+    (layer, template, statuses, units, opacity, style) => {
       if (!layer || !template) return null;
       return {
         template,
@@ -37,7 +38,7 @@ function createInputSelector(kind: GridKind, selectFrame: (state: RootState) => 
         units,
         opacity,
         maxZoom: layer.maxZoom,
-        style: PRODUCT_STYLES[layer.product.id],
+        style,
       };
     },
   );
