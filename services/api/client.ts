@@ -53,7 +53,11 @@ export function createApiClient(
     };
     token.catch(discardToken);
     try {
-      const headers = { ...request.headers, Authorization: `Bearer ${await token}` };
+      // A data plan request already uses Authorization for the subscriber's key.
+      const tierHeader = request.headers?.Authorization
+        ? { 'Tier-Token': await token }
+        : { Authorization: `Bearer ${await token}` };
+      const headers = { ...request.headers, ...tierHeader };
       return await http.request<Body>({ ...request, headers });
     } catch (error) {
       if (!hasStatus(error, 401) || !canRetry) throw error;
