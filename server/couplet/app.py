@@ -1,5 +1,6 @@
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from couplet import VERSION, health
 from couplet.accounts.router import router as account_router
@@ -13,6 +14,7 @@ from couplet.layers.grids.router import router as grid_router
 from couplet.lightning.router import router as lightning_router
 from couplet.push.router import router as push_router
 from couplet.radar.router import router as radar_router
+from couplet.rate_limits import MAX_BODY_BYTE_COUNT, RequestLimitMiddleware
 from couplet.reports.router import router as report_router
 from couplet.schemas import ErrorBody
 from couplet.soundings.router import router as sounding_router
@@ -47,6 +49,8 @@ def create_api() -> FastAPI:
         docs=None,
     )
     api.add_middleware(GZipMiddleware, compresslevel=5)
+    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTE_COUNT)
+    api.add_middleware(RequestLimitMiddleware)
     add_error_handlers(api)
     for router in [*ROUTERS, health.router]:
         api.include_router(router)

@@ -17,7 +17,7 @@ logger = logging.getLogger(__name__)
 
 def create_error_response(error: CoupletError) -> JSONResponse:
     body = ErrorBody(code=error.code, message=str(error), parameter=error.parameter)
-    return JSONResponse(body.model_dump(), status_code=error.status_code)
+    return JSONResponse(body.model_dump(), status_code=error.status_code, headers=error.headers)
 
 
 def add_error_handlers(app: FastAPI) -> None:

@@ -5,6 +5,7 @@ class CoupletError(Exception):
     status_code = 500
     code = "internal_error"
     parameter: str | None = None
+    headers: dict[str, str] | None = None
 
 
 class InvalidParameterError(CoupletError):
@@ -40,3 +41,17 @@ class SizeLimitError(DecodeError):
 class ServiceUnavailableError(CoupletError):
     status_code = 503
     code = "service_unavailable"
+
+
+class BodyTooLargeError(CoupletError):
+    status_code = 413
+    code = "content_too_large"
+
+
+class RateLimitedError(CoupletError):
+    status_code = 429
+    code = "rate_limited"
+
+    def __init__(self, message: str, retry_after_s: int) -> None:
+        super().__init__(message)
+        self.headers = {"Retry-After": str(max(retry_after_s, 1))}
