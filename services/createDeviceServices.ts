@@ -7,6 +7,7 @@ import type { Billing } from './billing';
 import { deviceDocuments } from './documents';
 import { createFileCache, type FileStore } from './fileCache';
 import { deviceLocation } from './location';
+import { createPushClient } from './push';
 import { deviceSecureStorage } from './secureStorage';
 import { deviceConnectivity, deviceForeground } from './signals';
 import { loadBundledTypefaces } from './typefaces';
@@ -22,6 +23,7 @@ export function createDeviceServices(apiUrl: string, billing: Billing, fileStore
     fileCache: createFileCache(fileStore),
     foreground: deviceForeground,
     location: deviceLocation,
+    push: createPushClient(apiUrl),
     secureStorage: deviceSecureStorage,
     storage: AsyncStorage,
     createUuid: randomUUID,

@@ -6,6 +6,7 @@ import type { Billing } from './billing';
 import type { Documents } from './documents';
 import type { FileCache } from './fileCache';
 import type { LocationService } from './location';
+import type { PushClient } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { BooleanSignal } from './signals';
 import type { Typefaces } from './typefaces';
@@ -20,6 +21,7 @@ export interface Services {
   fileCache: FileCache;
   foreground: BooleanSignal;
   location: LocationService;
+  push: PushClient;
   secureStorage: SecureStorage;
   storage: Storage;
   createUuid: () => string;

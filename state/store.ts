@@ -25,7 +25,7 @@ import { createAccountReducers } from './account';
 import { createReportReducers } from './reports';
 import { createPaletteReducers } from './palettes';
 import { createSavedLocationReducers } from './savedLocations';
-import { createPushReducers } from './push';
+import { pushSlice } from './push/slice';
 import { createTrackReducers } from './tracks';
 
 function createRootReducer(storage: Storage) {
@@ -35,6 +35,7 @@ function createRootReducer(storage: Storage) {
     entitlement: persistSlice(storage, entitlementSlice, { version: 1, keys: ['cached'] }),
     layers: persistSlice(storage, layersSlice, { version: 1, keys: ['enabled', 'opacities'] }),
     map: persistSlice(storage, mapSlice, { version: 1, keys: ['camera'] }),
+    push: pushSlice.reducer,
     settings: persistSlice(storage, settingsSlice, {
       version: 1,
       keys: ['units', 'frames', 'loopMs', 'smoothing', 'mapStyle', 'appearance', 'timeDisplay'],
@@ -54,7 +55,6 @@ function createRootReducer(storage: Storage) {
     ...createReportReducers(storage),
     ...createPaletteReducers(storage),
     ...createSavedLocationReducers(storage),
-    ...createPushReducers(storage),
     ...createTrackReducers(),
   });
 }

@@ -50,6 +50,7 @@ export function watchState<Value>(
 }
 
 interface QuerySubscription {
+  refetch(): void;
   unsubscribe(): void;
   updateSubscriptionOptions(options: SubscriptionOptions): void;
 }
@@ -59,18 +60,22 @@ interface QueryEndpoint<Argument> {
     argument: Argument,
     options: { forceRefetch: number },
   ): (dispatch: AppStore['dispatch'], getState: () => RootState, extra: unknown) => QuerySubscription;
-  select(argument: Argument): (state: RootState) => { error?: Parameters<typeof getQueryFailure>[0] };
+  select(
+    argument: Argument,
+  ): (state: RootState) => { isLoading: boolean; error?: Parameters<typeof getQueryFailure>[0] };
 }
 
 /**
  * Keeps a query fresh outside React while `selectArgument` returns a flat argument; null stops it.
  * It polls only in the foreground, refetches on return and on reconnection, and retries failures sooner.
+ * While `selectRevision` returns a pushed revision, a change of that value replaces the interval.
  */
 export function pollQuery<Argument>(
   store: AppStore,
   endpoint: QueryEndpoint<Argument>,
   selectArgument: (state: RootState) => NoInfer<Argument> | null,
   intervalMs = MINUTE_MS,
+  selectRevision: (state: RootState) => string | null = () => null,
 ): Unsubscribe {
   return watchState(store, selectArgument, (argument) => {
     if (argument === null) return;
@@ -81,11 +86,21 @@ export function pollQuery<Argument>(
     const selectIntervalMs = (state: RootState) => {
       const failureKind = getQueryFailure(selectResult(state).error)?.kind;
       const isTransient = failureKind === 'offline' || failureKind === 'unavailable';
-      return isTransient ? Math.min(RETRY_INTERVAL_MS, intervalMs) : intervalMs;
+      if (isTransient) return Math.min(RETRY_INTERVAL_MS, intervalMs);
+      return failureKind === undefined && selectRevision(state) !== null ? 0 : intervalMs;
     };
     const stopWatchingInterval = watchState(store, selectIntervalMs, (pollingInterval) =>
       subscription.updateSubscriptionOptions({ pollingInterval, skipPollingIfUnfocused: true }),
     );
-    return combineSubscriptions(stopWatchingInterval, () => subscription.unsubscribe());
+    let fetchedRevision = selectRevision(store.getState());
+    // RTK Query ignores a refetch during a request, whose response may predate the revision.
+    const selectDueRevision = (state: RootState) =>
+      selectResult(state).isLoading || !state.api.config.focused ? fetchedRevision : selectRevision(state);
+    const stopWatchingRevision = watchState(store, selectDueRevision, (revision) => {
+      if (revision === fetchedRevision) return;
+      fetchedRevision = revision;
+      subscription.refetch();
+    });
+    return combineSubscriptions(stopWatchingInterval, stopWatchingRevision, () => subscription.unsubscribe());
   });
 }

@@ -1,10 +1,11 @@
 import type { Storage } from 'redux-persist';
 
-import { SECOND_MS } from '@/core/time';
+import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { Services } from '@/services/types';
 
 import { selectIsForeground } from '../device';
 import { persistSlice } from '../persistence';
+import { selectAlertRevision, selectStatementRevision } from '../push/slice';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 import { alertBannerSlice, announceWarnings } from './bannerSlice';
@@ -34,8 +35,14 @@ export function startAlertEffects(store: AppStore, services: Services): Unsubscr
   const selectAnnounceable = (state: RootState) =>
     selectIsForeground(state) ? selectAlertsOverUser(state) : null;
   return combineSubscriptions(
-    pollQuery(store, alertsEndpoint, (state) => ({ bbox: selectAlertBbox(state) }), POLL_INTERVAL_MS),
-    pollQuery(store, statementsEndpoint, selectStatementBbox),
+    pollQuery(
+      store,
+      alertsEndpoint,
+      (state) => ({ bbox: selectAlertBbox(state) }),
+      POLL_INTERVAL_MS,
+      selectAlertRevision,
+    ),
+    pollQuery(store, statementsEndpoint, selectStatementBbox, MINUTE_MS, selectStatementRevision),
     watchState(store, selectAnnounceable, (alerts) => {
       const warnings = alerts?.filter(isWarning) ?? [];
       if (warnings.length > 0) store.dispatch(announceWarnings({ warnings, nowMs: services.getTime() }));

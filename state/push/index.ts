@@ -1,14 +1,19 @@
-import type { Storage } from 'redux-persist';
-
 import type { Services } from '@/services/types';
 
-import type { AppStore } from '../store';
-import type { Unsubscribe } from '../subscriptions';
+import { selectIsConnected, selectIsForeground } from '../device';
+import { selectIsUnlocked } from '../entitlement';
+import type { AppStore, RootState } from '../store';
+import { type Unsubscribe, watchState } from '../subscriptions';
+import { PushConnection } from './PushConnection';
 
-export function createPushReducers(_storage: Storage) {
-  return {};
-}
+const selectCanConnect = (state: RootState) =>
+  selectIsUnlocked(state, 'push') && selectIsForeground(state) && selectIsConnected(state);
 
-export function startPushEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return () => {};
+export function startPushEffects(store: AppStore, services: Services): Unsubscribe {
+  return watchState(store, selectCanConnect, (canConnect) => {
+    if (!canConnect) return;
+    const connection = new PushConnection(store, services);
+    void connection.connect();
+    return () => connection.stop();
+  });
 }

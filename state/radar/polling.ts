@@ -1,12 +1,14 @@
 import { getFrameCap } from '@/core/billing/entitlement';
+import { getScanTimeMs } from '@/core/radar/loop';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { ApiClient } from '@/services/api/client';
 import { toApiFailure } from '@/services/api/failure';
 
 import { selectIsConnected, selectIsForeground } from '../device';
+import { selectPushedScanTime } from '../push/slice';
 import { selectFrameCount } from '../settings';
 import type { AppStore, RootState } from '../store';
-import { type Unsubscribe, watchState } from '../subscriptions';
+import { combineSubscriptions, type Unsubscribe, watchState } from '../subscriptions';
 import { createRadarRequest } from './api';
 import {
   getLoopKey,
@@ -28,6 +30,8 @@ class LoopPoller {
   private readonly controller = new AbortController();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isListCurrent = false;
+  private isPolling = false;
+  private hasFailed = false;
   private fillAttemptCount = 0;
 
   constructor(
@@ -41,6 +45,9 @@ class LoopPoller {
     const { signal } = this.controller;
     let delayMs = POLL_INTERVAL_MS;
     let failure = null;
+    const pushedTime = this.getPushedScanTime();
+    clearTimeout(this.timer);
+    this.isPolling = true;
     try {
       if (this.fillAttemptCount === 0) await this.updateNewestScan();
       if (!this.isListCurrent && !signal.aborted) delayMs = await this.updateScanList();
@@ -51,13 +58,38 @@ class LoopPoller {
       this.fillAttemptCount = 0;
     }
     if (signal.aborted) return;
-    this.timer = setTimeout(() => void this.poll(), delayMs);
+    // A scan that was announced during the poll may be missing from its response.
+    if (!failure && this.getPushedScanTime() !== pushedTime && this.isBehindPush()) delayMs = 0;
+    this.isPolling = false;
+    this.hasFailed = failure !== null;
+    if (!this.isConfirmedByPush()) this.timer = setTimeout(() => void this.poll(), delayMs);
     this.store.dispatch(setPollFailure(failure && { ...failure, key: getLoopKey(this.selection) }));
+  }
+
+  /** Polls at once when a scan is announced or push fails. Otherwise push replaces the timer. */
+  handlePush(): void {
+    if (this.isPolling) return;
+    if (this.isConfirmedByPush()) clearTimeout(this.timer);
+    else void this.poll();
+  }
+
+  getPushedScanTime(): string | null {
+    return selectPushedScanTime(this.store.getState(), getLoopKey(this.selection));
   }
 
   stop(): void {
     this.controller.abort();
     clearTimeout(this.timer);
+  }
+
+  private isConfirmedByPush(): boolean {
+    return this.isListCurrent && !this.hasFailed && this.getPushedScanTime() !== null && !this.isBehindPush();
+  }
+
+  private isBehindPush(): boolean {
+    const pushedTime = this.getPushedScanTime();
+    const newestScan = selectNewestScan(this.store.getState());
+    return pushedTime !== null && (!newestScan || getScanTimeMs(newestScan) < Date.parse(pushedTime));
   }
 
   private async updateNewestScan(): Promise<void> {
@@ -129,6 +161,11 @@ export function startScanPolling(store: AppStore, api: ApiClient): Unsubscribe {
     if (!selection || !isForeground) return;
     const poller = new LoopPoller(store, api, selection, frameCount);
     void poller.poll();
-    return () => poller.stop();
+    const stopWatchingPush = watchState(
+      store,
+      () => poller.getPushedScanTime(),
+      () => poller.handlePush(),
+    );
+    return combineSubscriptions(stopWatchingPush, () => poller.stop());
   });
 }

@@ -11,6 +11,7 @@ import type { Services } from '@/services/types';
 import { createFakeBasemap } from './fakeBasemap';
 import { createFakeDocuments } from './fakeDocuments';
 import { createFakeLocation } from './fakeLocation';
+import { createFakePush } from './fakePush';
 import { loadTestTypefaces } from './skia';
 
 export type FakeResponse = { status?: number; data?: unknown; headers?: Record<string, string> };
@@ -88,6 +89,7 @@ export function createFakeServices({ tier = 0 }: { tier?: Tier } = {}) {
     fileCache: createFileCache(createMemoryFileStore()),
     foreground: createFakeSignal(),
     location: createFakeLocation(),
+    push: createFakePush(),
     secureStorage: createMemoryStorage(),
     storage,
     createUuid: randomUUID,

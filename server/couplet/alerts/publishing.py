@@ -9,6 +9,7 @@ from couplet.alerts.messages import AlertMessage, get_effective_messages, group_
 from couplet.alerts.store import AlertStore, Publication
 from couplet.cache.locks import LOCK_POLL_INTERVAL_S
 from couplet.context import Context
+from couplet.push.notices import ALERT_SUBJECT, publish_notice
 
 LOCK_TIMEOUT_S = 10
 
@@ -71,4 +72,6 @@ def publish_alerts(context: Context) -> MissingSupplements:
         for alert in alerts
     }
     store.write_publication(Publication(version=version, alerts=alerts, versions_by_id=versions_by_id))
+    if version != earlier.version:
+        publish_notice(context.redis, ALERT_SUBJECT)
     return missing

@@ -10,6 +10,7 @@ from pydantic import BaseModel, TypeAdapter
 from couplet.cache.locks import load_once
 from couplet.context import Context
 from couplet.errors import DecodeError, NotFoundError, UpstreamUnavailableError
+from couplet.push.notices import publish_notice
 from couplet.radar.catalog import Catalog, NewestTimes
 from couplet.radar.provider import MAX_FUTURE_OFFSET, CutEntry, RadarFeed, SeekableFeed, VolumeEntry
 from couplet.radar.schemas import ProductCode
@@ -177,6 +178,8 @@ class CutIndex:
         state.newest_times = self.read_catalog(RECENT_CUT_COUNT).newest_times
         key = get_poll_state_key(self.site_id, self.feed_id)
         self.context.redis.set(key, state.model_dump_json(), ex=MAX_CURSOR_AGE)
+        if (state.newest_times, state.error_message) != (previous.newest_times, previous.error_message):
+            publish_notice(self.context.redis, self.site_id)
         return state
 
     def _add_cuts(self, cuts: list[CutEntry]) -> list[CutEntry]:
