@@ -5,6 +5,7 @@ import type { Services } from '@/services/types';
 
 import { createAlertReducers } from './alerts';
 import { api } from './api';
+import { carSlice } from './car/slice';
 import { deviceSlice, setTime } from './device';
 import { entitlementSlice } from './entitlement';
 import { createFeatureReducers } from './features';
@@ -27,10 +28,12 @@ import { createPaletteReducers } from './palettes';
 import { createSavedLocationReducers } from './savedLocations';
 import { pushSlice } from './push/slice';
 import { createTrackReducers } from './tracks';
+import { tvSlice } from './tv/slice';
 
 function createRootReducer(storage: Storage) {
   return combineReducers({
     api: api.reducer,
+    car: carSlice.reducer,
     device: deviceSlice.reducer,
     entitlement: persistSlice(storage, entitlementSlice, { version: 1, keys: ['cached'] }),
     layers: persistSlice(storage, layersSlice, { version: 1, keys: ['enabled', 'opacities'] }),
@@ -40,6 +43,7 @@ function createRootReducer(storage: Storage) {
       version: 1,
       keys: ['units', 'frames', 'loopMs', 'smoothing', 'mapStyle', 'appearance', 'timeDisplay'],
     }),
+    tv: tvSlice.reducer,
     ...createSiteReducers(storage),
     ...createLocationReducers(),
     ...createRadarReducers(storage),
