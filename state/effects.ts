@@ -16,7 +16,6 @@ import { startPaneEffects } from './panes';
 import { startTextEffects } from './text';
 import { startAccountEffects } from './account';
 import { startReportEffects } from './reports';
-import { startPaletteEffects } from './palettes';
 import { startSavedLocationEffects } from './savedLocations';
 import { startPushEffects } from './push';
 import { startTrackEffects } from './tracks';
@@ -37,7 +36,6 @@ const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
   startTextEffects,
   startAccountEffects,
   startReportEffects,
-  startPaletteEffects,
   startSavedLocationEffects,
   startPushEffects,
 ];

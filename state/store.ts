@@ -41,7 +41,7 @@ function createRootReducer(storage: Storage) {
     push: pushSlice.reducer,
     settings: persistSlice(storage, settingsSlice, {
       version: 1,
-      keys: ['units', 'frames', 'loopMs', 'smoothing', 'mapStyle', 'appearance', 'timeDisplay'],
+      keys: ['units', 'frames', 'loopMs', 'smoothing', 'mapStyle', 'baseMap', 'appearance', 'timeDisplay'],
     }),
     tv: tvSlice.reducer,
     ...createSiteReducers(storage),
