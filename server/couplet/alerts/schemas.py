@@ -96,3 +96,21 @@ class AlertList(ApiModel):
     alerts: list[Alert] = Field(description="Most severe first.")
     unchanged_ids: list[str] = Field(description="Active alerts that are omitted because of `since`.")
     feeds: list[FeedStatus]
+
+
+class AlertRevision(ApiModel):
+    """One state of an archived alert. It applies from `start` up to but excluding `end`."""
+
+    start: UtcTime
+    end: UtcTime
+    alert: Alert
+    text_id: str | None = Field(description="Set when the text is at `/alerts/text/{textId}` instead.")
+
+
+class AlertHistory(ApiModel):
+    revisions: list[AlertRevision] = Field(description="Most severe first.")
+    feeds: list[FeedStatus] = Field(description="The countries that have an archive.")
+
+
+class AlertText(ApiModel):
+    text: str

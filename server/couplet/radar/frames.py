@@ -14,7 +14,7 @@ from couplet.radar.catalog import get_source_product_code
 from couplet.radar.encoding import encode_sweep
 from couplet.radar.frame_options import DEFAULT_OPTIONS, FrameOptions
 from couplet.radar.index import HISTORY_WINDOW
-from couplet.radar.provider import CutEntry, RadarFeed, RadarProvider
+from couplet.radar.provider import ArchiveProvider, CutEntry, RadarProvider, VolumeFeed
 from couplet.radar.schemas import ProductCode, Scan
 from couplet.radar.settings import get_radar_settings
 from couplet.radar.storm_relative import subtract_storm_motion
@@ -24,6 +24,7 @@ logger = logging.getLogger(__name__)
 
 PARALLEL_FRAME_COUNT = 4
 DATA_PATH_PREFIX = "/scan/data/"
+SUBSCRIBER_DATA_PATH_PREFIX = "/data-plan/scan/data/"
 DIGEST_LENGTH = 16
 # Outlasts the Scan that refers to the file.
 FRAME_FILE_LIFETIME = HISTORY_WINDOW + timedelta(hours=1)
@@ -38,8 +39,10 @@ def get_frame_cache(context: Context) -> DiskCache:
 class FrameStore:
     context: Context
     site_id: str
-    provider: RadarProvider
-    feed: RadarFeed
+    provider: RadarProvider | ArchiveProvider
+    feed: VolumeFeed
+    # Set for frames that only one data plan subscriber may read. It prefixes their Redis and file keys.
+    subscriber_id: str = ""
 
     def read_scans(
         self, cuts: list[CutEntry], product_code: ProductCode, options: FrameOptions = DEFAULT_OPTIONS
@@ -49,7 +52,11 @@ class FrameStore:
         scans = [Scan.model_validate_json(text) for text in self.context.redis.mget(keys) if text is not None]
         cache = get_frame_cache(self.context)
         provider_fields = {"provider_id": self.provider.id, "provider_name": self.provider.name}
-        return [scan.model_copy(update=provider_fields) for scan in scans if cache.contains(scan.data_path)]
+        return [
+            scan.model_copy(update=provider_fields)
+            for scan in scans
+            if cache.contains(self.subscriber_id + scan.data_path)
+        ]
 
     def load_scan(
         self, cut: CutEntry, product_code: ProductCode, options: FrameOptions = DEFAULT_OPTIONS
@@ -93,13 +100,14 @@ class FrameStore:
         encoded = encode_sweep(sweep, data_saver=options.is_data_saver)
         # The digest makes the path change with the bytes, whatever the provider or encoder does.
         digest = hashlib.sha256(encoded.data).hexdigest()[:DIGEST_LENGTH]
+        prefix = SUBSCRIBER_DATA_PATH_PREFIX if self.subscriber_id else DATA_PATH_PREFIX
         scan = encoded.build_scan(
             site_id=self.site_id,
             provider_id=self.provider.id,
             provider_name=self.provider.name,
-            data_path=f"{DATA_PATH_PREFIX}{self.site_id}-{product_code}-{cut.start_time:%Y%m%dT%H%M%S}-{digest}",
+            data_path=f"{prefix}{self.site_id}-{product_code}-{cut.start_time:%Y%m%dT%H%M%S}-{digest}",
         )
-        get_frame_cache(self.context).write(scan.data_path, encoded.data)
+        get_frame_cache(self.context).write(self.subscriber_id + scan.data_path, encoded.data)
         key = f"couplet:{self._get_name(cut, product_code, options)}"
         self.context.redis.set(key, scan.model_dump_json(), ex=HISTORY_WINDOW)
         return scan
@@ -107,4 +115,5 @@ class FrameStore:
     def _get_name(self, cut: CutEntry, product_code: ProductCode, options: FrameOptions) -> str:
         """The provider is not part of the name, so one sweep from two providers is one frame."""
         sweep_name = f"{product_code}:{cut.tilt_deg}:{cut.start_time.isoformat()}"
-        return f"radar:{self.site_id}:scan:{sweep_name}:{options.restrict_to(product_code).model_dump_json()}"
+        options_json = options.restrict_to(product_code).model_dump_json()
+        return f"radar:{self.subscriber_id}{self.site_id}:scan:{sweep_name}:{options_json}"

@@ -15,6 +15,7 @@ from pydantic import ValidationError
 from couplet.context import Context
 from couplet.errors import CoupletError
 from couplet.radar.catalog import find_nearest_tilt
+from couplet.radar.data_plan.service import DATA_PLAN_PROVIDER_ID
 from couplet.radar.index import PollState, get_poll_state_key
 from couplet.radar.queries import ScanQuery
 from couplet.radar.routing import MAX_PROVIDER_LAG, list_feed_ids
@@ -46,7 +47,7 @@ class FreshnessChecker:
 
     async def is_unchanged(self, query: ScanQuery) -> bool:
         """Return True when the preferred feed is current and has no frame newer than `query.since`."""
-        if query.since is None:
+        if query.since is None or query.provider == DATA_PLAN_PROVIDER_ID:
             return False
         feed_ids = self.routes.get((query.site, query.product, query.provider)) or await self._load_route(
             query

@@ -45,11 +45,8 @@ class PollResult:
     restart_time: datetime | None = None
 
 
-class RadarFeed(Protocol):
+class VolumeFeed(Protocol):
     """One site of one provider. A failure raises a CoupletError and never returns an empty result."""
-
-    def poll_cuts(self, cursor: str) -> PollResult:
-        """Return the cuts completed since `cursor`, or those of the newest volume when it is empty."""
 
     def list_volumes(self, start_time: datetime, end_time: datetime) -> Iterator[VolumeEntry]:
         """Yield the volumes that began from `start_time` up to but excluding `end_time`, newest first."""
@@ -57,6 +54,11 @@ class RadarFeed(Protocol):
     def list_cuts(self, volume: VolumeEntry) -> list[CutEntry]: ...
 
     def load_sweep(self, cut: CutEntry, product_code: ProductCode) -> Sweep: ...
+
+
+class RadarFeed(VolumeFeed, Protocol):
+    def poll_cuts(self, cursor: str) -> PollResult:
+        """Return the cuts completed since `cursor`, or those of the newest volume when it is empty."""
 
 
 @runtime_checkable
@@ -73,3 +75,12 @@ class RadarProvider:
     name: str
     # The DiskCache holds the feed's downloads between indexing and decoding.
     open_feed: Callable[[RadarSite, DiskCache], RadarFeed]
+
+
+@dataclass(frozen=True)
+class ArchiveProvider:
+    id: str
+    name: str
+    open_feed: Callable[[RadarSite, DiskCache], VolumeFeed]
+    # How far back from now the archive reaches.
+    depth: timedelta

@@ -1,24 +1,34 @@
 import hashlib
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Header, Query, Response
 from pydantic import TypeAdapter
 
-from couplet.billing.access import TierDependency, check_frame_count
-from couplet.context import ContextDependency
+from couplet.billing.access import check_frame_count
+from couplet.context import Context, ContextDependency
 from couplet.errors import NotFoundError
+from couplet.radar.archive.service import SiteArchive, open_archive
+from couplet.radar.data_plan.access import AccessDependency, RadarAccess
+from couplet.radar.data_plan.router import router as data_plan_router
 from couplet.radar.frames import DATA_PATH_PREFIX, get_frame_cache
 from couplet.radar.freshness import UnchangedScanRoute, provide_freshness_checker
+from couplet.radar.loop_headers import LOOP_HEADERS, RETRY_AFTER_S, create_progress_headers
 from couplet.radar.outages import load_outages
-from couplet.radar.queries import LoopQuery, MomentsQuery, ProfileQuery, ScanQuery, SiteQuery
+from couplet.radar.queries import (
+    DEFAULT_FRAME_COUNT,
+    LoopQuery,
+    MomentsQuery,
+    ProductsQuery,
+    ProfileQuery,
+    ScanQuery,
+)
 from couplet.radar.routing import PROVIDERS
 from couplet.radar.schemas import Product, Provider, RadarSite, Scan, SiteOutage
-from couplet.radar.service import open_radar
+from couplet.radar.service import SiteRadar, open_radar
 from couplet.radar.sites import load_sites
 from couplet.radar.tasks import start_loop_fill
 from couplet.responses import create_immutable_response
 
-LOOP_RETRY_AFTER_S = 1
 SITE_LIST = TypeAdapter(list[RadarSite])
 
 router = APIRouter(tags=["radar"], lifespan=provide_freshness_checker)
@@ -29,53 +39,75 @@ poll_router = APIRouter(route_class=UnchangedScanRoute)
     "/scan", response_model=Scan, responses={204: {"description": "No scan is newer than `since`."}}
 )
 def get_scan(
-    context: ContextDependency, tier: TierDependency, query: Annotated[ScanQuery, Query()]
+    context: ContextDependency, access: AccessDependency, query: Annotated[ScanQuery, Query()]
 ) -> Scan | Response:
     """Return the newest scan at the available tilt nearest to `tilt`."""
-    scan = open_radar(context, query, tier).load_newest_scan(query.get_selection(), query.since)
+    scan = open_radar(context, query, access.tier, access.subscription).load_newest_scan(
+        query.get_selection(), query.since
+    )
     return scan or Response(status_code=204)
 
 
 router.include_router(poll_router)
+router.include_router(data_plan_router)
 
 
-@router.get("/scans")
+@router.get("/scans", responses={200: {"headers": LOOP_HEADERS}})
 def get_scans(
-    context: ContextDependency, tier: TierDependency, response: Response, query: Annotated[LoopQuery, Query()]
+    context: ContextDependency,
+    access: AccessDependency,
+    response: Response,
+    background_tasks: BackgroundTasks,
+    query: Annotated[LoopQuery, Query()],
 ) -> list[Scan]:
-    """Return the frames that are ready, newest first. `Retry-After` means that more are being loaded."""
-    check_frame_count(query.count, tier)
-    selection = query.get_selection()
-    loop = open_radar(context, query, tier).read_loop(selection, query.count)
+    """Return the frames of the live loop, or of an archive window, that are ready, newest first."""
+    if window := query.get_window():
+        archive = open_archive(context, query.site, access.tier)
+        check_frame_count(window.max_frame_count, access.tier)
+        progress = archive.load_window(window)
+        response.headers.update(create_progress_headers(progress))
+        return progress.scans
+    selection, count = query.get_selection(), query.count or DEFAULT_FRAME_COUNT
+    check_frame_count(count, access.tier)
+    loop = open_radar(context, query, access.tier, access.subscription).read_loop(selection, count)
     if not loop.is_complete:
         matched = selection.model_copy(update={"tilt_deg": loop.tilt_deg})
-        start_loop_fill(context, query.site, loop.feed_id, matched, query.count)
-        response.headers["Retry-After"] = str(LOOP_RETRY_AFTER_S)
+        start_loop_fill(loop.store, matched, count, background_tasks)
+        response.headers["Retry-After"] = str(RETRY_AFTER_S)
     return loop.scans
+
+
+def open_frame_source(
+    context: Context, query: MomentsQuery | ProfileQuery, access: RadarAccess
+) -> SiteRadar | SiteArchive:
+    if query.archive:
+        return open_archive(context, query.site, access.tier)
+    return open_radar(context, query, access.tier, access.subscription)
 
 
 @router.get("/scan/moments")
 def get_scan_moments(
-    context: ContextDependency, tier: TierDependency, query: Annotated[MomentsQuery, Query()]
+    context: ContextDependency, access: AccessDependency, query: Annotated[MomentsQuery, Query()]
 ) -> list[Scan]:
     """Return one scan of each product from the cut, or split cut, of one frame."""
-    radar = open_radar(context, query, tier)
-    return radar.load_moments(query.product, query.time, query.tilt, query.get_options(query.product))
+    source = open_frame_source(context, query, access)
+    return source.load_moments(query.product, query.time, query.tilt, query.get_options(query.product))
 
 
 @router.get("/scan/profile")
 def get_scan_profile(
-    context: ContextDependency, tier: TierDependency, query: Annotated[ProfileQuery, Query()]
+    context: ContextDependency, access: AccessDependency, query: Annotated[ProfileQuery, Query()]
 ) -> list[Scan]:
     """Return, lowest tilt first, the scan of each tilt that is nearest in time to one frame."""
-    radar = open_radar(context, query, tier)
-    return radar.load_profile(query.product, query.time, query.get_options(query.product))
+    source = open_frame_source(context, query, access)
+    return source.load_profile(query.product, query.time, query.get_options(query.product))
 
 
 @router.get("/providers")
-def get_providers() -> list[Provider]:
+def get_providers(context: ContextDependency) -> list[Provider]:
     """Return the US providers among which the user chooses. The first is the default."""
-    return PROVIDERS
+    data_plan = context.sources.radar.data_plan
+    return PROVIDERS if data_plan is None else [*PROVIDERS, data_plan.describe_provider()]
 
 
 @router.get("/sites/outages")
@@ -99,10 +131,12 @@ async def get_scan_data(context: ContextDependency, name: str) -> Response:
 
 @router.get("/products")
 def get_products(
-    context: ContextDependency, tier: TierDependency, query: Annotated[SiteQuery, Query()]
+    context: ContextDependency, access: AccessDependency, query: Annotated[ProductsQuery, Query()]
 ) -> list[Product]:
-    """Return the products and tilts of the site's current scan pattern."""
-    return open_radar(context, query, tier).load_products()
+    """Return the products and tilts of the site's current scan pattern, or of its pattern at `time`."""
+    if query.time is not None:
+        return open_archive(context, query.site, access.tier).load_products(query.time)
+    return open_radar(context, query, access.tier, access.subscription).load_products()
 
 
 @router.get("/sites", response_model=list[RadarSite], responses={304: {"description": "The ETag matches."}})

@@ -44,3 +44,9 @@ def list_feed_ids(
     if has_level3(site) and get_source_product_code(product_code) in BASE_PRODUCT_CODES:
         feed_ids.append(BASE_FEED_ID)
     return feed_ids
+
+
+def list_archive_feed_ids(site: RadarSite, product_code: ProductCode) -> list[str]:
+    """The polling directories keep only hours, so they have no archive."""
+    feed_ids = list_feed_ids(site, product_code, preferred_id=None, tier=0)
+    return [feed_id for feed_id in feed_ids if feed_id not in site.provider_ids[1:]]

@@ -8,7 +8,7 @@ from couplet.radar.product_codes import ProductCode as ProductCode
 from couplet.schemas import ApiModel, UtcTime
 
 # The US providers among which the user chooses.
-ProviderId = Literal["noaa", "nws", "iowa"]
+ProviderId = Literal["noaa", "nws", "iowa", "dataPlan"]
 
 
 class Provider(ApiModel):
@@ -16,6 +16,10 @@ class Provider(ApiModel):
     name: str
     description: str
     tier_required: Tier
+
+
+class DataPlanAccount(ApiModel):
+    provider_name: str
 
 
 class SiteOutage(ApiModel):

@@ -1,6 +1,6 @@
 from functools import cache
 
-from pydantic import PositiveFloat, PositiveInt
+from pydantic import Field, PositiveFloat, PositiveInt
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -17,6 +17,10 @@ class RadarSettings(BaseSettings):
     poll_interval_s: PositiveFloat = 1.5
     frame_cache_mib: PositiveInt = 4096
     download_cache_mib: PositiveInt = 4096
+    archive_cache_mib: PositiveInt = 4096
+    # The polling directory of the data plan, with `{key}` in place of the subscriber's key.
+    data_plan_url: str | None = Field(None, pattern=r"^https?://[^/{}]+/[^{}]*\{key\}[^{}]*$")
+    data_plan_name: str = "AllisonHouse"
 
 
 @cache

@@ -10,7 +10,7 @@ from couplet.errors import DecodeError, InvalidParameterError, NotFoundError
 from couplet.radar.catalog import Catalog, get_source_product_code
 from couplet.radar.frames import FrameStore
 from couplet.radar.index import RECENT_CUT_COUNT, CutIndex, PollState
-from couplet.radar.provider import MAX_DATA_AGE, CutEntry
+from couplet.radar.provider import MAX_DATA_AGE, CutEntry, RadarProvider
 from couplet.radar.schemas import RadarSite, Scan
 from couplet.radar.settings import get_radar_settings
 from couplet.radar.watches import Selection, list_watched_selections, watch_feed, watch_selection
@@ -28,15 +28,17 @@ def get_download_cache(context: Context) -> DiskCache:
 
 @dataclass(frozen=True)
 class Loop:
-    feed_id: str
+    store: "FeedStore"
     tilt_deg: float
     scans: list[Scan]
     is_complete: bool
 
 
 class FeedStore:
-    def __init__(self, context: Context, site: RadarSite, feed_id: str) -> None:
-        provider = context.sources.radar.providers[feed_id]
+    def __init__(
+        self, context: Context, site: RadarSite, feed_id: str, provider: RadarProvider | None = None
+    ) -> None:
+        provider = provider or context.sources.radar.providers[feed_id]
         feed = provider.open_feed(site, get_download_cache(context))
         self.context, self.site, self.feed_id = context, site, feed_id
         self.index = CutIndex(context, site.id, feed_id, feed)
@@ -88,7 +90,7 @@ class FeedStore:
         cuts = self.index.read_catalog().select_cuts(selection.product_code, selection.tilt_deg)[:count]
         scans = self.frames.read_scans(cuts, selection.product_code, selection.options)
         is_indexed = self._is_loop_indexed(cuts, count, self.index.get_history_start(state))
-        return Loop(self.feed_id, newest.tilt, scans, is_indexed and len(scans) == len(cuts))
+        return Loop(self, newest.tilt, scans, is_indexed and len(scans) == len(cuts))
 
     def fill_loop(self, selection: Selection, count: int) -> None:
         """Encode the newest `count` frames, newest first, indexing one older volume at a time."""

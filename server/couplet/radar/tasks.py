@@ -2,10 +2,13 @@ import logging
 from contextlib import suppress
 from datetime import timedelta
 
+from fastapi import BackgroundTasks
 from redis.exceptions import LockNotOwnedError
 
 from couplet.context import Context
 from couplet.errors import CoupletError
+from couplet.radar.archive.tasks import register_archive_tasks
+from couplet.radar.data_plan.store import SubscriberStore
 from couplet.radar.frames import get_frame_cache
 from couplet.radar.settings import get_radar_settings
 from couplet.radar.sites import load_site
@@ -25,8 +28,8 @@ FILL_RETRY_DELAY_S = 15
 PRUNE_INTERVAL_S = 300
 
 
-def get_fill_key(site_id: str, feed_id: str, selection_json: str, count: int) -> str:
-    return f"couplet:radar:{site_id}:{feed_id}:fill:{selection_json}:{count}"
+def get_fill_key(store: FeedStore, selection: Selection, count: int) -> str:
+    return f"couplet:radar:{store.site.id}:{store.feed_id}:fill:{selection.model_dump_json()}:{count}"
 
 
 def acquire_fill_slot(context: Context) -> str | None:
@@ -38,18 +41,41 @@ def acquire_fill_slot(context: Context) -> str | None:
     return None
 
 
-def start_loop_fill(context: Context, site_id: str, feed_id: str, selection: Selection, count: int) -> None:
-    """Queue the backfill unless it is running or waiting to be retried. Without a slot the client retries."""
-    arguments = (site_id, feed_id, selection.model_dump_json(), count)
-    key = get_fill_key(*arguments)
-    if not context.redis.set(key, 1, nx=True, ex=FILL_TIMEOUT_S):
-        return
-    if slot_key := acquire_fill_slot(context):
-        context.task_queue.signature(FILL_LOOP_TASK, (*arguments, slot_key)).apply_async(
-            expires=FILL_TIMEOUT_S
-        )
+def reserve_loop_fill(store: FeedStore, selection: Selection, count: int) -> str | None:
+    """Return the key of a slot, or None when the fill is running, is waiting to be retried or has no slot."""
+    redis, key = store.context.redis, get_fill_key(store, selection, count)
+    if not redis.set(key, 1, nx=True, ex=FILL_TIMEOUT_S):
+        return None
+    if (slot_key := acquire_fill_slot(store.context)) is None:
+        redis.delete(key)
+    return slot_key
+
+
+def run_loop_fill(store: FeedStore, selection: Selection, count: int, slot_key: str) -> None:
+    redis, key = store.context.redis, get_fill_key(store, selection, count)
+    try:
+        store.fill_loop(selection, count)
+    except CoupletError as error:
+        logger.warning("Filling the %s loop of %s failed: %s", selection.product_code, store.site.id, error)
+        redis.expire(key, FILL_RETRY_DELAY_S)
     else:
-        context.redis.delete(key)
+        redis.delete(key)
+    finally:
+        redis.delete(slot_key)
+
+
+def start_loop_fill(
+    store: FeedStore, selection: Selection, count: int, background_tasks: BackgroundTasks
+) -> None:
+    """Start the backfill when it gets a slot. Otherwise the client retries."""
+    if (slot_key := reserve_loop_fill(store, selection, count)) is None:
+        return
+    if isinstance(store, SubscriberStore):
+        # A Celery task would put the subscriber's key in Redis.
+        background_tasks.add_task(run_loop_fill, store, selection, count, slot_key)
+    else:
+        arguments = (store.site.id, store.feed_id, selection.model_dump_json(), count, slot_key)
+        store.context.task_queue.signature(FILL_LOOP_TASK, arguments).apply_async(expires=FILL_TIMEOUT_S)
 
 
 def open_feed_store(context: Context, site_id: str, feed_id: str) -> FeedStore:
@@ -81,17 +107,8 @@ def register_radar_tasks(context: Context) -> None:
 
     @task_queue.task(name=FILL_LOOP_TASK, shared=False)
     def fill_loop(site_id: str, feed_id: str, selection_json: str, count: int, slot_key: str) -> None:
-        key = get_fill_key(site_id, feed_id, selection_json, count)
         selection = Selection.model_validate_json(selection_json)
-        try:
-            open_feed_store(context, site_id, feed_id).fill_loop(selection, count)
-        except CoupletError as error:
-            logger.warning("Filling the %s loop of %s failed: %s", selection.product_code, site_id, error)
-            context.redis.expire(key, FILL_RETRY_DELAY_S)
-        else:
-            context.redis.delete(key)
-        finally:
-            context.redis.delete(slot_key)
+        run_loop_fill(open_feed_store(context, site_id, feed_id), selection, count, slot_key)
 
     @task_queue.task(name=PRUNE_TASK, shared=False)
     def prune_caches() -> None:
@@ -100,3 +117,4 @@ def register_radar_tasks(context: Context) -> None:
 
     task_queue.add_periodic_task(poll_interval_s, poll_watched_sites.s(), expires=poll_interval_s)
     task_queue.add_periodic_task(PRUNE_INTERVAL_S, prune_caches.s(), expires=PRUNE_INTERVAL_S)
+    register_archive_tasks(context)

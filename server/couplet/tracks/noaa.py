@@ -3,9 +3,10 @@
 import logging
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from couplet.errors import DecodeError, NotFoundError, UpstreamUnavailableError
+from couplet.radar.archive.limits import LEVEL3_DEPTH
 from couplet.radar.level3.bucket import ProductKey, list_product_keys
 from couplet.radar.level3.file import MAX_FILE_BYTE_COUNT
 from couplet.radar.schemas import RadarSite
@@ -26,6 +27,7 @@ RETIRED_PRODUCT_IDS = ("NHI", "NTV")
 class NoaaTrackProvider:
     bucket: S3Bucket
     name: str = "NOAA"
+    depth: timedelta = LEVEL3_DEPTH
 
     def list_volumes(self, site: RadarSite, start_time: datetime, end_time: datetime) -> list[VolumeListing]:
         def list_keys(product_id: str) -> list[ProductKey]:

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Protocol
 
 from couplet.radar.schemas import RadarSite
@@ -17,6 +17,8 @@ class VolumeListing:
 
 class TrackProvider(Protocol):
     name: str
+    # How far back from now the archive reaches.
+    depth: timedelta
 
     def list_volumes(self, site: RadarSite, start_time: datetime, end_time: datetime) -> list[VolumeListing]:
         """Return the volumes after `start_time`, oldest first."""

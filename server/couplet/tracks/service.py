@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from pydantic import TypeAdapter
@@ -6,6 +7,8 @@ from pydantic import TypeAdapter
 from couplet.context import Context
 from couplet.errors import DecodeError
 from couplet.layers.errors import OutOfCoverageError
+from couplet.radar.archive.index import PUBLICATION_DELAY
+from couplet.radar.archive.limits import check_depth, check_site_dates, check_window
 from couplet.radar.schemas import RadarSite
 from couplet.tracks.cache import load_shared
 from couplet.tracks.provider import VolumeListing
@@ -30,6 +33,27 @@ def get_listings(context: Context, site: RadarSite) -> list[VolumeListing]:
     return LISTINGS.validate_json(load_shared(context, f"{site.id}:listing", LISTING_TTL, load))
 
 
+def get_archive_listings(
+    context: Context, site: RadarSite, start_time: datetime, end_time: datetime
+) -> list[VolumeListing]:
+    provider, now = context.sources.tracks.provider, context.get_time()
+    check_window(start_time, end_time, now, MAX_HISTORY)
+    check_site_dates(site, start_time, end_time)
+    check_depth(end_time, now - provider.depth)
+
+    def load() -> bytes:
+        # The same range for each page of a window.
+        listings = provider.list_volumes(site, end_time - MAX_HISTORY, min(end_time, now))
+        return LISTINGS.dump_json(listings)
+
+    listings = LISTINGS.validate_json(
+        load_shared(context, f"{site.id}:listing:{end_time.isoformat()}", LISTING_TTL, load)
+    )
+    if now - end_time < PUBLICATION_DELAY:
+        return listings
+    return [replace(listing, is_final=True) for listing in listings]
+
+
 def get_volume(context: Context, site: RadarSite, listing: VolumeListing) -> TrackVolume | DecodeError:
     def load() -> bytes:
         return context.sources.tracks.provider.fetch_volume(site, listing).model_dump_json().encode()
@@ -41,12 +65,17 @@ def get_volume(context: Context, site: RadarSite, listing: VolumeListing) -> Tra
         return error
 
 
-def get_track_page(context: Context, site: RadarSite, since: datetime | None) -> TrackPage:
+def get_track_page(
+    context: Context, site: RadarSite, since: datetime | None, end_time: datetime | None = None
+) -> TrackPage:
     """Return the oldest volumes after `since` and the newest one. An unreadable volume is left out."""
     if site.network not in TRACKED_NETWORKS:
         raise OutOfCoverageError(f"site {site.id} of the network {site.network} publishes no storm tracks")
-    since = since or context.get_time() - DEFAULT_HISTORY
-    pending = [listing for listing in get_listings(context, site) if listing.time > since]
+    since = since or (end_time or context.get_time()) - DEFAULT_HISTORY
+    listings = (
+        get_archive_listings(context, site, since, end_time) if end_time else get_listings(context, site)
+    )
+    pending = [listing for listing in listings if listing.time > since]
     has_more = len(pending) > PAGE_SIZE + 1
     page = pending[:PAGE_SIZE] if has_more else pending
     selected = [*page, pending[-1]] if has_more else page

@@ -3,6 +3,7 @@ from pathlib import Path
 
 import httpx
 
+from couplet.alerts.archive.client import WARNINGS_PATH, WATCHES_PATH, IemArchiveSettings
 from couplet.alerts.nws.client import NwsSettings
 from couplet.clock import Clock
 from dev.alerts.world_replay import add_world_samples
@@ -16,6 +17,24 @@ RECORDING_TIMES = {
     "active-2026-10-13.json": datetime(2026, 10, 13, tzinfo=UTC),
 }
 REPLAY_DURATION = timedelta(hours=1)
+ARCHIVE_START_TIME = datetime(2024, 5, 6, 20, tzinfo=UTC)
+ARCHIVE_END_TIME = datetime(2024, 5, 7, tzinfo=UTC)
+
+
+def add_archive_samples(upstream: FakeUpstream, directory: Path) -> None:
+    """The samples hold a few alerts of one evening. Any other time fails, as the live feed does."""
+
+    def add_sample(path: str, time_parameter: str, name: str) -> None:
+        def handle_request(request: httpx.Request) -> httpx.Response:
+            time = datetime.fromisoformat(request.url.params[time_parameter])
+            if not ARCHIVE_START_TIME <= time <= ARCHIVE_END_TIME:
+                return httpx.Response(503)
+            return httpx.Response(200, content=(directory / name).read_bytes())
+
+        upstream.add_handler(IemArchiveSettings().alert_archive_url + path, handle_request)
+
+    add_sample(WARNINGS_PATH, "endts", "iem-warnings-2024-05-06.geojson")
+    add_sample(WATCHES_PATH, "valid", "iem-watches-2024-05-06.geojson")
 
 
 def add_alert_samples(upstream: FakeUpstream, samples_directory: Path, clock: Clock) -> None:
@@ -36,5 +55,6 @@ def add_alert_samples(upstream: FakeUpstream, samples_directory: Path, clock: Cl
     upstream.add_handler(f"{settings.nws_api_url}/alerts/active", handle_feed_request)
     upstream.add_handler(f"{settings.nws_api_url}/zones/", handle_zone_request)
     add_world_samples(upstream, directory, clock)
+    add_archive_samples(upstream, samples_directory / "text" / "archive")
     # No recorded feed has the text of its watches.
     upstream.add_handler(settings.watch_text_url, lambda _: httpx.Response(200, text="ERROR: Could not Find"))

@@ -9,6 +9,7 @@ from couplet.clock import Clock
 from couplet.errors import NotFoundError
 from dev.alerts.area_alerts import create_area_alerts, create_watch_text
 from dev.alerts.features import SIMULATION_CREDIT, create_feature, encode_feed
+from dev.alerts.simulated_archive import SimulatedArchive
 from dev.alerts.storm_warnings import create_storm_warnings, is_in_outbreak
 from dev.alerts.world_alerts import SimulatedAustralianFeed, SimulatedCanadianFeed
 from dev.storms import get_storms
@@ -38,4 +39,4 @@ def create_simulated_alert_sources(clock: Clock) -> AlertSources:
         SimulatedCanadianFeed(clock),
         SimulatedAustralianFeed(clock),
     ]
-    return AlertSources(feeds, reject_zone_request, create_watch_text)
+    return AlertSources(feeds, reject_zone_request, create_watch_text, SimulatedArchive())

@@ -2,22 +2,29 @@
 
 import zlib
 from collections.abc import Iterator
-from dataclasses import dataclass
-from datetime import datetime, timedelta
+from dataclasses import dataclass, replace
+from datetime import UTC, datetime, timedelta
 
 from couplet.clock import Clock
+from couplet.radar.data_plan.service import DATA_PLAN_PROVIDER_ID, DataPlanService, connect_data_plan
 from couplet.radar.provider import CutEntry, PollResult, RadarProvider, VolumeEntry
 from couplet.radar.schemas import ProductCode, RadarSite
 from couplet.radar.sites import get_bundled_sites
-from couplet.radar.sources import BASE_FEED_ID, DERIVED_FEED_ID, RadarSources
+from couplet.radar.sources import BASE_FEED_ID, DERIVED_FEED_ID, RadarSources, create_archives
 from couplet.radar.sweep import Sweep
+from couplet.upstream.http import create_http_client
+from dev.fake_upstream import FakeUpstream
 from dev.radar.canvas import SCALES
+from dev.radar.data_plan import URL_TEMPLATE, add_data_plan
 from dev.radar.derived import render_derived_sweep
 from dev.radar.patterns import DERIVED_PATTERNS, GEOMETRIES, PATTERNS, Pattern
 from dev.radar.rendering import render_sweep
 from dev.storms import EPOCH
 
 VOLUME_DURATION = timedelta(minutes=5)
+# The real radars were upgraded from 2011 to 2013.
+DUAL_POLARIZATION_START_TIME = datetime(2012, 1, 1, tzinfo=UTC)
+DUAL_POLARIZATION_PRODUCT_CODES = {"ZDR", "CC", "PHI", "KDP", "HCA", "HHC"}
 
 
 @dataclass(frozen=True)
@@ -66,9 +73,24 @@ class SimulatedFeed:
     def _create_cut(self, number: int) -> CutEntry:
         tilt_deg, product_codes = self.pattern[number % len(self.pattern)]
         start_time = self._get_start_time(number)
+        if start_time < DUAL_POLARIZATION_START_TIME:
+            product_codes = tuple(
+                code for code in product_codes if code not in DUAL_POLARIZATION_PRODUCT_CODES
+            )
         return CutEntry(
             start_time=start_time, tilt_deg=tilt_deg, product_codes=product_codes, locator=str(number)
         )
+
+
+def create_simulated_data_plan(clock: Clock, provider: RadarProvider) -> DataPlanService:
+    """Keys are checked against the stand-in server, and the frames are simulated."""
+    upstream = FakeUpstream()
+    add_data_plan(upstream)
+    service = connect_data_plan(
+        create_http_client("simulation", upstream), clock, "Simulated plan", URL_TEMPLATE
+    )
+    plan_provider = replace(provider, id=DATA_PLAN_PROVIDER_ID, name=service.name)
+    return replace(service, create_provider=lambda _: plan_provider)
 
 
 def create_simulated_radar_sources(clock: Clock) -> RadarSources:
@@ -80,4 +102,9 @@ def create_simulated_radar_sources(clock: Clock) -> RadarSources:
     feed_ids = {feed_id for site in get_bundled_sites() for feed_id in site.provider_ids} | {BASE_FEED_ID}
     providers = dict.fromkeys(feed_ids, create_provider(PATTERNS))
     providers[DERIVED_FEED_ID] = create_provider(DERIVED_PATTERNS)
-    return RadarSources(providers, lambda: {site.id: clock() for site in get_bundled_sites()})
+    return RadarSources(
+        providers,
+        lambda: {site.id: clock() for site in get_bundled_sites()},
+        create_archives(providers),
+        create_simulated_data_plan(clock, providers["noaa"]),
+    )

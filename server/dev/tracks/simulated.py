@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 import numpy as np
 
 from couplet.clock import Clock
+from couplet.radar.archive.limits import LEVEL2_DEPTH
 from couplet.radar.schemas import RadarSite
 from couplet.tracks.cells import COORDINATE_DECIMAL_COUNT, EARTH, add_circulation_rank
 from couplet.tracks.provider import VolumeListing
@@ -59,6 +60,7 @@ def create_track(storm: Storm, time: datetime) -> StormTrack:
 
 class SimulatedTrackProvider:
     name = "Simulated"
+    depth = LEVEL2_DEPTH
 
     def list_volumes(self, site: RadarSite, start_time: datetime, end_time: datetime) -> list[VolumeListing]:
         # The products of a volume appear when it ends.

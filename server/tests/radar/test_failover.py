@@ -1,3 +1,5 @@
+from threading import Event
+
 import httpx
 import pytest
 
@@ -145,3 +147,19 @@ def test_failover_reaches_the_third_provider_only_at_tier_2(
 def test_providers_state_their_tier(client):
     tiers = {provider["id"]: provider["tierRequired"] for provider in client.get("/providers").json()}
     assert tiers == {"noaa": 0, "nws": 0, "iowa": 2}
+
+
+def test_hanging_provider_does_not_delay_the_next(radar, upstream, monkeypatch):
+    monkeypatch.setattr("couplet.radar.failover.HEDGE_DELAY_S", 0.5)
+    is_answered = Event()
+
+    def wait_for_answer(_):
+        is_answered.wait()
+        return httpx.Response(503)
+
+    upstream.add_handler(f"{get_radar_settings().chunks_url}/", wait_for_answer)
+    radar.add_directory_file("nws", -120)
+    try:
+        assert radar.request().json()["providerId"] == "nws"
+    finally:
+        is_answered.set()

@@ -124,3 +124,25 @@ def test_a_site_outside_the_nexrad_networks_has_no_tracks(client):
     site = next(site for site in get_bundled_sites() if site.network == "DWD")
     response = get_tracks(client, site=site.id)
     assert (response.status_code, response.json()["code"]) == (404, "out_of_coverage")
+
+
+def get_archive_tracks(client, headers, end_time):
+    params = {"since": (end_time - timedelta(hours=1)).isoformat(), "end": end_time.isoformat()}
+    return client.get("/tracks", params={"site": "KTLX", **params}, headers=headers)
+
+
+def test_an_archive_window_has_only_its_own_volumes(client, publish, clock, create_tier_headers):
+    clock.advance(days=365)
+    publish_volume(publish)
+    publish("NST", build_tracking(), NEXT_TIME)
+    page = get_archive_tracks(client, create_tier_headers(2), VOLUME_TIME).json()
+    assert [volume["time"] for volume in page["volumes"]] == [f"{VOLUME_TIME:%Y-%m-%dT%H:%M:%SZ}"]
+
+
+def test_an_archive_window_needs_tier_2(client, create_tier_headers):
+    assert get_archive_tracks(client, create_tier_headers(1), VOLUME_TIME).status_code == 403
+
+
+def test_a_window_before_level_3_has_its_own_code(client, create_tier_headers):
+    response = get_archive_tracks(client, create_tier_headers(2), VOLUME_TIME.replace(year=2013))
+    assert response.json()["code"] == "beyond_archive_depth"

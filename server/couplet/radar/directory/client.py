@@ -2,7 +2,7 @@
 
 import re
 from contextlib import suppress
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 
 import httpx
@@ -58,7 +58,7 @@ class DirectoryClient:
     get_time: Clock
     cache: DiskCache
     provider_id: str
-    base_url: str
+    base_url: str = field(repr=False)
     site_id: str
 
     def load_listing(self) -> Listing:

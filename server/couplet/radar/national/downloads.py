@@ -37,10 +37,14 @@ class Downloader:
         """Download each file once. An error page in its place is not cached."""
         content = self.cache.read(url)
         if content is None:
-            content = fetch_bytes(self.http, url, MAX_FILE_BYTE_COUNT)
-            if not is_odim(content):
-                raise DecodeError(f"{url} is not an HDF5 file")
+            content = self.fetch_odim_file(url)
             self.cache.write(url, content)
+        return content
+
+    def fetch_odim_file(self, url: str) -> bytes:
+        content = fetch_bytes(self.http, url, MAX_FILE_BYTE_COUNT)
+        if not is_odim(content):
+            raise DecodeError(f"{url} is not an HDF5 file")
         return content
 
     def load_file_names(self, directory_url: str, interval_s: int | None = None) -> list[str]:

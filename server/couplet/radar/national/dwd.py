@@ -32,8 +32,7 @@ DIRECTORIES: dict[ProductCode, tuple[str, str]] = {
 # By the sweep number in the file name. The name holds the end time, which is later by the duration.
 TILTS_DEG = (5.5, 4.5, 3.5, 2.5, 1.5, 0.5, 8, 12, 17, 25)
 DURATIONS_S = (22, 22, 22, 22, 22, 30, 20, 12, 12, 12)
-NAME_PREFIX = "ras07-vol5minng01_sweeph5onem_dbzh_0"
-NAME_PATTERN = rf"{NAME_PREFIX}\d-(\d{{14}})00-[a-z]{{3}}-\d+-hd5"
+NAME_PATTERN = r"ras07-vol5minng01_sweeph5onem_[a-z]+_0\d-(\d{14})00-[a-z]{3}-\d+-hd5"
 VOLUME_INTERVAL_S = 300
 # All quantities of a sweep are published within this time of its end.
 PUBLICATION_DELAY = timedelta(seconds=30)
@@ -54,6 +53,24 @@ class SweepFile:
 
     def get_volume_time(self) -> datetime:
         return datetime.fromtimestamp(self.end_time.timestamp() // VOLUME_INTERVAL_S * VOLUME_INTERVAL_S, UTC)
+
+
+def parse_file_name(name: str) -> SweepFile | None:
+    """Return None for the name of a file that is not a sweep."""
+    end_time = parse_name_time(name, NAME_PATTERN, "%Y%m%d%H%M%S")
+    return None if end_time is None else SweepFile(name, int(name.split("-")[1][-1]), end_time)
+
+
+def create_volume_entry(time: datetime) -> VolumeEntry:
+    return VolumeEntry(time, f"dwd {time.isoformat()}")
+
+
+def decode_dwd_sweep(content: bytes, cut: CutEntry, product_code: ProductCode) -> Sweep:
+    sweep = read_odim_sweep(content, "dataset1", product_code)
+    if abs(sweep.start_time - cut.start_time) > MAX_NAME_TIME_DIFFERENCE:
+        raise DecodeError(f"{cut.locator} has the implausible start time {sweep.start_time}")
+    # Clients compare a frame's time with the index, so the two must be equal to the second.
+    return replace(sweep, start_time=cut.start_time)
 
 
 @dataclass(frozen=True)
@@ -85,7 +102,7 @@ class DwdFeed:
     def list_volumes(self, start_time: datetime, end_time: datetime) -> Iterator[VolumeEntry]:
         for time in sorted({file.get_volume_time() for file in self._list_files()}, reverse=True):
             if start_time <= time < end_time:
-                yield VolumeEntry(time, f"dwd {time.isoformat()}")
+                yield create_volume_entry(time)
 
     def list_cuts(self, volume: VolumeEntry) -> list[CutEntry]:
         return self._create_cuts(
@@ -93,11 +110,7 @@ class DwdFeed:
         )
 
     def load_sweep(self, cut: CutEntry, product_code: ProductCode) -> Sweep:
-        sweep = read_odim_sweep(self.downloader.load_odim_file(cut.locator), "dataset1", product_code)
-        if abs(sweep.start_time - cut.start_time) > MAX_NAME_TIME_DIFFERENCE:
-            raise DecodeError(f"{cut.locator} has the implausible start time {sweep.start_time}")
-        # Clients compare a frame's time with the index, so the two must be equal to the second.
-        return replace(sweep, start_time=cut.start_time)
+        return decode_dwd_sweep(self.downloader.load_odim_file(cut.locator), cut, product_code)
 
     def _get_directory_url(self, product_code: ProductCode) -> str:
         return f"{get_national_settings().dwd_url}/{DIRECTORIES[product_code][0].format(self.site_code)}/"
@@ -105,11 +118,9 @@ class DwdFeed:
     def _list_files(self) -> list[SweepFile]:
         """Return the reflectivity files of the sweeps whose quantities are all published, oldest first."""
         latest_time = self.downloader.get_interval_start() - PUBLICATION_DELAY
-        files = []
-        for name in self.downloader.load_file_names(self._get_directory_url("REF")):
-            end_time = parse_name_time(name, NAME_PATTERN, "%Y%m%d%H%M%S")
-            if end_time and end_time <= latest_time:
-                files.append(SweepFile(name, int(name[len(NAME_PREFIX)]), end_time))
+        names = self.downloader.load_file_names(self._get_directory_url("REF"))
+        parsed_files = (parse_file_name(name) for name in names if "_dbzh_" in name)
+        files = [file for file in parsed_files if file and file.end_time <= latest_time]
         return sorted(files, key=lambda file: file.end_time)
 
     def _has_product(self, product_code: ProductCode) -> bool:

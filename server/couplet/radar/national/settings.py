@@ -1,4 +1,5 @@
 from functools import cache
+from pathlib import Path
 
 from pydantic import PositiveInt
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -14,6 +15,8 @@ class NationalSettings(BaseSettings):
     # Canadian volume scans need an agreement with ECCC.
     eccc_enabled: bool = False
     poll_interval_s: PositiveInt = 60
+    # Without it, the German archive reaches back only as far as DWD's own server.
+    dwd_retention_directory: Path | None = None
 
 
 @cache

@@ -12,6 +12,7 @@ def parse_name_time(name: str, pattern: str, time_format: str) -> datetime | Non
 
 
 def list_days(start_time: datetime, end_time: datetime) -> list[datetime]:
-    """Return one time in each UTC day of the range, newest first."""
-    day_count = (end_time.date() - start_time.date()).days + 1
-    return [end_time - timedelta(days=offset) for offset in range(day_count)]
+    """Return one time in each UTC day from `start_time` up to but excluding `end_time`, newest first."""
+    last_time = end_time - timedelta.resolution
+    day_count = (last_time.date() - start_time.date()).days + 1
+    return [last_time - timedelta(days=offset) for offset in range(day_count)]

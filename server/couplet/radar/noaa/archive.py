@@ -4,12 +4,15 @@ import re
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 from couplet.errors import DecodeError, SizeLimitError
+from couplet.radar.national.times import list_days
 from couplet.radar.noaa.downloads import CachedBucket
-from couplet.radar.noaa.pieces import locate_file_cuts
+from couplet.radar.noaa.pieces import decode_sweep, locate_file_cuts
 from couplet.radar.provider import CutEntry, VolumeEntry
+from couplet.radar.schemas import ProductCode
+from couplet.radar.sweep import Sweep
 
 ARCHIVE_SCHEME = "archive"
 # Excludes the _MDM, .tar and NWS_NEXRAD_ objects that share the directory.
@@ -32,8 +35,8 @@ class Archive:
 
     def list_volumes(self, start_time: datetime, end_time: datetime) -> Iterator[VolumeEntry]:
         """Yield newest first. An earlier day is listed only when the caller reads that far."""
-        for day_offset in range((end_time.date() - start_time.date()).days + 1):
-            prefix = f"{end_time - timedelta(days=day_offset):%Y/%m/%d}/{self.site_id}/"
+        for day in list_days(start_time, end_time):
+            prefix = f"{day:%Y/%m/%d}/{self.site_id}/"
             for entry in reversed(list(self.objects.bucket.list_objects(prefix))):
                 time = parse_volume_time(entry.key)
                 if time is not None and start_time <= time < end_time:
@@ -51,6 +54,9 @@ class Archive:
         if not cuts:
             raise DecodeError(f"{key} has no complete Level II sweep")
         return cuts
+
+    def load_sweep(self, cut: CutEntry, product_code: ProductCode) -> Sweep:
+        return decode_sweep(self.load_cut_content(cut), cut.start_time, product_code)
 
     def load_cut_content(self, cut: CutEntry) -> bytes:
         _, key, *offsets = cut.locator.split()

@@ -27,18 +27,19 @@ MAX_CHUNK_BYTE_COUNT = 8 * MEBIBYTE
 MAX_VOLUME_BYTE_COUNT = 64 * MEBIBYTE
 
 
+def open_archive_feed(http: httpx.Client, site: RadarSite, downloads: DiskCache) -> Archive:
+    bucket = S3Bucket(http, get_radar_settings().archive_url)
+    return Archive(CachedBucket(bucket, downloads, MAX_VOLUME_BYTE_COUNT), site.id)
+
+
 class NoaaFeed:
     def __init__(self, http: httpx.Client, clock: Clock, site: RadarSite, downloads: DiskCache) -> None:
-        settings = get_radar_settings()
-        chunk_bucket, archive_bucket = (
-            S3Bucket(http, settings.chunks_url),
-            S3Bucket(http, settings.archive_url),
-        )
+        chunk_bucket = S3Bucket(http, get_radar_settings().chunks_url)
         self.get_time = clock
         self.max_time = clock() + MAX_FUTURE_OFFSET
         listing = ChunkListing(chunk_bucket, site.id, self.max_time)
         self.chunks = ChunkReader(CachedBucket(chunk_bucket, downloads, MAX_CHUNK_BYTE_COUNT), listing)
-        self.archive = Archive(CachedBucket(archive_bucket, downloads, MAX_VOLUME_BYTE_COUNT), site.id)
+        self.archive = open_archive_feed(http, site, downloads)
 
     def poll_cuts(self, cursor: str) -> PollResult:
         return Poll(self.chunks, self.archive, cursor, self.get_time()).run()

@@ -1,0 +1,69 @@
+import zlib
+from collections.abc import Callable
+from datetime import datetime, timedelta
+
+from couplet.alerts.schemas import AlertHistory, AlertKind, AlertList, AlertText, FeedStatus
+from couplet.bbox import BoundingBox
+from couplet.cache.locks import load_once
+from couplet.context import Context
+from couplet.radar.archive.limits import check_depth, check_window
+
+CACHE_LIFETIME = timedelta(minutes=10)
+# A window that ends within CACHE_LIFETIME of now can still gain alerts.
+RECENT_CACHE_LIFETIME = timedelta(seconds=30)
+
+
+def load_cached(context: Context, name: str, lifetime: timedelta, fetch: Callable[[], str]) -> bytes:
+    key = f"couplet:alerts:archive:{name}"
+
+    def read_content() -> bytes | None:
+        stored = context.redis.get(key)
+        return zlib.decompress(stored) if isinstance(stored, bytes) else None
+
+    def store_content() -> bytes:
+        content = fetch().encode()
+        context.redis.set(key, zlib.compress(content), ex=lifetime)
+        return content
+
+    return load_once(context.redis, key, read_content, store_content)
+
+
+def load_alert_history(
+    context: Context, start_time: datetime, end_time: datetime, bbox: BoundingBox | None
+) -> AlertHistory:
+    archive, now = context.sources.alerts.archive, context.get_time()
+    check_window(start_time, end_time, now)
+    check_depth(end_time, archive.start_time)
+
+    def fetch_history() -> str:
+        revisions = archive.fetch_revisions(
+            start_time, min(end_time, now), bbox.to_geometry() if bbox else None
+        )
+        revisions.sort(key=lambda revision: (revision.alert.rank, revision.start), reverse=True)
+        status = FeedStatus(
+            id=archive.id,
+            country=archive.country,
+            credit=archive.credit,
+            is_enabled=True,
+            is_available=True,
+            updated=now,
+        )
+        return AlertHistory(revisions=revisions, feeds=[status]).model_dump_json()
+
+    name = f"{start_time.isoformat()}:{end_time.isoformat()}:{bbox}"
+    lifetime = CACHE_LIFETIME if now - end_time > CACHE_LIFETIME else RECENT_CACHE_LIFETIME
+    return AlertHistory.model_validate_json(load_cached(context, name, lifetime, fetch_history))
+
+
+def load_past_alert_list(
+    context: Context, time: datetime, bbox: BoundingBox | None, kinds: set[AlertKind]
+) -> AlertList:
+    history = load_alert_history(context, time, time, bbox)
+    alerts = [revision.alert for revision in history.revisions if revision.alert.kind in kinds]
+    return AlertList(version=0, alerts=alerts, unchanged_ids=[], feeds=history.feeds)
+
+
+def load_alert_text(context: Context, text_id: str) -> AlertText:
+    archive = context.sources.alerts.archive
+    content = load_cached(context, f"text:{text_id}", CACHE_LIFETIME, lambda: archive.fetch_text(text_id))
+    return AlertText(text=content.decode())
