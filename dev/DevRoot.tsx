@@ -14,6 +14,7 @@ import { browserBasemap } from './browser/basemap';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserDocuments } from './browser/documents';
 import { createBrowserFileStore } from './browser/fileStore';
+import { reportFontScale } from './browser/fontScale';
 import { browserLocation } from './browser/location';
 import { DeveloperMenu } from './DeveloperMenu';
 import { FakeBilling } from './FakeBilling';
@@ -21,6 +22,7 @@ import { devOptions } from './options';
 
 const { apiUrl, clockOffsetMs, profile } = devOptions;
 const isBrowser = Platform.OS === 'web';
+if (isBrowser) reportFontScale();
 
 const getTime = () => Date.now() + clockOffsetMs;
 

@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+
+/** Takes effect in `useWindowDimensions` at the next change of the viewport size. */
+export async function setFontScale(page: Page, coupletFontScale: number) {
+  await page.evaluate((scale) => void Object.assign(globalThis, scale), { coupletFontScale });
+}
+
+/** Scales every text as a phone does: font size and line height, up to its `maxFontSizeMultiplier`. */
+export async function scaleText(page: Page, fontScale: number) {
+  await page.evaluate((fontScale) => {
+    type Fiber = { return?: Fiber; memoizedProps?: { maxFontSizeMultiplier?: number } };
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')];
+    const sizes = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+    });
+    elements.forEach((element, index) => {
+      const fiber: Fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      const maxScales = [fiber?.return, fiber?.return?.return].map(
+        (owner) => owner?.memoizedProps?.maxFontSizeMultiplier ?? Infinity,
+      );
+      const scale = Math.min(fontScale, ...maxScales);
+      const { fontSize, lineHeight } = sizes[index]!;
+      element.style.fontSize = `${fontSize * scale}px`;
+      if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
+    });
+  }, fontScale);
+}
