@@ -1,14 +1,19 @@
 import type { Storage } from 'redux-persist';
 
-import type { Services } from '@/services/types';
+import { selectIsUnlocked } from '../entitlement';
+import { persistSlice } from '../persistence';
+import type { AppStore, RootState } from '../store';
+import { type Unsubscribe, watchState } from '../subscriptions';
+import { panesSlice, setPaneCount } from './slice';
 
-import type { AppStore } from '../store';
-import type { Unsubscribe } from '../subscriptions';
-
-export function createPaneReducers(_storage: Storage) {
-  return {};
+export function createPaneReducers(storage: Storage) {
+  return { panes: persistSlice(storage, panesSlice, { version: 1, keys: ['extraPanes'] }) };
 }
 
-export function startPaneEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return () => {};
+/** Closes the panes when the tier is lost, so that a later purchase does not reopen them. */
+export function startPaneEffects(store: AppStore): Unsubscribe {
+  const selectIsLocked = (state: RootState) => !selectIsUnlocked(state, 'multiPane');
+  return watchState(store, selectIsLocked, (isLocked) => {
+    if (isLocked) store.dispatch(setPaneCount(1));
+  });
 }
