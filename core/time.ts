@@ -14,6 +14,10 @@ const FORMAT_OPTIONS = {
   time: { ...CLOCK, timeZoneName: 'short' },
   /** 3:16 PM, for use beside a time that names the zone */
   clock: CLOCK,
+  /** 3:16:43 PM */
+  seconds: { ...CLOCK, second: '2-digit' },
+  /** May 20, 2013, 3:16 PM CDT */
+  full: { year: 'numeric', month: 'short', day: 'numeric', ...CLOCK, timeZoneName: 'short' },
   /** May 20, 3:16 PM CDT */
   dateTime: { month: 'short', day: 'numeric', ...CLOCK, timeZoneName: 'short' },
   /** Mon 3:16 PM CDT */

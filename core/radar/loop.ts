@@ -3,6 +3,8 @@ import { MINUTE_MS } from '../time';
 const STALE_AGE_MS = 15 * MINUTE_MS;
 /** Longer than the slowest scan pattern. */
 const MAX_FRAME_INTERVAL_MS = 15 * MINUTE_MS;
+/** Half of the slowest scan pattern, with a margin. */
+const MAX_CONCURRENT_OFFSET_MS = 8 * MINUTE_MS;
 
 export interface TimedScan {
   scanTime: string;
@@ -37,4 +39,20 @@ export function findNearestScan<Scan extends TimedScan>(
 ): Scan | undefined {
   const offsetsMs = scans.map((scan) => Math.abs(getScanTimeMs(scan) - timeMs));
   return scans[offsetsMs.indexOf(Math.min(...offsetsMs))];
+}
+
+/** The scan nearest in time to `reference`, unless it is too distant to show the same weather. */
+export function findConcurrentScan<Scan extends TimedScan>(
+  scans: readonly Scan[],
+  reference: TimedScan,
+): Scan | undefined {
+  const timeMs = getScanTimeMs(reference);
+  const scan = findNearestScan(scans, timeMs);
+  return scan && Math.abs(getScanTimeMs(scan) - timeMs) <= MAX_CONCURRENT_OFFSET_MS ? scan : undefined;
+}
+
+/** Returns a copy of `scans`, nearest to `timeMs` first. */
+export function sortByProximity<Scan extends TimedScan>(scans: readonly Scan[], timeMs: number): Scan[] {
+  const getOffsetMs = (scan: Scan) => Math.abs(getScanTimeMs(scan) - timeMs);
+  return [...scans].sort((first, second) => getOffsetMs(first) - getOffsetMs(second));
 }

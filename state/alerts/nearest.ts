@@ -2,6 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { findNearestAlert } from '@/core/alerts/nearest';
 
+import { selectAlertsAtChosenTime } from '../archive/alerts';
+import { selectIsArchive } from '../archive/slice';
 import { selectUserPosition } from '../location/slice';
 import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
@@ -23,7 +25,11 @@ export const selectNearestWarning = createSelector(
 
 /** The motion of the warning nearest the radar, among those in its range that report one. */
 export const selectWarningMotion = createSelector(
-  [(state: RootState) => selectNearbyAlerts(state), (state: RootState) => selectSite(state)],
+  [
+    // A motion that changed from frame to frame would request a new loop at every step.
+    (state: RootState) => (selectIsArchive(state) ? selectAlertsAtChosenTime(state) : selectNearbyAlerts(state)),
+    (state: RootState) => selectSite(state),
+  ],
   (alerts, site) => {
     const candidates = alerts.filter((alert) => isWarning(alert) && alert.hazards.motion);
     return (site && findNearestAlert(candidates, site)?.alert.hazards.motion) ?? null;

@@ -13,8 +13,11 @@ import {
 } from '@/core/alerts/status';
 
 import type { Alert } from './types';
+import { selectAlertHistory, selectArchivedAlerts, selectHistoryNotice } from '../archive/alerts';
+import { selectIsArchive } from '../archive/slice';
 import { selectNow } from '../device';
 import { selectUserPosition } from '../location/slice';
+import { selectPastFrameTime } from '../radar/frameTime';
 import { selectTimeDisplay } from '../settings';
 import { selectSite, selectSites } from '../sites/slice';
 import type { RootState } from '../store';
@@ -27,7 +30,7 @@ export const LAYER_IDS = { warning: 'warnings', watch: 'watches', statement: 'st
 
 export const isWarning = (alert: Alert): boolean => alert.kind === 'warning';
 
-/** Most severe first, like every list that derives from it. */
+/** Today's alerts, also in the archive. Most severe first, like every list that derives from it. */
 export const selectActiveAlerts = createSelector(
   [
     (state: RootState) => state.alertList.alerts,
@@ -38,17 +41,25 @@ export const selectActiveAlerts = createSelector(
   STABLE_LIST,
 );
 
+/** The alerts that belong on the map: today's, or those of the displayed archive frame. */
+export const selectDisplayedAlerts = (state: RootState): Alert[] =>
+  selectIsArchive(state) ? selectArchivedAlerts(state) : selectActiveAlerts(state);
+
 export const selectAlertById = (state: RootState, id: string): Alert | undefined =>
-  selectActiveAlerts(state).find((alert) => alert.id === id);
+  [...selectActiveAlerts(state), ...selectArchivedAlerts(state)].find((alert) => alert.id === id);
+
+/** The present for `alert`, in epoch milliseconds. For an archived alert it is the displayed frame's time. */
+export const selectAlertClock = (state: RootState, alert: Alert): number =>
+  (alert.archive && selectPastFrameTime(state)) ?? selectNow(state);
 
 export const selectDrawnAlerts = createSelector(
-  [selectActiveAlerts, (state: RootState) => state.layers.enabled],
+  [selectDisplayedAlerts, (state: RootState) => state.layers.enabled],
   (alerts, enabled) => alerts.filter((alert) => enabled[LAYER_IDS[alert.kind]]),
 );
 
 /** The alerts in the radar's range, or all of them while no radar is selected. */
 export const selectNearbyAlerts = createSelector(
-  [selectActiveAlerts, (state: RootState) => selectSite(state)],
+  [selectDisplayedAlerts, (state: RootState) => selectSite(state)],
   (alerts, site) => (site ? alerts.filter((alert) => intersectsCoverage(alert, site)) : alerts),
 );
 
@@ -84,7 +95,7 @@ export const selectLocalCountries = createSelector(
 
 /** Alerts of a local country that may be in the radar's range, because their outline is incomplete. */
 export const selectUnlocatedAlerts = createSelector(
-  [selectActiveAlerts, selectNearbyAlerts, selectLocalCountries],
+  [selectDisplayedAlerts, selectNearbyAlerts, selectLocalCountries],
   (alerts, nearby, countries) =>
     alerts.filter(
       (alert) => !alert.isPolygonComplete && countries.includes(alert.country) && !nearby.includes(alert),
@@ -93,8 +104,10 @@ export const selectUnlocatedAlerts = createSelector(
 
 export const selectFeeds = (state: RootState) => state.alertHealth.feeds;
 
-export const selectAlertCredit = (state: RootState, alert: Alert): string | undefined =>
-  selectFeeds(state).find((feed) => feed.country === alert.country)?.credit;
+export function selectAlertCredit(state: RootState, alert: Alert): string | undefined {
+  const feeds = alert.archive ? selectAlertHistory(state)?.feeds : selectFeeds(state);
+  return feeds?.find((feed) => feed.country === alert.country)?.credit;
+}
 
 export const selectFeedHealth = createSelector(
   [
@@ -124,3 +137,7 @@ export function selectFeedNotice(state: RootState): string | null {
   if (feedState === 'checking') return 'Checking for warnings';
   return feedState === 'unsupported' ? UNSUPPORTED_TEXT : selectOutageText(state);
 }
+
+/** The same for the alerts on the map, which in the archive are not today's. */
+export const selectDisplayedNotice = (state: RootState): string | null =>
+  selectIsArchive(state) ? selectHistoryNotice(state) : selectFeedNotice(state);

@@ -1,15 +1,24 @@
-import type { Storage } from 'redux-persist';
-
 import type { Services } from '@/services/types';
 
-import type { AppStore } from '../store';
-import type { Unsubscribe } from '../subscriptions';
+import { selectIsUnlocked } from '../entitlement';
+import { PANE_INDICES } from '../panes/slice';
+import type { AppStore, RootState } from '../store';
+import { combineSubscriptions, type Unsubscribe, watchState } from '../subscriptions';
+import { closeArchive } from './actions';
+import { startAlertHistory } from './alerts';
+import { startWindowLoading } from './loading';
 import { archiveSlice } from './slice';
 
-export function createArchiveReducers(_storage: Storage) {
+export function createArchiveReducers(_storage: unknown) {
   return { archive: archiveSlice.reducer };
 }
 
-export function startArchiveEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return () => {};
+const selectIsLocked = (state: RootState) => !selectIsUnlocked(state, 'archive');
+
+export function startArchiveEffects(store: AppStore, { api }: Services): Unsubscribe {
+  return combineSubscriptions(
+    ...PANE_INDICES.map((paneIndex) => startWindowLoading(store, api, paneIndex)),
+    startAlertHistory(store),
+    watchState(store, selectIsLocked, (isLocked) => (isLocked ? store.dispatch(closeArchive()) : undefined)),
+  );
 }

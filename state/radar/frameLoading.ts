@@ -1,13 +1,15 @@
+import { sortByProximity } from '@/core/radar/loop';
 import type { DecodedScan } from '@/core/radar/scan';
 import { toApiFailure } from '@/services/api/failure';
 import type { Services } from '@/services/types';
 
+import { selectArchiveWindow } from '../archive/slice';
 import { selectIsConnected, selectIsForeground } from '../device';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, type Unsubscribe, watchState } from '../subscriptions';
 import { loadScanData } from './api';
 import { RETRY_INTERVAL_MS } from './polling';
-import { selectFrameStatuses, selectLoopScans } from './selectors';
+import { selectFrameStatuses, selectVisiblePanes } from './selectors';
 import { markFramesUnloaded, removeScan, retryFailedFrames, type Scan, setFrameStatus } from './slice';
 
 export const CONCURRENT_LOAD_COUNT = 3;
@@ -19,18 +21,31 @@ export interface FrameSink {
   evict(retainedPaths: ReadonlySet<string>): string[];
 }
 
-const selectLoopPaths = (state: RootState) => new Set(selectLoopScans(state).map((scan) => scan.dataPath));
+const selectLoopPaths = (state: RootState) =>
+  new Set(selectVisiblePanes(state).flatMap((pane) => pane.selectLoopScans(state).map((scan) => scan.dataPath)));
 
-/** The newest frame loads alone, so that it has the whole connection. The others follow, newest first. */
+/** The scans of each pane in loading order: newest first, or in the archive nearest to the chosen time. */
+function selectLoadQueues(state: RootState): Scan[][] {
+  const timeMs = selectArchiveWindow(state)?.timeMs;
+  return selectVisiblePanes(state)
+    .filter((pane) => !pane.selectListing(state).isCancelled)
+    .map((pane) => pane.selectLoopScans(state))
+    .map((scans) => (timeMs === undefined ? [...scans].reverse() : sortByProximity(scans, timeMs)));
+}
+
+/** The first frame of each pane loads alone, so that it has the whole connection. The panes then take turns. */
 function selectScansToLoad(state: RootState): Scan[] {
   if (!selectIsForeground(state)) return [];
-  const [scans, statuses] = [selectLoopScans(state), selectFrameStatuses(state)];
-  const pendingScans = scans.filter((scan) => (statuses[scan.dataPath] ?? 'retrying') === 'retrying');
-  const untriedScans = pendingScans.filter((scan) => statuses[scan.dataPath] === undefined);
-  const isNewestPending = pendingScans.at(-1) === scans.at(-1);
+  const statuses = selectFrameStatuses(state);
+  const pendingEntries = selectLoadQueues(state)
+    .flatMap((scans) => scans.map((scan, rank) => ({ scan, rank })))
+    .filter(({ scan }) => (statuses[scan.dataPath] ?? 'retrying') === 'retrying')
+    .sort((first, second) => first.rank - second.rank);
+  const untriedEntries = pendingEntries.filter(({ scan }) => statuses[scan.dataPath] === undefined);
+  const firstFrameCount = pendingEntries.filter(({ rank }) => rank === 0).length;
   // Retries that time out must not hold back frames that may be in the file cache.
-  const nextScans = untriedScans.length > 0 ? untriedScans : pendingScans;
-  return nextScans.slice(isNewestPending ? -1 : -CONCURRENT_LOAD_COUNT).reverse();
+  const nextEntries = untriedEntries.length > 0 ? untriedEntries : pendingEntries;
+  return nextEntries.slice(0, firstFrameCount || CONCURRENT_LOAD_COUNT).map(({ scan }) => scan);
 }
 
 function startFrameRetries(store: AppStore): Unsubscribe {
@@ -48,7 +63,7 @@ function startFrameRetries(store: AppStore): Unsubscribe {
   );
 }
 
-/** Loads the frames of the selected loop into `sink`, from the file cache or the server. */
+/** Loads the frames of the visible loops into `sink`, from the file cache or the server. */
 export function startFrameLoading(store: AppStore, services: Services, sink: FrameSink): Unsubscribe {
   const controllers = new Map<string, AbortController>();
 
@@ -81,7 +96,8 @@ export function startFrameLoading(store: AppStore, services: Services, sink: Fra
 
   return combineSubscriptions(
     watchState(store, selectScansToLoad, (scans) => {
-      abortLoadsExcept(selectLoopPaths(store.getState()));
+      const queuedScans = selectLoadQueues(store.getState()).flat();
+      abortLoadsExcept(new Set(queuedScans.map((scan) => scan.dataPath)));
       for (const scan of scans) if (!controllers.has(scan.dataPath)) void loadFrame(scan);
     }),
     startFrameRetries(store),

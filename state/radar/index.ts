@@ -26,7 +26,7 @@ export function createRadarReducers(storage: Storage) {
 
 /** The product list is fetched ahead of the Product Picker, but after the first frame. */
 const selectPrefetchParams = (state: RootState) =>
-  selectDisplayedScan(state) || selectRadarProblem(state) === 'missingProduct'
+  selectDisplayedScan(state) || ['missingProduct', 'refused'].includes(selectRadarProblem(state) ?? '')
     ? selectProductListParams(state)
     : null;
 

@@ -1,6 +1,7 @@
 import { getScanTimeMs } from '@/core/radar/loop';
 import { SECOND_MS } from '@/core/time';
 
+import { selectIsArchive } from '../archive/slice';
 import { selectIsForeground } from '../device';
 import { selectSettings } from '../settings';
 import type { AppStore, AppThunk, RootState } from '../store';
@@ -10,11 +11,11 @@ import { type Scan, setPlaying, setSelectedTime } from './slice';
 
 const LAST_FRAME_DWELL_MS = SECOND_MS;
 
-/** Showing the newest frame also follows the frames that arrive later. */
+/** Showing the newest live frame also follows the frames that arrive later. */
 function showScan(scan: Scan | undefined): AppThunk {
   return (dispatch, getState) => {
-    const isPast = scan !== undefined && scan !== selectLoadedScans(getState()).at(-1);
-    dispatch(setSelectedTime(isPast ? getScanTimeMs(scan) : null));
+    const isLive = !selectIsArchive(getState()) && scan === selectLoadedScans(getState()).at(-1);
+    dispatch(setSelectedTime(scan && !isLive ? getScanTimeMs(scan) : null));
   };
 }
 

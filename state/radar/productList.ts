@@ -2,14 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { ProductCode } from '@/core/radar/products';
 
-import { selectFrameOptions } from '../radarOptions/selectors';
+import { selectArchiveWindow } from '../archive/slice';
+import { selectRequestedProviderId } from '../radarOptions/selectors';
 import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
 import { radarApi } from './api';
 
 export const selectProductListParams = createSelector(
-  [(state: RootState) => selectSite(state)?.id, (state: RootState) => selectFrameOptions(state).provider],
-  (site, provider) => (site ? { site, provider } : null),
+  [(state: RootState) => selectSite(state)?.id, selectRequestedProviderId, selectArchiveWindow],
+  (site, provider, window) =>
+    site ? { site, provider, time: window ? new Date(window.timeMs).toISOString() : undefined } : null,
 );
 
 const selectResultSelector = createSelector(

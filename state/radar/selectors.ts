@@ -1,25 +1,21 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findNearestScan, getLoopScans, isScanStale } from '@/core/radar/loop';
+import { isRefusalCode } from '@/core/archive/refusals';
+import { findConcurrentScan, findNearestScan, getLoopScans, isScanStale } from '@/core/radar/loop';
 import { getProductLabel, hasTilts, type ProductCode } from '@/core/radar/products';
 import type { ApiFailure, FailureKind } from '@/services/api/failure';
 
+import { selectArchiveWindow, selectIsArchive, selectListing } from '../archive/slice';
 import { selectIsConnected, selectNow } from '../device';
-import { type FrameOptions, selectFrameOptions } from '../radarOptions/selectors';
+import { type PaneIndex, selectPaneChoice, selectVisiblePaneIndices } from '../panes/slice';
 import { selectFrameCount } from '../settings';
 import { selectSiteOutage } from '../sites/availability';
-import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
+import { createLoopSelectionSelector, getLoopKey } from './loopSelection';
 import type { Scan } from './slice';
 
-/** The query parameters that name one loop. */
-export interface LoopSelection extends FrameOptions {
-  site: string;
-  product: ProductCode;
-  tilt: number | undefined;
-}
-
-export type RadarProblem = 'offline' | 'unavailable' | 'noRecentData' | 'feedOff' | 'missingProduct';
+/** `refused` is an archive request that the server has declined. Its code says why. */
+export type RadarProblem = 'offline' | 'unavailable' | 'noRecentData' | 'feedOff' | 'missingProduct' | 'refused';
 
 const PROBLEMS: Record<FailureKind, RadarProblem> = {
   offline: 'offline',
@@ -31,81 +27,131 @@ const PROBLEMS: Record<FailureKind, RadarProblem> = {
 
 const NO_SCANS: readonly Scan[] = [];
 
-export const getRadarProblem = ({ kind, code }: ApiFailure): RadarProblem =>
-  code === 'feed_not_licensed' ? 'feedOff' : PROBLEMS[kind];
+export function getRadarProblem({ kind, code }: ApiFailure): RadarProblem {
+  return code === 'feed_not_licensed' ? 'feedOff' : PROBLEMS[kind];
+}
 
-/** Options that are undefined are left out. */
-export const getLoopKey = (selection: LoopSelection): string => JSON.stringify(selection);
-
-export const selectProductCode = (state: RootState): ProductCode => state.radar.productCode;
 export const selectPreviousProductCode = (state: RootState): ProductCode => state.radar.previousProductCode;
-export const selectRequestedTilt = (state: RootState): number | null => state.radar.tilt;
 export const selectIsPlaying = (state: RootState): boolean => state.radar.isPlaying;
 export const selectIsPanelCollapsed = (state: RootState): boolean => state.radar.isPanelCollapsed;
 export const selectFrameStatuses = (state: RootState) => state.radar.frameStatuses;
 
-const selectTiltParameter = (state: RootState) =>
-  hasTilts(selectProductCode(state)) ? (selectRequestedTilt(state) ?? undefined) : undefined;
+/** The time that all panes show, or null for the newest frame of each. */
+const selectSharedTime = (state: RootState): number | null =>
+  state.radar.selectedTimeMs ?? selectArchiveWindow(state)?.timeMs ?? null;
 
-export const selectLoopSelection = createSelector(
-  [(state: RootState) => selectSite(state)?.id, selectProductCode, selectTiltParameter, selectFrameOptions],
-  (site, product, tilt, options): LoopSelection | null => (site ? { site, product, tilt, ...options } : null),
-);
+function createScanSelectors(paneIndex: PaneIndex) {
+  const selectLoopSelection = createLoopSelectionSelector(paneIndex);
+  const selectLoopKey = createSelector(selectLoopSelection, (selection) => selection && getLoopKey(selection));
 
-const selectLoopKey = createSelector(selectLoopSelection, (selection) => selection && getLoopKey(selection));
+  function selectStoredScans(state: RootState): readonly Scan[] {
+    const key = selectLoopKey(state);
+    return state.radar.loops.find((loop) => loop.key === key)?.scans ?? NO_SCANS;
+  }
 
-function selectStoredScans(state: RootState): readonly Scan[] {
-  const key = selectLoopKey(state);
-  return state.radar.loops.find((loop) => loop.key === key)?.scans ?? NO_SCANS;
+  /** Oldest first, including the frames that have yet to load. */
+  const selectLoopScans = createSelector(
+    [selectStoredScans, selectFrameCount, selectIsArchive],
+    (scans, frameCount, isArchive) => (isArchive ? [...scans] : getLoopScans(scans, frameCount)),
+  );
+
+  /** The frames that can be shown, oldest first. Until one of the loop has loaded, an earlier frame stays. */
+  const selectLoadedScans = createSelector(
+    [selectLoopScans, selectStoredScans, selectFrameStatuses],
+    (loopScans, storedScans, statuses) => {
+      const isLoaded = (scan: Scan) => statuses[scan.dataPath] === 'loaded';
+      return loopScans.some(isLoaded) ? loopScans.filter(isLoaded) : storedScans.filter(isLoaded).slice(-1);
+    },
+  );
+
+  return {
+    selectLoopSelection,
+    selectLoopKey,
+    selectLoopScans,
+    selectLoadedScans,
+    selectNewestScan: (state: RootState): Scan | undefined => selectStoredScans(state).at(-1),
+    selectListing: (state: RootState) => selectListing(state, selectLoopKey(state)),
+    selectPollFailure(state: RootState): ApiFailure | null {
+      const failure = state.radar.pollFailures[paneIndex];
+      return failure?.key === selectLoopKey(state) ? failure : null;
+    },
+  };
 }
 
-export const selectNewestScan = (state: RootState): Scan | undefined => selectStoredScans(state).at(-1);
+/** `selectLeadScan` gives the frame of the first pane, which the other panes follow. */
+function createPaneSelectors(paneIndex: PaneIndex, selectLeadScan?: (state: RootState) => Scan | undefined) {
+  const scanSelectors = createScanSelectors(paneIndex);
+  const { selectLoopScans, selectLoadedScans, selectNewestScan, selectPollFailure } = scanSelectors;
+  const selectProductCode = (state: RootState) => selectPaneChoice(state, paneIndex).productCode;
 
-/** Oldest first, including the frames that have yet to load. */
-export const selectLoopScans = createSelector([selectStoredScans, selectFrameCount], (scans, frameCount) =>
-  getLoopScans(scans, frameCount),
-);
+  const selectDisplayedScan = createSelector(
+    [selectLoadedScans, selectSharedTime, (state: RootState) => selectLeadScan?.(state)],
+    (scans, timeMs, leadScan) => {
+      if (timeMs === null) return scans.at(-1);
+      return leadScan ? findConcurrentScan(scans, leadScan) : findNearestScan(scans, timeMs);
+    },
+  );
+  const selectDescribedScan = (state: RootState) => selectDisplayedScan(state) ?? selectNewestScan(state);
 
-/** The frames that can be shown, oldest first. Until one of the loop has loaded, an earlier frame stays. */
-export const selectLoadedScans = createSelector(
-  [selectLoopScans, selectStoredScans, selectFrameStatuses],
-  (loopScans, storedScans, statuses) => {
-    const isLoaded = (scan: Scan) => statuses[scan.dataPath] === 'loaded';
-    return loopScans.some(isLoaded) ? loopScans.filter(isLoaded) : storedScans.filter(isLoaded).slice(-1);
-  },
-);
+  /** Judged by the newest frame that can be shown, so that the earlier frames of a loop raise no alarm. */
+  function selectIsDataStale(state: RootState): boolean {
+    const scan = selectLoadedScans(state).at(-1);
+    return scan !== undefined && !selectIsArchive(state) && isScanStale(scan, selectNow(state));
+  }
 
-export const selectDisplayedScan = createSelector(
-  [selectLoadedScans, (state: RootState) => state.radar.selectedTimeMs],
-  (scans, timeMs) => (timeMs === null ? scans.at(-1) : findNearestScan(scans, timeMs)),
-);
+  function selectRadarProblem(state: RootState): RadarProblem | null {
+    if (!selectIsConnected(state)) return 'offline';
+    const failure = selectPollFailure(state);
+    if (failure) return selectIsArchive(state) && isRefusalCode(failure.code) ? 'refused' : getRadarProblem(failure);
+    // The outage list can be minutes old, so a current frame overrules it.
+    if (selectSiteOutage(state) && selectIsDataStale(state)) return 'noRecentData';
+    const statuses = selectLoopScans(state).map((scan) => selectFrameStatuses(state)[scan.dataPath]);
+    return statuses.includes('failed') || statuses.includes('retrying') ? 'offline' : null;
+  }
+
+  return {
+    ...scanSelectors,
+    selectProductCode,
+    selectDisplayedScan,
+    selectIsDataStale,
+    selectRadarProblem,
+    /** The tilt that the server matched, or the requested one before it has answered. Null without tilts. */
+    selectTilt: (state: RootState): number | null =>
+      hasTilts(selectProductCode(state))
+        ? (selectDescribedScan(state)?.tilt ?? selectPaneChoice(state, paneIndex).tilt)
+        : null,
+    selectProductLabel: (state: RootState): string =>
+      getProductLabel(selectProductCode(state), selectDescribedScan(state)?.isRawVelocity),
+  };
+}
+
+export type PaneSelectors = ReturnType<typeof createPaneSelectors>;
+
+const FIRST_PANE = createPaneSelectors(0);
+
+export const PANE_SELECTORS: Record<PaneIndex, PaneSelectors> = {
+  0: FIRST_PANE,
+  1: createPaneSelectors(1, FIRST_PANE.selectDisplayedScan),
+  2: createPaneSelectors(2, FIRST_PANE.selectDisplayedScan),
+  3: createPaneSelectors(3, FIRST_PANE.selectDisplayedScan),
+};
+
+export const selectVisiblePanes = (state: RootState): PaneSelectors[] =>
+  selectVisiblePaneIndices(state).map((paneIndex) => PANE_SELECTORS[paneIndex]);
+
+/** The first pane is also the single map. The slider, the header and the overlays follow it. */
+export const {
+  selectProductCode,
+  selectLoopSelection,
+  selectNewestScan,
+  selectLoopScans,
+  selectLoadedScans,
+  selectDisplayedScan,
+  selectIsDataStale,
+  selectTilt,
+  selectProductLabel,
+  selectRadarProblem,
+} = FIRST_PANE;
 
 export const selectIsPastFrame = (state: RootState): boolean =>
   selectDisplayedScan(state) !== selectLoadedScans(state).at(-1);
-
-/** Judged by the newest frame that can be shown, so that the earlier frames of a loop raise no alarm. */
-export function selectIsDataStale(state: RootState): boolean {
-  const scan = selectLoadedScans(state).at(-1);
-  return scan !== undefined && isScanStale(scan, selectNow(state));
-}
-
-const selectDescribedScan = (state: RootState) => selectDisplayedScan(state) ?? selectNewestScan(state);
-
-/** The tilt that the server matched, or the requested one before it has answered. Null without tilts. */
-export const selectTilt = (state: RootState): number | null =>
-  hasTilts(selectProductCode(state))
-    ? (selectDescribedScan(state)?.tilt ?? selectRequestedTilt(state))
-    : null;
-
-export const selectProductLabel = (state: RootState): string =>
-  getProductLabel(selectProductCode(state), selectDescribedScan(state)?.isRawVelocity);
-
-export function selectRadarProblem(state: RootState): RadarProblem | null {
-  const { pollFailure, frameStatuses } = state.radar;
-  if (!selectIsConnected(state)) return 'offline';
-  if (pollFailure?.key === selectLoopKey(state)) return getRadarProblem(pollFailure);
-  // The outage list can be minutes old, so a current frame overrules it.
-  if (selectSiteOutage(state) && selectIsDataStale(state)) return 'noRecentData';
-  const statuses = selectLoopScans(state).map((scan) => frameStatuses[scan.dataPath]);
-  return statuses.includes('failed') || statuses.includes('retrying') ? 'offline' : null;
-}

@@ -6,16 +6,20 @@ import type { ProductCode } from '@/core/radar/products';
 import type { ApiFailure } from '@/services/api/failure';
 import type { Schemas } from '@/services/api/types';
 
+import { setArchiveWindow } from '../archive/slice';
 import { inspectMapCenter, setInspectedPosition } from '../map';
+import type { PaneIndex } from '../panes/slice';
 import { setSite } from '../sites/slice';
 
-const MAX_STORED_LOOP_COUNT = 12;
+const MAX_STORED_LOOP_COUNT = 16;
 const MAX_STORED_SCAN_COUNT = getFrameCap(2);
 
 export type Scan = Schemas['Scan'];
 
 /** `retrying` is loading after a failure. A frame without a status has not been tried yet. */
 export type FrameStatus = 'loaded' | 'failed' | 'retrying';
+
+type PollFailure = (ApiFailure & { key: string }) | null;
 
 interface RadarState {
   productCode: ProductCode;
@@ -24,12 +28,12 @@ interface RadarState {
   tilt: number | null;
   /** Scans, oldest first, for each `LoopSelection`. The most recently updated loop is last. */
   loops: { key: string; scans: Scan[] }[];
-  pollFailure: (ApiFailure & { key: string }) | null;
+  pollFailures: Partial<Record<PaneIndex, PollFailure>>;
   /** Raised to poll at once. */
   retryCount: number;
   /** By `dataPath`. */
   frameStatuses: Partial<Record<string, FrameStatus>>;
-  /** Null follows the newest frame. */
+  /** Null follows the newest frame, or the archive's chosen time. */
   selectedTimeMs: number | null;
   isPlaying: boolean;
   isPanelCollapsed: boolean;
@@ -40,7 +44,7 @@ const initialState: RadarState = {
   previousProductCode: 'VEL',
   tilt: null,
   loops: [],
-  pollFailure: null,
+  pollFailures: {},
   retryCount: 0,
   frameStatuses: {},
   selectedTimeMs: null,
@@ -81,8 +85,8 @@ export const radarSlice = createSlice({
     removeScan(state, { payload: dataPath }: PayloadAction<string>) {
       for (const loop of state.loops) loop.scans = loop.scans.filter((scan) => scan.dataPath !== dataPath);
     },
-    setPollFailure(state, action: PayloadAction<RadarState['pollFailure']>) {
-      state.pollFailure = action.payload;
+    setPollFailure(state, { payload }: PayloadAction<{ paneIndex: PaneIndex; failure: PollFailure }>) {
+      state.pollFailures[payload.paneIndex] = payload.failure;
     },
     setFrameStatus(state, { payload }: PayloadAction<{ dataPath: string; status: FrameStatus }>) {
       state.frameStatuses[payload.dataPath] = payload.status;
@@ -109,6 +113,10 @@ export const radarSlice = createSlice({
     builder
       .addCase(setSite, (state) => {
         state.selectedTimeMs = null;
+      })
+      .addCase(setArchiveWindow, (state) => {
+        state.selectedTimeMs = null;
+        state.isPlaying = false;
       })
       // The Inspector reads one frame, and its panel replaces the pause button.
       .addMatcher(isAnyOf(setInspectedPosition, inspectMapCenter), (state) => {

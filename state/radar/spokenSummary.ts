@@ -1,9 +1,11 @@
 import { describeNearestWarning, describeRadar } from '@/core/radar/spokenSummary';
+import { formatTime } from '@/core/time';
 
 import { selectNearestWarning } from '../alerts/nearest';
 import { selectFeedNotice } from '../alerts/selectors';
+import { selectArchiveWindow } from '../archive/slice';
 import { selectNow } from '../device';
-import { selectUnits } from '../settings';
+import { selectTimeDisplay, selectUnits } from '../settings';
 import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
 import { selectDisplayedScan, selectIsDataStale, selectProductCode } from './selectors';
@@ -25,5 +27,10 @@ function selectWarningSentences(state: RootState): string[] {
   return sentences.length > 0 ? sentences : ['No active warnings.'];
 }
 
-export const selectSpokenSummary = (state: RootState): string =>
-  [selectRadarSentence(state), ...selectWarningSentences(state)].join(' ');
+/** In the archive the warnings are still today's, so the two periods are named. */
+export function selectSpokenSummary(state: RootState): string {
+  const [window, warnings] = [selectArchiveWindow(state), selectWarningSentences(state).join(' ')];
+  if (!window) return `${selectRadarSentence(state)} ${warnings}`;
+  const date = formatTime(window.timeMs, selectTimeDisplay(state), 'full');
+  return `Archive of ${date}. ${selectRadarSentence(state)} Today: ${warnings}`;
+}

@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Feature } from '@/core/billing/entitlement';
-import { isReflectivity } from '@/core/radar/products';
+import { isReflectivity, type ProductCode } from '@/core/radar/products';
 
+import { selectIsArchive } from '../archive/slice';
 import { selectIsUnlocked } from '../entitlement';
+import { selectVisibleProductCodes } from '../panes/slice';
 import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
 import type { ProviderId } from './slice';
@@ -23,11 +25,14 @@ export const selectIsDataSaverOn = (state: RootState): boolean => state.radarOpt
 export const selectMinReflectivityDbz = (state: RootState) => state.radarOptions.minReflectivityDbz;
 export const selectManualMotion = (state: RootState) => state.radarOptions.manualMotion;
 export const selectAppliedMotion = (state: RootState) => state.radarOptions.appliedMotion;
-export const selectIsStormRelative = (state: RootState): boolean => state.radar.productCode === 'SRV';
+export const selectIsStormRelative = (state: RootState): boolean =>
+  selectVisibleProductCodes(state).includes('SRV');
 
-/** The value below which the selected product's gates are hidden, or null. */
-export const selectWeakEchoThreshold = (state: RootState): number | null =>
-  isReflectivity(state.radar.productCode) ? selectMinReflectivityDbz(state) : null;
+/** The value below which the gates of a product are hidden, or null. The default is any product on screen. */
+export function selectWeakEchoThreshold(state: RootState, productCode?: ProductCode): number | null {
+  const productCodes = productCode ? [productCode] : selectVisibleProductCodes(state);
+  return productCodes.some(isReflectivity) ? selectMinReflectivityDbz(state) : null;
+}
 
 /** The chosen provider while the tier grants it. Undefined is the server's default. */
 export function selectPreferredProviderId(state: RootState): ProviderId | undefined {
@@ -36,17 +41,20 @@ export function selectPreferredProviderId(state: RootState): ProviderId | undefi
   return feature && !selectIsUnlocked(state, feature) ? undefined : (providerId ?? undefined);
 }
 
+/** Only live US radar has a choice of providers. */
+export const selectRequestedProviderId = (state: RootState): ProviderId | undefined =>
+  selectSite(state)?.country === 'US' && !selectIsArchive(state) ? selectPreferredProviderId(state) : undefined;
+
 /** Storm-relative velocity without a known motion subtracts a speed of 0. */
-const selectMotionField = (state: RootState, field: 'fromDeg' | 'speedMps') =>
-  selectIsStormRelative(state) ? (selectAppliedMotion(state)?.[field] ?? 0) : undefined;
+const selectMotionField = (state: RootState, productCode: ProductCode, field: 'fromDeg' | 'speedMps') =>
+  productCode === 'SRV' ? (selectAppliedMotion(state)?.[field] ?? 0) : undefined;
 
 export const selectFrameOptions = createSelector(
   [
-    (state: RootState) =>
-      selectSite(state)?.country === 'US' ? selectPreferredProviderId(state) : undefined,
+    selectRequestedProviderId,
     selectIsDataSaverOn,
-    (state: RootState) => selectMotionField(state, 'fromDeg'),
-    (state: RootState) => selectMotionField(state, 'speedMps'),
+    (state: RootState, productCode: ProductCode) => selectMotionField(state, productCode, 'fromDeg'),
+    (state: RootState, productCode: ProductCode) => selectMotionField(state, productCode, 'speedMps'),
   ],
   (provider, isDataSaverOn, motionFromDeg, motionSpeedMps): FrameOptions => ({
     provider,

@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { MotionVector } from '@/core/radar/stormMotion';
 import type { Schemas } from '@/services/api/types';
 
+import { setArchiveWindow } from '../archive/slice';
+
 export type ProviderId = Schemas['Provider']['id'];
 export type MotionSource = 'manual' | 'warning' | 'tracks';
 
@@ -38,6 +40,11 @@ export const radarOptionsSlice = createSlice({
       Object.assign(state, action.payload);
     },
   },
+  // The motion of one period says nothing about another.
+  extraReducers: (builder) =>
+    builder.addCase(setArchiveWindow, (state) => {
+      if (state.appliedMotion?.source !== 'manual') state.appliedMotion = null;
+    }),
 });
 
 export const { updateRadarOptions } = radarOptionsSlice.actions;

@@ -4,6 +4,7 @@ import { isSimilarMotion, toMotionVector } from '@/core/radar/stormMotion';
 import { MINUTE_MS } from '@/core/time';
 
 import { selectWarningMotion } from '../alerts/nearest';
+import { selectArchiveWindow } from '../archive/slice';
 import { selectNow } from '../device';
 import { selectSite } from '../sites/slice';
 import type { AppStore, AppThunk, RootState } from '../store';
@@ -50,6 +51,7 @@ function applyMotion(reported: StormMotion | null, siteId: string | null): AppTh
 const selectMotionInput = (state: RootState) => ({
   reported: selectReportedMotion(state),
   siteId: selectSite(state)?.id ?? null,
+  archiveWindow: selectArchiveWindow(state),
   intervalIndex: Math.floor(selectNow(state) / CONFIRMATION_INTERVAL_MS),
 });
 

@@ -1,14 +1,17 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getCountryName, getRegionName } from '@/core/sites/regionNames';
 import { isTerminalRadar } from '@/core/sites/sites';
 
-import { selectOutages } from './availability';
-import { selectOperatingSites } from './slice';
+import { selectIsArchive } from '../archive/slice';
+import type { RootState } from '../store';
+import { selectOutages, type SiteOutage } from './availability';
+import { type RadarSite, selectDisplayedSites } from './slice';
 
 const OUTAGE_LABELS = { no_recent_data: 'Down', feed_not_licensed: 'Unavailable' };
 
-export const selectPickerItems = createSelector([selectOperatingSites, selectOutages], (sites, outages) =>
+/** Keeps the identity of the result while `sites` and `outages` keep theirs. */
+export const getPickerItems = weakMapMemoize((sites: RadarSite[], outages?: Map<string, SiteOutage>) =>
   sites.map((site) => {
     const reason = outages?.get(site.id)?.reason;
     return {
@@ -20,3 +23,7 @@ export const selectPickerItems = createSelector([selectOperatingSites, selectOut
     };
   }),
 );
+
+/** Today's outages say nothing about the archive's date. */
+export const selectPickerItems = (state: RootState) =>
+  getPickerItems(selectDisplayedSites(state), selectIsArchive(state) ? undefined : selectOutages(state));

@@ -6,6 +6,7 @@ import bundledSites from '@/core/generated/sites.json';
 import { isSiteOperating } from '@/core/sites/sites';
 import type { Schemas } from '@/services/api/types';
 
+import { selectArchiveWindow } from '../archive/slice';
 import { selectNow } from '../device';
 import { selectTier } from '../entitlement';
 import type { RootState } from '../store';
@@ -55,11 +56,20 @@ export const selectSite = createSelector(
   (sites, selectedId): RadarSite | null => sites.find((site) => site.id === selectedId) ?? null,
 );
 
-const selectUtcDate = createSelector(selectNow, (nowMs) => new Date(nowMs).toISOString().slice(0, 10));
+const getUtcDate = (timeMs: number) => new Date(timeMs).toISOString().slice(0, 10);
 
-/** The sites that are in service today, in the regions that the tier grants. Some may be down. */
-export const selectOperatingSites = createSelector(
-  [selectSites, selectUtcDate, (state: RootState) => getRegions(selectTier(state))],
-  (sites, date, regions) =>
-    sites.filter((site) => isSiteOperating(site, date) && regions.includes(site.country)),
+const selectSitesOfDate = createSelector(
+  [selectSites, (_: RootState, date: string) => date, (state: RootState) => getRegions(selectTier(state))],
+  (sites, date, regions) => sites.filter((site) => isSiteOperating(site, date) && regions.includes(site.country)),
 );
+
+/** The sites that are in service on the date of `timeMs`, in the regions that the tier grants. */
+export const selectSitesAt = (state: RootState, timeMs: number): RadarSite[] =>
+  selectSitesOfDate(state, getUtcDate(timeMs));
+
+/** The sites that are in service today. Some may be down. */
+export const selectOperatingSites = (state: RootState): RadarSite[] => selectSitesAt(state, selectNow(state));
+
+/** The sites that the map offers: today's, or those of the archive's date. */
+export const selectDisplayedSites = (state: RootState): RadarSite[] =>
+  selectSitesAt(state, selectArchiveWindow(state)?.timeMs ?? selectNow(state));

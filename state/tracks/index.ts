@@ -1,13 +1,13 @@
-import { SECOND_MS } from '@/core/time';
+import { DAY_MS, SECOND_MS } from '@/core/time';
 
+import { selectIsArchive } from '../archive/slice';
 import { selectIsForeground } from '../device';
 import { selectIsLayerActive } from '../layers';
-import { selectProductCode } from '../radar/selectors';
-import { selectSite } from '../sites/slice';
+import { selectIsStormRelative } from '../radarOptions/selectors';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 import { distanceSlice, selectIsMeasuring } from './distance';
-import { trackEndpoint } from './endpoint';
+import { selectTrackRequest, trackEndpoint, type TrackRequest } from './endpoint';
 import { selectIsHistoryIncomplete, selectTrackResult } from './selectors';
 
 /** Lets a loop that is still filling add its frames to one request. */
@@ -18,23 +18,26 @@ export function createTrackReducers() {
 }
 
 /** The distance tool and storm-relative velocity use the tracks also while the layer is off. */
-function selectPolledSiteId(state: RootState): string | null {
-  const isNeeded =
-    selectIsLayerActive(state, 'tracks') || selectIsMeasuring(state) || selectProductCode(state) === 'SRV';
-  return (isNeeded && selectSite(state)?.id) || null;
+function selectNeededRequest(state: RootState): TrackRequest | null {
+  const isNeeded = selectIsLayerActive(state, 'tracks') || selectIsMeasuring(state) || selectIsStormRelative(state);
+  return isNeeded ? selectTrackRequest(state) : null;
 }
 
-function selectBackfillSiteId(state: RootState): string | null {
+const selectLiveRequest = (state: RootState) => (selectIsArchive(state) ? null : selectNeededRequest(state));
+const selectArchiveRequest = (state: RootState) => (selectIsArchive(state) ? selectNeededRequest(state) : null);
+
+function selectBackfillRequest(state: RootState): TrackRequest | null {
   const isIdle = selectTrackResult(state)?.isSuccess && selectIsForeground(state);
-  return isIdle && selectIsHistoryIncomplete(state) ? selectPolledSiteId(state) : null;
+  return isIdle && selectIsHistoryIncomplete(state) ? selectNeededRequest(state) : null;
 }
 
 export function startTrackEffects(store: AppStore): Unsubscribe {
   return combineSubscriptions(
-    pollQuery(store, trackEndpoint, selectPolledSiteId),
-    watchState(store, selectBackfillSiteId, (siteId) => {
-      if (siteId === null) return;
-      const refetch = trackEndpoint.initiate(siteId, { forceRefetch: true, subscribe: false });
+    pollQuery(store, trackEndpoint, selectLiveRequest),
+    pollQuery(store, trackEndpoint, selectArchiveRequest, DAY_MS),
+    watchState(store, selectBackfillRequest, (request) => {
+      if (request === null) return;
+      const refetch = trackEndpoint.initiate(request, { forceRefetch: true, subscribe: false });
       const timer = setTimeout(() => store.dispatch(refetch), BACKFILL_DELAY_MS);
       return () => clearTimeout(timer);
     }),

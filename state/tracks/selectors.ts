@@ -7,17 +7,16 @@ import { findVolume } from '@/core/tracks/cells';
 import { getMeanMotion, type Motion } from '@/core/tracks/motion';
 
 import { getQueryFailure } from '../api';
-import { selectNow } from '../device';
 import { selectIsLayerActive } from '../layers';
+import { selectMapClock } from '../radar/frameTime';
 import { selectDisplayedScan } from '../radar/selectors';
-import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
-import { selectHistoryStart, type StormCell, trackEndpoint, type TrackHistory } from './endpoint';
+import { selectHistoryStart, selectTrackRequest, type StormCell, trackEndpoint, type TrackHistory } from './endpoint';
 
 const NO_CELLS: StormCell[] = [];
 const HEADING_STEP_DEG = 5;
 
-const selectResultSelector = createSelector(selectSite, (site) => site && trackEndpoint.select(site.id));
+const selectResultSelector = createSelector(selectTrackRequest, (request) => request && trackEndpoint.select(request));
 
 export const selectTrackResult = (state: RootState) => selectResultSelector(state)?.(state);
 export const selectTrackHistory = (state: RootState): TrackHistory | undefined =>
@@ -29,10 +28,10 @@ export function selectIsHistoryIncomplete(state: RootState): boolean {
   return !history || history.hasMore || history.startMs > selectHistoryStart(state);
 }
 
-/** Scan time of the displayed frame, or the current time without one. */
+/** Scan time of the displayed frame, or the map's present without one. */
 export function selectDisplayedTime(state: RootState): number {
   const scan = selectDisplayedScan(state);
-  return scan ? getScanTimeMs(scan) : selectNow(state);
+  return scan ? getScanTimeMs(scan) : selectMapClock(state);
 }
 
 const selectDisplayedVolume = (state: RootState) =>
@@ -55,6 +54,7 @@ export function selectTrackStatus(state: RootState): LayerStatus {
   const validTimeMs = selectDisplayedVolume(state)?.timeMs ?? null;
   const failure = getQueryFailure(selectTrackResult(state)?.error);
   if (failure?.code === 'out_of_coverage') return { kind: 'outOfCoverage', validTimeMs };
+  if (failure?.code === 'beyond_archive_depth') return { kind: 'gap', validTimeMs };
   if (failure) return { kind: failure.kind === 'offline' ? 'offline' : 'error', validTimeMs };
   if (validTimeMs !== null) return { kind: 'ready', validTimeMs };
   return { kind: selectIsHistoryIncomplete(state) ? 'loading' : 'gap', validTimeMs };

@@ -7,7 +7,7 @@ import type { Marker } from '@/core/sites/markers';
 import { getRangeRing, isTerminalRadar } from '@/core/sites/sites';
 import { selectMapStyle } from '@/state/settings';
 import { showSite } from '@/state/sites/showSite';
-import { type RadarSite, selectOperatingSites, selectSite, setSite } from '@/state/sites/slice';
+import { type RadarSite, selectDisplayedSites, selectSite, setSite } from '@/state/sites/slice';
 import { COLORS, type ColorScheme } from '@/theme/tokens';
 
 import { createStrokePaint } from '../map/drawing';
@@ -29,7 +29,7 @@ function createNeighborMarker(site: RadarSite, hasSelection: boolean): Marker {
 }
 
 export const selectSiteMarkers = createSelector(
-  [selectOperatingSites, selectSite],
+  [selectDisplayedSites, selectSite],
   (sites, selected): Marker[] => {
     const neighbors = sites
       .filter((site) => site.id !== selected?.id)
@@ -44,7 +44,7 @@ export const selectSiteMarkers = createSelector(
 export function createSiteMarkerLayer(context: MapLayerContext) {
   const { store } = context;
   return createMarkerLayer(context, selectSiteMarkers, (siteId, { zoom }) => {
-    const site = selectOperatingSites(store.getState()).find(({ id }) => id === siteId);
+    const site = selectDisplayedSites(store.getState()).find(({ id }) => id === siteId);
     void selectionAsync();
     if (site && zoom < MIN_STORM_ZOOM) store.dispatch(showSite(site));
     else store.dispatch(setSite(siteId));

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import { formatAge, formatTime } from '@/core/time';
 import { getPathOrigins } from '@/core/tracks/towns';
-import { selectNow } from '@/state/device';
+import { selectMapClock } from '@/state/radar/frameTime';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay } from '@/state/settings';
 import { chooseTrack, startMeasuring } from '@/state/tracks/distance';
@@ -23,7 +23,7 @@ function CellDetails({ cell }: { cell: StormCell }) {
   const dispatch = useAppDispatch();
   const provider = useAppSelector((state) => selectTrackHistory(state)?.provider);
   const time = formatTime(cell.timeMs, useAppSelector(selectTimeDisplay));
-  const age = useAppSelector((state) => formatAge(cell.timeMs, selectNow(state)));
+  const age = useAppSelector((state) => formatAge(cell.timeMs, selectMapClock(state)));
   const origins = useMemo(() => getPathOrigins(cell), [cell]);
   useMapSelection(cell);
   const measureFromCell = () => {

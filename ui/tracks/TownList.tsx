@@ -5,7 +5,7 @@ import { PATH_HALF_WIDTH_M } from '@/core/tracks/arrival';
 import { describeCountdown } from '@/core/tracks/text';
 import type { PathOrigin, TownArrival } from '@/core/tracks/towns';
 import { formatValueWithUnit, QUANTITIES } from '@/core/units';
-import { selectNow } from '@/state/device';
+import { selectMapClock } from '@/state/radar/frameTime';
 import { useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay, selectUnits } from '@/state/settings';
 
@@ -19,7 +19,7 @@ const PART_NAMES = { center: 'Cell center', mesocyclone: 'Mesocyclone', tvs: 'Vo
 
 function TownRow({ town }: { town: TownArrival }) {
   const distance = formatValueWithUnit(town.distanceM, QUANTITIES.distance[useAppSelector(selectUnits)]);
-  const countdown = useAppSelector((state) => describeCountdown(town.timeMs, selectNow(state)));
+  const countdown = useAppSelector((state) => describeCountdown(town.timeMs, selectMapClock(state)));
   const time = formatTime(town.timeMs, useAppSelector(selectTimeDisplay), 'clock');
   return (
     <ListRow

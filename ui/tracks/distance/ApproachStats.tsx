@@ -5,7 +5,7 @@ import { formatTime } from '@/core/time';
 import { estimateApproach, type MovingStorm } from '@/core/tracks/arrival';
 import { describeApproach, describeCountdown, describeMotion } from '@/core/tracks/text';
 import { formatValue, QUANTITIES } from '@/core/units';
-import { selectNow } from '@/state/device';
+import { selectMapClock } from '@/state/radar/frameTime';
 import { useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay, selectUnits } from '@/state/settings';
 import { SPACING } from '@/theme/tokens';
@@ -17,7 +17,7 @@ export function ApproachStats({ storm, target }: { storm: MovingStorm; target: L
   const units = useAppSelector(selectUnits);
   const display = useAppSelector(selectTimeDisplay);
   const approach = estimateApproach(storm, target);
-  const countdown = useAppSelector((state) => describeCountdown(approach.timeMs, selectNow(state)));
+  const countdown = useAppSelector((state) => describeCountdown(approach.timeMs, selectMapClock(state)));
   const { title, hasTime } = describeApproach(approach, storm.timeMs);
   const stats = [
     { label: title, value: formatTime(approach.timeMs, display, 'clock'), unit: countdown },
