@@ -1,3 +1,4 @@
+import { getBearingDeg, getDistanceM, type LatLon } from '../geo/greatCircle';
 import { getSlantRangeM } from './beam';
 import { type DecodedScan, getCodeValue, getRadialCodes, NO_DATA_CODE, RANGE_FOLDED_CODE } from './scan';
 import { findRadialIndex, getWedges } from './wedges';
@@ -28,4 +29,8 @@ export function createGateSampler(scan: DecodedScan): GateSampler {
     if (code === RANGE_FOLDED_CODE) return { kind: 'rangeFolded' };
     return { kind: 'value', value: getCodeValue(scan, code) };
   };
+}
+
+export function getPolarPosition(site: LatLon, position: LatLon): PolarPosition {
+  return { bearingDeg: getBearingDeg(site, position), groundRangeM: getDistanceM(site, position) };
 }

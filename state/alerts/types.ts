@@ -1,4 +1,5 @@
 import type { Schemas } from '@/services/api/types';
 
-export type Alert = Schemas['Alert'];
+/** `archive` marks an alert of an archive window. With a `textId`, its text has to be requested. */
+export type Alert = Schemas['Alert'] & { archive?: { textId: string | null } };
 export type AlertList = Schemas['AlertList'];

@@ -4,8 +4,10 @@ import type { PushSocket } from '@/services/push';
 import type { Services } from '@/services/types';
 
 import { recordResponse } from '../alerts/healthSlice';
-import { getLoopKey, selectLoopSelection } from '../radar/selectors';
-import type { AppStore } from '../store';
+import { PANE_INDICES } from '../panes/slice';
+import { getLoopKey } from '../radar/loopSelection';
+import { selectLiveSelection } from '../radar/selectors';
+import type { AppStore, RootState } from '../store';
 import { type Unsubscribe, watchState } from '../subscriptions';
 import { clearPushStatus, selectAlertRevision, setPushStatus } from './slice';
 
@@ -13,6 +15,12 @@ import { clearPushStatus, selectAlertRevision, setPushStatus } from './slice';
 const SILENCE_TIMEOUT_MS = 35 * SECOND_MS;
 const MIN_RECONNECT_DELAY_MS = 2 * SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 120 * SECOND_MS;
+
+/** The socket does not carry the data plan's key, so those loops are polled. */
+const selectPushedSelections = (state: RootState) =>
+  PANE_INDICES.flatMap((paneIndex) => selectLiveSelection(state, paneIndex) ?? []).filter(
+    (selection) => selection.provider !== 'dataPlan',
+  );
 
 /** Keeps one WebSocket open until it is stopped. Each new socket has a new tier token. */
 export class PushConnection {
@@ -45,8 +53,8 @@ export class PushConnection {
   }
 
   private startSubscribing(token: string): void {
-    this.stopSubscribing = watchState(this.store, selectLoopSelection, (selection) => {
-      const loops = selection ? { [getLoopKey(selection)]: selection } : {};
+    this.stopSubscribing = watchState(this.store, selectPushedSelections, (selections) => {
+      const loops = Object.fromEntries(selections.map((selection) => [getLoopKey(selection), selection]));
       this.socket?.send({ token, loops });
     });
   }

@@ -5,30 +5,54 @@ import type { Schemas } from '@/services/api/types';
 import type { Services } from '@/services/types';
 
 import { api } from '../api';
+import { readLinkedHeaders } from '../linkedAccounts/tokens';
 import { type FrameOptions, getProviderFeature } from '../radarOptions/selectors';
 import type { Scan } from './slice';
 
-type SiteParams = Pick<FrameOptions, 'provider'> & { site: string };
-type FrameParams = FrameOptions & { site: string; product: ProductCode; time: string };
+const DATA_PLAN_PATH_PREFIX = '/data-plan/';
 
-/** Only a paid provider needs the tier token. */
-export function createRadarRequest(url: string, params: SiteParams): ApiRequest {
-  return { url, params, requiresTier: getProviderFeature(params.provider) !== undefined };
+type SiteParams = Pick<FrameOptions, 'provider'> & { site: string };
+type FrameParams = FrameOptions & { site: string; product: ProductCode; time: string; archive?: true };
+
+async function readProviderHeaders(services: Services, isDataPlan: boolean) {
+  return (isDataPlan && (await readLinkedHeaders(services, 'dataPlan'))) || undefined;
+}
+
+/** A paid provider and the archive need the tier token, and the data plan needs its key. */
+export async function createRadarRequest(
+  services: Services,
+  url: string,
+  params: SiteParams,
+  isArchive = false,
+): Promise<ApiRequest> {
+  const headers = await readProviderHeaders(services, params.provider === 'dataPlan');
+  return { url, params, headers, requiresTier: isArchive || getProviderFeature(params.provider) !== undefined };
 }
 
 export const radarApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    getProviders: build.query<Schemas['Provider'][], void>({ query: () => ({ url: '/providers' }) }),
-    getProducts: build.query<Schemas['Product'][], SiteParams>({
-      query: (params) => createRadarRequest('/products', params),
-    }),
-    getMoments: build.query<Scan[], FrameParams & { tilt: number }>({
-      query: (params) => createRadarRequest('/scan/moments', params),
-    }),
-    getProfile: build.query<Scan[], FrameParams>({
-      query: (params) => createRadarRequest('/scan/profile', params),
-    }),
-  }),
+  endpoints(build) {
+    const buildRadarQuery = <Body, Params extends SiteParams>(
+      url: string,
+      isArchive: (params: Params) => boolean,
+    ) =>
+      build.query<Body, Params>({
+        async queryFn(params, { extra }, _options, sendRequest) {
+          const request = await createRadarRequest(extra as Services, url, params, isArchive(params));
+          const { data, error } = await sendRequest(request);
+          return error ? { error } : { data: data as Body };
+        },
+      });
+    const isArchiveFrame = (params: FrameParams) => params.archive === true;
+    return {
+      getProviders: build.query<Schemas['Provider'][], void>({ query: () => ({ url: '/providers' }) }),
+      getProducts: buildRadarQuery<Schemas['Product'][], SiteParams & { time?: string }>(
+        '/products',
+        (params) => params.time !== undefined,
+      ),
+      getMoments: buildRadarQuery<Scan[], FrameParams & { tilt: number }>('/scan/moments', isArchiveFrame),
+      getProfile: buildRadarQuery<Scan[], FrameParams>('/scan/profile', isArchiveFrame),
+    };
+  },
 });
 
 export async function loadScanData(
@@ -36,6 +60,7 @@ export async function loadScanData(
   scan: Scan,
   signal: AbortSignal,
 ): Promise<DecodedScan> {
-  const bytes = await loadImmutableBytes(services, { url: scan.dataPath, signal }, getScanByteCount(scan));
-  return decodeScan(scan, bytes);
+  const url = scan.dataPath;
+  const headers = await readProviderHeaders(services, url.startsWith(DATA_PLAN_PATH_PREFIX));
+  return decodeScan(scan, await loadImmutableBytes(services, { url, headers, signal }, getScanByteCount(scan)));
 }

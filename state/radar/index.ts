@@ -33,7 +33,7 @@ const selectPrefetchParams = (state: RootState) =>
 /** Frames are Skia images, so `startFrameCache` in ui/ starts their loading. */
 export function startRadarEffects(store: AppStore, services: Services): Unsubscribe {
   return combineSubscriptions(
-    startScanPolling(store, services.api),
+    startScanPolling(store, services),
     startPlayback(store),
     pollQuery(store, radarApi.endpoints.getProducts, selectPrefetchParams, PRODUCT_POLL_INTERVAL_MS),
   );

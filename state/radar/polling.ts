@@ -1,22 +1,19 @@
 import { getFrameCap } from '@/core/billing/entitlement';
 import { getScanTimeMs } from '@/core/radar/loop';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
-import type { ApiClient } from '@/services/api/client';
 import { toApiFailure } from '@/services/api/failure';
+import type { Services } from '@/services/types';
 
 import { selectIsConnected, selectIsForeground } from '../device';
+import { revokeLinkedAccount } from '../linkedAccounts/tokens';
+import { PANE_INDICES, type PaneIndex } from '../panes/slice';
 import { selectPushedScanTime } from '../push/slice';
 import { selectFrameCount } from '../settings';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, type Unsubscribe, watchState } from '../subscriptions';
 import { createRadarRequest } from './api';
-import {
-  getLoopKey,
-  getRadarProblem,
-  type LoopSelection,
-  selectLoopSelection,
-  selectNewestScan,
-} from './selectors';
+import { getLoopKey, type LoopSelection } from './loopSelection';
+import { getRadarProblem, PANE_SELECTORS, selectLiveSelection } from './selectors';
 import { addScans, type Scan, setPollFailure } from './slice';
 
 export const RETRY_INTERVAL_MS = 10 * SECOND_MS;
@@ -24,6 +21,7 @@ const POLL_INTERVAL_MS = MINUTE_MS;
 const BASE_FRAME_COUNT = getFrameCap(0);
 /** Lengthens `Retry-After` with each repeat, so that a stalled server is not asked every second. */
 const FILL_BACKOFF_FACTOR = 1.15;
+const REFUSED_KEY_CODES = ['data_plan_key_invalid', 'data_plan_key_revoked'];
 
 /** Keeps the scan list of one loop current until it is stopped. */
 class LoopPoller {
@@ -36,7 +34,8 @@ class LoopPoller {
 
   constructor(
     private readonly store: AppStore,
-    private readonly api: ApiClient,
+    private readonly services: Services,
+    private readonly paneIndex: PaneIndex,
     private readonly selection: LoopSelection,
     private readonly frameCount: number,
   ) {}
@@ -63,7 +62,8 @@ class LoopPoller {
     this.isPolling = false;
     this.hasFailed = failure !== null;
     if (!this.isConfirmedByPush()) this.timer = setTimeout(() => void this.poll(), delayMs);
-    this.store.dispatch(setPollFailure(failure && { ...failure, key: getLoopKey(this.selection) }));
+    const keyedFailure = failure && { ...failure, key: getLoopKey(this.selection) };
+    this.store.dispatch(setPollFailure({ paneIndex: this.paneIndex, failure: keyedFailure }));
   }
 
   /** Polls at once when a scan is announced or push fails. Otherwise push replaces the timer. */
@@ -82,18 +82,22 @@ class LoopPoller {
     clearTimeout(this.timer);
   }
 
+  private getNewestScan(): Scan | undefined {
+    return PANE_SELECTORS[this.paneIndex].selectNewestScan(this.store.getState());
+  }
+
   private isConfirmedByPush(): boolean {
     return this.isListCurrent && !this.hasFailed && this.getPushedScanTime() !== null && !this.isBehindPush();
   }
 
   private isBehindPush(): boolean {
     const pushedTime = this.getPushedScanTime();
-    const newestScan = selectNewestScan(this.store.getState());
+    const newestScan = this.getNewestScan();
     return pushedTime !== null && (!newestScan || getScanTimeMs(newestScan) < Date.parse(pushedTime));
   }
 
   private async updateNewestScan(): Promise<void> {
-    const since = selectNewestScan(this.store.getState())?.scanTime;
+    const since = this.getNewestScan()?.scanTime;
     const response = await this.sendRequest<Scan>('/scan', { since });
     if (response.status === 204) return;
     this.storeScans([response.data], false);
@@ -125,20 +129,24 @@ class LoopPoller {
     }
   }
 
-  /** A paid provider needs a token. When that request fails, the default provider keeps the loop current. */
+  /** When a request with a tier token or a data plan key fails, the default provider keeps the loop current. */
   private async sendRequest<Body>(url: string, params: object, isPaidCount = false) {
     const { signal } = this.controller;
-    const request = createRadarRequest(url, { ...this.selection, ...params });
+    const request = await createRadarRequest(this.services, url, { ...this.selection, ...params });
     try {
-      return await this.api.send<Body>({
+      return await this.services.api.send<Body>({
         ...request,
         requiresTier: request.requiresTier || isPaidCount,
         signal,
       });
     } catch (error) {
-      if (!request.requiresTier || signal.aborted) throw error;
+      const hasCredentials = request.requiresTier || this.selection.provider === 'dataPlan';
+      if (!hasCredentials || signal.aborted) throw error;
+      if (REFUSED_KEY_CODES.includes(toApiFailure(error).code ?? '')) {
+        void this.store.dispatch(revokeLinkedAccount('dataPlan'));
+      }
       const defaultParams = { ...request.params, provider: undefined };
-      return this.api.send<Body>({ url, params: defaultParams, requiresTier: isPaidCount, signal });
+      return this.services.api.send<Body>({ url, params: defaultParams, requiresTier: isPaidCount, signal });
     }
   }
 
@@ -147,19 +155,18 @@ class LoopPoller {
   }
 }
 
-/** A change of any field starts a new poll at once. */
-const selectPollInput = (state: RootState) => ({
-  selection: selectLoopSelection(state),
-  frameCount: selectFrameCount(state),
-  isForeground: selectIsForeground(state),
-  isConnected: selectIsConnected(state),
-  retryCount: state.radar.retryCount,
-});
-
-export function startScanPolling(store: AppStore, api: ApiClient): Unsubscribe {
+function startPanePolling(store: AppStore, services: Services, paneIndex: PaneIndex): Unsubscribe {
+  // A change of any field starts a new poll at once.
+  const selectPollInput = (state: RootState) => ({
+    selection: selectLiveSelection(state, paneIndex),
+    frameCount: selectFrameCount(state),
+    isForeground: selectIsForeground(state),
+    isConnected: selectIsConnected(state),
+    retryCount: state.radar.retryCount,
+  });
   return watchState(store, selectPollInput, ({ selection, frameCount, isForeground }) => {
     if (!selection || !isForeground) return;
-    const poller = new LoopPoller(store, api, selection, frameCount);
+    const poller = new LoopPoller(store, services, paneIndex, selection, frameCount);
     void poller.poll();
     const stopWatchingPush = watchState(
       store,
@@ -168,4 +175,8 @@ export function startScanPolling(store: AppStore, api: ApiClient): Unsubscribe {
     );
     return combineSubscriptions(stopWatchingPush, () => poller.stop());
   });
+}
+
+export function startScanPolling(store: AppStore, services: Services): Unsubscribe {
+  return combineSubscriptions(...PANE_INDICES.map((paneIndex) => startPanePolling(store, services, paneIndex)));
 }

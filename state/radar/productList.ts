@@ -2,11 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { ProductCode } from '@/core/radar/products';
 
-import { selectArchiveWindow } from '../archive/slice';
-import { selectRequestedProviderId } from '../radarOptions/selectors';
+import { selectArchiveWindow, selectIsArchive } from '../archive/slice';
+import { selectFrameOptions, selectRequestedProviderId } from '../radarOptions/selectors';
 import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
 import { radarApi } from './api';
+import type { Scan } from './slice';
 
 export const selectProductListParams = createSelector(
   [(state: RootState) => selectSite(state)?.id, selectRequestedProviderId, selectArchiveWindow],
@@ -22,4 +23,11 @@ const selectResultSelector = createSelector(
 /** False until the site's product list has loaded. */
 export function selectIsProductMissing(state: RootState, productCode: ProductCode): boolean {
   return selectResultSelector(state)?.(state).data?.every(({ code }) => code !== productCode) ?? false;
+}
+
+/** The parameters that name `scan` in a request for its other products or tilts. */
+export function selectFrameParams(state: RootState, scan: Scan) {
+  const archive = selectIsArchive(state) || undefined;
+  const options = selectFrameOptions(state, scan.productCode);
+  return { site: scan.siteId, product: scan.productCode, time: scan.scanTime, archive, ...options };
 }

@@ -11,7 +11,7 @@ import { type PaneIndex, selectPaneChoice, selectVisiblePaneIndices } from '../p
 import { selectFrameCount } from '../settings';
 import { selectSiteOutage } from '../sites/availability';
 import type { RootState } from '../store';
-import { createLoopSelectionSelector, getLoopKey } from './loopSelection';
+import { createLoopSelectionSelector, getLoopKey, type LoopSelection } from './loopSelection';
 import type { Scan } from './slice';
 
 /** `refused` is an archive request that the server has declined. Its code says why. */
@@ -138,6 +138,10 @@ export const PANE_SELECTORS: Record<PaneIndex, PaneSelectors> = {
 
 export const selectVisiblePanes = (state: RootState): PaneSelectors[] =>
   selectVisiblePaneIndices(state).map((paneIndex) => PANE_SELECTORS[paneIndex]);
+
+/** Null for a pane that is not on screen, and in the archive. */
+export const selectLiveSelection = (state: RootState, paneIndex: PaneIndex): LoopSelection | null =>
+  selectIsArchive(state) ? null : PANE_SELECTORS[paneIndex].selectLoopSelection(state);
 
 /** The first pane is also the single map. The slider, the header and the overlays follow it. */
 export const {

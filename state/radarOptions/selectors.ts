@@ -5,6 +5,7 @@ import { isReflectivity, type ProductCode } from '@/core/radar/products';
 
 import { selectIsArchive } from '../archive/slice';
 import { selectIsUnlocked } from '../entitlement';
+import { selectIsDataPlanLinked, selectLinkedAccount } from '../linkedAccounts/slice';
 import { selectVisibleProductCodes } from '../panes/slice';
 import { selectSite } from '../sites/slice';
 import type { RootState } from '../store';
@@ -34,12 +35,16 @@ export function selectWeakEchoThreshold(state: RootState, productCode?: ProductC
   return productCodes.some(isReflectivity) ? selectMinReflectivityDbz(state) : null;
 }
 
-/** The chosen provider while the tier grants it. Undefined is the server's default. */
+/** The chosen provider while the tier or the linked account grants it. Undefined is the server's default. */
 export function selectPreferredProviderId(state: RootState): ProviderId | undefined {
   const { providerId } = state.radarOptions;
+  if (providerId === 'dataPlan' && !selectIsDataPlanLinked(state)) return undefined;
   const feature = getProviderFeature(providerId);
   return feature && !selectIsUnlocked(state, feature) ? undefined : (providerId ?? undefined);
 }
+
+export const selectIsChosenKeyRevoked = (state: RootState): boolean =>
+  state.radarOptions.providerId === 'dataPlan' && selectLinkedAccount(state, 'dataPlan')?.status === 'revoked';
 
 /** Only live US radar has a choice of providers. */
 export const selectRequestedProviderId = (state: RootState): ProviderId | undefined =>

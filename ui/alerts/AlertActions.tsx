@@ -16,9 +16,10 @@ import { Banner } from '../primitives/Banner';
 import { Button } from '../primitives/Button';
 import { IconButton } from '../primitives/IconButton';
 import { returnToMap } from '../primitives/Sheet';
+import { useAlertText } from './useAlertText';
 
 function createShareMessage(alert: Alert, display: TimeDisplay, credit = ''): string {
-  const heading = `${alert.title} until ${formatTime(alert.expires, display, 'dateTime')}`;
+  const heading = `${alert.title} until ${formatTime(alert.expires, display, alert.archive ? 'full' : 'dateTime')}`;
   const paragraphs = reflowText(alert.text).map(({ label, body }) => (label ? `${label}: ${body}` : body));
   return [[heading, alert.areaNames, alert.office].join('\n'), ...paragraphs, credit].join('\n\n').trim();
 }
@@ -27,6 +28,7 @@ export function AlertActions({ alert }: { alert: Alert }) {
   const dispatch = useAppDispatch();
   const display = useAppSelector(selectTimeDisplay);
   const credit = useAppSelector((state) => selectAlertCredit(state, alert));
+  const { text } = useAlertText(alert);
   const [hasShareFailed, setHasShareFailed] = useState(false);
 
   function zoomToOutline() {
@@ -36,7 +38,7 @@ export function AlertActions({ alert }: { alert: Alert }) {
 
   function shareAlert() {
     setHasShareFailed(false);
-    Share.share({ message: createShareMessage(alert, display, credit) }).catch(() => setHasShareFailed(true));
+    Share.share({ message: createShareMessage({ ...alert, text }, display, credit) }).catch(() => setHasShareFailed(true));
   }
 
   return (

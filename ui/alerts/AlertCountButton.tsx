@@ -6,10 +6,11 @@ import { MISSING_VALUE } from '@/core/units';
 import {
   countNearbyAlerts,
   isWarning,
-  selectFeedNotice,
+  selectDisplayedNotice,
   selectOutageText,
   selectUnlocatedAlerts,
 } from '@/state/alerts/selectors';
+import { selectIsArchive } from '@/state/archive/slice';
 import { useAppSelector } from '@/state/hooks';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -22,8 +23,8 @@ import { openAlertList } from './navigation';
 function useAppearance() {
   const count = useAppSelector((state) => countNearbyAlerts(state, 'warning'));
   const hasUnlocatedWarning = useAppSelector((state) => selectUnlocatedAlerts(state).some(isWarning));
-  const notice = useAppSelector(selectFeedNotice);
-  const outageText = useAppSelector(selectOutageText);
+  const notice = useAppSelector(selectDisplayedNotice);
+  const outageText = useAppSelector((state) => (selectIsArchive(state) ? null : selectOutageText(state)));
   if (outageText) {
     return { icon: WarningIcon, color: 'caution', text: `${count || ''}?`, label: outageText } as const;
   }
@@ -42,10 +43,11 @@ function useAppearance() {
 /** Counts the warnings in the radar's range. It never shows zero unless the feed has confirmed it. */
 export function AlertCountButton() {
   const { icon, color, text, label } = useAppearance();
+  const isArchive = useAppSelector(selectIsArchive);
   return (
     <Touchable
       testID="alert-count"
-      aria-label={label}
+      aria-label={isArchive ? `Archive: ${label}` : label}
       accessibilityHint="Opens the list"
       onPress={openAlertList}
     >

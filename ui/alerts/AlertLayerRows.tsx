@@ -6,11 +6,13 @@ import {
   countNearbyAlerts,
   isWarning,
   selectConfirmedTime,
+  selectDisplayedNotice,
   selectFeedState,
   selectOutageText,
   selectUnlocatedAlerts,
 } from '@/state/alerts/selectors';
 import { selectStatementResult } from '@/state/alerts/statements';
+import { selectIsArchive } from '@/state/archive/slice';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import type { RootState } from '@/state/store';
@@ -26,7 +28,13 @@ const PENDING_SUMMARIES = {
   unsupported: 'Not available in this country',
 };
 
+function selectArchiveSummary(state: RootState, kind: 'warning' | 'watch'): string {
+  const count = countNearbyAlerts(state, kind);
+  return selectDisplayedNotice(state) ?? `${count || 'None'} on record at this frame’s time`;
+}
+
 function selectWarningSummary(state: RootState): string {
+  if (selectIsArchive(state)) return selectArchiveSummary(state, 'warning');
   const feedState = selectFeedState(state);
   if (feedState !== 'current') return selectOutageText(state) ?? PENDING_SUMMARIES[feedState];
   const count = countNearbyAlerts(state, 'warning');
@@ -36,6 +44,7 @@ function selectWarningSummary(state: RootState): string {
 }
 
 function selectWatchSummary(state: RootState): string {
+  if (selectIsArchive(state)) return selectArchiveSummary(state, 'watch');
   const feedState = selectFeedState(state);
   if (feedState !== 'current') return PENDING_SUMMARIES[feedState];
   const count = countNearbyAlerts(state, 'watch');
@@ -50,7 +59,8 @@ function StatementRow() {
   const hasFailed = result !== undefined && (result.error !== undefined || feedState === 'unavailable');
   const countText = count > 0 ? `${count} active` : 'No statements';
   const loadedText = feedState === 'unsupported' ? PENDING_SUMMARIES.unsupported : countText;
-  const statusText = result?.data ? loadedText : PENDING_SUMMARIES.checking;
+  const liveText = result?.data ? loadedText : PENDING_SUMMARIES.checking;
+  const statusText = useAppSelector(selectIsArchive) ? 'Not in the archive' : liveText;
   return (
     <GatedRow
       feature="statement"

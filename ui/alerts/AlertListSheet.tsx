@@ -18,11 +18,13 @@ import {
   selectNearbyAlerts,
   selectUnlocatedAlerts,
 } from '@/state/alerts/selectors';
+import { selectIsArchive } from '@/state/archive/slice';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import { selectSite } from '@/state/sites/slice';
 import type { RootState } from '@/state/store';
 
+import { ArchivedAlertSheet } from '../archive/ArchivedAlertSheet';
 import { Banner } from '../primitives/Banner';
 import { Glyph } from '../primitives/Glyph';
 import { ListRow } from '../primitives/ListRow';
@@ -129,11 +131,15 @@ function EmptyList() {
   );
 }
 
-export function AlertListSheet() {
+function CurrentAlertSheet() {
   const alerts = useAppSelector(selectActiveAlerts);
   return (
     <Sheet title="Warnings and watches" subtitle={useAppSelector(selectSubtitle)}>
       {alerts.length > 0 ? <AlertSections alerts={alerts} /> : <EmptyList />}
     </Sheet>
   );
+}
+
+export function AlertListSheet() {
+  return useAppSelector(selectIsArchive) ? <ArchivedAlertSheet /> : <CurrentAlertSheet />;
 }

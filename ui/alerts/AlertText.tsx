@@ -4,10 +4,13 @@ import { reflowText } from '@/core/alerts/text';
 import type { Alert } from '@/state/alerts/types';
 
 import { Card } from '../primitives/Card';
+import { Chip } from '../primitives/Chip';
 import { Text } from '../primitives/Text';
+import { useAlertText } from './useAlertText';
 
 export const AlertText = memo(function AlertText({ alert }: { alert: Alert }) {
-  const paragraphs = reflowText(alert.text);
+  const { text, emptyMessage, retry } = useAlertText(alert);
+  const paragraphs = reflowText(text);
   return (
     <>
       <Card>
@@ -15,7 +18,7 @@ export const AlertText = memo(function AlertText({ alert }: { alert: Alert }) {
           Full text
         </Text>
         <Text selectable testID="alert-text">
-          {paragraphs.length === 0 && 'This message came without text.'}
+          {paragraphs.length === 0 && emptyMessage}
           {paragraphs.map(({ label, body }, index) => (
             <Fragment key={index}>
               {index > 0 && '\n\n'}
@@ -24,6 +27,7 @@ export const AlertText = memo(function AlertText({ alert }: { alert: Alert }) {
             </Fragment>
           ))}
         </Text>
+        {retry && <Chip label="Retry" onPress={retry} />}
       </Card>
       {alert.areaNames !== '' && (
         <Card>

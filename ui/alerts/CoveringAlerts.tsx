@@ -1,13 +1,15 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { containsPosition } from '@/core/alerts/geometry';
 import type { Alert } from '@/state/alerts/types';
 import type { LatLon } from '@/core/geo/greatCircle';
-import { selectActiveAlerts } from '@/state/alerts/selectors';
+import { selectDisplayedAlerts } from '@/state/alerts/selectors';
 import { useAppSelector } from '@/state/hooks';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
+import { Chip } from '../primitives/Chip';
 import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -32,21 +34,36 @@ function CoveringAlertRow({ alert }: { alert: Alert }) {
   );
 }
 
-/** The Inspector's list of the alerts that cover `position`, whichever layers are on. */
+/** The alerts that cover `position`, whichever layers are on. Only the most severe shows until asked. */
 export function CoveringAlerts({ position }: { position: LatLon }) {
-  const alerts = useAppSelector(selectActiveAlerts).filter((alert) => containsPosition(alert, position));
-  if (alerts.length === 0) return null;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [first, ...others] = useAppSelector(selectDisplayedAlerts).filter((alert) =>
+    containsPosition(alert, position),
+  );
+  if (!first) return null;
   return (
     <View testID="covering-alerts" style={styles.list}>
-      {alerts.map((alert) => (
-        <CoveringAlertRow key={alert.id} alert={alert} />
-      ))}
+      <View style={styles.firstLine}>
+        <View style={styles.firstRow}>
+          <CoveringAlertRow alert={first} />
+        </View>
+        {others.length > 0 && !isExpanded && (
+          <Chip
+            label={`+${others.length}`}
+            aria-label={`Also show ${others.map((alert) => alert.title).join(', ')}`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </View>
+      {isExpanded && others.map((alert) => <CoveringAlertRow key={alert.id} alert={alert} />)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.xs },
+  firstLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  firstRow: { flex: 1 },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -1,3 +1,11 @@
+import { router } from 'expo-router';
+
+import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
+import { GatedRow } from '../store/GatedRow';
+
 export function ArchiveToolRow() {
-  return null;
+  const { summary, icon } = FEATURE_DESCRIPTIONS.archive;
+  return (
+    <GatedRow feature="archive" title="Archive" subtitle={summary} icon={icon} onPress={() => router.replace('/archive')} />
+  );
 }

@@ -9,20 +9,17 @@ import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
 
 import { AlertBanners } from '../alerts/AlertBanners';
 import { AlertCountButton } from '../alerts/AlertCountButton';
-import { FeatureStatusChips } from '../features/FeatureStatusChips';
-import { GridStatusChips } from '../grids/GridStatusChips';
+import { ArchiveBar } from '../archive/ArchiveBar';
 import { InspectorPanel } from '../inspector/InspectorPanel';
 import { LocateButton } from '../location/LocateButton';
 import { LocationBanners } from '../location/LocationBanners';
 import { RadarBanner } from '../radar/RadarBanner';
-import { RadarOptionChips } from '../radarOptions/RadarOptionChips';
-import { ReportStatusChips } from '../reports/ReportStatusChips';
+import { RevokedKeyBanner } from '../radarOptions/RevokedKeyBanner';
 import { PickRadarHint } from '../sites/PickRadarHint';
-import { TextStatusChips } from '../text/TextStatusChips';
 import { DistancePanel } from '../tracks/distance/DistancePanel';
-import { TrackStatusChip } from '../tracks/TrackStatus';
 import { ControlPanel } from './ControlPanel';
 import { SiteHeader } from './SiteHeader';
+import { StatusChips } from './StatusChips';
 
 interface MapOverlaysProps {
   isInspecting: boolean;
@@ -37,21 +34,16 @@ function MapOverlays({ isInspecting, onBannerHeightChange }: MapOverlaysProps) {
         style={styles.banners}
         onLayout={({ nativeEvent }) => onBannerHeightChange(nativeEvent.layout.height)}
       >
+        <ArchiveBar />
         <AlertBanners />
         <RadarBanner />
+        <RevokedKeyBanner />
         <LocationBanners />
         <PickRadarHint />
       </View>
       {!isInspecting && (
         <View style={styles.footer}>
-          <View style={styles.chips}>
-            <ReportStatusChips />
-            <RadarOptionChips />
-            <GridStatusChips />
-            <FeatureStatusChips />
-            <TextStatusChips />
-            <TrackStatusChip />
-          </View>
+          <StatusChips />
           <LocateButton />
         </View>
       )}
@@ -93,14 +85,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
-  chips: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    gap: SPACING.xs + 2,
     pointerEvents: 'box-none',
   },
 });

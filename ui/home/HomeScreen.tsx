@@ -2,30 +2,41 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '@/state/hooks';
+import { selectPaneCount } from '@/state/panes/slice';
 import { selectMapStyle } from '@/state/settings';
-import { ColorSchemeContext } from '@/theme/ThemeContext';
+import { ColorSchemeContext, useColors } from '@/theme/ThemeContext';
 import { COLORS, SPACING } from '@/theme/tokens';
 
 import { HomeMap } from '../map/HomeMap';
+import { MultiPane } from '../panes/MultiPane';
 import { HomeControls } from './HomeControls';
 import { MapSummary } from './MapSummary';
 import { useHomeLayout } from './useHomeLayout';
 
+function SingleMap() {
+  const { isWide, margins, mapInsets } = useHomeLayout();
+  const { background } = useColors();
+  return (
+    <>
+      <HomeMap insets={mapInsets} />
+      <MapSummary />
+      {/* Keeps the status bar legible over bright echoes. */}
+      <LinearGradient
+        colors={[`${background}D9`, `${background}00`]}
+        style={[styles.scrim, { height: margins.top + SPACING.xl }]}
+      />
+      <HomeControls isWide={isWide} margins={margins} />
+    </>
+  );
+}
+
 export function HomeScreen() {
   const mapStyle = useAppSelector(selectMapStyle);
-  const { isWide, margins, mapInsets } = useHomeLayout();
-  const { background } = COLORS[mapStyle];
+  const hasPanes = useAppSelector((state) => selectPaneCount(state) > 1);
   return (
     <ColorSchemeContext value={mapStyle}>
-      <View style={[styles.screen, { backgroundColor: background }]}>
-        <HomeMap insets={mapInsets} />
-        <MapSummary />
-        {/* Keeps the status bar legible over bright echoes. */}
-        <LinearGradient
-          colors={[`${background}D9`, `${background}00`]}
-          style={[styles.scrim, { height: margins.top + SPACING.xl }]}
-        />
-        <HomeControls isWide={isWide} margins={margins} />
+      <View style={[styles.screen, { backgroundColor: COLORS[mapStyle].background }]}>
+        {hasPanes ? <MultiPane /> : <SingleMap />}
       </View>
     </ColorSchemeContext>
   );

@@ -4,6 +4,7 @@ import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { formatSiteId } from '@/core/sites/sites';
+import { selectIsLoadCancelled } from '@/state/archive/selectors';
 import { useAppSelector } from '@/state/hooks';
 import { selectDisplayedScan, selectRadarProblem } from '@/state/radar/selectors';
 import { selectSite } from '@/state/sites/slice';
@@ -27,7 +28,8 @@ export function SiteHeader() {
   const { width, fontScale } = useWindowDimensions();
   const site = useAppSelector(selectSite);
   const scan = useAppSelector(selectDisplayedScan);
-  const isLoading = useAppSelector(selectRadarProblem) === null && site !== null && !scan;
+  const isCancelled = useAppSelector(selectIsLoadCancelled);
+  const isLoading = useAppSelector(selectRadarProblem) === null && site !== null && !scan && !isCancelled;
   const emptyText = site ? 'No radar data' : 'No radar selected';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
   return (

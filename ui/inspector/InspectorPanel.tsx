@@ -42,10 +42,11 @@ export function InspectorPanel({ bannerHeight }: { bannerHeight: number }) {
       }
     >
       <View style={styles.content}>
-        <RadarReadouts position={position} />
-        <CoveringAlerts position={position} />
-        <GridReadouts position={position} />
-        <FeatureReadouts position={position} />
+        <RadarReadouts position={position}>
+          <CoveringAlerts position={position} />
+          <GridReadouts position={position} />
+          <FeatureReadouts position={position} />
+        </RadarReadouts>
       </View>
     </MapPanel>
   );

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { getProductLabel, PRODUCT_CODES } from '@/core/radar/products';
 import { formatReading } from '@/core/radar/readout';
@@ -7,8 +8,8 @@ import type { PolarPosition } from '@/core/radar/sampling';
 import { MISSING_VALUE, type UnitSystem } from '@/core/units';
 import { useAppSelector } from '@/state/hooks';
 import { radarApi } from '@/state/radar/api';
+import { selectFrameParams } from '@/state/radar/productList';
 import type { Scan } from '@/state/radar/slice';
-import { selectFrameOptions } from '@/state/radarOptions/selectors';
 import { selectUnits } from '@/state/settings';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
@@ -32,14 +33,8 @@ function getMomentStat(scan: Scan, samplers: GateSamplers, position: PolarPositi
 export function MomentStats({ scan, position }: { scan: Scan; position: PolarPosition }) {
   const styles = useStyles();
   const units = useAppSelector(selectUnits);
-  const options = useAppSelector(selectFrameOptions);
-  const { currentData: moments, isError } = radarApi.useGetMomentsQuery({
-    site: scan.siteId,
-    product: scan.productCode,
-    time: scan.scanTime,
-    tilt: scan.tilt,
-    ...options,
-  });
+  const params = useAppSelector((state) => selectFrameParams(state, scan), shallowEqual);
+  const { currentData: moments, isError } = radarApi.useGetMomentsQuery({ ...params, tilt: scan.tilt });
   const otherScans = useMemo(
     () =>
       PRODUCT_CODES.filter((code) => code !== scan.productCode).flatMap(

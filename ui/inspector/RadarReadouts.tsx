@@ -1,11 +1,12 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getBearingDeg, getDistanceM, type LatLon } from '@/core/geo/greatCircle';
+import type { LatLon } from '@/core/geo/greatCircle';
 import { hasTilts } from '@/core/radar/products';
+import { getPolarPosition } from '@/core/radar/sampling';
 import { useAppSelector } from '@/state/hooks';
 import { selectDisplayedScan } from '@/state/radar/selectors';
 import { selectIsDataSaverOn, selectIsStormRelative } from '@/state/radarOptions/selectors';
@@ -36,14 +37,12 @@ function OptionNotes() {
   );
 }
 
-export function RadarReadouts({ position }: { position: LatLon }) {
+/** `children` go above the profile's button, which is needed less often. An open profile goes above them. */
+export function RadarReadouts({ position, children }: { position: LatLon; children: ReactNode }) {
   const site = useAppSelector(selectSite);
   const scan = useAppSelector(selectDisplayedScan);
   const [isProfileOpen, setIsProfileOpen] = useState(false);
-  const polar = site && {
-    bearingDeg: getBearingDeg(site, position),
-    groundRangeM: getDistanceM(site, position),
-  };
+  const polar = site && getPolarPosition(site, position);
   const sweep = scan && hasTilts(scan.productCode) ? scan : undefined;
   const isProfileShown = sweep && isProfileOpen;
   return (
@@ -56,6 +55,7 @@ export function RadarReadouts({ position }: { position: LatLon }) {
       {site && polar && !isProfileShown && <BeamStats site={site} position={polar} />}
       {sweep && polar && !isProfileShown && <MomentStats scan={sweep} position={polar} />}
       {site && polar && isProfileShown && <VerticalProfile site={site} scan={sweep} position={polar} />}
+      {!isProfileShown && children}
       {sweep && (
         <Chip
           icon={ChartLineIcon}
@@ -65,6 +65,7 @@ export function RadarReadouts({ position }: { position: LatLon }) {
           onPress={() => setIsProfileOpen(!isProfileOpen)}
         />
       )}
+      {isProfileShown && children}
     </>
   );
 }

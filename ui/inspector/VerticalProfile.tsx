@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { getProfileLevels } from '@/core/radar/profile';
 import type { PolarPosition } from '@/core/radar/sampling';
 import { useAppSelector } from '@/state/hooks';
 import { radarApi } from '@/state/radar/api';
+import { selectFrameParams } from '@/state/radar/productList';
 import type { Scan } from '@/state/radar/slice';
-import { selectFrameOptions } from '@/state/radarOptions/selectors';
 import type { RadarSite } from '@/state/sites/slice';
 import { useColors } from '@/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
@@ -72,15 +73,9 @@ function ProfileLevels(props: VerticalProfileProps & { sweeps: Scan[]; onRetry: 
 
 /** The displayed product at every tilt above `position`. Whole sweeps are downloaded, so no position is sent. */
 export function VerticalProfile(props: VerticalProfileProps) {
-  const { siteId, productCode, scanTime } = props.scan;
   const [attemptCount, setAttemptCount] = useState(0);
-  const options = useAppSelector(selectFrameOptions);
-  const query = radarApi.useGetProfileQuery({
-    site: siteId,
-    product: productCode,
-    time: scanTime,
-    ...options,
-  });
+  const params = useAppSelector((state) => selectFrameParams(state, props.scan), shallowEqual);
+  const query = radarApi.useGetProfileQuery(params);
   if (query.currentData) {
     const retryLoading = () => setAttemptCount(attemptCount + 1);
     return <ProfileLevels key={attemptCount} {...props} sweeps={query.currentData} onRetry={retryLoading} />;

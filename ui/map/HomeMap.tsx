@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Insets } from '@/core/geo/camera';
@@ -14,34 +14,54 @@ import {
   setViewport,
   UNITED_STATES_CAMERA,
 } from '@/state/map';
+import type { PaneIndex } from '@/state/panes/slice';
 import { watchState } from '@/state/subscriptions';
 import { placeDistancePoint, selectDistancePoints } from '@/state/tracks/distance';
 
+import { createRadarLayer } from '../radar/radarLayer';
 import { HOME_LAYERS } from './homeLayers';
+import type { MapLayerFactory } from './mapLayer';
 import { type MapHandle, MapView } from './MapView';
+import type { SharedCamera } from './useCamera';
 
-/** The full-screen map. It reads the store outside React; `insets` are the areas that controls cover. */
-export const HomeMap = memo(function HomeMap({ insets }: { insets: Insets }) {
+interface HomeMapProps {
+  /** The areas that controls cover. */
+  insets: Insets;
+  paneIndex?: PaneIndex;
+  sharedCamera?: SharedCamera;
+}
+
+function getPaneLayers(paneIndex: PaneIndex): MapLayerFactory[] {
+  const createPaneRadarLayer: MapLayerFactory = (context) => createRadarLayer(context, paneIndex);
+  return HOME_LAYERS.map((createLayer) => (createLayer === createRadarLayer ? createPaneRadarLayer : createLayer));
+}
+
+/** The map of the home screen or of one pane. It reads the store outside React. */
+export const HomeMap = memo(function HomeMap({ insets, paneIndex = 0, sharedCamera }: HomeMapProps) {
   const store = useAppStore();
   const [map, setMap] = useState<MapHandle | null>(null);
+  const layers = useMemo(() => getPaneLayers(paneIndex), [paneIndex]);
+  // The panes have one camera and one size, so the first one reports and moves for all.
+  const isFirstPane = paneIndex === 0;
 
   useEffect(() => {
-    if (!map) return;
+    if (!map || !isFirstPane) return;
     return watchState(store, selectCameraTarget, (target) => {
       if (!target) return;
       map.moveTo(target, insets);
       store.dispatch(setCameraTarget(null));
     });
-  }, [store, map, insets]);
+  }, [store, map, insets, isFirstPane]);
 
   return (
     <MapView
       ref={setMap}
-      label="Radar map"
-      layers={HOME_LAYERS}
+      label={sharedCamera ? `Radar map, pane ${paneIndex + 1}` : 'Radar map'}
+      layers={layers}
+      sharedCamera={sharedCamera}
       initialCamera={selectCamera(store.getState()) ?? UNITED_STATES_CAMERA}
       style={StyleSheet.absoluteFill}
-      onSettle={(viewport) => store.dispatch(setViewport(viewport))}
+      onSettle={(viewport) => isFirstPane && store.dispatch(setViewport(viewport))}
       interceptTap={(position) => {
         const isInspecting = selectInspectedPosition(store.getState()) !== null;
         if (isInspecting) store.dispatch(setInspectedPosition(position));

@@ -11,7 +11,7 @@ import { createMapGesture, type LongPressPhase } from './createMapGesture';
 import { useDragHandles } from './dragHandles';
 import type { MapLayerFactory } from './mapLayer';
 import { SceneCanvas } from './SceneCanvas';
-import { MOVE_DURATION_MS, moveCamera, readCamera, useCamera } from './useCamera';
+import { MOVE_DURATION_MS, moveCamera, readCamera, type SharedCamera, useCamera } from './useCamera';
 import { useMapScene } from './useMapScene';
 
 const DEFAULT_INSETS: Insets = { top: 24, right: 24, bottom: 24, left: 24 };
@@ -25,6 +25,8 @@ interface MapViewProps {
   /** From bottom to top. The array must keep its identity between renders. */
   layers: readonly MapLayerFactory[];
   initialCamera: Camera;
+  /** Replaces the view's own camera, so that several views move as one. */
+  sharedCamera?: SharedCamera;
   label: string;
   /** Set once the view has a size. */
   ref?: Ref<MapHandle | null>;
@@ -41,6 +43,7 @@ interface MapViewProps {
 export function MapView({
   layers,
   initialCamera,
+  sharedCamera,
   label,
   ref,
   style,
@@ -50,7 +53,8 @@ export function MapView({
   selectDragHandles,
   onDrag,
 }: MapViewProps) {
-  const camera = useCamera(initialCamera);
+  const ownCamera = useCamera(initialCamera);
+  const camera = sharedCamera ?? ownCamera;
   const [size, setSize] = useState<Size | null>(null);
   const { frame, tapScene } = useMapScene(layers, camera, size, onSettle);
   const dragHandles = useDragHandles(selectDragHandles);

@@ -1,3 +1,25 @@
+import { useAppDispatch } from '@/state/hooks';
+import { openPanes } from '@/state/panes/actions';
+
+import { returnToMap } from '../primitives/Sheet';
+import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
+import { GatedRow } from '../store/GatedRow';
+import { usePaneLayout } from './usePaneLayout';
+
 export function PaneToolRow() {
-  return null;
+  const dispatch = useAppDispatch();
+  const { paneCount } = usePaneLayout();
+  const { title, icon } = FEATURE_DESCRIPTIONS.multiPane;
+  return (
+    <GatedRow
+      feature="multiPane"
+      title={title}
+      subtitle={`${paneCount} products side by side`}
+      icon={icon}
+      onPress={() => {
+        dispatch(openPanes(paneCount));
+        returnToMap();
+      }}
+    />
+  );
 }

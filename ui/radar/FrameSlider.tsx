@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { findNearestScan, getScanTimeMs } from '@/core/radar/loop';
 import { findNearestSegment, getTimelineSegments } from '@/core/radar/timeline';
 import { formatTime } from '@/core/time';
+import { selectArchiveSpan } from '@/state/archive/selectors';
 import { useAppSelector, useAppStore } from '@/state/hooks';
 import { selectFrameTimes } from '@/state/radar/frameTime';
 import { seekToScan } from '@/state/radar/playback';
@@ -28,7 +29,7 @@ export function FrameSlider() {
   const styles = useStyles();
   const store = useAppStore();
   const [width, setWidth] = useState(1);
-  const segments = getTimelineSegments(useAppSelector(selectFrameTimes), useAppSelector(selectFrameCount));
+  const segments = getTimelineSegments(useAppSelector(selectFrameTimes), useAppSelector(selectFrameCount), useAppSelector(selectArchiveSpan));
   const loadedScans = useAppSelector(selectLoadedScans);
   const displayedScan = useAppSelector(selectDisplayedScan);
   const timeDisplay = useAppSelector(selectTimeDisplay);

@@ -1,8 +1,11 @@
+import { ArrowLineRightIcon } from 'phosphor-react-native/src/icons/ArrowLineRight';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { closeArchive } from '@/state/archive/actions';
+import { selectIsArchive } from '@/state/archive/slice';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { seekToScan, togglePlayback } from '@/state/radar/playback';
 import {
@@ -16,6 +19,7 @@ import type { RootState } from '@/state/store';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
+import { Glyph } from '../primitives/Glyph';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -53,10 +57,26 @@ function LiveButton() {
   );
 }
 
+function LeaveArchiveButton() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  return (
+    <Touchable hasHaptic aria-label="Return to live" onPress={() => dispatch(closeArchive())} style={styles.liveTarget}>
+      <View style={[styles.pill, styles.leavePill]}>
+        <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.4}>
+          Live
+        </Text>
+        <Glyph icon={ArrowLineRightIcon} size={13} color="accent" weight="bold" />
+      </View>
+    </Touchable>
+  );
+}
+
 export function PlaybackControls({ trailing }: { trailing?: ReactNode }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isPlaying = useAppSelector(selectIsPlaying);
+  const isArchive = useAppSelector(selectIsArchive);
   const hasLoop = useAppSelector(selectHasLoop);
   return (
     <View style={styles.row}>
@@ -70,7 +90,7 @@ export function PlaybackControls({ trailing }: { trailing?: ReactNode }) {
         onPress={() => dispatch(togglePlayback())}
       />
       <FrameSlider />
-      <LiveButton />
+      {isArchive ? <LeaveArchiveButton /> : <LiveButton />}
       {trailing}
     </View>
   );
@@ -86,5 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
   },
   livePill: { backgroundColor: colors.successMuted, borderColor: colors.successMuted },
+  leavePill: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, borderColor: colors.accent },
   idlePill: { borderColor: colors.track },
 }));

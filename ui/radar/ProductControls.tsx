@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { AngleIcon } from 'phosphor-react-native/src/icons/Angle';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState } from 'react';
@@ -18,6 +17,7 @@ import { setProduct } from '@/state/radar/slice';
 import { SPACING } from '@/theme/tokens';
 
 import { Chip } from '../primitives/Chip';
+import { openProductPicker } from './navigation';
 import { ProductLegend } from './ProductLegend';
 
 /** The padding, icons and spacing of the three chips. */
@@ -25,8 +25,6 @@ const CHIP_CHROME_WIDTH = 144;
 const MEAN_CHARACTER_WIDTH = 6.9;
 /** In a narrower panel, a longer label needs the room of the icons. */
 const NARROW_PANEL = { width: 300, maxLabelLength: 12 };
-
-const openProductPicker = () => router.push('/products');
 
 /** The product, the last-used product and the tilt, above the legend. */
 export function ProductControls() {
@@ -50,7 +48,7 @@ export function ProductControls() {
           label={label}
           aria-label={`Product: ${label}`}
           trailingIcon={hasIcons ? CaretDownIcon : undefined}
-          onPress={openProductPicker}
+          onPress={() => openProductPicker(0)}
           style={[styles.product, fontScale <= 1.3 && styles.unwrapped]}
         />
         {!isPreviousMissing && (
@@ -65,7 +63,7 @@ export function ProductControls() {
             icon={hasIcons ? AngleIcon : undefined}
             label={tiltLabel}
             aria-label={`Tilt: ${tiltLabel}`}
-            onPress={openProductPicker}
+            onPress={() => openProductPicker(0)}
           />
         )}
       </View>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { type ProductCode, PRODUCTS } from '@/core/radar/products';
 import { useAppSelector } from '@/state/hooks';
+import { selectRadarPalette } from '@/state/palettes/selectors';
 import { selectUnits } from '@/state/settings';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
@@ -12,7 +13,8 @@ import { Text } from '../primitives/Text';
 export function ProductLegend({ productCode }: { productCode: ProductCode }) {
   const styles = useStyles();
   const units = useAppSelector(selectUnits);
-  const { palette, quantity } = PRODUCTS[productCode];
+  const palette = useAppSelector((state) => selectRadarPalette(state, productCode));
+  const { quantity } = PRODUCTS[productCode];
   const { categories } = palette;
   if (!categories)
     return <ColorLegend stops={palette.stops} range={palette.legendRange} unit={quantity[units]} />;

@@ -2,15 +2,17 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { Fragment } from 'react';
 
+import { isRefusalCode } from '@/core/archive/refusals';
 import { getProductGroups, hasTilts, type ProductCode } from '@/core/radar/products';
 import { formatSiteId } from '@/core/sites/sites';
 import type { ApiFailure } from '@/services/api/failure';
 import { getQueryFailure } from '@/state/api';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { setPaneProduct, setPaneTilt } from '@/state/panes/actions';
+import { type PaneIndex, selectPaneCount } from '@/state/panes/slice';
 import { radarApi } from '@/state/radar/api';
 import { selectProductListParams } from '@/state/radar/productList';
-import { getRadarProblem, selectProductCode, selectTilt } from '@/state/radar/selectors';
-import { setProduct, setTilt } from '@/state/radar/slice';
+import { getRadarProblem, PANE_SELECTORS } from '@/state/radar/selectors';
 import { selectSite } from '@/state/sites/slice';
 
 import { Banner } from '../primitives/Banner';
@@ -25,16 +27,22 @@ const MAX_PRODUCT_LIST_AGE_S = 60;
 const RANGE_FOLDING_NOTE = 'Dark purple marks range-folded gates, where the radar can’t measure.';
 
 function getFailureMessage(failure: ApiFailure): string {
+  if (isRefusalCode(failure.code)) return 'The archive has no scans for this time.';
   const problem = getRadarProblem(failure);
   if (problem === 'feedOff') return 'This service doesn’t carry this radar’s feed.';
   return problem === 'noRecentData' ? 'This radar has no recent data.' : 'Can’t reach the radar service.';
 }
 
-function ProductSections({ availableCodes }: { availableCodes: ProductCode[] | undefined }) {
+interface ProductSectionsProps {
+  paneIndex: PaneIndex;
+  availableCodes: ProductCode[] | undefined;
+}
+
+function ProductSections({ paneIndex, availableCodes }: ProductSectionsProps) {
   const dispatch = useAppDispatch();
-  const selectedCode = useAppSelector(selectProductCode);
+  const selectedCode = useAppSelector(PANE_SELECTORS[paneIndex].selectProductCode);
   const chooseProduct = (code: ProductCode) => {
-    dispatch(setProduct(code));
+    dispatch(setPaneProduct(paneIndex, code));
     returnToMap();
   };
   return getProductGroups(availableCodes).map(({ title, codes }) => (
@@ -49,7 +57,9 @@ function ProductSections({ availableCodes }: { availableCodes: ProductCode[] | u
   ));
 }
 
-export function ProductPicker() {
+export function ProductPicker({ paneIndex = 0 }: { paneIndex?: PaneIndex }) {
+  const { selectProductCode, selectTilt } = PANE_SELECTORS[paneIndex];
+  const title = useAppSelector(selectPaneCount) > 1 ? `Pane ${paneIndex + 1}` : 'Products';
   const dispatch = useAppDispatch();
   const site = useAppSelector(selectSite);
   const productCode = useAppSelector(selectProductCode);
@@ -62,7 +72,7 @@ export function ProductPicker() {
   const tilts = products?.find((product) => product.code === productCode)?.tilts;
   const hasTiltSelector = site && !failure && hasTilts(productCode) && (!products || tilts);
   return (
-    <Sheet isPartial title="Products" subtitle={site ? `${formatSiteId(site.id)} ${site.name}` : undefined}>
+    <Sheet isPartial title={title} subtitle={site ? `${formatSiteId(site.id)} ${site.name}` : undefined}>
       {failure && (
         <Banner
           icon={CloudSlashIcon}
@@ -75,11 +85,11 @@ export function ProductPicker() {
         <TiltSelector
           tilts={tilts}
           tilt={tilt}
-          onChange={(selectedTilt) => dispatch(setTilt(selectedTilt))}
+          onChange={(selectedTilt) => dispatch(setPaneTilt(paneIndex, selectedTilt))}
         />
       )}
       {/* Without the site's list, every product stays selectable, because its frames may be cached. */}
-      <ProductSections availableCodes={products?.map((product) => product.code)} />
+      <ProductSections paneIndex={paneIndex} availableCodes={products?.map((product) => product.code)} />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { formatColor, getScaleColor } from '@/core/palettes/colorScale';
 import type { RadarPalette } from '@/core/radar/palettes';
 import { type ProductCode, PRODUCTS } from '@/core/radar/products';
 import { useAppSelector } from '@/state/hooks';
+import { selectRadarPalette } from '@/state/palettes/selectors';
 import { selectUnits } from '@/state/settings';
 import { COLORS } from '@/theme/tokens';
 
@@ -49,7 +50,8 @@ interface ProductRowProps {
 
 export function ProductRow({ code, isSelected, onPress }: ProductRowProps) {
   const units = useAppSelector(selectUnits);
-  const { name, explanation, palette, quantity } = PRODUCTS[code];
+  const palette = useAppSelector((state) => selectRadarPalette(state, code));
+  const { name, explanation, quantity } = PRODUCTS[code];
   return (
     <ListRow
       title={name}

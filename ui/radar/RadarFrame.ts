@@ -18,7 +18,7 @@ export class RadarFrame {
   readonly codeImage: SkImage;
   readonly rowLookupImage: SkImage;
   private readonly valueTable: Float32Array;
-  private readonly paletteImages = new Map<RadarPalette, SkImage>();
+  private paletteEntry: { palette: RadarPalette; image: SkImage } | null = null;
 
   constructor(scan: DecodedScan) {
     const { codes, azimuthsDeg, valueTable, ...geometry } = scan;
@@ -35,13 +35,13 @@ export class RadarFrame {
 
   /** Each sweep has its own value table, and so its own colour for each code. */
   getPaletteImage(palette: RadarPalette): SkImage {
-    const image =
-      this.paletteImages.get(palette) ??
-      createLookupImage(
-        createColorLookup(palette.stops, this.valueTable, [NO_DATA_COLOR, palette.rangeFoldedColor]),
-      );
-    this.paletteImages.set(palette, image);
-    return image;
+    if (this.paletteEntry?.palette !== palette) {
+      const reservedColors = [NO_DATA_COLOR, palette.rangeFoldedColor];
+      const image = createLookupImage(createColorLookup(palette.stops, this.valueTable, reservedColors));
+      this.paletteEntry?.image.dispose();
+      this.paletteEntry = { palette, image };
+    }
+    return this.paletteEntry.image;
   }
 
   /** The first code whose value is at least `minValue`; one past the last code when there is none. */
@@ -51,7 +51,7 @@ export class RadarFrame {
   }
 
   dispose(): void {
-    for (const image of [this.codeImage, this.rowLookupImage, ...this.paletteImages.values()])
-      image.dispose();
+    for (const image of [this.codeImage, this.rowLookupImage, this.paletteEntry?.image])
+      image?.dispose();
   }
 }

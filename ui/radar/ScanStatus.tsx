@@ -3,6 +3,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { View } from 'react-native';
 
 import { formatAge, formatTime } from '@/core/time';
+import { selectIsArchive } from '@/state/archive/slice';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import { selectIsDataStale, selectIsPastFrame } from '@/state/radar/selectors';
@@ -17,13 +18,16 @@ import { Text } from '../primitives/Text';
 export const HEADER_MAX_FONT_SCALE = 1.5;
 const MARKER_SIZE = 13;
 
-/** The time and age of the displayed frame. Stale data is red and has a warning sign. */
+/** The time and age of the displayed frame, or in the archive its date. Stale data is red and has a warning sign. */
 export function ScanStatus({ scan }: { scan: Scan }) {
   const styles = useStyles();
   const timeDisplay = useAppSelector(selectTimeDisplay);
-  const age = useAppSelector((state) => formatAge(scan.scanTime, selectNow(state)));
+  const isArchive = useAppSelector(selectIsArchive);
+  const age = useAppSelector((state) =>
+    isArchive ? formatTime(scan.scanTime, timeDisplay, 'date') : formatAge(scan.scanTime, selectNow(state)),
+  );
   const isStale = useAppSelector(selectIsDataStale);
-  const isPast = useAppSelector(selectIsPastFrame);
+  const isPast = useAppSelector(selectIsPastFrame) || isArchive;
   const ageColor = isStale ? 'danger' : 'textSecondary';
   return (
     <View style={styles.row}>

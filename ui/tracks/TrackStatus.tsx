@@ -2,9 +2,11 @@ import { PathIcon } from 'phosphor-react-native/src/icons/Path';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { selectIsArchive } from '@/state/archive/slice';
 import { useAppSelector } from '@/state/hooks';
 import { selectIsLayerActive } from '@/state/layers';
 import { selectSite } from '@/state/sites/slice';
+import type { RootState } from '@/state/store';
 import { selectDisplayedCells, selectTrackStatus } from '@/state/tracks/selectors';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -43,18 +45,23 @@ export function TrackLayerRow() {
   );
 }
 
+function selectTrackNotice(state: RootState): string | null {
+  const { kind } = selectTrackStatus(state);
+  if (!selectIsLayerActive(state, 'tracks')) return null;
+  if (kind === 'gap' && selectIsArchive(state)) return 'No tracks on record';
+  if (kind !== 'error') return null;
+  return selectDisplayedCells(state).length > 0 ? 'Tracks not updating' : 'Tracks unavailable';
+}
+
 /** Keeps a failed feed from looking like a map without storms. The radar's banner covers being offline. */
 export function TrackStatusChip() {
-  const hasFailed = useAppSelector(
-    (state) => selectIsLayerActive(state, 'tracks') && selectTrackStatus(state).kind === 'error',
-  );
-  const hasCells = useAppSelector((state) => hasFailed && selectDisplayedCells(state).length > 0);
-  if (!hasFailed) return null;
+  const notice = useAppSelector(selectTrackNotice);
+  if (!notice) return null;
   return (
     <FloatingSurface testID="layer-status-tracks" style={styles.chip}>
       <Glyph icon={PathIcon} size={18} color="caution" />
       <Text variant="captionStrong" color="caution" maxFontSizeMultiplier={1.3}>
-        {hasCells ? 'Tracks not updating' : 'Tracks unavailable'}
+        {notice}
       </Text>
     </FloatingSurface>
   );

@@ -1,0 +1,90 @@
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '@/state/hooks';
+import { getLayerFeature, type LayerId, selectIsLayerActive } from '@/state/layers';
+import { selectPaneCount } from '@/state/panes/slice';
+import type { RootState } from '@/state/store';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
+
+import { FeatureStatusChips } from '../features/FeatureStatusChips';
+import { GridStatusChips } from '../grids/GridStatusChips';
+import { FloatingSurface } from '../primitives/FloatingSurface';
+import { Glyph } from '../primitives/Glyph';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { RadarOptionChips } from '../radarOptions/RadarOptionChips';
+import { ReportStatusChips } from '../reports/ReportStatusChips';
+import { TextStatusChips } from '../text/TextStatusChips';
+import { TrackStatusChip } from '../tracks/TrackStatus';
+import { ChipsCollapsedContext } from './ChipsCollapsedContext';
+
+/** More chips than this would cover much of a phone's map. */
+const MAX_EXPANDED_CHIP_COUNT = 3;
+
+/** Statements are drawn and counted with the warnings, and have no chip. */
+const selectChipCount = (state: RootState) =>
+  (Object.keys(state.layers.enabled) as LayerId[]).filter(
+    (id) => id !== 'statement' && getLayerFeature(id) && selectIsLayerActive(state, id),
+  ).length;
+
+/** The chips of the active layers and options. While they are collapsed, a layer with a problem keeps its chip. */
+export function StatusChips() {
+  const chipCount = useAppSelector(selectChipCount);
+  const hasPanes = useAppSelector((state) => selectPaneCount(state) > 1);
+  const [isCollapsedByUser, setIsCollapsedByUser] = useState<boolean | null>(null);
+  const isCollapsible = chipCount > (hasPanes ? 0 : 1);
+  const isCollapsed = isCollapsible && (isCollapsedByUser ?? (hasPanes || chipCount > MAX_EXPANDED_CHIP_COUNT));
+  const countText = chipCount === 1 ? '1 layer' : `${chipCount} layers`;
+  return (
+    <View style={styles.chips}>
+      <ReportStatusChips />
+      <RadarOptionChips />
+      <ChipsCollapsedContext value={isCollapsed}>
+        <GridStatusChips />
+        <FeatureStatusChips />
+        <TextStatusChips />
+      </ChipsCollapsedContext>
+      <TrackStatusChip />
+      {isCollapsible && (
+        <Touchable
+          aria-label={`${isCollapsed ? 'Show' : 'Hide'} the legends of ${countText}`}
+          aria-expanded={!isCollapsed}
+          onPress={() => setIsCollapsedByUser(!isCollapsed)}
+        >
+          <FloatingSurface style={styles.toggle}>
+            {isCollapsed && <Glyph icon={StackIcon} size={18} color="accent" />}
+            {isCollapsed && (
+              <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+                {countText}
+              </Text>
+            )}
+            <Glyph icon={isCollapsed ? CaretUpIcon : CaretDownIcon} size={18} />
+          </FloatingSurface>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACING.xs + 2,
+    pointerEvents: 'box-none',
+  },
+  toggle: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+});
