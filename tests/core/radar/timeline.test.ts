@@ -24,3 +24,8 @@ test('a loop that is still filling grows from the end of the slider', () => {
 test('a point in a gap selects the nearer frame', () => {
   expect(findNearestSegment(getTimelineSegments([0, 10, 30, 40], 4), 0.55)?.timeMs).toBe(30);
 });
+
+test('the ends of an archive window that have no scans are gaps', () => {
+  const segments = getTimelineSegments([40, 50], 10, { startMs: 0, endMs: 100 });
+  expect([segments[0]?.start, segments[1]?.end]).toEqual([0.4, 0.6]);
+});
