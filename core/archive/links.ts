@@ -19,7 +19,11 @@ const PRODUCT_MESSAGE = 'The link names a product that Couplet doesn’t have.';
 
 const PARAMETER_SCHEMA = z.object({
   site: z.string(SITE_MESSAGE).min(1, SITE_MESSAGE),
-  product: z.string(PRODUCT_MESSAGE).toUpperCase().pipe(z.enum(PRODUCT_CODES, PRODUCT_MESSAGE)).default('REF'),
+  product: z
+    .string(PRODUCT_MESSAGE)
+    .toUpperCase()
+    .pipe(z.enum(PRODUCT_CODES, PRODUCT_MESSAGE))
+    .default('REF'),
   tilt: z.coerce.number(TILT_MESSAGE).min(-1, TILT_MESSAGE).max(MAX_TILT_DEG, TILT_MESSAGE).optional(),
   time: z
     .union(

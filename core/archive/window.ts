@@ -23,4 +23,5 @@ export const getDurationMs = ({ startMs, endMs }: TimeSpan): number => endMs - s
 export const getAdjacentTimeMs = (span: TimeSpan, direction: -1 | 1): number =>
   (span.startMs + span.endMs) / 2 + direction * getDurationMs(span);
 
-export const hasLaterWindow = (span: TimeSpan, nowMs: number): boolean => nowMs - span.endMs >= MIN_ADVANCE_MS;
+export const hasLaterWindow = (span: TimeSpan, nowMs: number): boolean =>
+  nowMs - span.endMs >= MIN_ADVANCE_MS;

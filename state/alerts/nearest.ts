@@ -27,7 +27,8 @@ export const selectNearestWarning = createSelector(
 export const selectWarningMotion = createSelector(
   [
     // A motion that changed from frame to frame would request a new loop at every step.
-    (state: RootState) => (selectIsArchive(state) ? selectAlertsAtChosenTime(state) : selectNearbyAlerts(state)),
+    (state: RootState) =>
+      selectIsArchive(state) ? selectAlertsAtChosenTime(state) : selectNearbyAlerts(state),
     (state: RootState) => selectSite(state),
   ],
   (alerts, site) => {

@@ -25,7 +25,11 @@ function switchSite(site: RadarSite): AppThunk {
   };
 }
 
-export function openArchive(site: RadarSite, timeMs: number, durationMs = DEFAULT_WINDOW_DURATION_MS): AppThunk {
+export function openArchive(
+  site: RadarSite,
+  timeMs: number,
+  durationMs = DEFAULT_WINDOW_DURATION_MS,
+): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     if (!state.archive.window) dispatch(setLiveSite(selectSite(state)?.id ?? null));

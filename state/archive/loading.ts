@@ -29,7 +29,12 @@ function readListingHeaders({ headers }: AxiosResponse) {
 }
 
 /** Requests a window's scans until the list is complete. The server stops its work when the requests stop. */
-function loadWindow(store: AppStore, api: ApiClient, paneIndex: PaneIndex, params: LoopSelection): Unsubscribe {
+function loadWindow(
+  store: AppStore,
+  api: ApiClient,
+  paneIndex: PaneIndex,
+  params: LoopSelection,
+): Unsubscribe {
   const controller = new AbortController();
   const { signal } = controller;
   const key = getLoopKey(params);
@@ -65,7 +70,8 @@ export function startWindowLoading(store: AppStore, api: ApiClient, paneIndex: P
   // A change of any field requests the list again.
   const selectInput = (state: RootState) => {
     const { status, isCancelled } = selectListing(state);
-    const isNeeded = selectIsArchive(state) && selectIsForeground(state) && status === 'loading' && !isCancelled;
+    const isNeeded =
+      selectIsArchive(state) && selectIsForeground(state) && status === 'loading' && !isCancelled;
     return {
       selection: isNeeded ? selectLoopSelection(state) : null,
       isConnected: selectIsConnected(state),

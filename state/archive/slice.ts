@@ -47,7 +47,10 @@ export const archiveSlice = createSlice({
       state.window = action.payload;
       state.listings = {};
     },
-    updateListing(state, { payload: { key, ...changes } }: PayloadAction<Partial<Listing> & { key: string }>) {
+    updateListing(
+      state,
+      { payload: { key, ...changes } }: PayloadAction<Partial<Listing> & { key: string }>,
+    ) {
       state.listings[key] = { ...INITIAL_LISTING, ...state.listings[key], ...changes };
     },
     setLiveSite(state, action: PayloadAction<string | null>) {

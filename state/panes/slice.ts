@@ -39,7 +39,10 @@ export const panesSlice = createSlice({
     setPaneCount(state, action: PayloadAction<PaneCount>) {
       state.count = action.payload;
     },
-    updateExtraPane(state, { payload }: PayloadAction<{ index: ExtraPaneIndex; choice: Partial<PaneChoice> }>) {
+    updateExtraPane(
+      state,
+      { payload }: PayloadAction<{ index: ExtraPaneIndex; choice: Partial<PaneChoice> }>,
+    ) {
       Object.assign(state.extraPanes[payload.index], payload.choice);
     },
   },

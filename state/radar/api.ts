@@ -26,7 +26,12 @@ export async function createRadarRequest(
   isArchive = false,
 ): Promise<ApiRequest> {
   const headers = await readProviderHeaders(services, params.provider === 'dataPlan');
-  return { url, params, headers, requiresTier: isArchive || getProviderFeature(params.provider) !== undefined };
+  return {
+    url,
+    params,
+    headers,
+    requiresTier: isArchive || getProviderFeature(params.provider) !== undefined,
+  };
 }
 
 export const radarApi = api.injectEndpoints({
@@ -62,5 +67,8 @@ export async function loadScanData(
 ): Promise<DecodedScan> {
   const url = scan.dataPath;
   const headers = await readProviderHeaders(services, url.startsWith(DATA_PLAN_PATH_PREFIX));
-  return decodeScan(scan, await loadImmutableBytes(services, { url, headers, signal }, getScanByteCount(scan)));
+  return decodeScan(
+    scan,
+    await loadImmutableBytes(services, { url, headers, signal }, getScanByteCount(scan)),
+  );
 }

@@ -22,7 +22,9 @@ export interface FrameSink {
 }
 
 const selectLoopPaths = (state: RootState) =>
-  new Set(selectVisiblePanes(state).flatMap((pane) => pane.selectLoopScans(state).map((scan) => scan.dataPath)));
+  new Set(
+    selectVisiblePanes(state).flatMap((pane) => pane.selectLoopScans(state).map((scan) => scan.dataPath)),
+  );
 
 /** The scans of each pane in loading order: newest first, or in the archive nearest to the chosen time. */
 function selectLoadQueues(state: RootState): Scan[][] {

@@ -30,7 +30,8 @@ export function createLoopSelectionSelector(paneIndex: PaneIndex) {
     [
       (state: RootState) => (paneIndex < selectPaneCount(state) ? selectSite(state)?.id : undefined),
       selectProductCode,
-      (state: RootState) => (hasTilts(selectProductCode(state)) ? selectPaneChoice(state, paneIndex).tilt : null),
+      (state: RootState) =>
+        hasTilts(selectProductCode(state)) ? selectPaneChoice(state, paneIndex).tilt : null,
       (state: RootState) => selectFrameOptions(state, selectProductCode(state)),
       selectArchiveWindow,
     ],

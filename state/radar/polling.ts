@@ -178,5 +178,7 @@ function startPanePolling(store: AppStore, services: Services, paneIndex: PaneIn
 }
 
 export function startScanPolling(store: AppStore, services: Services): Unsubscribe {
-  return combineSubscriptions(...PANE_INDICES.map((paneIndex) => startPanePolling(store, services, paneIndex)));
+  return combineSubscriptions(
+    ...PANE_INDICES.map((paneIndex) => startPanePolling(store, services, paneIndex)),
+  );
 }

@@ -15,7 +15,8 @@ import { createLoopSelectionSelector, getLoopKey, type LoopSelection } from './l
 import type { Scan } from './slice';
 
 /** `refused` is an archive request that the server has declined. Its code says why. */
-export type RadarProblem = 'offline' | 'unavailable' | 'noRecentData' | 'feedOff' | 'missingProduct' | 'refused';
+export type RadarProblem =
+  'offline' | 'unavailable' | 'noRecentData' | 'feedOff' | 'missingProduct' | 'refused';
 
 const PROBLEMS: Record<FailureKind, RadarProblem> = {
   offline: 'offline',
@@ -42,7 +43,10 @@ const selectSharedTime = (state: RootState): number | null =>
 
 function createScanSelectors(paneIndex: PaneIndex) {
   const selectLoopSelection = createLoopSelectionSelector(paneIndex);
-  const selectLoopKey = createSelector(selectLoopSelection, (selection) => selection && getLoopKey(selection));
+  const selectLoopKey = createSelector(
+    selectLoopSelection,
+    (selection) => selection && getLoopKey(selection),
+  );
 
   function selectStoredScans(state: RootState): readonly Scan[] {
     const key = selectLoopKey(state);
@@ -102,7 +106,8 @@ function createPaneSelectors(paneIndex: PaneIndex, selectLeadScan?: (state: Root
   function selectRadarProblem(state: RootState): RadarProblem | null {
     if (!selectIsConnected(state)) return 'offline';
     const failure = selectPollFailure(state);
-    if (failure) return selectIsArchive(state) && isRefusalCode(failure.code) ? 'refused' : getRadarProblem(failure);
+    if (failure)
+      return selectIsArchive(state) && isRefusalCode(failure.code) ? 'refused' : getRadarProblem(failure);
     // The outage list can be minutes old, so a current frame overrules it.
     if (selectSiteOutage(state) && selectIsDataStale(state)) return 'noRecentData';
     const statuses = selectLoopScans(state).map((scan) => selectFrameStatuses(state)[scan.dataPath]);

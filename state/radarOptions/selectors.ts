@@ -44,11 +44,14 @@ export function selectPreferredProviderId(state: RootState): ProviderId | undefi
 }
 
 export const selectIsChosenKeyRevoked = (state: RootState): boolean =>
-  state.radarOptions.providerId === 'dataPlan' && selectLinkedAccount(state, 'dataPlan')?.status === 'revoked';
+  state.radarOptions.providerId === 'dataPlan' &&
+  selectLinkedAccount(state, 'dataPlan')?.status === 'revoked';
 
 /** Only live US radar has a choice of providers. */
 export const selectRequestedProviderId = (state: RootState): ProviderId | undefined =>
-  selectSite(state)?.country === 'US' && !selectIsArchive(state) ? selectPreferredProviderId(state) : undefined;
+  selectSite(state)?.country === 'US' && !selectIsArchive(state)
+    ? selectPreferredProviderId(state)
+    : undefined;
 
 /** Storm-relative velocity without a known motion subtracts a speed of 0. */
 const selectMotionField = (state: RootState, productCode: ProductCode, field: 'fromDeg' | 'speedMps') =>

@@ -60,7 +60,8 @@ const getUtcDate = (timeMs: number) => new Date(timeMs).toISOString().slice(0, 1
 
 const selectSitesOfDate = createSelector(
   [selectSites, (_: RootState, date: string) => date, (state: RootState) => getRegions(selectTier(state))],
-  (sites, date, regions) => sites.filter((site) => isSiteOperating(site, date) && regions.includes(site.country)),
+  (sites, date, regions) =>
+    sites.filter((site) => isSiteOperating(site, date) && regions.includes(site.country)),
 );
 
 /** The sites that are in service on the date of `timeMs`, in the regions that the tier grants. */

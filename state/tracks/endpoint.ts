@@ -47,10 +47,19 @@ export const selectTrackRequest = createSelector(
 export const selectHistoryStart = (state: RootState): number =>
   (selectArchiveWindow(state)?.startMs ?? selectFrameTimes(state)[0] ?? selectNow(state)) - MAX_TRACK_AGE_MS;
 
-async function fetchHistory(client: ApiClient, request: TrackRequest, startMs: number, previous?: TrackHistory) {
+async function fetchHistory(
+  client: ApiClient,
+  request: TrackRequest,
+  startMs: number,
+  previous?: TrackHistory,
+) {
   const since =
     previous && previous.startMs <= startMs ? previous.nextSince : new Date(startMs).toISOString();
-  const { data: page } = await client.send<Schemas['TrackPage']>({ url: '/tracks', params: { ...request, since }, requiresTier: request.end !== undefined });
+  const { data: page } = await client.send<Schemas['TrackPage']>({
+    url: '/tracks',
+    params: { ...request, since },
+    requiresTier: request.end !== undefined,
+  });
   const added = page.volumes.map(({ time, tracks }) => ({
     timeMs: Date.parse(time),
     cells: tracks.flatMap(createCell).sort(compareThreat),

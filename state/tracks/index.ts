@@ -19,12 +19,14 @@ export function createTrackReducers() {
 
 /** The distance tool and storm-relative velocity use the tracks also while the layer is off. */
 function selectNeededRequest(state: RootState): TrackRequest | null {
-  const isNeeded = selectIsLayerActive(state, 'tracks') || selectIsMeasuring(state) || selectIsStormRelative(state);
+  const isNeeded =
+    selectIsLayerActive(state, 'tracks') || selectIsMeasuring(state) || selectIsStormRelative(state);
   return isNeeded ? selectTrackRequest(state) : null;
 }
 
 const selectLiveRequest = (state: RootState) => (selectIsArchive(state) ? null : selectNeededRequest(state));
-const selectArchiveRequest = (state: RootState) => (selectIsArchive(state) ? selectNeededRequest(state) : null);
+const selectArchiveRequest = (state: RootState) =>
+  selectIsArchive(state) ? selectNeededRequest(state) : null;
 
 function selectBackfillRequest(state: RootState): TrackRequest | null {
   const isIdle = selectTrackResult(state)?.isSuccess && selectIsForeground(state);

@@ -11,12 +11,21 @@ import { selectIsLayerActive } from '../layers';
 import { selectMapClock } from '../radar/frameTime';
 import { selectDisplayedScan } from '../radar/selectors';
 import type { RootState } from '../store';
-import { selectHistoryStart, selectTrackRequest, type StormCell, trackEndpoint, type TrackHistory } from './endpoint';
+import {
+  selectHistoryStart,
+  selectTrackRequest,
+  type StormCell,
+  trackEndpoint,
+  type TrackHistory,
+} from './endpoint';
 
 const NO_CELLS: StormCell[] = [];
 const HEADING_STEP_DEG = 5;
 
-const selectResultSelector = createSelector(selectTrackRequest, (request) => request && trackEndpoint.select(request));
+const selectResultSelector = createSelector(
+  selectTrackRequest,
+  (request) => request && trackEndpoint.select(request),
+);
 
 export const selectTrackResult = (state: RootState) => selectResultSelector(state)?.(state);
 export const selectTrackHistory = (state: RootState): TrackHistory | undefined =>

@@ -18,12 +18,18 @@ test('acceptance check 9: a date in 2005 loads into the loop, and Live returns',
   await expect(page.getByTestId('site-header')).toContainText(/KTLX.*(ago|just now)/s);
 });
 
-test('an archive link opens Store at a lower tier, and its frame after the purchase', async ({ app, page }) => {
+test('an archive link opens Store at a lower tier, and its frame after the purchase', async ({
+  app,
+  page,
+}) => {
   await app.launch({ path: '/radar?site=KLIX&product=REF&time=2005-08-28T18:02Z', state: SHORT_LOOP });
   await expect(page).toHaveURL(/store\?tier=2/);
   expect(app.requests.filter((request) => request.url().includes('2005'))).toEqual([]);
 
-  await page.getByRole('button', { name: /^Subscribe/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Subscribe/ })
+    .first()
+    .click();
   await expect(page.getByTestId('site-header')).toContainText(/KLIX.*Aug 28, 2005/s);
   await expect(getArchiveBar(app)).toBeVisible();
 });

@@ -9,7 +9,10 @@ const ZOOM = 8;
 /** On the crosshair's ring, between two of its ticks. */
 const RING_OFFSET = 20 / Math.SQRT2;
 
-test('acceptance check 8: a phone has exactly 2 panes, and panning one moves the other', async ({ app, page }) => {
+test('acceptance check 8: a phone has exactly 2 panes, and panning one moves the other', async ({
+  app,
+  page,
+}) => {
   const readCommitCount = await installMapCommitCounter(page);
   await app.launch({ tier: 1, position: null, state: { settings: { frames: 1 }, layers: { enabled: {} } } });
   await openTool(app, /^Multi-pane/);
@@ -18,7 +21,9 @@ test('acceptance check 8: a phone has exactly 2 panes, and panning one moves the
   await expect(page.getByRole('button', { name: /^Pane 1: Reflectivity · 0.5°, \d/ })).toBeVisible();
 
   // The crosshair is a mark that both panes draw at one position.
-  const [first, second] = await Promise.all([0, 1].map((index) => page.getByTestId('pane').nth(index).boundingBox()));
+  const [first, second] = await Promise.all(
+    [0, 1].map((index) => page.getByTestId('pane').nth(index).boundingBox()),
+  );
   await app.touch([[{ x: 120, y: first!.y + 140 }]], 700);
   await expect(page.getByTestId('pane-value')).toHaveCount(2);
   const [{ x: startX }, commitCount] = [await app.getCamera(), await readCommitCount()];

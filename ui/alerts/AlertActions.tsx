@@ -38,7 +38,9 @@ export function AlertActions({ alert }: { alert: Alert }) {
 
   function shareAlert() {
     setHasShareFailed(false);
-    Share.share({ message: createShareMessage({ ...alert, text }, display, credit) }).catch(() => setHasShareFailed(true));
+    Share.share({ message: createShareMessage({ ...alert, text }, display, credit) }).catch(() =>
+      setHasShareFailed(true),
+    );
   }
 
   return (

@@ -15,6 +15,7 @@ export function useAlertText(alert: Alert): AlertTextState {
   const query = alertHistoryApi.useGetAlertTextQuery(alert.archive?.textId ?? skipToken);
   const text = query.currentData?.text ?? alert.text;
   if (query.isFetching) return { text, emptyMessage: 'Loading the text…' };
-  if (query.isError) return { text, emptyMessage: 'The text didn’t load.', retry: () => void query.refetch() };
+  if (query.isError)
+    return { text, emptyMessage: 'The text didn’t load.', retry: () => void query.refetch() };
   return { text, emptyMessage: 'This message came without text.' };
 }

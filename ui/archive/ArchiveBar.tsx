@@ -47,12 +47,29 @@ function WindowControls({ span }: { span: TimeSpan }) {
   return (
     <View testID="archive-bar" style={styles.bar}>
       {isIncomplete && (
-        <View role="progressbar" aria-label="Archive scans" aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={styles.progressTrack}>
+        <View
+          role="progressbar"
+          aria-label="Archive scans"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percentage}
+          style={styles.progressTrack}
+        >
           <View style={[styles.progress, { width: `${percentage}%` }]} />
         </View>
       )}
-      <IconButton hasHaptic variant="plain" icon={CaretLeftIcon} label="Previous period" onPress={() => dispatch(moveArchiveWindow(-1))} />
-      <Touchable accessibilityHint="Changes the date or radar" onPress={() => router.push('/archive')} style={styles.summary}>
+      <IconButton
+        hasHaptic
+        variant="plain"
+        icon={CaretLeftIcon}
+        label="Previous period"
+        onPress={() => dispatch(moveArchiveWindow(-1))}
+      />
+      <Touchable
+        accessibilityHint="Changes the date or radar"
+        onPress={() => router.push('/archive')}
+        style={styles.summary}
+      >
         <Text variant="label" style={styles.centered} {...TEXT_PROPS}>
           <Text variant="section" color="accent" {...TEXT_PROPS}>
             Archive
@@ -70,7 +87,14 @@ function WindowControls({ span }: { span: TimeSpan }) {
           </Text>
         </Touchable>
       )}
-      <IconButton hasHaptic variant="plain" icon={CaretRightIcon} label="Next period" disabled={!hasLaterWindow} onPress={() => dispatch(moveArchiveWindow(1))} />
+      <IconButton
+        hasHaptic
+        variant="plain"
+        icon={CaretRightIcon}
+        label="Next period"
+        disabled={!hasLaterWindow}
+        onPress={() => dispatch(moveArchiveWindow(1))}
+      />
     </View>
   );
 }
@@ -96,7 +120,12 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: SHADOW.floating,
   },
   progressTrack: { position: 'absolute', inset: 0, overflow: 'hidden', borderRadius: RADIUS.card },
-  progress: { height: '100%', backgroundColor: colors.accentMuted, borderBottomWidth: 3, borderColor: colors.accent },
+  progress: {
+    height: '100%',
+    backgroundColor: colors.accentMuted,
+    borderBottomWidth: 3,
+    borderColor: colors.accent,
+  },
   summary: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs + 1 },
   centered: { textAlign: 'center' },
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },

@@ -95,7 +95,13 @@ export function ArchiveForm() {
           icon={BroadcastIcon}
           onPress={() => router.push({ pathname: '/archive/sites', params: { time: timeMs } })}
         />
-        <ChoiceRow label="Loop length" icon={HourglassIcon} options={DURATION_OPTIONS} value={durationMs} onChange={setDurationMs} />
+        <ChoiceRow
+          label="Loop length"
+          icon={HourglassIcon}
+          options={DURATION_OPTIONS}
+          value={durationMs}
+          onChange={setDurationMs}
+        />
       </Section>
       {refusalCode && <Banner icon={CalendarXIcon} {...describeRefusal(refusalCode, site, productCode)} />}
       <Button label="Load scans" disabled={!site || refusalCode !== null} onPress={loadScans} />

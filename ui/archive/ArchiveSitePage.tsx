@@ -17,7 +17,9 @@ export function ArchiveSitePage({ timeMs }: { timeMs: number | null }) {
   const dispatch = useAppDispatch();
   const items = useAppSelector((state) => getPickerItems(selectSitesAt(state, timeMs ?? selectNow(state))));
   const selectedId = useAppSelector((state) => state.archive.draftSiteId ?? selectSite(state)?.id ?? null);
-  const date = useAppSelector((state) => formatTime(timeMs ?? selectNow(state), selectTimeDisplay(state), 'date'));
+  const date = useAppSelector((state) =>
+    formatTime(timeMs ?? selectNow(state), selectTimeDisplay(state), 'date'),
+  );
   const chooseSite = useCallback(
     (site: RadarSite) => {
       dispatch(setDraftSite(site.id));

@@ -6,6 +6,12 @@ import { GatedRow } from '../store/GatedRow';
 export function ArchiveToolRow() {
   const { summary, icon } = FEATURE_DESCRIPTIONS.archive;
   return (
-    <GatedRow feature="archive" title="Archive" subtitle={summary} icon={icon} onPress={() => router.replace('/archive')} />
+    <GatedRow
+      feature="archive"
+      title="Archive"
+      subtitle={summary}
+      icon={icon}
+      onPress={() => router.replace('/archive')}
+    />
   );
 }

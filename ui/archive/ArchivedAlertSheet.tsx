@@ -18,9 +18,17 @@ function EmptyList() {
   const title = useAppSelector(selectHistoryNotice) ?? 'No warnings on record';
   if (problem === 'loading') return <StateView title={title} />;
   if (problem === 'failed') {
-    return <StateView icon={CloudSlashIcon} title={title} message="Couplet keeps trying while the archive is open." />;
+    return (
+      <StateView
+        icon={CloudSlashIcon}
+        title={title}
+        message="Couplet keeps trying while the archive is open."
+      />
+    );
   }
-  const message = problem ? 'Warnings may have been in effect.' : 'None was in effect around this radar at this time.';
+  const message = problem
+    ? 'Warnings may have been in effect.'
+    : 'None was in effect around this radar at this time.';
   return <StateView icon={ClockCounterClockwiseIcon} title={title} message={message} />;
 }
 

@@ -38,7 +38,11 @@ export function RadarLinkPage({ parameters }: { parameters: unknown }) {
   return (
     <Page title="Radar link">
       {'refusal' in target ? (
-        <StateView icon={LinkBreakIcon} {...target.refusal} action={{ label: 'Open the map', onPress: returnToMap }} />
+        <StateView
+          icon={LinkBreakIcon}
+          {...target.refusal}
+          action={{ label: 'Open the map', onPress: returnToMap }}
+        />
       ) : (
         <LinkOpener {...target} />
       )}

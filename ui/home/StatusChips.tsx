@@ -37,7 +37,8 @@ export function StatusChips() {
   const hasPanes = useAppSelector((state) => selectPaneCount(state) > 1);
   const [isCollapsedByUser, setIsCollapsedByUser] = useState<boolean | null>(null);
   const isCollapsible = chipCount > (hasPanes ? 0 : 1);
-  const isCollapsed = isCollapsible && (isCollapsedByUser ?? (hasPanes || chipCount > MAX_EXPANDED_CHIP_COUNT));
+  const isCollapsed =
+    isCollapsible && (isCollapsedByUser ?? (hasPanes || chipCount > MAX_EXPANDED_CHIP_COUNT));
   const countText = chipCount === 1 ? '1 layer' : `${chipCount} layers`;
   return (
     <View style={styles.chips}>

@@ -33,7 +33,9 @@ interface HomeMapProps {
 
 function getPaneLayers(paneIndex: PaneIndex): MapLayerFactory[] {
   const createPaneRadarLayer: MapLayerFactory = (context) => createRadarLayer(context, paneIndex);
-  return HOME_LAYERS.map((createLayer) => (createLayer === createRadarLayer ? createPaneRadarLayer : createLayer));
+  return HOME_LAYERS.map((createLayer) =>
+    createLayer === createRadarLayer ? createPaneRadarLayer : createLayer,
+  );
 }
 
 /** The map of the home screen or of one pane. It reads the store outside React. */

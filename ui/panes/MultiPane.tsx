@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector, useAppStore } from '@/state/hooks';
-import { selectCamera, selectInspectedPosition, setInspectedPosition, UNITED_STATES_CAMERA } from '@/state/map';
+import {
+  selectCamera,
+  selectInspectedPosition,
+  setInspectedPosition,
+  UNITED_STATES_CAMERA,
+} from '@/state/map';
 import { PANE_INDICES, setPaneCount } from '@/state/panes/slice';
 import { SPACING } from '@/theme/tokens';
 
@@ -35,8 +40,12 @@ function PaneGrid() {
   );
   return (
     <View style={[styles.grid, { marginLeft: left, marginRight: right }]}>
-      <View style={[styles.grid, columnCount === 2 && styles.row]}>{PANE_INDICES.slice(0, 2).map(renderPane)}</View>
-      {paneCount === 4 && <View style={[styles.grid, styles.row]}>{PANE_INDICES.slice(2).map(renderPane)}</View>}
+      <View style={[styles.grid, columnCount === 2 && styles.row]}>
+        {PANE_INDICES.slice(0, 2).map(renderPane)}
+      </View>
+      {paneCount === 4 && (
+        <View style={[styles.grid, styles.row]}>{PANE_INDICES.slice(2).map(renderPane)}</View>
+      )}
     </View>
   );
 }

@@ -21,7 +21,9 @@ function selectTimeText(state: RootState, pane: PaneSelectors): string {
   const scan = pane.selectDisplayedScan(state);
   if (scan) return formatTime(scan.scanTime, selectTimeDisplay(state), 'seconds');
   const isSettled =
-    pane.selectLoadedScans(state).length > 0 || pane.selectRadarProblem(state) || pane.selectListing(state).isCancelled;
+    pane.selectLoadedScans(state).length > 0 ||
+    pane.selectRadarProblem(state) ||
+    pane.selectListing(state).isCancelled;
   return isSettled ? 'No scan' : 'Loading…';
 }
 
@@ -47,7 +49,12 @@ export function PaneTitle({ paneIndex }: { paneIndex: PaneIndex }) {
         </Text>
         <Glyph icon={CaretDownIcon} size={14} />
         {isStale && <Glyph icon={WarningCircleIcon} size={13} color="danger" weight="fill" />}
-        <Text variant="caption" color={isStale ? 'danger' : 'textSecondary'} style={styles.time} {...textProps}>
+        <Text
+          variant="caption"
+          color={isStale ? 'danger' : 'textSecondary'}
+          style={styles.time}
+          {...textProps}
+        >
           {timeText}
         </Text>
       </FloatingSurface>

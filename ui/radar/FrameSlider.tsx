@@ -29,7 +29,11 @@ export function FrameSlider() {
   const styles = useStyles();
   const store = useAppStore();
   const [width, setWidth] = useState(1);
-  const segments = getTimelineSegments(useAppSelector(selectFrameTimes), useAppSelector(selectFrameCount), useAppSelector(selectArchiveSpan));
+  const segments = getTimelineSegments(
+    useAppSelector(selectFrameTimes),
+    useAppSelector(selectFrameCount),
+    useAppSelector(selectArchiveSpan),
+  );
   const loadedScans = useAppSelector(selectLoadedScans);
   const displayedScan = useAppSelector(selectDisplayedScan);
   const timeDisplay = useAppSelector(selectTimeDisplay);

@@ -61,7 +61,12 @@ function LeaveArchiveButton() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   return (
-    <Touchable hasHaptic aria-label="Return to live" onPress={() => dispatch(closeArchive())} style={styles.liveTarget}>
+    <Touchable
+      hasHaptic
+      aria-label="Return to live"
+      onPress={() => dispatch(closeArchive())}
+      style={styles.liveTarget}
+    >
       <View style={[styles.pill, styles.leavePill]}>
         <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.4}>
           Live

@@ -51,7 +51,6 @@ export class RadarFrame {
   }
 
   dispose(): void {
-    for (const image of [this.codeImage, this.rowLookupImage, this.paletteEntry?.image])
-      image?.dispose();
+    for (const image of [this.codeImage, this.rowLookupImage, this.paletteEntry?.image]) image?.dispose();
   }
 }

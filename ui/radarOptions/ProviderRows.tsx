@@ -56,22 +56,26 @@ export function ProviderRows() {
     );
   }
   const selectedId = preferredId ?? providers[0]?.id;
-  return providers.map(({ id, name, description }, index) => id === 'dataPlan' && !isDataPlanLinked ? <UnlinkedDataPlanRow key={id} name={name} /> : (
-    <GatedRow
-      key={id}
-      feature={getProviderFeature(id)}
-      title={name}
-      subtitle={description}
-      icon={CloudArrowDownIcon}
-      isSelected={id === selectedId}
-      accessory={
-        <View style={styles.check}>
-          {id === selectedId && <Glyph icon={CheckIcon} size={CHECK_SIZE} color="accent" weight="bold" />}
-        </View>
-      }
-      onPress={() => dispatch(updateRadarOptions({ providerId: index === 0 ? null : id }))}
-    />
-  ));
+  return providers.map(({ id, name, description }, index) =>
+    id === 'dataPlan' && !isDataPlanLinked ? (
+      <UnlinkedDataPlanRow key={id} name={name} />
+    ) : (
+      <GatedRow
+        key={id}
+        feature={getProviderFeature(id)}
+        title={name}
+        subtitle={description}
+        icon={CloudArrowDownIcon}
+        isSelected={id === selectedId}
+        accessory={
+          <View style={styles.check}>
+            {id === selectedId && <Glyph icon={CheckIcon} size={CHECK_SIZE} color="accent" weight="bold" />}
+          </View>
+        }
+        onPress={() => dispatch(updateRadarOptions({ providerId: index === 0 ? null : id }))}
+      />
+    ),
+  );
 }
 
 const styles = StyleSheet.create({ check: { width: CHECK_SIZE } });

@@ -16,7 +16,10 @@ export async function fillArchiveForm({ page }: App, time: string, siteId?: stri
   if (!siteId) return;
   await page.getByRole('button', { name: /Radar$/ }).click();
   await page.getByLabel('Search by ID, name or region').fill(siteId);
-  await page.getByRole('button', { name: new RegExp(siteId) }).last().click();
+  await page
+    .getByRole('button', { name: new RegExp(siteId) })
+    .last()
+    .click();
 }
 
 export async function waitForWindow(app: App) {

@@ -12,15 +12,24 @@ beforeEach(async () => {
   state = (await startRadar(createRadarServices().services)).store.getState();
 });
 
-const resolveQuery = (query: string) => resolveRadarLink(state, Object.fromEntries(new URLSearchParams(query)));
+const resolveQuery = (query: string) =>
+  resolveRadarLink(state, Object.fromEntries(new URLSearchParams(query)));
 
 test('a formatted link resolves to the same frame', () => {
-  const link: RadarLink = { siteId: 'KTLX', productCode: 'CC', tilt: 0.9, timeMs: Date.UTC(2013, 4, 20, 20, 16, 43) };
+  const link: RadarLink = {
+    siteId: 'KTLX',
+    productCode: 'CC',
+    tilt: 0.9,
+    timeMs: Date.UTC(2013, 4, 20, 20, 16, 43),
+  };
   expect(resolveQuery(new URL(formatRadarLink(link)).search)).toMatchObject({ link });
 });
 
 test('a link with only a site, in any case, opens live reflectivity', () => {
-  expect(resolveQuery('site=ktlx')).toMatchObject({ site: { id: 'KTLX' }, link: { productCode: 'REF', timeMs: null } });
+  expect(resolveQuery('site=ktlx')).toMatchObject({
+    site: { id: 'KTLX' },
+    link: { productCode: 'REF', timeMs: null },
+  });
 });
 
 test('a time needs no seconds', () => {

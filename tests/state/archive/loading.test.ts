@@ -1,7 +1,11 @@
 import { BASE_ENTITLEMENT } from '@/core/billing/entitlement';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 import { closeArchive, moveArchiveWindow, setLoadCancelled } from '@/state/archive/actions';
-import { selectArchiveSpan, selectLoadProgress, selectUnreadableVolumeCount } from '@/state/archive/selectors';
+import {
+  selectArchiveSpan,
+  selectLoadProgress,
+  selectUnreadableVolumeCount,
+} from '@/state/archive/selectors';
 import { selectArchiveWindow } from '@/state/archive/slice';
 import { selectPastFrameTime } from '@/state/radar/frameTime';
 import { seekToScan } from '@/state/radar/playback';
@@ -21,7 +25,9 @@ const FILLING = { headers: { 'retry-after': '1', 'loaded-volume-count': '5', 'vo
 test('frames download from the chosen time outward', async () => {
   const { services, radar, scans } = createArchiveServices();
   await startArchive(services);
-  expect(radar.getDownloadedPaths().slice(-5)).toEqual([2, 1, 3, 0, 4].map((index) => scans[index]!.dataPath));
+  expect(radar.getDownloadedPaths().slice(-5)).toEqual(
+    [2, 1, 3, 0, 4].map((index) => scans[index]!.dataPath),
+  );
 });
 
 test('the frame nearest to the chosen time stays on the map once the rest has loaded', async () => {
@@ -130,7 +136,10 @@ test('the slider of a truncated list spans its frames, because the ends are not 
   const { services, overrideWindow } = createArchiveServices();
   overrideWindow({ headers: { 'is-truncated': 'true' } });
   const store = await startArchive(services);
-  expect(selectArchiveSpan(store.getState())).toEqual({ startMs: getArchiveTime(-10), endMs: getArchiveTime(12) });
+  expect(selectArchiveSpan(store.getState())).toEqual({
+    startMs: getArchiveTime(-10),
+    endMs: getArchiveTime(12),
+  });
 });
 
 test('the map offers the radars of the archive date', async () => {

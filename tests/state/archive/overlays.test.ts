@@ -28,7 +28,9 @@ function createServices() {
     createRevision(-20, 5, { title: 'First', hazards: createHazards({ motion }) }),
     createRevision(5, 30, { title: 'Second' }),
   ];
-  archive.server.handlers.set('/alerts', () => ({ data: createAlertList([createAlert({ title: 'Today' })]) }));
+  archive.server.handlers.set('/alerts', () => ({
+    data: createAlertList([createAlert({ title: 'Today' })]),
+  }));
   archive.server.handlers.set('/alerts/history', () => ({ data: { revisions, feeds: [createFeed()] } }));
   return archive;
 }
@@ -67,7 +69,10 @@ test('the storm motion stays that of the chosen time while the frame changes', a
 test('tracks are requested up to the end of the window', async () => {
   const { services, server } = createServices();
   await startArchive(services);
-  expect(server.getRequests('/tracks').at(-1)?.params).toMatchObject({ site: 'KLIX', end: formatArchiveTime(30) });
+  expect(server.getRequests('/tracks').at(-1)?.params).toMatchObject({
+    site: 'KLIX',
+    end: formatArchiveTime(30),
+  });
 });
 
 test('a date before the track archive is a gap', async () => {

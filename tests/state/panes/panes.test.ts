@@ -34,7 +34,9 @@ test('a pane has its own tilt', async () => {
   radar.publishLoop(1, { productCode: 'VEL', tilt: 1.5 });
   store.dispatch(setPaneTilt(1, 1.5));
   await advanceTime();
-  const tilts = [PANE_SELECTORS[0], SECOND_PANE].map((pane) => pane.selectDisplayedScan(store.getState())?.tilt);
+  const tilts = [PANE_SELECTORS[0], SECOND_PANE].map(
+    (pane) => pane.selectDisplayedScan(store.getState())?.tilt,
+  );
   expect(tilts).toEqual([0.5, 1.5]);
 });
 
@@ -66,7 +68,10 @@ test('a full cache evicts no frame of a visible pane', async () => {
 
 test('a missing product is a problem of its pane only', async () => {
   const state = (await startPanes({ velocityFrameCount: 0 })).store.getState();
-  expect([selectRadarProblem(state), SECOND_PANE.selectRadarProblem(state)]).toEqual([null, 'missingProduct']);
+  expect([selectRadarProblem(state), SECOND_PANE.selectRadarProblem(state)]).toEqual([
+    null,
+    'missingProduct',
+  ]);
 });
 
 test('the second pane does not open on the product of the first', async () => {

@@ -28,7 +28,9 @@ test('the key is the bearer token of the data plan’s lists and frames, and of 
 test('a revoked key is reported while the public feed takes over', async () => {
   const { store, server, radar, publicScan } = await startDataPlan();
   server.handlers.set('/scan', (request) =>
-    request.params.provider ? { status: 401, data: { code: 'data_plan_key_revoked' } } : radar.getNewestScan(request),
+    request.params.provider
+      ? { status: 401, data: { code: 'data_plan_key_revoked' } }
+      : radar.getNewestScan(request),
   );
   await advanceTime(MINUTE_MS);
   expect(selectIsChosenKeyRevoked(store.getState())).toBe(true);
