@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LayerStatus } from '@/core/layers/status';
 import type { PaidLayerId } from '@/state/layers';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
+import { ChipsCollapsedContext } from '../home/ChipsCollapsedContext';
 import { FloatingSurface } from '../primitives/FloatingSurface';
 import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
@@ -20,14 +21,19 @@ interface LayerStatusChipProps {
   title: string;
   status: LayerStatus;
   legend?: ReactNode;
+  /** The layer works but is not what the user would assume, so its chip stays while the chips are collapsed. */
+  hasNotice?: boolean;
 }
 
 /** Names an active layer on the map, with its valid time or problem and its legend. It opens the options. */
-export function LayerStatusChip({ id, title, status, legend }: LayerStatusChipProps) {
+export function LayerStatusChip({ id, title, status, legend, hasNotice }: LayerStatusChipProps) {
   const statusText = useLayerStatusText(status);
+  const isCollapsed = use(ChipsCollapsedContext) && !hasNotice;
+  if (isCollapsed && statusText.color !== 'caution') return null;
+  const hasLegend = Boolean(legend) && !isCollapsed;
   return (
     <Touchable testID={`layer-status-${id}`} onPress={() => openLayerOptions(id)}>
-      <FloatingSurface style={[styles.chip, legend ? styles.withLegend : null]}>
+      <FloatingSurface style={[styles.chip, hasLegend && styles.withLegend]}>
         <View style={styles.heading}>
           <Glyph icon={FEATURE_DESCRIPTIONS[id].icon} size={18} color="accent" />
           <View style={styles.text}>
@@ -39,7 +45,7 @@ export function LayerStatusChip({ id, title, status, legend }: LayerStatusChipPr
             </Text>
           </View>
         </View>
-        {legend}
+        {hasLegend && legend}
       </FloatingSurface>
     </Touchable>
   );
