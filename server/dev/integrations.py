@@ -10,5 +10,5 @@ def create_fake_integrations(settings: DevSettings, clock: Clock) -> Integration
     return Integrations(
         stores=create_fake_store_clients(settings, clock),
         mailer=create_fake_mailer(settings, clock),
-        destinations=create_fake_report_destinations(settings, clock),
+        destinations=create_fake_report_destinations(),
     )

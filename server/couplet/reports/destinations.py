@@ -1,11 +1,23 @@
+from dataclasses import dataclass
+
 import httpx
 
-from couplet.clock import Clock
+from couplet.reports.mping import MpingClient
+from couplet.reports.settings import ReportSettings
+from couplet.reports.spotter_network import SpotterNetworkClient
 
 
+@dataclass(frozen=True)
 class ReportDestinations:
-    pass
+    spotter_network: SpotterNetworkClient
+    mping: MpingClient
 
 
-def create_report_destinations(http: httpx.Client, clock: Clock) -> ReportDestinations:
-    return ReportDestinations()
+def create_report_destinations(
+    http: httpx.Client, settings: ReportSettings | None = None
+) -> ReportDestinations:
+    settings = settings or ReportSettings()
+    return ReportDestinations(
+        spotter_network=SpotterNetworkClient(http, settings.spotter_url),
+        mping=MpingClient(http, settings.mping_url, settings.mping_key),
+    )
