@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
 /** A device state that is true at launch until the listener hears otherwise. */
@@ -8,7 +8,10 @@ export interface BooleanSignal {
 
 export const deviceConnectivity: BooleanSignal = {
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+    const reportState = (state: NetworkState) => listener(state.isConnected !== false);
+    // Android sends no event to an app that is launched offline.
+    void getNetworkStateAsync().then(reportState);
+    const subscription = addNetworkStateListener(reportState);
     return () => subscription.remove();
   },
 };

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@/core/time';
 import type { LocationPermission, LocationService } from '@/services/location';
 
 const PERMISSIONS: Record<PermissionState, LocationPermission> = {
@@ -5,6 +6,10 @@ const PERMISSIONS: Record<PermissionState, LocationPermission> = {
   denied: 'denied',
   prompt: 'undetermined',
 };
+
+const TRACKING_INTERVAL_MS = 15 * SECOND_MS;
+
+let stopTracking = () => {};
 
 async function getPermission(): Promise<LocationPermission> {
   return PERMISSIONS[(await navigator.permissions.query({ name: 'geolocation' })).state];
@@ -27,5 +32,21 @@ export const browserLocation: LocationService = {
     );
     return () => navigator.geolocation.clearWatch(watchId);
   },
+  requestTrackingPermission: () => browserLocation.requestPermission(),
+  // A browser reports only changes, where a phone repeats a position that has not changed.
+  async startTracking(onPosition, onError) {
+    stopTracking();
+    let repeatPosition = () => {};
+    const stopWatching = await browserLocation.watchPosition((position) => {
+      repeatPosition = () => void onPosition({ ...position, ageMs: 0, speedMps: null, headingDeg: null });
+      repeatPosition();
+    }, onError);
+    const timer = setInterval(() => repeatPosition(), TRACKING_INTERVAL_MS);
+    stopTracking = () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  },
+  stopTracking: async () => stopTracking(),
   openSettings: async () => window.alert('Allow location in the browser’s settings for this site.'),
 };

@@ -5,8 +5,10 @@ import type { RootState } from '../store';
 export type LinkedService = 'spotter' | 'dataPlan';
 
 export interface LinkedAccount {
-  /** The user name, or the last characters of a key. */
+  /** The user name, or the provider with the last characters of the key. */
   label: string;
+  /** A spotter account's public identifier. */
+  marker?: number;
   /** `restricted` is a spotter account that may not report. */
   status: 'active' | 'restricted' | 'revoked';
 }
@@ -26,10 +28,13 @@ export const linkedAccountsSlice = createSlice({
     ) {
       state[action.payload.service] = action.payload.account;
     },
+    restrictSpotterAccount({ spotter }) {
+      if (spotter?.status === 'active') spotter.status = 'restricted';
+    },
   },
 });
 
-export const { setLinkedAccount } = linkedAccountsSlice.actions;
+export const { setLinkedAccount, restrictSpotterAccount } = linkedAccountsSlice.actions;
 
 export const selectLinkedAccount = (state: RootState, service: LinkedService): LinkedAccount | null =>
   state.linkedAccounts[service];

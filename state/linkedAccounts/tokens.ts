@@ -7,12 +7,12 @@ const getTokenKey = (service: LinkedService) => `linkedToken.${service}`;
 
 export const createBearerHeaders = (token: string) => ({ Authorization: `Bearer ${token}` });
 
-/** The `Authorization` header of a linked service, or null when no token is stored. */
+/** The `Authorization` header of a linked service, or null when no token can be read. */
 export async function readLinkedHeaders(
   { secureStorage }: Pick<Services, 'secureStorage'>,
   service: LinkedService,
 ): Promise<Record<string, string> | null> {
-  const token = await secureStorage.getItem(getTokenKey(service));
+  const token = await secureStorage.getItem(getTokenKey(service)).catch(() => null);
   return token === null ? null : createBearerHeaders(token);
 }
 

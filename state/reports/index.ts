@@ -2,17 +2,28 @@ import type { Storage } from 'redux-persist';
 
 import type { Services } from '@/services/types';
 
+import { startSharingEffects } from '../linkedAccounts/sharing';
+import { sharingSlice } from '../linkedAccounts/sharingSlice';
 import { linkedAccountsSlice } from '../linkedAccounts/slice';
 import { persistSlice } from '../persistence';
 import type { AppStore } from '../store';
-import type { Unsubscribe } from '../subscriptions';
+import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { startMenuRefresh } from './menu';
+import { startReportQueue } from './queue';
+import { reportsSlice } from './slice';
 
 export function createReportReducers(storage: Storage) {
   return {
     linkedAccounts: persistSlice(storage, linkedAccountsSlice, { version: 1, keys: ['spotter', 'dataPlan'] }),
+    sharing: persistSlice(storage, sharingSlice, { version: 1, keys: ['isOn', 'wasDenied'] }),
+    reports: persistSlice(storage, reportsSlice, { version: 1, keys: ['records', 'lastTarget', 'crowdMenu'] }),
   };
 }
 
-export function startReportEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return () => {};
+export function startReportEffects(store: AppStore, services: Services): Unsubscribe {
+  return combineSubscriptions(
+    startReportQueue(store, services),
+    startMenuRefresh(store),
+    startSharingEffects(store, services),
+  );
 }

@@ -1,5 +1,5 @@
 import type { LatLon } from '@/core/geo/greatCircle';
-import type { LocationPermission, LocationService } from '@/services/location';
+import type { LocationPermission, LocationService, TrackingListener } from '@/services/location';
 
 /** Permission is denied until a test calls `allow` or changes `permission`. */
 export class FakeLocation implements LocationService {
@@ -7,6 +7,7 @@ export class FakeLocation implements LocationService {
   /** What the user chooses when the system prompts. */
   promptAnswer: LocationPermission = 'denied';
   readonly watchers = new Set<{ onPosition: (position: LatLon) => void; onError: () => void }>();
+  tracker: { onPosition: TrackingListener; onError: () => void } | null = null;
   readonly openSettings = jest.fn(async () => {});
   private position: LatLon | null = null;
 
@@ -18,7 +19,9 @@ export class FakeLocation implements LocationService {
   /** Null is a loss of signal, which the device does not report. */
   moveTo(position: LatLon | null) {
     this.position = position;
-    if (position) this.watchers.forEach(({ onPosition }) => onPosition(position));
+    if (!position) return;
+    this.watchers.forEach(({ onPosition }) => onPosition(position));
+    void this.tracker?.onPosition({ ...position, ageMs: 0, speedMps: null, headingDeg: null });
   }
 
   async getPermission() {
@@ -35,6 +38,19 @@ export class FakeLocation implements LocationService {
     this.watchers.add(watcher);
     if (this.position) onPosition(this.position);
     return () => void this.watchers.delete(watcher);
+  }
+
+  requestTrackingPermission() {
+    return this.requestPermission();
+  }
+
+  async startTracking(onPosition: TrackingListener, onError: () => void) {
+    this.tracker = { onPosition, onError };
+    this.moveTo(this.position);
+  }
+
+  async stopTracking() {
+    this.tracker = null;
   }
 }
 
