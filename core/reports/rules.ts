@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { MPS_PER_MPH } from '../units';
 
 export type ReportTarget = 'spotter' | 'crowd';
 
@@ -7,7 +8,7 @@ export const DESTINATION_NAMES: Record<ReportTarget, string> = { spotter: 'Spott
 /** The server enforces the same limits. The app checks them too, because it may be offline. */
 export const MAX_AGE_MS: Record<ReportTarget, number> = { spotter: 20 * MINUTE_MS, crowd: 3 * HOUR_MS };
 export const MAX_NOTES_LENGTH = 500;
-export const MAX_WIND_SPEED_MPS = 150;
+export const MAX_WIND_SPEED_MPS = 250 * MPS_PER_MPH;
 export const MAX_ATTEMPT_COUNT = 5;
 
 const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS;

@@ -8,7 +8,7 @@ import { createBearerHeaders, linkAccount, unlinkAccount } from './tokens';
 
 const VISIBLE_KEY_LENGTH = 4;
 
-export const STORAGE_FAILURE: ApiFailure = { kind: 'unavailable', code: 'secure_storage_failed' };
+export const STORAGE_FAILURE = { kind: 'unavailable', code: 'secure_storage_failed' } as const;
 
 /** Resolves to null on success. */
 type SignInThunk = AppThunk<Promise<ApiFailure | null>>;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { Icon } from 'phosphor-react-native';
-import { CaretLineDownIcon } from 'phosphor-react-native/src/icons/CaretLineDown';
 import { DotsThreeCircleIcon } from 'phosphor-react-native/src/icons/DotsThreeCircle';
+import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import { View } from 'react-native';
@@ -25,14 +25,14 @@ function ActionButton({ icon, label, ...props }: { icon: Icon; label: string } &
   );
 }
 
-export function ActionBar({ onCollapse }: { onCollapse: () => void }) {
+export function ActionBar() {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
       <ActionButton icon={StackIcon} label="Layers" onPress={() => router.push('/layers')} />
       <ActionButton icon={RulerIcon} label="Tools" onPress={() => router.push('/tools')} />
+      <ActionButton icon={MegaphoneIcon} label="Report" onPress={() => router.push('/report')} />
       <ActionButton icon={DotsThreeCircleIcon} label="More" onPress={() => router.push('/more')} />
-      <ActionButton icon={CaretLineDownIcon} label="Hide" aria-label="Hide controls" onPress={onCollapse} />
     </View>
   );
 }

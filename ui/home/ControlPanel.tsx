@@ -1,3 +1,4 @@
+import { CaretLineDownIcon } from 'phosphor-react-native/src/icons/CaretLineDown';
 import { CaretLineUpIcon } from 'phosphor-react-native/src/icons/CaretLineUp';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,12 +17,12 @@ import { MapPanel } from './MapPanel';
 export function ControlPanel() {
   const dispatch = useAppDispatch();
   const isCollapsed = useAppSelector(selectIsPanelCollapsed);
-  const expandButton = (
+  const collapseButton = (
     <IconButton
       variant="muted"
-      icon={CaretLineUpIcon}
-      label="Show controls"
-      onPress={() => dispatch(setPanelCollapsed(false))}
+      icon={isCollapsed ? CaretLineUpIcon : CaretLineDownIcon}
+      label={isCollapsed ? 'Show controls' : 'Hide controls'}
+      onPress={() => dispatch(setPanelCollapsed(!isCollapsed))}
     />
   );
   return (
@@ -29,13 +30,13 @@ export function ControlPanel() {
       {isCollapsed ? (
         <View style={styles.collapsed}>
           <ProductCaption />
-          <PlaybackControls trailing={expandButton} />
+          <PlaybackControls trailing={collapseButton} />
         </View>
       ) : (
         <View style={styles.expanded}>
           <ProductControls />
-          <PlaybackControls />
-          <ActionBar onCollapse={() => dispatch(setPanelCollapsed(true))} />
+          <PlaybackControls trailing={collapseButton} />
+          <ActionBar />
         </View>
       )}
     </MapPanel>

@@ -1,0 +1,1 @@
+export { DetailsPage as default } from '@/ui/reports/form/DetailsPage';

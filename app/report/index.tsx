@@ -1,0 +1,1 @@
+export { TypePage as default } from '@/ui/reports/form/TypePage';

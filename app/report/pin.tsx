@@ -1,0 +1,1 @@
+export { PinPage as default } from '@/ui/reports/form/PinPage';

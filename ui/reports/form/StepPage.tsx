@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
+
+import { Page } from '../../primitives/Page';
+
+interface StepPageProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+  /** Stays at the bottom, within reach of a thumb. */
+  footer: ReactNode;
+  isScrollable?: boolean;
+}
+
+export function StepPage({ children, footer, isScrollable = true, ...titleProps }: StepPageProps) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  return (
+    <Page {...titleProps} isScrollable={false}>
+      {/* iOS adjusts the scroll view's insets instead, which also reveals the focused field. */}
+      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
+        {isScrollable ? (
+          <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, styles.content]}>{children}</View>
+        )}
+        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      </KeyboardAvoidingView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs },
+  footer: {
+    width: '100%',
+    maxWidth: DOCK_WIDTH + 3 * SPACING.xxl,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+  },
+});
