@@ -21,5 +21,5 @@ def create_integrations(http: httpx.Client, clock: Clock) -> Integrations:
     return Integrations(
         stores=create_store_clients(http, clock),
         mailer=create_mailer(http, clock),
-        destinations=create_report_destinations(http),
+        destinations=create_report_destinations(http, clock),
     )

@@ -16,7 +16,10 @@ export function createReportReducers(storage: Storage) {
   return {
     linkedAccounts: persistSlice(storage, linkedAccountsSlice, { version: 1, keys: ['spotter', 'dataPlan'] }),
     sharing: persistSlice(storage, sharingSlice, { version: 1, keys: ['isOn', 'wasDenied'] }),
-    reports: persistSlice(storage, reportsSlice, { version: 1, keys: ['records', 'lastTarget', 'crowdMenu'] }),
+    reports: persistSlice(storage, reportsSlice, {
+      version: 1,
+      keys: ['records', 'lastTarget', 'crowdMenu'],
+    }),
   };
 }
 

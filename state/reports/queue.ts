@@ -10,7 +10,8 @@ import type { ReportRecord } from './types';
 const selectIdleReports = ({ reports }: RootState): ReportRecord[] =>
   reports.records.filter((record) => !isFinal(record) && !reports.busyIds.includes(record.id));
 
-const selectSendableReports = (state: RootState) => (selectIsConnected(state) ? selectIdleReports(state) : []);
+const selectSendableReports = (state: RootState) =>
+  selectIsConnected(state) ? selectIdleReports(state) : [];
 
 const selectExpiredReports = (state: RootState) =>
   selectIdleReports(state).filter((record) => isExpired(record, selectNow(state)));

@@ -7,8 +7,10 @@ jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), replace: jest.fn(), navigate: jest.fn(), back: jest.fn(), dismissTo: jest.fn() },
   useIsFocused: () => true,
+  useNavigation: () => ({ dispatch: jest.fn() }),
   useLocalSearchParams: jest.fn(() => ({})),
 }));
+jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

@@ -33,8 +33,16 @@ export function DataPlanSection({ form }: { form: SignInForms['dataPlan'] }) {
   }
   return (
     <Section title={TITLE} footer="The key is kept in this device’s secure storage.">
-      <ListRow title="Use your own radar feed" subtitle="With the key from your data plan provider" icon={KeyIcon}>
-        <SignInFields form={form} submitLabel="Link data plan" notice={account !== null && REVOKED_KEY_NOTICE}>
+      <ListRow
+        title="Use your own radar feed"
+        subtitle="With the key from your data plan provider"
+        icon={KeyIcon}
+      >
+        <SignInFields
+          form={form}
+          submitLabel="Link data plan"
+          notice={account !== null && REVOKED_KEY_NOTICE}
+        >
           <FormField
             isPassword
             control={form.control}

@@ -11,7 +11,15 @@ export function SharingChip() {
   const status = useSharingStatus();
   const wasDenied = useAppSelector((state) => selectSharing(state).wasDenied);
   if (wasDenied) {
-    return <MapChip tone="caution" icon={GpsSlashIcon} title="Sharing turned off" detail="Location is off" href="/accounts" />;
+    return (
+      <MapChip
+        tone="caution"
+        icon={GpsSlashIcon}
+        title="Sharing turned off"
+        detail="Location is off"
+        href="/accounts"
+      />
+    );
   }
   return (
     status && (

@@ -35,9 +35,20 @@ export function SharingRow() {
             icon={GpsSlashIcon}
             title="Sharing was turned off"
             message="Couplet isn’t allowed to use your location. Allow it, then turn sharing on again."
-            control={<IconButton icon={XIcon} label="Dismiss" variant="plain" onPress={() => dispatch(resetSharing({}))} />}
+            control={
+              <IconButton
+                icon={XIcon}
+                label="Dismiss"
+                variant="plain"
+                onPress={() => dispatch(resetSharing({}))}
+              />
+            }
           />
-          <Button variant="secondary" label="Open device settings" onPress={() => void dispatch(openLocationSettings())} />
+          <Button
+            variant="secondary"
+            label="Open device settings"
+            onPress={() => void dispatch(openLocationSettings())}
+          />
         </>
       )}
     </ListRow>

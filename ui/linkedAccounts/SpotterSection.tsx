@@ -25,7 +25,11 @@ export function SpotterSection({ form }: { form: SignInForms['spotter'] }) {
         title={TITLE}
         footer="While sharing is on, your position goes on Spotter Network’s public map every minute, also with Couplet in the background. Quitting Couplet pauses it."
       >
-        <ListRow title={account.label} subtitle={isRestricted ? 'Signed in' : 'Signed in · Can report'} icon={BinocularsIcon}>
+        <ListRow
+          title={account.label}
+          subtitle={isRestricted ? 'Signed in' : 'Signed in · Can report'}
+          icon={BinocularsIcon}
+        >
           {isRestricted && <Banner icon={WarningCircleIcon} {...SPOTTER_NOTICES.restricted} />}
         </ListRow>
         <SharingRow />
@@ -35,7 +39,11 @@ export function SpotterSection({ form }: { form: SignInForms['spotter'] }) {
   }
   return (
     <Section title={TITLE} footer="Your password is passed on to Spotter Network and never stored.">
-      <ListRow title="Report and share your location" subtitle="With your spotternetwork.org account" icon={BinocularsIcon}>
+      <ListRow
+        title="Report and share your location"
+        subtitle="With your spotternetwork.org account"
+        icon={BinocularsIcon}
+      >
         <SignInFields form={form} submitLabel="Sign in" notice={account !== null && SPOTTER_NOTICES.revoked}>
           <FormField
             control={form.control}

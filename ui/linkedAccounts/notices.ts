@@ -8,7 +8,8 @@ export const SPOTTER_NOTICES = {
   },
   revoked: {
     title: 'You were signed out',
-    message: 'Spotter Network no longer accepts your sign-in. Sign in again to report and share your location.',
+    message:
+      'Spotter Network no longer accepts your sign-in. Sign in again to report and share your location.',
   },
   restricted: {
     title: 'This account can’t report',

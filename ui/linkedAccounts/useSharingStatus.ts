@@ -8,7 +8,10 @@ import { selectSharing } from '@/state/linkedAccounts/sharingSlice';
 import type { RootState } from '@/state/store';
 
 const STALE_AGE_MS = 3 * SHARING_INTERVAL_MS;
-const PROBLEM_TEXTS = { noPosition: 'Can’t find your location', notDelivered: 'Last update didn’t get through' };
+const PROBLEM_TEXTS = {
+  noPosition: 'Can’t find your location',
+  notDelivered: 'Last update didn’t get through',
+};
 
 function selectSharingStatus(state: RootState) {
   const { isOn, problem, lastSharedAtMs } = selectSharing(state);
@@ -16,7 +19,10 @@ function selectSharingStatus(state: RootState) {
   if (problem) return { text: PROBLEM_TEXTS[problem], isCurrent: false };
   if (lastSharedAtMs === null) return { text: 'Waiting for your location', isCurrent: false };
   const nowMs = selectNow(state);
-  return { text: `Sent ${formatAge(lastSharedAtMs, nowMs)}`, isCurrent: nowMs - lastSharedAtMs < STALE_AGE_MS };
+  return {
+    text: `Sent ${formatAge(lastSharedAtMs, nowMs)}`,
+    isCurrent: nowMs - lastSharedAtMs < STALE_AGE_MS,
+  };
 }
 
 /** Null while sharing is off. */

@@ -40,7 +40,10 @@ function bindSignIn<Values extends FieldValues>(
 /** The page owns both forms, so that one question guards the input of either. */
 export function useSignInForms() {
   const dispatch = useAppDispatch();
-  const spotter = useForm({ resolver: zodResolver(SPOTTER_SCHEMA), defaultValues: { username: '', password: '' } });
+  const spotter = useForm({
+    resolver: zodResolver(SPOTTER_SCHEMA),
+    defaultValues: { username: '', password: '' },
+  });
   const dataPlan = useForm({ resolver: zodResolver(DATA_PLAN_SCHEMA), defaultValues: { key: '' } });
   return {
     spotter: bindSignIn(spotter, (credentials) => dispatch(signInToSpotterNetwork(credentials))),

@@ -22,7 +22,10 @@ import type { ReportTarget } from '@/core/reports/rules';
 import { formatValueWithUnit, QUANTITIES, type UnitSystem } from '@/core/units';
 import type { ReportDraft, SpotterReportType } from '@/state/reports/types';
 
-export const DESTINATION_ICONS: Record<ReportTarget, Icon> = { spotter: BinocularsIcon, crowd: UsersThreeIcon };
+export const DESTINATION_ICONS: Record<ReportTarget, Icon> = {
+  spotter: BinocularsIcon,
+  crowd: UsersThreeIcon,
+};
 
 export const SPOTTER_TYPES: Record<SpotterReportType, { name: string; icon: Icon }> = {
   tornado: { name: 'Tornado', icon: TornadoIcon },

@@ -19,7 +19,10 @@ export function explainFailure(failure: ReportFailure, target: ReportTarget): st
   return explanations[failure];
 }
 
-export function describeProgress({ stage, attemptCount, content }: ReportRecord, isConnected: boolean): string {
+export function describeProgress(
+  { stage, attemptCount, content }: ReportRecord,
+  isConnected: boolean,
+): string {
   if (stage === 'forwarding') return `Waiting for ${DESTINATION_NAMES[content.target]} to accept it`;
   if (!isConnected) return 'Sends when you’re back online';
   return attemptCount > 1 ? `Sending, try ${attemptCount} of ${MAX_ATTEMPT_COUNT}` : 'Sending';
@@ -28,6 +31,7 @@ export function describeProgress({ stage, attemptCount, content }: ReportRecord,
 export function explainStatus(record: ReportRecord, isConnected: boolean): string {
   const { stage, failure, content } = record;
   if (stage === 'sent') return `Accepted by ${DESTINATION_NAMES[content.target]}.`;
-  if (stage === 'unconfirmed') return 'It may have been received. Couplet will find out once its server answers.';
+  if (stage === 'unconfirmed')
+    return 'It may have been received. Couplet will find out once its server answers.';
   return failure ? explainFailure(failure, content.target) : `${describeProgress(record, isConnected)}.`;
 }

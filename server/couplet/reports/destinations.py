@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 import httpx
 
+from couplet.clock import Clock
 from couplet.reports.mping import MpingClient
 from couplet.reports.settings import ReportSettings
 from couplet.reports.spotter_network import SpotterNetworkClient
@@ -13,10 +14,8 @@ class ReportDestinations:
     mping: MpingClient
 
 
-def create_report_destinations(
-    http: httpx.Client, settings: ReportSettings | None = None
-) -> ReportDestinations:
-    settings = settings or ReportSettings()
+def create_report_destinations(http: httpx.Client, clock: Clock | None = None) -> ReportDestinations:
+    settings = ReportSettings()
     return ReportDestinations(
         spotter_network=SpotterNetworkClient(http, settings.spotter_url),
         mping=MpingClient(http, settings.mping_url, settings.mping_key),

@@ -13,10 +13,10 @@ from sqlalchemy import select
 from couplet.reports import store
 from couplet.reports.forwarding import forward_report, sweep_reports
 from couplet.reports.models import StoredReport
-from dev.reports.fakes import SETTINGS
+from dev.reports.fakes import SPOTTER_URL
 from dev.reports.spotter_network import OUTAGE_KEYWORD, TIMEOUT_KEYWORD
 
-SPOTTER_REPORT_URL = f"{SETTINGS.spotter_url}/report/severe"
+SPOTTER_REPORT_URL = f"{SPOTTER_URL}/report/severe"
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ import httpx
 import pytest
 
 from couplet.reports.router import MAX_TOKEN_LENGTH
-from dev.reports.fakes import SETTINGS
+from dev.reports.fakes import MPING_URL
 
 
 @pytest.fixture
@@ -114,10 +114,10 @@ def test_the_menu_joins_its_pages(client, upstream):
     def get_page(request):
         page = int(request.url.params.get("page", 1))
         results = [{"name": f"Page {page}", "descriptions": [{"id": page, "name": "Rain"}]}]
-        next_url = f"{SETTINGS.mping_url}/menu?page=2" if page == 1 else None
+        next_url = f"{MPING_URL}/menu?page=2" if page == 1 else None
         return httpx.Response(200, json={"next": next_url, "results": results})
 
-    upstream.add_handler(f"{SETTINGS.mping_url}/menu", get_page)
+    upstream.add_handler(f"{MPING_URL}/menu", get_page)
     assert [category["name"] for category in client.get("/reports/menu").json()["categories"]] == [
         "Page 1",
         "Page 2",
@@ -125,7 +125,7 @@ def test_the_menu_joins_its_pages(client, upstream):
 
 
 def test_a_malformed_menu_is_an_upstream_error(client, upstream):
-    upstream.add_handler(f"{SETTINGS.mping_url}/menu", lambda _: httpx.Response(200, text="<html>"))
+    upstream.add_handler(f"{MPING_URL}/menu", lambda _: httpx.Response(200, text="<html>"))
     assert client.get("/reports/menu").json()["code"] == "invalid_upstream_data"
 
 

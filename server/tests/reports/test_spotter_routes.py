@@ -1,7 +1,7 @@
 import httpx
 import pytest
 
-from dev.reports.fakes import SETTINGS
+from dev.reports.fakes import SPOTTER_URL
 from dev.reports.spotter_network import MARKERS, TEST_PASSWORD, get_test_token
 
 POSITION = {"time": "2026-05-20T21:00:00Z", "lat": 35.2, "lon": -97.4, "speedMps": 10, "headingDeg": 359.8}
@@ -37,7 +37,7 @@ def test_a_refused_sign_in_has_its_own_code(client, username, password, expected
 
 
 def test_an_outage_is_not_reported_as_wrong_credentials(client, upstream):
-    upstream.add_handler(f"{SETTINGS.spotter_url}/login", lambda _: httpx.Response(503))
+    upstream.add_handler(f"{SPOTTER_URL}/login", lambda _: httpx.Response(503))
     assert sign_in(client, "spotter").json()["code"] == "upstream_unavailable"
 
 

@@ -37,7 +37,9 @@ function SpotterFields() {
             key={name}
             title={label}
             icon={icon}
-            control={<Toggle label={label} value={values[name]} onChange={(value) => setValues({ [name]: value })} />}
+            control={
+              <Toggle label={label} value={values[name]} onChange={(value) => setValues({ [name]: value })} />
+            }
           />
         ))}
       </Section>

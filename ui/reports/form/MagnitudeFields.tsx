@@ -39,7 +39,9 @@ export function HailSizeField() {
             isSelected={isSelected}
             symbol={
               <View style={styles.stoneArea}>
-                <View style={[styles.stone, isSelected && styles.selectedStone, { width: size, height: size }]} />
+                <View
+                  style={[styles.stone, isSelected && styles.selectedStone, { width: size, height: size }]}
+                />
               </View>
             }
             onPress={() => setValues({ hailSizeMm: sizeMm })}
@@ -109,6 +111,11 @@ export function CrowdOptionField() {
 
 const useStyles = createThemedStyles((colors) => ({
   stoneArea: { flexGrow: 1, justifyContent: 'center' },
-  stone: { borderRadius: RADIUS.pill, borderWidth: 1.5, borderColor: colors.accent, backgroundColor: colors.accentMuted },
+  stone: {
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentMuted,
+  },
   selectedStone: { backgroundColor: colors.accent },
 }));

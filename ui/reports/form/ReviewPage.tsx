@@ -43,7 +43,11 @@ function Summary({ draft: { content, isPin } }: { draft: ReportDraft }) {
         icon={DESTINATION_ICONS[content.target]}
       />
       <ListRow title={formatTime(content.time, timeDisplay)} subtitle={`Seen ${age}`} icon={ClockIcon} />
-      <ListRow title={formatCoordinates(content)} subtitle={isPin ? 'Map pin' : 'Your location'} icon={MapPinIcon} />
+      <ListRow
+        title={formatCoordinates(content)}
+        subtitle={isPin ? 'Map pin' : 'Your location'}
+        icon={MapPinIcon}
+      />
       {content.target === 'spotter' && content.notes !== '' && (
         <ListRow title="Notes" subtitle={content.notes} subtitleColor="text" icon={NotePencilIcon} />
       )}

@@ -43,7 +43,9 @@ export function TimeRow() {
         label="Time"
         options={SHORTCUTS}
         value={values.minutesAgo}
-        onChange={(minutesAgo) => setValues({ minutesAgo, timeMs: services.getTime() - minutesAgo * MINUTE_MS })}
+        onChange={(minutesAgo) =>
+          setValues({ minutesAgo, timeMs: services.getTime() - minutesAgo * MINUTE_MS })
+        }
       />
     </ListRow>
   );

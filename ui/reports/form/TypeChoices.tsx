@@ -82,7 +82,9 @@ export function CrowdTypes({ onChoose }: TypesProps) {
           key={name}
           name={name}
           icon={getCategoryIcon(name)}
-          onPress={() => onChoose({ crowdCategory: name, crowdOption: options.length === 1 ? options[0] : null })}
+          onPress={() =>
+            onChoose({ crowdCategory: name, crowdOption: options.length === 1 ? options[0] : null })
+          }
         />
       ))}
     </TileGrid>

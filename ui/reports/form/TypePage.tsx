@@ -63,7 +63,11 @@ export function TypePage() {
           </TileGrid>
         }
         second={
-          values.target === 'spotter' ? <SpotterTypes onChoose={chooseType} /> : <CrowdTypes onChoose={chooseType} />
+          values.target === 'spotter' ? (
+            <SpotterTypes onChoose={chooseType} />
+          ) : (
+            <CrowdTypes onChoose={chooseType} />
+          )
         }
       />
     </Page>

@@ -73,7 +73,8 @@ function findSpotterErrors(values: ReportValues, speedUnit: DisplayUnit): Errors
   const speedMps = parseWindInput(values.windSpeed, speedUnit);
   const { spotterType, notes } = values;
   return {
-    hailSizeMm: spotterType === 'hail' && values.hailSizeMm === null && 'Choose the size of the largest stone.',
+    hailSizeMm:
+      spotterType === 'hail' && values.hailSizeMm === null && 'Choose the size of the largest stone.',
     windSpeed:
       spotterType === 'wind' &&
       !(speedMps > 0 && speedMps < MAX_WIND_SPEED_MPS) &&
@@ -93,7 +94,8 @@ function findErrors(values: ReportValues, speedUnit: DisplayUnit, nowMs: number)
       : { crowdOption: values.crowdOption === null && 'Choose what you saw.' }),
     timeMs:
       (timeMs > nowMs + MINUTE_MS && 'That time is in the future.') ||
-      (isTooOld(target, timeMs, nowMs) && `Reports to ${DESTINATION_NAMES[target]} can be up to ${maxAge} old.`),
+      (isTooOld(target, timeMs, nowMs) &&
+        `Reports to ${DESTINATION_NAMES[target]} can be up to ${maxAge} old.`),
     position: values.position === null && 'Place a map pin, or wait for your location.',
   };
 }
@@ -129,9 +131,19 @@ export function createDraft(values: ReportValues, units: UnitSystem): ReportDraf
 }
 
 /** Keeps the original time and position, which a retry must not change unnoticed. */
-export function createRetryValues({ content, crowdNames, isPin }: ReportDraft, units: UnitSystem): ReportValues {
+export function createRetryValues(
+  { content, crowdNames, isPin }: ReportDraft,
+  units: UnitSystem,
+): ReportValues {
   const { target, time, lat, lon } = content;
-  const common = { target, hasType: true, timeMs: Date.parse(time), minutesAgo: null, position: { lat, lon }, isPin };
+  const common = {
+    target,
+    hasType: true,
+    timeMs: Date.parse(time),
+    minutesAgo: null,
+    position: { lat, lon },
+    isPin,
+  };
   if (content.target === 'crowd') {
     const crowdOption = { id: content.descriptionId, name: crowdNames?.option ?? '' };
     return { ...EMPTY_VALUES, ...common, crowdCategory: crowdNames?.category ?? '', crowdOption };

@@ -112,4 +112,6 @@ export function HistoryPage() {
   );
 }
 
-const styles = StyleSheet.create({ cell: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs + 2 } });
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs + 2 },
+});

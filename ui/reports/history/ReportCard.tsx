@@ -41,7 +41,13 @@ export function ReportCard({ record, onRetry, onDelete }: ReportCardProps) {
   const { content } = record;
   const status = getReportStatus(record);
   const deleteButton = (
-    <IconButton variant="muted" color="textSecondary" icon={TrashIcon} label="Delete report" onPress={onDelete} />
+    <IconButton
+      variant="muted"
+      color="textSecondary"
+      icon={TrashIcon}
+      label="Delete report"
+      onPress={onDelete}
+    />
   );
   return (
     <Card testID="report-card">
@@ -62,7 +68,12 @@ export function ReportCard({ record, onRetry, onDelete }: ReportCardProps) {
         </Text>
       </View>
       {status === 'failed' && (
-        <Button variant="secondary" icon={ArrowClockwiseIcon} label="Retry as a new report" onPress={onRetry} />
+        <Button
+          variant="secondary"
+          icon={ArrowClockwiseIcon}
+          label="Retry as a new report"
+          onPress={onRetry}
+        />
       )}
     </Card>
   );
