@@ -21,7 +21,11 @@ const stopsSchema = z
 
 export const customPaletteSchema = z.object({
   id: z.string(),
-  name: z.string().trim().min(1, 'Give the palette a name.').max(MAX_NAME_LENGTH),
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Give the palette a name.')
+    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
   targetId: z.custom<TargetId>(isTargetId),
   /** Resolved when the palette is assigned to `targetId`. The table keeps its values, so export is exact. */
   unit: z.object({ symbol: z.string(), scale: z.number().positive(), offset: z.number() }),

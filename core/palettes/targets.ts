@@ -23,18 +23,7 @@ export interface TargetGroup {
   targetIds: readonly [TargetId, ...TargetId[]];
 }
 
-const FIELD_IDS = [
-  'temperature',
-  'dewpoint',
-  'wind',
-  'gust',
-  'cape',
-  'mucape',
-  'cin',
-  'helicity-1km',
-  'helicity-3km',
-  'shear-6km',
-] as const;
+const SHARED_FIELD_IDS = ['temperature', 'dewpoint', 'wind', 'cape'] as const;
 
 /** The analysis and the forecast share the palette of a field. Contours keep the colours of their levels. */
 export const TARGET_GROUPS: readonly [TargetGroup, ...TargetGroup[]] = [
@@ -51,7 +40,11 @@ export const TARGET_GROUPS: readonly [TargetGroup, ...TargetGroup[]] = [
       'precipitation-24h',
     ],
   },
-  { source: 'analysis', label: 'Analysis', targetIds: FIELD_IDS },
+  {
+    source: 'analysis',
+    label: 'Analysis',
+    targetIds: [...SHARED_FIELD_IDS, 'gust', 'cin', 'helicity-1km', 'helicity-3km', 'shear-6km'],
+  },
   {
     source: 'model',
     label: 'Forecast',
@@ -60,7 +53,8 @@ export const TARGET_GROUPS: readonly [TargetGroup, ...TargetGroup[]] = [
       'precipitation-total',
       'updraft-helicity',
       'pressure',
-      ...FIELD_IDS,
+      'mucape',
+      ...SHARED_FIELD_IDS,
     ],
   },
 ];

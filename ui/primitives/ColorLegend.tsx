@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorStop, formatColor, getScaleColor } from '@/core/palettes/colorScale';
 import { getLegendTicks } from '@/core/palettes/legendTicks';
@@ -17,20 +17,32 @@ interface ColorLegendProps {
   range?: readonly [number, number];
 }
 
+interface ColorBarProps {
+  stops: readonly ColorStop[];
+  range: readonly [number, number];
+  style: StyleProp<ViewStyle>;
+}
+
+export function ColorBar({ stops, range: [min, max], style }: ColorBarProps) {
+  const innerStops = stops.filter((stop) => stop.value > min && stop.value <= max);
+  const getColor = (value: number) => formatColor(getScaleColor(stops, value));
+  return (
+    <LinearGradient
+      colors={[getColor(min), getColor(min), ...innerStops.map((stop) => stop.rgba), getColor(max)]}
+      locations={[0, 0, ...innerStops.map((stop) => (stop.value - min) / (max - min)), 1]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={style}
+    />
+  );
+}
+
 export function ColorLegend({ stops, unit, range }: ColorLegendProps) {
   const [min, max] = range ?? [stops[0]?.value ?? 0, stops.at(-1)?.value ?? 1];
-  const innerStops = stops.filter((stop) => stop.value > min && stop.value < max);
-  const getColor = (value: number) => formatColor(getScaleColor(stops, value));
   const ticks = getLegendTicks(min, max, unit);
   return (
     <View accessible aria-label={`Legend, ${ticks[0]?.label} to ${ticks.at(-1)?.label} ${unit.symbol}`}>
-      <LinearGradient
-        colors={[getColor(min), getColor(min), ...innerStops.map((stop) => stop.rgba), getColor(max)]}
-        locations={[0, 0, ...innerStops.map((stop) => (stop.value - min) / (max - min)), 1]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
-        style={styles.bar}
-      />
+      <ColorBar stops={stops} range={[min, max]} style={styles.bar} />
       <View>
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
           {unit.symbol || ' '}
