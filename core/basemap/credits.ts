@@ -22,6 +22,12 @@ const MIT_TERMS =
   'IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR ' +
   'THE USE OR OTHER DEALINGS IN THE SOFTWARE.';
 
+/** Shown on the map until the server has named its sources. */
+export const ONLINE_CREDIT_LINES = {
+  imagery: 'USDA, USGS The National Map, NASA GIBS',
+  roads: 'US Census Bureau',
+};
+
 export const BASEMAP_CREDITS: MapCredit[] = [
   {
     name: '© OpenStreetMap contributors',
@@ -48,5 +54,23 @@ export const BASEMAP_CREDITS: MapCredit[] = [
     license: 'MIT License',
     url: 'https://github.com/matplotlib/basemap',
     notice: `Copyright (c) 2011 Jeffrey Whitaker\n\n${MIT_TERMS}`,
+  },
+  {
+    name: 'USDA and USGS The National Map',
+    content: 'Satellite base map: detailed US imagery',
+    license: 'Public domain, except some Alaska imagery',
+    url: 'https://www.usgs.gov/programs/national-geospatial-program/national-map',
+  },
+  {
+    name: 'NASA Global Imagery Browse Services',
+    content: 'Satellite base map: Blue Marble',
+    license: 'NASA open data',
+    url: 'https://earthdata.nasa.gov/gibs',
+  },
+  {
+    name: 'US Census Bureau TIGER/Line',
+    content: 'Transportation base map: roads and route numbers',
+    license: 'Public domain',
+    url: 'https://www.census.gov/geographies/mapping-files/time-series/geo/tiger-line-file.html',
   },
 ];

@@ -15,11 +15,13 @@ const SHAPE_LAYERS = [
   'secondary',
   'primary',
   'motorway',
+  // Only in online road tiles: the area where they replace the bundled roads.
+  'coverage',
 ] as const;
 const LABEL_LAYERS = ['town', 'region', 'shield'] as const;
 
 export type ShapeLayer = (typeof SHAPE_LAYERS)[number];
-export const POLYGON_LAYERS: readonly ShapeLayer[] = ['land', 'urban'];
+export const POLYGON_LAYERS: readonly ShapeLayer[] = ['land', 'urban', 'coverage'];
 export type ShieldKind = 'interstate' | 'freeway' | 'federal' | 'route';
 
 /** `x` and `y` are in Web Mercator. */

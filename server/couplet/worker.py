@@ -2,6 +2,7 @@ from celery import Celery
 
 from couplet.accounts.tasks import register_account_tasks
 from couplet.alerts.tasks import register_alert_tasks
+from couplet.basemaps.tasks import register_basemap_tasks
 from couplet.billing.tasks import register_billing_tasks
 from couplet.context import Context
 from couplet.layers.features.tasks import register_feature_tasks
@@ -20,6 +21,7 @@ def create_worker(context: Context) -> Celery:
     register_feature_tasks(context)
     register_sounding_tasks(context)
     register_text_tasks(context)
+    register_basemap_tasks(context)
     register_account_tasks(context)
     register_billing_tasks(context)
     register_report_tasks(context)

@@ -3,6 +3,7 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { findNearestFrame, findObservedFrame, thinFrames } from '@/core/grids/frames';
 import { createByKind, type GridKind } from '@/core/grids/kinds';
 
+import { selectArchiveWindow, selectIsArchive } from '../archive/slice';
 import { selectIsLayerActive } from '../layers';
 import { selectFrameTimes, selectPastFrameTime } from '../radar/frameTime';
 import type { RootState } from '../store';
@@ -20,8 +21,12 @@ export function selectGridLayer(state: RootState, kind: GridKind): GridLayer | n
   return (selectIsLayerActive(state, kind) && selectListing(state, kind)?.layer) || null;
 }
 
-/** A model has its own slider. So have the satellite and the mosaic while the radar has no loop. */
+/**
+ * A model has its own slider. So have the satellite and the mosaic while the radar has no loop.
+ * In the radar's archive, every layer follows the radar.
+ */
 export function selectHasOwnTimeline(state: RootState, kind: GridKind): boolean {
+  if (selectIsArchive(state)) return false;
   if (kind === 'model') return true;
   return (kind === 'satellite' || kind === 'mosaic') && selectFrameTimes(state).length < 2;
 }
@@ -47,8 +52,10 @@ function createFrameSelectors(kind: GridKind) {
   const selectDefaultFrame = createLatestSelector(
     selectLayer,
     (state: RootState) => selectArchiveTime(state, kind) ?? selectListing(state, kind)?.receivedMs ?? 0,
+    (state: RootState) => selectArchiveWindow(state)?.timeMs,
     // The maximum allows for a device clock that is behind the server's.
-    (layer, timeMs) => (layer ? findFrame(layer, Math.max(timeMs, Date.parse(layer.validTime))) : undefined),
+    (layer, timeMs, windowTimeMs) =>
+      layer ? findFrame(layer, windowTimeMs ?? Math.max(timeMs, Date.parse(layer.validTime))) : undefined,
   );
 
   /** The frame that belongs on the map, or undefined for a gap. */
@@ -69,8 +76,11 @@ function createFrameSelectors(kind: GridKind) {
   const selectRadarLoopFrames = createLatestSelector(
     (state: RootState) => (selectFollowsRadar(state, kind) ? selectLayer(state) : null),
     selectFrameTimes,
-    (layer, timesMs) => {
-      const frames = layer ? timesMs.slice(0, -1).flatMap((timeMs) => findFrame(layer, timeMs) ?? []) : [];
+    selectIsArchive,
+    (layer, timesMs, isArchive) => {
+      // The newest frame of a live loop shows the default frame.
+      const pastTimesMs = isArchive ? timesMs : timesMs.slice(0, -1);
+      const frames = layer ? pastTimesMs.flatMap((timeMs) => findFrame(layer, timeMs) ?? []) : [];
       return [...new Set(frames)].reverse();
     },
   );

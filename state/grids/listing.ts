@@ -6,6 +6,7 @@ import type { GridKind } from '@/core/grids/kinds';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 
 import { getQueryFailure } from '../api';
+import { selectArchiveWindow } from '../archive/slice';
 import { selectNow } from '../device';
 import { selectIsLayerActive } from '../layers';
 import { selectViewportBbox } from '../map';
@@ -35,6 +36,14 @@ function selectRequest(state: RootState, kind: GridKind): GridRequest | null {
   if (!bbox || !selectIsLayerActive(state, kind)) return null;
   const request = { kind, bbox, product: selectProductId(state, kind) };
   const { modelId, runTime } = selectGridOptions(state);
+  const window = selectArchiveWindow(state);
+  if (window) {
+    const [since, time] = [new Date(window.startMs).toISOString(), new Date(window.endMs).toISOString()];
+    // A run that had started by the window's start has a forecast for all of it.
+    return kind === 'model'
+      ? { ...request, model: modelId ?? undefined, time: since }
+      : { ...request, since, time };
+  }
   if (kind === 'model') return { ...request, model: modelId ?? undefined, run: runTime ?? undefined };
   const archiveTimeMs = selectArchiveTime(state, kind);
   return archiveTimeMs === null

@@ -4,6 +4,7 @@ import { type FieldKind, GRID_KINDS, type GridKind, isFieldKind } from '@/core/g
 import { chooseOfferedProduct, PRODUCT_STYLES, type ProductId } from '@/core/grids/products';
 import type { Schemas } from '@/services/api/types';
 
+import { selectIsArchive } from '../archive/slice';
 import { selectIsLayerActive, setLayerEnabled } from '../layers';
 import { inspectMapCenter, setInspectedPosition } from '../map';
 import type { AppStore, RootState } from '../store';
@@ -105,8 +106,9 @@ export const {
 export const selectGridOptions = (state: RootState): GridOptionsState => state.gridOptions;
 export const selectProductId = (state: RootState, kind: GridKind) => state.gridOptions.products[kind];
 
+/** The contour layer's own archive time. The radar's archive overrules it. */
 export function selectArchiveTime(state: RootState, kind: GridKind): number | null {
-  return kind === 'contour' ? state.gridOptions.archiveTimeMs : null;
+  return kind === 'contour' && !selectIsArchive(state) ? state.gridOptions.archiveTimeMs : null;
 }
 
 export function selectIsFilled(state: RootState, kind: GridKind): boolean {

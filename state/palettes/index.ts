@@ -3,10 +3,7 @@ import { type PersistedState, persistReducer, type Storage } from 'redux-persist
 import { z } from 'zod';
 
 import { customPaletteSchema } from '@/core/palettes/customPalette';
-import type { Services } from '@/services/types';
 
-import type { AppStore } from '../store';
-import type { Unsubscribe } from '../subscriptions';
 import { palettesSlice, type PalettesState } from './slice';
 
 /** Checks each palette by itself, so that a corrupt one costs only that palette. */
@@ -28,8 +25,4 @@ export function createPaletteReducers(storage: Storage) {
     migrate: async (stored: PersistedState) => stored && { ...stored, ...storedSchema.parse(stored) },
   };
   return { palettes: persistReducer(config, palettesSlice.reducer) as unknown as Reducer<PalettesState> };
-}
-
-export function startPaletteEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return () => {};
 }

@@ -12,7 +12,7 @@ import { type MapLayerContext, OVERSCAN_PT } from '../map/mapLayer';
 /** Three times what the largest tablet draws at once. */
 const MAX_TILE_COUNT = 96;
 
-interface CachedTile {
+export interface CachedTile {
   extent: number;
   paths: Map<ShapeLayer, SkPath>;
   labels: MapLabel[];
@@ -36,6 +36,19 @@ function createPath(layer: ShapeLayer, lines: Point[][]): SkPath {
   return path;
 }
 
+export function createCachedTile(bytes: Uint8Array, address: TileAddress): CachedTile {
+  const { extent, shapes, labels } = decodeTile(bytes, address);
+  return {
+    extent,
+    labels,
+    paths: new Map(shapes.map(({ layer, lines }) => [layer, createPath(layer, lines)])),
+  };
+}
+
+export function disposeCachedTile({ paths }: CachedTile): void {
+  paths.forEach((path) => path.dispose());
+}
+
 /** Reads each tile of the bundled archive when it first comes into view, and keeps it as Skia paths. */
 export class TileCache {
   /** Resolves once `getVisibleTiles` has an archive to read. */
@@ -43,7 +56,7 @@ export class TileCache {
   private archive: TileArchive | null = null;
   private readonly tiles = new LRUCache<number, CachedTile>({
     max: MAX_TILE_COUNT,
-    dispose: ({ paths }) => paths.forEach((path) => path.dispose()),
+    dispose: disposeCachedTile,
   });
 
   constructor(service: BasemapService) {
@@ -70,9 +83,7 @@ export class TileCache {
   private getTile(archive: TileArchive, address: TileAddress): CachedTile {
     const cached = this.tiles.get(getTileKey(address));
     if (cached) return cached;
-    const { extent, shapes, labels } = decodeTile(archive.readTile(address), address);
-    const paths = new Map(shapes.map(({ layer, lines }) => [layer, createPath(layer, lines)]));
-    const tile = { extent, paths, labels };
+    const tile = createCachedTile(archive.readTile(address), address);
     this.tiles.set(getTileKey(address), tile);
     return tile;
   }

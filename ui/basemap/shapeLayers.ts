@@ -7,7 +7,15 @@ import type { ColorScheme } from '@/theme/tokens';
 import { createFillPaint, createStrokePaint } from '../map/drawing';
 import type { MapLayer, MapLayerContext } from '../map/mapLayer';
 import { MAP_COLORS, type MapColors } from './mapColors';
-import { evaluateRamp, GROUND_STYLES, LINE_STYLES, type ShapeStyle } from './shapeStyles';
+import { getOnlineTiles, getVisibleRoadTiles } from './onlineTiles';
+import {
+  evaluateRamp,
+  GROUND_STYLES,
+  isRoadStyle,
+  LINE_STYLES,
+  type ShapeStyle,
+  TRANSPORTATION_STYLES,
+} from './shapeStyles';
 import { connectTileCache, type VisibleTile } from './TileCache';
 
 function drawShapes(
@@ -54,13 +62,41 @@ export function createGroundLayer(context: MapLayerContext): MapLayer<ColorSchem
   };
 }
 
-/** Coasts, boundaries and roads. */
-export function createLineLayer(context: MapLayerContext): MapLayer<ColorScheme> {
+function excludeCoverage(canvas: SkCanvas, roadTiles: VisibleTile[]) {
+  for (const { paths, origin, scale } of roadTiles) {
+    const coverage = paths.get('coverage');
+    if (!coverage) continue;
+    canvas.translate(origin.x, origin.y);
+    canvas.scale(scale, scale);
+    canvas.clipPath(coverage, ClipOp.Difference, false);
+    canvas.scale(1 / scale, 1 / scale);
+    canvas.translate(-origin.x, -origin.y);
+  }
+}
+
+/** Coasts, boundaries and roads. Loaded transportation tiles replace the bundled roads where they have data. */
+export function createLineLayer(
+  context: MapLayerContext,
+  styles: ShapeStyle[] = LINE_STYLES,
+): MapLayer<ColorScheme> {
   const cache = connectTileCache(context);
+  const { roads } = getOnlineTiles(context);
+  const boundaryStyles = styles.filter((style) => !isRoadStyle(style));
+  const onlineStyles = TRANSPORTATION_STYLES.filter(({ layer }) =>
+    styles.some((style) => style.layer === layer),
+  );
   return {
     selectInput: selectMapStyle,
     draw(canvas, viewport, mapStyle) {
-      drawShapes(canvas, cache.getVisibleTiles(viewport), LINE_STYLES, MAP_COLORS[mapStyle], viewport);
+      const colors = MAP_COLORS[mapStyle];
+      const [tiles, roadTiles] = [cache.getVisibleTiles(viewport), getVisibleRoadTiles(roads, viewport)];
+      drawShapes(canvas, tiles, boundaryStyles, colors, viewport);
+      canvas.save();
+      excludeCoverage(canvas, roadTiles);
+      drawShapes(canvas, tiles, styles.filter(isRoadStyle), colors, viewport);
+      canvas.restore();
+      drawShapes(canvas, roadTiles, onlineStyles, colors, viewport);
     },
+    dispose: roads.subscribe(context.redraw),
   };
 }

@@ -48,13 +48,30 @@ const HIGHWAY_STYLES = [
 ];
 
 /** At storm scale, a casing keeps the highways legible over bright echoes. */
-const CASING_STYLES = HIGHWAY_STYLES.map(({ layer, width }) =>
-  createLine(layer, 'halo', createRamp(9, 0, 11, 0.5), {
+function createCasing({ layer, width }: Required<ShapeStyle>): ShapeStyle {
+  return createLine(layer, 'halo', createRamp(9, 0, 11, 0.5), {
     ...width,
     from: width.from + CASING_WIDTH_PT,
     to: width.to + CASING_WIDTH_PT,
-  }),
-);
+  });
+}
+
+const TRANSPORTATION_ROAD_STYLES = [
+  createLine('local', 'road', createRamp(7.5, 0.2, 11, 0.55), createRamp(8, 0.6, 14, 2)),
+  createLine('secondary', 'road', createRamp(7.5, 0.35, 11, 0.75), createRamp(8, 0.8, 14, 2.6)),
+  createLine('primary', 'road', createRamp(7.5, 0.5, 11, 0.85), createRamp(8, 1.1, 14, 3.2)),
+  createLine('motorway', 'road', createRamp(7.5, 0.7, 11, 0.95), createRamp(8, 1.6, 14, 4.2)),
+];
+
+/** The roads of the online tiles, which are stronger than the bundled ones that they replace. */
+export const TRANSPORTATION_STYLES = [
+  ...TRANSPORTATION_ROAD_STYLES.map(createCasing),
+  ...TRANSPORTATION_ROAD_STYLES,
+];
+
+export function isRoadStyle({ layer }: ShapeStyle): boolean {
+  return TRANSPORTATION_ROAD_STYLES.some((style) => style.layer === layer);
+}
 
 /** Over the radar, from bottom to top. The land's outline keeps the coast visible under a hurricane. */
 export const LINE_STYLES: ShapeStyle[] = [
@@ -63,6 +80,6 @@ export const LINE_STYLES: ShapeStyle[] = [
   createLine('state', 'border', createRamp(3, 0.3, 7, 0.65), createRamp(3, 0.6, 9, 1.6)),
   createLine('country', 'border', createRamp(3, 0.5, 7, 0.8), createRamp(3, 0.8, 9, 2)),
   createLine('local', 'road', createRamp(8.5, 0.1, 12, 0.4), createRamp(9, 0.5, 14, 1.6)),
-  ...CASING_STYLES,
+  ...HIGHWAY_STYLES.map(createCasing),
   ...HIGHWAY_STYLES,
 ];

@@ -2,7 +2,6 @@ import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { GaugeIcon } from 'phosphor-react-native/src/icons/Gauge';
-import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -16,6 +15,7 @@ import { Section } from '../primitives/Section';
 import { Toggle } from '../primitives/Toggle';
 import { RadarDataSection } from '../radarOptions/RadarDataSection';
 import { FrameCountRow } from './FrameCountRow';
+import { COLOR_SCHEMES, MapSection } from './MapSection';
 
 const LOOP_SPEEDS = [
   { value: 500, label: 'Slow' },
@@ -30,10 +30,6 @@ const UNIT_EXAMPLES = { imperial: 'mi, ft, mph, Â°F, in', metric: 'km, m, m/s, Â
 const TIME_DISPLAYS = [
   { value: 'local', label: 'Local time' },
   { value: 'utc', label: 'UTC' },
-] as const;
-const COLOR_SCHEMES = [
-  { value: 'dark', label: 'Dark' },
-  { value: 'light', label: 'Light' },
 ] as const;
 const APPEARANCES = [{ value: 'system', label: 'System' }, ...COLOR_SCHEMES] as const;
 
@@ -68,33 +64,30 @@ export function SettingsPage() {
           </>
         }
         second={
-          <Section title="Display">
-            <ChoiceRow
-              label="Units"
-              subtitle={UNIT_EXAMPLES[settings.units]}
-              icon={RulerIcon}
-              options={UNIT_SYSTEMS}
-              {...bindSetting('units')}
-            />
-            <ChoiceRow
-              label="Time"
-              icon={ClockIcon}
-              options={TIME_DISPLAYS}
-              {...bindSetting('timeDisplay')}
-            />
-            <ChoiceRow
-              label="Map style"
-              icon={MapTrifoldIcon}
-              options={COLOR_SCHEMES}
-              {...bindSetting('mapStyle')}
-            />
-            <ChoiceRow
-              label="Appearance"
-              icon={CircleHalfIcon}
-              options={APPEARANCES}
-              {...bindSetting('appearance')}
-            />
-          </Section>
+          <>
+            <MapSection />
+            <Section title="Display">
+              <ChoiceRow
+                label="Units"
+                subtitle={UNIT_EXAMPLES[settings.units]}
+                icon={RulerIcon}
+                options={UNIT_SYSTEMS}
+                {...bindSetting('units')}
+              />
+              <ChoiceRow
+                label="Time"
+                icon={ClockIcon}
+                options={TIME_DISPLAYS}
+                {...bindSetting('timeDisplay')}
+              />
+              <ChoiceRow
+                label="Appearance"
+                icon={CircleHalfIcon}
+                options={APPEARANCES}
+                {...bindSetting('appearance')}
+              />
+            </Section>
+          </>
         }
       />
     </Page>

@@ -2,13 +2,19 @@ from dataclasses import dataclass
 
 import httpx
 
+from couplet.basemaps.imagery import PublicImagery
+from couplet.basemaps.models import ImagerySource, RoadSource
+from couplet.basemaps.settings import BasemapSettings
+from couplet.basemaps.tiger import TigerRoads
 from couplet.clock import Clock
 
 
 @dataclass(frozen=True)
 class BasemapSources:
-    pass
+    imagery: ImagerySource
+    roads: RoadSource
 
 
 def create_basemap_sources(http: httpx.Client, clock: Clock) -> BasemapSources:
-    return BasemapSources()
+    settings = BasemapSettings()
+    return BasemapSources(PublicImagery(http, settings), TigerRoads(http, settings))

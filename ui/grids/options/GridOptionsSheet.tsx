@@ -1,9 +1,15 @@
+import { router } from 'expo-router';
+import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
+
 import { type GridKind, isFieldKind } from '@/core/grids/kinds';
+import { selectIsArchive } from '@/state/archive/slice';
 import { selectGridLayer } from '@/state/grids/frames';
-import { selectIsFilled } from '@/state/grids/options';
+import { selectIsFilled, selectProductId } from '@/state/grids/options';
 import { useAppSelector } from '@/state/hooks';
 
 import { LayerOptionsSheet } from '../../layers/LayerOptionsSheet';
+import { ListRow } from '../../primitives/ListRow';
+import { Section } from '../../primitives/Section';
 import { Text } from '../../primitives/Text';
 import { GridLegend } from '../GridLegend';
 import { useGridStatus } from '../hooks';
@@ -16,6 +22,8 @@ import { RunSection } from './RunSection';
 export function GridOptionsSheet({ kind }: { kind: GridKind }) {
   const layer = useAppSelector((state) => selectGridLayer(state, kind));
   const isFilled = useAppSelector((state) => selectIsFilled(state, kind));
+  const isArchive = useAppSelector(selectIsArchive);
+  const product = useAppSelector((state) => selectProductId(state, kind));
   const legend = (
     <>
       <GridLegend kind={kind} />
@@ -31,9 +39,18 @@ export function GridOptionsSheet({ kind }: { kind: GridKind }) {
     <LayerOptionsSheet id={kind} status={useGridStatus(kind)} legend={legend} credit={credit}>
       <ProblemBanner kind={kind} />
       <ProductSection kind={kind} />
-      {kind === 'model' && <RunSection />}
-      {kind === 'contour' && <ArchiveSection />}
+      {kind === 'model' && !isArchive && <RunSection />}
+      {kind === 'contour' && !isArchive && <ArchiveSection />}
       {isFieldKind(kind) && <DisplaySection kind={kind} />}
+      {kind !== 'contour' && (
+        <Section>
+          <ListRow
+            title="Palette"
+            icon={PaletteIcon}
+            onPress={() => router.push({ pathname: '/palettes', params: { product } })}
+          />
+        </Section>
+      )}
     </LayerOptionsSheet>
   );
 }

@@ -51,11 +51,15 @@ async def get_frame(
     return frame
 
 
-async def get_tile(z: Annotated[int, Path(ge=0, le=MAX_ZOOM)], x: int, y: int) -> Tile:
+def create_tile(z: int, x: int, y: int) -> Tile:
     for parameter, index in (("x", x), ("y", y)):
         if not 0 <= index < 1 << z:
             raise InvalidParameterError(parameter, f"must be from 0 to {(1 << z) - 1} at zoom {z}")
     return Tile(z, x, y)
+
+
+async def get_tile(z: Annotated[int, Path(ge=0, le=MAX_ZOOM)], x: int, y: int) -> Tile:
+    return create_tile(z, x, y)
 
 
 @asynccontextmanager
