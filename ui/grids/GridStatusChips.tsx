@@ -37,6 +37,7 @@ function GridStatusChip({ kind }: { kind: GridKind }) {
         id={kind}
         title={useGridTitle(kind)}
         status={status}
+        hasNotice={notice !== ''}
         legend={notice || hasLegend ? details : undefined}
       />
       {hasTimeline && (

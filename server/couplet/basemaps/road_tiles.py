@@ -23,8 +23,8 @@ MIN_SHIELD_LINE_LENGTH = EXTENT / 40
 
 def get_tile_box(tile: Tile, buffer: int = 0) -> BaseGeometry:
     size, margin = 0.5**tile.zoom, buffer / EXTENT
-    corners = (tile.x - margin, tile.y - margin, tile.x + 1 + margin, tile.y + 1 + margin)
-    return shapely.box(*(size * corner for corner in corners))
+    left, top, width = (tile.x - margin) * size, (tile.y - margin) * size, (1 + 2 * margin) * size
+    return shapely.box(left, top, left + width, top + width)
 
 
 def cut_shapes(geometries: list[BaseGeometry], tile: Tile, buffer: int) -> list[BaseGeometry]:
@@ -40,7 +40,7 @@ def merge_lines(lines: list[BaseGeometry], tile: Tile, buffer: int) -> BaseGeome
 
 
 def get_shield_points(route: BaseGeometry) -> BaseGeometry:
-    points = []
+    points: list[shapely.Point] = []
     for line in shapely.get_parts(route):
         if line.length >= MIN_SHIELD_LINE_LENGTH:
             count = int(np.ceil(line.length / SHIELD_SPACING))

@@ -9,9 +9,9 @@ from typing import Any
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from shapely.geometry.base import BaseGeometry
 
-from couplet.layers.grids.grid import FloatArray
 from couplet.layers.grids.mercator import Window
 
 WORLD = Window(world_size=1, left=0, top=0, size=1)
@@ -30,7 +30,7 @@ class ShapeSet:
         return [(self.index.geometries[index], self.properties[index]) for index in sorted(indexes)]
 
 
-def project_coordinates(coordinates: FloatArray) -> FloatArray:
+def project_coordinates(coordinates: NDArray[np.float64]) -> NDArray[np.float64]:
     return np.column_stack(WORLD.to_offsets(coordinates[:, 0], coordinates[:, 1]))
 
 

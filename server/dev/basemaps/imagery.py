@@ -33,7 +33,7 @@ def draw_mask(tile: Tile, layer_name: str, blur_radius: float) -> Field:
             points = (shapely.get_coordinates(ring) * 2**tile.zoom - (tile.x, tile.y)) * size
             draw.polygon(points.ravel().tolist(), fill=0 if index else 255)
     blurred = mask.reduce(MASK_SCALE).filter(ImageFilter.GaussianBlur(blur_radius))
-    return np.asarray(blurred) / 255
+    return np.asarray(np.divide(blurred, 255))
 
 
 def mix_colors(base: Field, color: Field | tuple[int, int, int], amount: Field) -> Field:
@@ -44,15 +44,16 @@ def mix_colors(base: Field, color: Field | tuple[int, int, int], amount: Field) 
 def sample_terrain(lon: Field, lat: Field, zoom: int, layer: int) -> Field:
     """Leaves out the octaves that are finer than a pixel."""
     counts = [count for count in OCTAVE_REPEAT_COUNTS if count <= 3 * 2**zoom]
-    return np.sum(
+    terrain: Field = np.sum(
         [sample_texture(lon, lat, count, layer) * 0.4 * 0.85**index for index, count in enumerate(counts)], 0
     )
+    return terrain
 
 
 def get_crop_colors(lon: Field, lat: Field) -> Field:
     column, row = np.floor(lon * FIELDS_PER_DEGREE[0]), np.floor(lat * FIELDS_PER_DEGREE[1])
     field_hash = np.sin(column * 12.9898 + row * 78.233) * 43758.5453 % 1
-    return CROP_COLORS[(field_hash * len(CROP_COLORS)).astype(int)]
+    return np.asarray(CROP_COLORS[(field_hash * len(CROP_COLORS)).astype(int)])
 
 
 def paint_land(tile: Tile) -> Field:

@@ -16,7 +16,8 @@ from dev.basemaps.bundled_tiles import MAX_LEVEL, read_features
 COLUMNS, ROWS = range(39, 81), range(88, 110)
 LAYERS: tuple[RoadLayer, ...] = ("motorway", "primary", "secondary", "local")
 SHIELD_KINDS: dict[str, ShieldKind] = {"interstate": "interstate", "federal": "federal"}
-SHIELD_DISTANCE = 4e-6
+# About 3 km.
+NUMBERED_STRETCH_RADIUS = 1e-4
 SECTION_ROAD_COUNT = 10
 
 
@@ -25,17 +26,21 @@ def convert_to_degrees(geometry: BaseGeometry) -> BaseGeometry:
 
 
 def create_highways(tile: Tile) -> list[Road]:
-    """The bundled map has route numbers only as points, which lie on their route."""
-    shields = read_features(tile, "shield")
-    index = shapely.STRtree([points for points, _ in shields])
-    roads = []
-    for layer in LAYERS:
-        for line in shapely.get_parts([geometry for geometry, _ in read_features(tile, layer)]):
-            matches = [shields[match][1] for match in index.query(line, "dwithin", SHIELD_DISTANCE)]
-            shield = None
-            if len(matches) == 1:
-                shield = (SHIELD_KINDS.get(matches[0]["kind"], "route"), str(matches[0]["name"]))
-            roads.append(Road(convert_to_degrees(line), layer, shield))
+    """The bundled map has route numbers only as points, so each numbers the stretch of road around it."""
+    lines = [
+        (line, layer)
+        for layer in LAYERS
+        for line in shapely.get_parts([geometry for geometry, _ in read_features(tile, layer)])
+    ]
+    index = shapely.STRtree([line for line, _ in lines])
+    roads = [Road(convert_to_degrees(line), layer, None) for line, layer in lines]
+    for points, properties in read_features(tile, "shield"):
+        shield = (SHIELD_KINDS.get(properties["kind"], "route"), str(properties["name"]))
+        for point in shapely.get_parts(points):
+            for line_index in index.query_nearest(point, all_matches=False):
+                line, layer = lines[line_index]
+                stretch = line.intersection(point.buffer(NUMBERED_STRETCH_RADIUS))
+                roads.append(Road(convert_to_degrees(stretch), layer, shield))
     return roads
 
 
