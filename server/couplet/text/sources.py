@@ -3,12 +3,14 @@ from dataclasses import dataclass
 import httpx
 
 from couplet.clock import Clock
+from couplet.text.client import TextSettings, UpstreamTextProvider
+from couplet.text.provider import TextProvider
 
 
 @dataclass(frozen=True)
 class TextSources:
-    pass
+    provider: TextProvider
 
 
 def create_text_sources(http: httpx.Client, clock: Clock) -> TextSources:
-    return TextSources()
+    return TextSources(UpstreamTextProvider(http, TextSettings()))

@@ -15,6 +15,17 @@ MAX_SPAN = timedelta(hours=10)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
 
+def validate_span(
+    start: datetime, time: datetime, now: datetime, earliest_time: datetime, max_span: timedelta
+) -> tuple[datetime, datetime]:
+    """Return (start, time), neither later than `now`."""
+    if not earliest_time <= time <= now + MAX_CLOCK_SKEW:
+        raise TimeOutOfRangeError(f"the layer has data from {earliest_time:%Y-%m-%dT%H:%MZ} until now")
+    if not timedelta(0) <= time - start <= max_span:
+        raise InvalidParameterError("start", f"must be from 0 to {max_span} (h:mm:ss) before time")
+    return min(start, now), min(time, now)
+
+
 @dataclass(frozen=True)
 class FeatureQuery:
     bbox: BoundingBox
@@ -24,13 +35,8 @@ class FeatureQuery:
     def resolve_span(self, layer: FeatureLayer, now: datetime) -> tuple[datetime, datetime]:
         """Return the validated (start, end) of the window."""
         time = self.time or now
-        earliest_time = layer.get_earliest_time(now)
-        if not earliest_time <= time <= now + MAX_CLOCK_SKEW:
-            raise TimeOutOfRangeError(f"{layer.id} has data from {earliest_time:%Y-%m-%dT%H:%MZ} until now")
         start = self.start or time - layer.default_span
-        if not timedelta(0) <= time - start <= MAX_SPAN:
-            raise InvalidParameterError("start", f"must be from 0 to {MAX_SPAN} (h:mm:ss) before time")
-        return min(start, now), min(time, now)
+        return validate_span(start, time, now, layer.get_earliest_time(now), MAX_SPAN)
 
 
 async def parse_query(

@@ -40,7 +40,8 @@ class SegmentStore:
             self.context.redis.set(key, content, ex=lifetime)
             return content
 
-        return SEGMENT_LIST.validate_json(self._load_shared(key, lambda: read_bytes(self.context, key), load))
+        content = load_shared(self.context, key, lambda: read_bytes(self.context, key), load)
+        return SEGMENT_LIST.validate_json(content)
 
     def read_segment(self, segment: Segment) -> bytes | None:
         return self.cache.read(self._get_key(segment))
@@ -51,27 +52,31 @@ class SegmentStore:
             self.cache.write(self._get_key(segment), content)
             return content
 
-        return self._load_shared(self._get_key(segment), lambda: self.read_segment(segment), load)
+        return load_shared(self.context, self._get_key(segment), lambda: self.read_segment(segment), load)
 
     def _get_key(self, segment: Segment) -> str:
         return f"couplet:features:segment:{self.source.name}:{segment.key}"
 
-    def _load_shared(self, key: str, read: Callable[[], bytes | None], load: Callable[[], bytes]) -> bytes:
-        failure_key = f"{key}:failure"
 
-        def load_unless_failed() -> bytes:
-            if failure := read_bytes(self.context, failure_key):
-                code, _, message = failure.decode().partition(" ")
-                raise ERRORS_BY_CODE[code](message)
-            try:
-                return load()
-            except UPSTREAM_ERRORS as error:
-                if not isinstance(error, NotFoundError):
-                    logger.warning("%s failed: %s", self.source.name, error)
-                self.context.redis.set(failure_key, f"{error.code} {error}", ex=FAILURE_LIFETIME)
-                raise
+def load_shared(
+    context: Context, key: str, read: Callable[[], bytes | None], load: Callable[[], bytes]
+) -> bytes:
+    """Like `load_once`, and an upstream failure is also shared for FAILURE_LIFETIME."""
+    failure_key = f"{key}:failure"
 
-        return load_once(self.context.redis, key, read, load_unless_failed)
+    def load_unless_failed() -> bytes:
+        if failure := read_bytes(context, failure_key):
+            code, _, message = failure.decode().partition(" ")
+            raise ERRORS_BY_CODE[code](message)
+        try:
+            return load()
+        except UPSTREAM_ERRORS as error:
+            if not isinstance(error, NotFoundError):
+                logger.warning("%s failed: %s", key, error)
+            context.redis.set(failure_key, f"{error.code} {error}", ex=FAILURE_LIFETIME)
+            raise
+
+    return load_once(context.redis, key, read, load_unless_failed)
 
 
 def read_bytes(context: Context, key: str) -> bytes | None:
