@@ -7,10 +7,12 @@ export interface Period {
   endMs: number;
 }
 
-/** The area and the earliest time that the map needs. */
+/** The area and the time span that the map needs. */
 export interface WindowRequest {
   bbox: string;
   startMs: number;
+  /** The end of the archive window, or null for live data. */
+  endMs: number | null;
 }
 
 export interface ResponseMetadata {
@@ -41,6 +43,7 @@ export function coversRequest(window: FeatureWindow<unknown>, request: WindowReq
   return (
     window.metadata.isComplete &&
     window.request.bbox === request.bbox &&
+    window.request.endMs === request.endMs &&
     window.request.startMs <= request.startMs
   );
 }

@@ -10,7 +10,7 @@ import { selectIsLayerActive } from '../layers';
 import { selectCamera } from '../map';
 import { selectPastFrameTime } from '../radar/frameTime';
 import type { RootState } from '../store';
-import type { FeatureLayerId, WindowQuery } from './windowQuery';
+import type { WindowLayerId, WindowQuery } from './windowQuery';
 
 /** A layer's data at the time of the displayed radar frame. */
 export interface FeatureFrame<Content> {
@@ -20,7 +20,7 @@ export interface FeatureFrame<Content> {
 }
 
 /** The selector gives null for a layer that is off, locked, loading or in a gap. */
-export function createFrameSelector<Content>(id: FeatureLayerId, query: WindowQuery<Content>) {
+export function createFrameSelector<Content>(id: WindowLayerId, query: WindowQuery<Content>) {
   return createSelector(
     (state: RootState) => (selectIsLayerActive(state, id) ? query.selectWindow(state) : undefined),
     (state: RootState) => query.selectFailure(state)?.kind === 'gap',

@@ -13,6 +13,7 @@ import { type ApiFailure, toApiFailure } from '@/services/api/failure';
 import type { Services } from '@/services/types';
 
 import { api, getQueryFailure } from '../api';
+import { selectArchiveWindow } from '../archive/slice';
 import { selectIsForeground, selectNow } from '../device';
 import { selectIsLayerActive } from '../layers';
 import { selectViewportBbox } from '../map';
@@ -21,16 +22,17 @@ import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 
 export type FeatureLayerId = 'observation' | 'probability' | 'lightning';
+export type WindowLayerId = FeatureLayerId | 'discussion' | 'stormReport';
 
 // Rounded start times let users share the server's cached responses.
 const START_STEP_MS = 10 * MINUTE_MS;
-// The server refuses a window of more than 10 hours.
-const MAX_SPAN_MS = 9.5 * HOUR_MS;
+// The server accepts a loop of this length with the history of its first frame.
+const MAX_LOOP_SPAN_MS = 9 * HOUR_MS;
 const CHANGED_REQUEST_DELAY_MS = 200;
 const INCOMPLETE_WINDOW_DELAY_MS = 2 * SECOND_MS;
 
 interface WindowQueryOptions<Body, Content> {
-  id: FeatureLayerId;
+  id: WindowLayerId;
   url: string;
   pollIntervalMs: number;
   /** How much data from before a frame's time that frame needs. */
@@ -55,12 +57,23 @@ export interface WindowQuery<Content> {
 
 type WindowFailure = ApiFailure & { request?: WindowRequest };
 
-function selectRequest(state: RootState, id: FeatureLayerId, historyMs: number): WindowRequest | null {
+function selectRequest(state: RootState, id: WindowLayerId, historyMs: number): WindowRequest | null {
   const bbox = selectViewportBbox(state);
   if (!bbox || !selectIsLayerActive(state, id)) return null;
-  const nowMs = selectNow(state);
-  const startMs = Math.max((selectFrameTimes(state)[0] ?? nowMs) - historyMs, nowMs - MAX_SPAN_MS);
-  return { bbox, startMs: floorTime(startMs, START_STEP_MS) };
+  const [archiveWindow, nowMs] = [selectArchiveWindow(state), selectNow(state)];
+  const loopStartMs =
+    archiveWindow?.startMs ?? Math.max(selectFrameTimes(state)[0] ?? nowMs, nowMs - MAX_LOOP_SPAN_MS);
+  const startMs = floorTime(loopStartMs - historyMs, START_STEP_MS);
+  return { bbox, startMs, endMs: archiveWindow?.endMs ?? null };
+}
+
+/** A live result says nothing about the archive, nor that of one archive window about another. */
+function keepForDisplayedTime<Result extends { request?: WindowRequest }>(
+  state: RootState,
+  result: Result | null | undefined,
+): Result | null {
+  const endMs = selectArchiveWindow(state)?.endMs ?? null;
+  return result && (!result.request || result.request.endMs === endMs) ? result : null;
 }
 
 /** Downloads the whole window, or only its newest part when `held` has the rest. */
@@ -70,11 +83,14 @@ async function fetchWindow<Body extends ResponseMetadata, Content>(
   request: WindowRequest,
   held: FeatureWindow<Content> | undefined,
 ): Promise<FeatureWindow<Content>> {
-  const { bbox, startMs } = request;
+  const { bbox, startMs, endMs } = request;
   const previous = held && coversRequest(held, request) ? held : undefined;
+  // A past window does not change.
+  if (previous && endMs !== null) return previous;
   const heldUntilMs = previous ? Date.parse(previous.metadata.validTime) - overlapMs : startMs;
   const bodyStartMs = Math.max(startMs, floorTime(heldUntilMs, MINUTE_MS));
-  const params = { bbox, start: new Date(bodyStartMs).toISOString() };
+  const time = endMs === null ? undefined : new Date(Math.min(endMs, services.getTime())).toISOString();
+  const params = { bbox, start: new Date(bodyStartMs).toISOString(), time };
   const { data: body } = await services.api.send<Body>({ url, params, requiresTier: true });
   const { validTime, periods, maxLagS, isComplete, credit, coverage, unavailableSources } = body;
   return {
@@ -97,7 +113,7 @@ export function createWindowQuery<Body extends ResponseMetadata, Content>(
   const name = `${id}Window` as 'window';
   const endpoint = api.injectEndpoints({
     endpoints: (build) => ({
-      [name]: build.query<FeatureWindow<Content>, FeatureLayerId>({
+      [name]: build.query<FeatureWindow<Content>, WindowLayerId>({
         structuralSharing: false,
         async queryFn(
           _id,
@@ -117,22 +133,22 @@ export function createWindowQuery<Body extends ResponseMetadata, Content>(
     }),
   }).endpoints[name];
   const selectResult = endpoint.select(id);
-  const selectFailure = (state: RootState): WindowFailure | null =>
+  const selectLastFailure = (state: RootState): WindowFailure | null =>
     getQueryFailure(selectResult(state).error);
 
   function selectRefetchDelayMs(state: RootState): number | null {
     const request = selectRequest(state, id, historyMs);
     const { data, isLoading, isUninitialized } = selectResult(state);
     if (!request || isLoading || isUninitialized || !selectIsForeground(state)) return null;
-    const failure = selectFailure(state);
+    const failure = selectLastFailure(state);
     if (failure) return shallowEqual(failure.request, request) ? null : CHANGED_REQUEST_DELAY_MS;
     if (!data || coversRequest(data, request)) return null;
     return shallowEqual(data.request, request) ? INCOMPLETE_WINDOW_DELAY_MS : CHANGED_REQUEST_DELAY_MS;
   }
 
   return {
-    selectWindow: (state) => selectResult(state).data,
-    selectFailure,
+    selectWindow: (state) => keepForDisplayedTime(state, selectResult(state).data) ?? undefined,
+    selectFailure: (state) => keepForDisplayedTime(state, selectLastFailure(state)),
     selectIsLoading(state) {
       const request = selectRequest(state, id, historyMs);
       const { data } = selectResult(state);

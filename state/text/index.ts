@@ -1,14 +1,29 @@
 import type { Storage } from 'redux-persist';
 
+import { MINUTE_MS } from '@/core/time';
 import type { Services } from '@/services/types';
 
+import { persistSlice } from '../persistence';
 import type { AppStore } from '../store';
-import type { Unsubscribe } from '../subscriptions';
+import { combineSubscriptions, pollQuery, type Unsubscribe } from '../subscriptions';
+import { discussionQuery } from './discussions';
+import { textApi } from './endpoints';
+import { textOptionsSlice } from './options';
+import { selectOutlookQuery } from './outlooks';
+import { stormReportQuery } from './stormReports';
 
-export function createTextReducers(_storage: Storage) {
-  return {};
+const OUTLOOK_POLL_INTERVAL_MS = 2 * MINUTE_MS;
+
+export function createTextReducers(storage: Storage) {
+  return {
+    textOptions: persistSlice(storage, textOptionsSlice, { version: 1, keys: ['outlook', 'reportHistoryH'] }),
+  };
 }
 
-export function startTextEffects(_store: AppStore, _services: Services): Unsubscribe {
-  return () => {};
+export function startTextEffects(store: AppStore, _services: Services): Unsubscribe {
+  return combineSubscriptions(
+    pollQuery(store, textApi.endpoints.listOutlooks, selectOutlookQuery, OUTLOOK_POLL_INTERVAL_MS),
+    discussionQuery.startPolling(store),
+    stormReportQuery.startPolling(store),
+  );
 }

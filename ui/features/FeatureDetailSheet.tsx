@@ -2,9 +2,10 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import type { ReactNode } from 'react';
 
 import type { LatLon } from '@/core/geo/greatCircle';
-import { formatAge, formatTime } from '@/core/time';
+import { formatAgeOrDate } from '@/core/layers/status';
+import { formatTime } from '@/core/time';
 import { selectNow } from '@/state/device';
-import type { FeatureLayerId } from '@/state/features/windowQuery';
+import type { WindowLayerId } from '@/state/features/windowQuery';
 import { useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay } from '@/state/settings';
 
@@ -16,28 +17,30 @@ import { useDataCredit } from './hooks';
 import { useMapSelection } from './useMapSelection';
 
 interface FeatureDetailSheetProps {
-  id: FeatureLayerId;
+  id: WindowLayerId;
   title: string;
   /** Undefined when the item is no longer among the layer's data. */
   item: (LatLon & { timeMs: number }) | undefined;
+  leading?: ReactNode;
   children: ReactNode;
 }
 
-function ItemTime({ timeMs }: { timeMs: number }) {
-  const age = useAppSelector((state) => formatAge(timeMs, selectNow(state)));
+export function ItemTime({ timeMs }: { timeMs: number }) {
+  const timeDisplay = useAppSelector(selectTimeDisplay);
+  const age = useAppSelector((state) => formatAgeOrDate(timeMs, selectNow(state), timeDisplay));
   return (
     <>
-      {formatTime(timeMs, useAppSelector(selectTimeDisplay))} · <Text variant="captionStrong">{age}</Text>
+      {formatTime(timeMs, timeDisplay)} · <Text variant="captionStrong">{age}</Text>
     </>
   );
 }
 
-/** The sheet that a tap on a station, a storm or a strike opens. */
-export function FeatureDetailSheet({ id, title, item, children }: FeatureDetailSheetProps) {
+/** The sheet that a tap on a station, a storm, a strike, a report or a discussion opens. */
+export function FeatureDetailSheet({ id, title, item, leading, children }: FeatureDetailSheetProps) {
   const credit = useDataCredit(id);
   useMapSelection(item);
   return (
-    <Sheet title={title} subtitle={item && <ItemTime timeMs={item.timeMs} />} isPartial>
+    <Sheet title={title} leading={leading} subtitle={item && <ItemTime timeMs={item.timeMs} />} isPartial>
       <FeatureGate feature={id}>
         {!item ? (
           <StateView

@@ -1,14 +1,14 @@
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
 
-import type { FeatureLayerId } from '@/state/features/windowQuery';
+import type { WindowLayerId } from '@/state/features/windowQuery';
 
 import { LayerOptionsSheet } from '../layers/LayerOptionsSheet';
 import { Banner } from '../primitives/Banner';
 import { useDataCredit, useFeatureStatus, useIsLayerActive, useUnavailableSources } from './hooks';
 
 interface FeatureOptionsSheetProps {
-  id: FeatureLayerId;
+  id: WindowLayerId;
   legend: ReactNode;
   children: ReactNode;
 }

@@ -1,12 +1,12 @@
 import { HAZARD_NAMES } from '@/core/features/storms';
 import { selectHazard } from '@/state/features/options';
-import type { FeatureLayerId } from '@/state/features/windowQuery';
+import type { WindowLayerId } from '@/state/features/windowQuery';
 import { useAppSelector } from '@/state/hooks';
 
 import { LayerStatusChip } from '../layers/LayerStatusChip';
 import { useFeatureStatus, useIsLayerActive, useUnavailableSources } from './hooks';
 
-function FeatureStatusChip({ id, title }: { id: FeatureLayerId; title: string }) {
+export function FeatureStatusChip({ id, title }: { id: WindowLayerId; title: string }) {
   const status = useFeatureStatus(id);
   const unavailableSources = useUnavailableSources(id);
   if (!useIsLayerActive(id)) return null;

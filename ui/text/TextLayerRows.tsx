@@ -1,3 +1,22 @@
+import { shallowEqual } from 'react-redux';
+
+import { useAppSelector } from '@/state/hooks';
+import { selectIsLayerActive } from '@/state/layers';
+import { selectOutlookStatus } from '@/state/text/outlooks';
+
+import { useFeatureStatus } from '../features/hooks';
+import { PaidLayerRow } from '../layers/PaidLayerRow';
+import { OutlookTypeChips } from './outlook/OutlookTypeChips';
+
 export function TextLayerRows() {
-  return null;
+  const isOutlookActive = useAppSelector((state) => selectIsLayerActive(state, 'outlook'));
+  return (
+    <>
+      <PaidLayerRow id="outlook" status={useAppSelector(selectOutlookStatus, shallowEqual)}>
+        {isOutlookActive && <OutlookTypeChips />}
+      </PaidLayerRow>
+      <PaidLayerRow id="discussion" status={useFeatureStatus('discussion')} />
+      <PaidLayerRow id="stormReport" status={useFeatureStatus('stormReport')} />
+    </>
+  );
 }

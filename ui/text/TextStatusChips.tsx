@@ -1,3 +1,31 @@
+import { shallowEqual } from 'react-redux';
+
+import { formatOutlookTitle } from '@/core/text/outlooks';
+import { useAppSelector } from '@/state/hooks';
+import { selectIsLayerActive } from '@/state/layers';
+import { selectOutlookKey, selectReportHistoryH } from '@/state/text/options';
+import { selectOutlookStatus, selectRiskAreas } from '@/state/text/outlooks';
+
+import { FeatureStatusChip } from '../features/FeatureStatusChips';
+import { LayerStatusChip } from '../layers/LayerStatusChip';
+import { RiskLegend } from './outlook/RiskLegend';
+
+function OutlookStatusChip() {
+  const status = useAppSelector(selectOutlookStatus, shallowEqual);
+  const areas = useAppSelector(selectRiskAreas);
+  const title = formatOutlookTitle(useAppSelector(selectOutlookKey));
+  const hasLegend = areas.length > 0 && status.kind !== 'outOfCoverage';
+  return <LayerStatusChip id="outlook" {...{ title, status }} legend={hasLegend && <RiskLegend levels={areas} />} />;
+}
+
 export function TextStatusChips() {
-  return null;
+  const isOutlookActive = useAppSelector((state) => selectIsLayerActive(state, 'outlook'));
+  const historyH = useAppSelector(selectReportHistoryH);
+  return (
+    <>
+      {isOutlookActive && <OutlookStatusChip />}
+      <FeatureStatusChip id="discussion" title="Discussions" />
+      <FeatureStatusChip id="stormReport" title={`Storm reports, ${historyH} h`} />
+    </>
+  );
 }

@@ -23,7 +23,7 @@ BULLETIN_TYPES: dict[TextType, BulletinType] = {
             "SWODY1": "Day 1 Convective Outlook",
             "SWODY2": "Day 2 Convective Outlook",
             "SWODY3": "Day 3 Convective Outlook",
-            "SWOD48": "Day 4–8 Convective Outlook",
+            "SWOD48": "Day 4-8 Convective Outlook",
             "FWDDY1": "Day 1 Fire Weather Outlook",
             "FWDDY2": "Day 2 Fire Weather Outlook",
             "QPFERD": "Excessive Rainfall Outlook",

@@ -1,0 +1,1 @@
+export { DiscussionOptions as default } from '@/ui/text/discussion/DiscussionOptions';

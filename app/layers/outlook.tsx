@@ -1,0 +1,1 @@
+export { OutlookOptions as default } from '@/ui/text/outlook/OutlookOptions';

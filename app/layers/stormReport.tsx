@@ -1,0 +1,1 @@
+export { StormReportOptions as default } from '@/ui/text/stormReport/StormReportOptions';

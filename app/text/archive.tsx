@@ -1,0 +1,1 @@
+export { BulletinArchivePage as default } from '@/ui/text/products/BulletinArchivePage';

@@ -1,0 +1,1 @@
+export { OfficePickerPage as default } from '@/ui/text/products/OfficePickerPage';

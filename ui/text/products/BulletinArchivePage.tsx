@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+
+import { formatTime } from '@/core/time';
+import { selectNow } from '@/state/device';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import type { TextType } from '@/state/text/endpoints';
+import { selectBulletinSearch, updateBulletinSearch } from '@/state/text/options';
+
+import { ListRow } from '../../primitives/ListRow';
+import { Page } from '../../primitives/Page';
+import { Section } from '../../primitives/Section';
+import { StateView } from '../../primitives/StateView';
+import { useHost } from '../../root/HostContext';
+import { FEATURE_DESCRIPTIONS } from '../../store/featureDescriptions';
+import { FeatureGate } from '../../store/FeatureGate';
+import { ScrollingChips } from '../ScrollingChips';
+import { ProductBrowser } from './ProductBrowser';
+import { TEXT_TYPES } from './textTypes';
+
+const ARCHIVE_YEAR_COUNT = 20;
+const TYPE_OPTIONS = Object.entries(TEXT_TYPES).map(([type, { name }]) => ({
+  value: type as TextType,
+  label: name,
+}));
+
+const formatUtcDay = (time: Date | number) => new Date(time).toISOString().slice(0, 10);
+const openOfficePicker = () => router.push('/text/offices');
+
+function SearchForm({ date, today }: { date: string; today: string }) {
+  const dispatch = useAppDispatch();
+  const { DatePicker } = useHost();
+  const { type, office } = useAppSelector(selectBulletinSearch);
+  const officeUse = TEXT_TYPES[type].office;
+  const noOfficeText = officeUse === 'required' ? 'Choose one' : 'All offices';
+  return (
+    <Section footer={type === 'statement' ? 'The archive has US statements only.' : undefined}>
+      <ListRow title="Type" subtitle={TEXT_TYPES[type].name}>
+        <ScrollingChips
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={type}
+          onChange={(value) => dispatch(updateBulletinSearch({ type: value }))}
+        />
+      </ListRow>
+      {officeUse !== 'unused' && (
+        <ListRow
+          icon={BuildingsIcon}
+          title="Office"
+          subtitle={office ? `${office.name}, ${office.state}` : noOfficeText}
+          onPress={openOfficePicker}
+        />
+      )}
+      <ListRow
+        icon={CalendarBlankIcon}
+        title="Date"
+        subtitle="UTC"
+        control={
+          <DatePicker
+            label="Date"
+            mode="date"
+            timeDisplay="utc"
+            value={new Date(`${date}T12:00Z`)}
+            minimumDate={new Date(Date.UTC(new Date(today).getUTCFullYear() - ARCHIVE_YEAR_COUNT, 0))}
+            maximumDate={new Date(`${today}T23:59Z`)}
+            onChange={(value) => dispatch(updateBulletinSearch({ date: formatUtcDay(value) }))}
+          />
+        }
+      />
+    </Section>
+  );
+}
+
+function ArchiveBrowser() {
+  const today = useAppSelector((state) => formatUtcDay(selectNow(state)));
+  const search = useAppSelector(selectBulletinSearch);
+  const { name, office: officeUse } = TEXT_TYPES[search.type];
+  const office = officeUse === 'unused' ? null : search.office;
+  const date = search.date ?? today;
+  const isOfficeMissing = officeUse === 'required' && !office;
+  const emptyState = isOfficeMissing ? (
+    <StateView
+      icon={BuildingsIcon}
+      title="Choose an office"
+      message="Each forecast office writes its own."
+      action={{ label: 'Choose an office', onPress: openOfficePicker }}
+    />
+  ) : (
+    <StateView
+      icon={FEATURE_DESCRIPTIONS.bulletinArchive.icon}
+      title="Nothing on this day"
+      message={`The archive has no ${name.toLowerCase()}${office ? ` for ${office.name}` : ''} from ${formatTime(date, 'utc', 'date')}. Try another day or type.`}
+    />
+  );
+  return (
+    <ProductBrowser
+      query={isOfficeMissing ? null : { type: search.type, date, ...(office && { office: office.id }) }}
+      controls={<SearchForm date={date} today={today} />}
+      emptyState={emptyState}
+    />
+  );
+}
+
+export function BulletinArchivePage() {
+  return (
+    <Page title={FEATURE_DESCRIPTIONS.bulletinArchive.title} isScrollable={false}>
+      <FeatureGate feature="bulletinArchive">
+        <ArchiveBrowser />
+      </FeatureGate>
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { Fragment, memo, useState } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+
+import { reflowBulletin } from '@/core/text/bulletin';
+
+import { Card } from '../../primitives/Card';
+import { ChipGroup } from '../../primitives/ChipGroup';
+import { Text } from '../../primitives/Text';
+
+const LAYOUT_OPTIONS = [
+  { value: false, label: 'Reflowed' },
+  { value: true, label: 'Original' },
+];
+
+/** One `Text`, so that a selection can span paragraphs. */
+function ReflowedText({ text }: { text: string }) {
+  const paragraphs = reflowBulletin(text);
+  return (
+    <Text selectable testID="reflowed-text">
+      {paragraphs.length === 0 && 'This bulletin came without text.'}
+      {paragraphs.map(({ label, body, isHeading }, index) => {
+        const previous = paragraphs[index - 1];
+        return (
+          <Fragment key={index}>
+            {previous && (previous.isHeading && !isHeading ? '\n' : '\n\n')}
+            {label !== '' && <Text variant="bodyStrong">{label}: </Text>}
+            {isHeading ? <Text variant="bodyStrong">{body}</Text> : body}
+          </Fragment>
+        );
+      })}
+    </Text>
+  );
+}
+
+export const ProductText = memo(function ProductText({ text }: { text: string }) {
+  const [isOriginal, setIsOriginal] = useState(false);
+  return (
+    <Card>
+      <ChipGroup label="Layout" options={LAYOUT_OPTIONS} value={isOriginal} onChange={setIsOriginal} />
+      {isOriginal ? (
+        <ScrollView horizontal>
+          <Text selectable testID="original-text" variant="caption" style={styles.original}>
+            {text}
+          </Text>
+        </ScrollView>
+      ) : (
+        <ReflowedText text={text} />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  original: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+});
