@@ -22,7 +22,9 @@ const MAX_RELATIVE_AGE_MS = 2 * DAY_MS;
 
 /** The age of recent data, and the date of older data. */
 export function formatAgeOrDate(timeMs: number, nowMs: number, display: TimeDisplay): string {
-  return nowMs - timeMs < MAX_RELATIVE_AGE_MS ? formatAge(timeMs, nowMs) : formatTime(timeMs, display, 'date');
+  return nowMs - timeMs < MAX_RELATIVE_AGE_MS
+    ? formatAge(timeMs, nowMs)
+    : formatTime(timeMs, display, 'date');
 }
 
 export function describeLayerStatus(

@@ -37,7 +37,9 @@ function findNearestOnSegment(start: Point, end: Point, target: Point): Point {
 export function findNearestOutlinePoint(rings: Point[][], target: Point): Point | undefined {
   const getDistance = ({ x, y }: Point) => Math.hypot(x - target.x, y - target.y);
   return rings
-    .flatMap((ring) => ring.map((start, index) => findNearestOnSegment(start, ring[index + 1] ?? start, target)))
+    .flatMap((ring) =>
+      ring.map((start, index) => findNearestOnSegment(start, ring[index + 1] ?? start, target)),
+    )
     .reduce<Point | undefined>(
       (nearest, point) => (nearest && getDistance(nearest) <= getDistance(point) ? nearest : point),
       undefined,

@@ -1,12 +1,14 @@
 import { reflowText } from '../alerts/text';
 
 /** From the WMO header to the date line, which the page shows in its own form. */
-const PREAMBLE_PATTERN = /^[A-Z]{4}\d\d [A-Z]{4} \d{6}[^]{0,900}?^.*\d{3,4} [AP]M \w+ \w{3} \w{3} +\d+ \d{4}.*$/im;
+const PREAMBLE_PATTERN =
+  /^[A-Z]{4}\d\d [A-Z]{4} \d{6}[^]{0,900}?^.*\d{3,4} [AP]M \w+ \w{3} \w{3} +\d+ \d{4}.*$/im;
 const CODED_PARAGRAPH_PATTERN = /^(LAT\.\.\.LON|ATTN\.\.\.|TIME\.\.\.MOT|Valid \d{6}Z|\.\.\.Please see www)/i;
 /** "...SUMMARY..." or ".SHORT TERM..." on a line of its own, above its paragraph. */
 const HEADING_PATTERN = /^ *\.(?:\.\.)?([^.\n].*?)\.\.\. *\n(?=.*\S)/gm;
 const HEADLINE_PATTERN = /^\.(?:\.\.)?([^.][^]*?)\.\.\.$/;
-const FIELD_NAMES = 'Areas affected|Concerning|Probability of Watch Issuance|Summary|Discussion|Most probable [a-z ]+';
+const FIELD_NAMES =
+  'Areas affected|Concerning|Probability of Watch Issuance|Summary|Discussion|Most probable [a-z ]+';
 const FIELD_PATTERN = new RegExp(`^(${FIELD_NAMES})\\.\\.\\.`, 'i');
 const FIELD_START_PATTERN = new RegExp(`\\n(?=(?:${FIELD_NAMES})\\.\\.\\.|Valid \\d{6}Z)`, 'gi');
 

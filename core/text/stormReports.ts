@@ -20,7 +20,11 @@ export const REPORT_SYMBOLS = {
     color: '#6FB8FF',
     path: 'M4 10h9a2.5 2.5 0 1 0-2.3-3.5M4 14h13a2.5 2.5 0 1 1-2.3 3.5',
   },
-  flood: { name: 'Flood', color: '#3FDDC8', path: 'M5 9q2.3-3 4.7 0t4.7 0t4.7 0M5 15q2.3-3 4.7 0t4.7 0t4.7 0' },
+  flood: {
+    name: 'Flood',
+    color: '#3FDDC8',
+    path: 'M5 9q2.3-3 4.7 0t4.7 0t4.7 0M5 15q2.3-3 4.7 0t4.7 0t4.7 0',
+  },
   fire: { name: 'Wildfire', color: '#FF8A4C', path: 'M13 4q0 4 3 7a5.3 5.3 0 1 1-8.5 0l2.5 2q0-5 3-9z' },
   lightning: { name: 'Lightning', color: '#FFE066', path: 'M14 4l-7 8h10l-7 8' },
   ice: { name: 'Ice or sleet', color: '#F3B8F3', path: 'M12 5l6 7l-6 7l-6-7z' },
@@ -60,6 +64,7 @@ export function compareImportance(
 ): number {
   const getAmount = (report: Magnitude) => report.sizeMm ?? report.speedMps ?? 0;
   return (
-    REPORT_TYPES.indexOf(first.type) - REPORT_TYPES.indexOf(second.type) || getAmount(second) - getAmount(first)
+    REPORT_TYPES.indexOf(first.type) - REPORT_TYPES.indexOf(second.type) ||
+    getAmount(second) - getAmount(first)
   );
 }

@@ -5,6 +5,7 @@ import type { LatLon } from '@/core/geo/greatCircle';
 import { fromMercator } from '@/core/geo/mercator';
 import type { LayerStatus } from '@/core/layers/status';
 
+import { selectNow } from '../device';
 import { getFailureStatusKind } from '../layerFailure';
 import { selectIsLayerActive } from '../layers';
 import { selectCamera } from '../map';
@@ -18,6 +19,9 @@ export interface FeatureFrame<Content> {
   timeMs: number;
   validTimeMs: number;
 }
+
+/** The time of a past frame, or the clock on the newest one. */
+export const selectFrameClock = (state: RootState): number => selectPastFrameTime(state) ?? selectNow(state);
 
 /** The selector gives null for a layer that is off, locked, loading or in a gap. */
 export function createFrameSelector<Content>(id: WindowLayerId, query: WindowQuery<Content>) {

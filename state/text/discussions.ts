@@ -7,10 +7,8 @@ import { isExpired } from '@/core/text/outlooks';
 import { MINUTE_MS } from '@/core/time';
 import type { Schemas } from '@/services/api/types';
 
-import { selectNow } from '../device';
-import { createFrameSelector, createStatusSelector } from '../features/frame';
+import { createFrameSelector, createStatusSelector, selectFrameClock } from '../features/frame';
 import { createWindowQuery } from '../features/windowQuery';
-import { selectPastFrameTime } from '../radar/frameTime';
 import type { RootState } from '../store';
 
 export type Discussion = Schemas['DiscussionFeature'];
@@ -30,7 +28,7 @@ const selectDiscussionFrame = createFrameSelector('discussion', discussionQuery)
 /** Newest first. On the newest frame, a discussion expires by the clock even while no data arrives. */
 export const selectDisplayedDiscussions = createSelector(
   selectDiscussionFrame,
-  (state: RootState) => selectPastFrameTime(state) ?? selectNow(state),
+  selectFrameClock,
   (frame, clockTimeMs): Discussion[] => {
     if (!frame) return [];
     const timeMs = Math.max(frame.timeMs, clockTimeMs);

@@ -1,7 +1,6 @@
 import type { Storage } from 'redux-persist';
 
 import { MINUTE_MS } from '@/core/time';
-import type { Services } from '@/services/types';
 
 import { persistSlice } from '../persistence';
 import type { AppStore } from '../store';
@@ -20,7 +19,7 @@ export function createTextReducers(storage: Storage) {
   };
 }
 
-export function startTextEffects(store: AppStore, _services: Services): Unsubscribe {
+export function startTextEffects(store: AppStore): Unsubscribe {
   return combineSubscriptions(
     pollQuery(store, textApi.endpoints.listOutlooks, selectOutlookQuery, OUTLOOK_POLL_INTERVAL_MS),
     discussionQuery.startPolling(store),

@@ -34,7 +34,11 @@ export const selectOutlookQuery = createSelector(
   (isActive, key, window): OutlookQuery | null => {
     if (!isActive) return null;
     if (!window) return key;
-    return { ...key, start: new Date(window.startMs).toISOString(), time: new Date(window.endMs).toISOString() };
+    return {
+      ...key,
+      start: new Date(window.startMs).toISOString(),
+      time: new Date(window.endMs).toISOString(),
+    };
   },
 );
 
@@ -52,8 +56,10 @@ export function selectDisplayedOutlook(state: RootState): Schemas['Outlook'] | u
   return outlooks.find((outlook) => !isExpired(outlook, selectNow(state)));
 }
 
-export const selectRiskAreas = createSelector(selectOutlookKey, selectDisplayedOutlook, ({ type }, outlook) =>
-  outlook ? getRiskAreas(type, outlook) : NO_AREAS,
+export const selectRiskAreas = createSelector(
+  selectOutlookKey,
+  selectDisplayedOutlook,
+  ({ type }, outlook) => (outlook ? getRiskAreas(type, outlook) : NO_AREAS),
 );
 
 export const selectOutlookCredit = (state: RootState) => selectResult(state)?.data?.credit;

@@ -8,10 +8,8 @@ import { compareImportance } from '@/core/text/stormReports';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { Schemas } from '@/services/api/types';
 
-import { selectNow } from '../device';
-import { createFrameSelector, createStatusSelector } from '../features/frame';
+import { createFrameSelector, createStatusSelector, selectFrameClock } from '../features/frame';
 import { createWindowQuery } from '../features/windowQuery';
-import { selectPastFrameTime } from '../radar/frameTime';
 import type { RootState } from '../store';
 import { REPORT_HISTORY_CHOICES_H, selectReportHistoryH } from './options';
 
@@ -40,12 +38,14 @@ const selectReportFrame = createFrameSelector('stormReport', stormReportQuery);
 /** Most important first. A frame shows the events up to its time, and none of the later ones. */
 export const selectDisplayedReports = createSelector(
   selectReportFrame,
-  (state: RootState) => selectPastFrameTime(state) ?? selectNow(state),
+  selectFrameClock,
   selectReportHistoryH,
   (frame, clockTimeMs, historyH): StormReport[] => {
     if (!frame) return [];
     const endMs = Math.max(frame.timeMs, clockTimeMs);
-    return frame.window.content.filter(({ timeMs }) => timeMs <= endMs && timeMs > endMs - historyH * HOUR_MS);
+    return frame.window.content.filter(
+      ({ timeMs }) => timeMs <= endMs && timeMs > endMs - historyH * HOUR_MS,
+    );
   },
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );

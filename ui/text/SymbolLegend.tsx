@@ -7,7 +7,11 @@ import { Text } from '../primitives/Text';
 
 export function SymbolLegend({ entries }: { entries: { name: string; symbol: ReactNode }[] }) {
   return (
-    <View accessible aria-label={`Legend: ${entries.map(({ name }) => name).join(', ')}`} style={styles.legend}>
+    <View
+      accessible
+      aria-label={`Legend: ${entries.map(({ name }) => name).join(', ')}`}
+      style={styles.legend}
+    >
       {entries.map(({ name, symbol }) => (
         <View key={name} style={styles.entry}>
           {symbol}

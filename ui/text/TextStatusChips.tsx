@@ -15,7 +15,13 @@ function OutlookStatusChip() {
   const areas = useAppSelector(selectRiskAreas);
   const title = formatOutlookTitle(useAppSelector(selectOutlookKey));
   const hasLegend = areas.length > 0 && status.kind !== 'outOfCoverage';
-  return <LayerStatusChip id="outlook" {...{ title, status }} legend={hasLegend && <RiskLegend levels={areas} />} />;
+  return (
+    <LayerStatusChip
+      id="outlook"
+      {...{ title, status }}
+      legend={hasLegend && <RiskLegend levels={areas} />}
+    />
+  );
 }
 
 export function TextStatusChips() {

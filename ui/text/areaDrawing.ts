@@ -18,7 +18,12 @@ const HATCH_SPACINGS_PT = { sparse: 18, dense: 9, crossed: 9 };
 const INNER_BAND_WIDTH_PT = 7;
 
 /** Runs `draw` with the canvas clipped to `area`. */
-function drawWithinArea(canvas: SkCanvas, viewport: Viewport, area: Area, draw: (path: SkPath) => void): void {
+function drawWithinArea(
+  canvas: SkCanvas,
+  viewport: Viewport,
+  area: Area,
+  draw: (path: SkPath) => void,
+): void {
   drawAreaPath(viewport, area, (path) => {
     canvas.save();
     canvas.clipPath(path, ClipOp.Intersect, true);
@@ -54,7 +59,12 @@ export function drawBandedOutline(canvas: SkCanvas, viewport: Viewport, area: Ar
   drawAreaOutline(canvas, viewport, area, color, 2);
 }
 
-function drawHatching(canvas: SkCanvas, viewport: Viewport, { area, hatching }: ColoredArea, color: string): void {
+function drawHatching(
+  canvas: SkCanvas,
+  viewport: Viewport,
+  { area, hatching }: ColoredArea,
+  color: string,
+): void {
   if (!hatching) return;
   const paint = createStrokePaint(color, 1);
   const [top, bottom] = [-OVERSCAN_PT, viewport.height + OVERSCAN_PT];
@@ -69,7 +79,12 @@ function drawHatching(canvas: SkCanvas, viewport: Viewport, { area, hatching }: 
 }
 
 /** The levels are faded together, so that each shows its own colour and not a mixture with those below. */
-export function drawRiskFills(canvas: SkCanvas, viewport: Viewport, areas: ColoredArea[], mapStyle: ColorScheme) {
+export function drawRiskFills(
+  canvas: SkCanvas,
+  viewport: Viewport,
+  areas: ColoredArea[],
+  mapStyle: ColorScheme,
+) {
   drawWithOpacity(canvas, FILL_OPACITIES[mapStyle], () => {
     for (const { area, color, hatching } of areas) if (!hatching) drawAreaFill(canvas, viewport, area, color);
   });
@@ -77,5 +92,6 @@ export function drawRiskFills(canvas: SkCanvas, viewport: Viewport, areas: Color
 }
 
 export function drawRiskOutlines(canvas: SkCanvas, viewport: Viewport, areas: ColoredArea[]): void {
-  for (const { area, color, hatching } of areas) drawAreaOutline(canvas, viewport, area, color, hatching ? 1 : 1.8);
+  for (const { area, color, hatching } of areas)
+    drawAreaOutline(canvas, viewport, area, color, hatching ? 1 : 1.8);
 }

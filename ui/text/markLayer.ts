@@ -22,7 +22,9 @@ export function createMarkLayer({ typefaces }: MapLayerContext): MapLayer<Return
     draw(canvas, viewport, { marks, reportOpacity }) {
       const { reports, labels } = placeMarks(viewport, marks);
       labels.forEach((label) => painter.drawAreaLabel(canvas, label));
-      drawWithOpacity(canvas, reportOpacity, () => reports.forEach((mark) => painter.drawReport(canvas, mark)));
+      drawWithOpacity(canvas, reportOpacity, () =>
+        reports.forEach((mark) => painter.drawReport(canvas, mark)),
+      );
     },
     handleTap(point, viewport, { marks }) {
       const { reports, labels } = placeMarks(viewport, marks);

@@ -1,5 +1,6 @@
 """Shares upstream answers between requests and processes, so upstream load is independent of users."""
 
+import gzip
 from collections.abc import Callable, Iterable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
@@ -111,4 +112,4 @@ class TextStore:
     ) -> Batch[Item]:
         lifetime = CLOSED_LIFETIME if self.context.get_time() > last_change else OPEN_LIFETIME
         content = load_compressed(self.context, name, lifetime, fetch)
-        return model.model_validate_json(igzip.decompress(content))
+        return model.model_validate_json(gzip.decompress(content))

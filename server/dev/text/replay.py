@@ -39,7 +39,7 @@ class RecordedBulletin:
 
 
 def read_bulletin(path: Path) -> RecordedBulletin:
-    text = path.read_text()
+    text = path.read_bytes().decode().replace("\r", "")
     header, date_line = HEADER_PATTERN.search(text), DATE_LINE_PATTERN.search(text)
     assert header and date_line, f"{path.name} has no header or date line"
     local_day = datetime.strptime(date_line[1], "%b %d %Y").replace(tzinfo=UTC).date()

@@ -1,4 +1,5 @@
 import type { LatLon } from '@/core/geo/greatCircle';
+import { selectFrameClock } from '@/state/features/frame';
 import { useAppSelector } from '@/state/hooks';
 import { selectDiscussion } from '@/state/text/discussions';
 
@@ -8,10 +9,11 @@ import { ProductText } from '../products/ProductText';
 
 export function DiscussionSheet({ id, position }: { id: string | undefined; position: LatLon | undefined }) {
   const product = useAppSelector((state) => selectDiscussion(state, id))?.properties;
+  const frameTimeMs = useAppSelector(selectFrameClock);
   const item = product && position && { ...position, timeMs: Date.parse(product.issued) };
   return (
     <FeatureDetailSheet id="discussion" title={product?.title ?? 'Mesoscale discussion'} item={item}>
-      {product && <ProductFacts product={product} />}
+      {product && <ProductFacts product={product} timeMs={frameTimeMs} />}
       {product && <ProductText text={product.text} />}
     </FeatureDetailSheet>
   );

@@ -46,7 +46,12 @@ function OutlookDetails({ outlook, position }: { outlook: Schemas['Outlook']; po
       <Section title="At this point">
         {risks.length === 0 && <ListRow icon={MapTrifoldIcon} title="Outside the risk areas" />}
         {risks.map(({ name, meaning, color, hatching }) => (
-          <ListRow key={name} leading={<AreaSwatch {...{ color, hatching }} size={24} />} title={name} subtitle={meaning} />
+          <ListRow
+            key={name}
+            leading={<AreaSwatch {...{ color, hatching }} size={24} />}
+            title={name}
+            subtitle={meaning}
+          />
         ))}
       </Section>
       <Section footer={`Data: ${credit}`}>
@@ -64,7 +69,13 @@ export function OutlookSheet({ position }: { position: LatLon | undefined }) {
   return (
     <Sheet
       title={formatOutlookTitle(useAppSelector(selectOutlookKey))}
-      subtitle={outlook?.issued && <>Issued <ItemTime timeMs={Date.parse(outlook.issued)} /></>}
+      subtitle={
+        outlook?.issued && (
+          <>
+            Issued <ItemTime timeMs={Date.parse(outlook.issued)} />
+          </>
+        )
+      }
       isPartial
     >
       <FeatureGate feature="outlook">
@@ -74,7 +85,9 @@ export function OutlookSheet({ position }: { position: LatLon | undefined }) {
           <StateView
             icon={MapTrifoldIcon}
             title="No outlook on the map"
-            message={statusText.color === 'caution' ? `${statusText.text}.` : 'Tap a risk area for its details.'}
+            message={
+              statusText.color === 'caution' ? `${statusText.text}.` : 'Tap a risk area for its details.'
+            }
             action={{ label: 'Back to the map', onPress: returnToMap }}
           />
         )}

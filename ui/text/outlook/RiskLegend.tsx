@@ -11,12 +11,25 @@ const HATCH_PATHS = {
   crossed: 'M1 8L8 1M4 11L11 4M1 4L8 11M4 1L11 8',
 };
 
-export function AreaSwatch({ color, hatching, size = 12 }: Pick<RiskLevel, 'color' | 'hatching'> & { size?: number }) {
+export function AreaSwatch({
+  color,
+  hatching,
+  size = 12,
+}: Pick<RiskLevel, 'color' | 'hatching'> & { size?: number }) {
   const { text } = useColors();
   const stroke = hatching ? text : undefined;
   return (
     <Svg width={size} height={size} viewBox="0 0 12 12">
-      <Rect x={0.5} y={0.5} width={11} height={11} rx={3} fill={hatching ? 'none' : color} stroke={stroke} strokeWidth={0.8} />
+      <Rect
+        x={0.5}
+        y={0.5}
+        width={11}
+        height={11}
+        rx={3}
+        fill={hatching ? 'none' : color}
+        stroke={stroke}
+        strokeWidth={0.8}
+      />
       {hatching && <Path d={HATCH_PATHS[hatching]} stroke={stroke} strokeWidth={0.8} />}
     </Svg>
   );

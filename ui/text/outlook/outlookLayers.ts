@@ -23,7 +23,8 @@ export function createOutlookFillLayer(): OutlookLayer {
   return {
     selectInput,
     draw(canvas, viewport, { areas, opacity, mapStyle }) {
-      if (areas.length > 0) drawWithOpacity(canvas, opacity, () => drawRiskFills(canvas, viewport, areas, mapStyle));
+      if (areas.length > 0)
+        drawWithOpacity(canvas, opacity, () => drawRiskFills(canvas, viewport, areas, mapStyle));
     },
   };
 }

@@ -33,7 +33,9 @@ function OfficeList() {
   if (!data) return <PendingView failure={getQueryFailure(error)} retry={refetch} />;
 
   const term = searchText.trim().toLowerCase();
-  const matches = data.filter((office) => `${formatOfficeName(office)} ${office.id}`.toLowerCase().includes(term));
+  const matches = data.filter((office) =>
+    `${formatOfficeName(office)} ${office.id}`.toLowerCase().includes(term),
+  );
   const hasAllOffices = term === '' && TEXT_TYPES[search.type].office !== 'required';
   const rows = (hasAllOffices ? [null, ...matches] : matches).map((office) => ({ office }));
 
@@ -63,7 +65,11 @@ function OfficeList() {
         renderItem={renderRow}
         keyExtractor={({ office }) => office?.id ?? 'all'}
         ListEmptyComponent={
-          <StateView icon={MagnifyingGlassIcon} title="No office matches" message="Try a city, or a code such as OUN." />
+          <StateView
+            icon={MagnifyingGlassIcon}
+            title="No office matches"
+            message="Try a city, or a code such as OUN."
+          />
         }
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"

@@ -4,7 +4,6 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 
 import { isExpired } from '@/core/text/outlooks';
 import { formatTime } from '@/core/time';
-import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay } from '@/state/settings';
 import type { TextProduct } from '@/state/text/endpoints';
@@ -13,17 +12,20 @@ import { Badge } from '../../primitives/Badge';
 import { ListRow } from '../../primitives/ListRow';
 import { Section } from '../../primitives/Section';
 
-export function ProductFacts({ product }: { product: TextProduct }) {
+/** The product is marked as expired when it has ended by `timeMs`. */
+export function ProductFacts({ product, timeMs }: { product: TextProduct; timeMs: number }) {
   const { type, summary, areaNames, expires, office, watchProbabilityPercent } = product;
   const timeDisplay = useAppSelector(selectTimeDisplay);
-  const hasExpired = useAppSelector((state) => isExpired(product, selectNow(state)));
+  const hasExpired = isExpired(product, timeMs);
   return (
     <Section>
       {type === 'discussion' && summary !== '' && (
         <ListRow
           icon={BinocularsIcon}
           title={summary}
-          subtitle={watchProbabilityPercent === null ? undefined : `${watchProbabilityPercent}% chance of a watch`}
+          subtitle={
+            watchProbabilityPercent === null ? undefined : `${watchProbabilityPercent}% chance of a watch`
+          }
         />
       )}
       <ListRow icon={MapPinIcon} title={areaNames || office} subtitle={areaNames ? office : undefined} />

@@ -17,15 +17,28 @@ import { AreaMap } from './AreaMap';
 /** An outlook's text and its areas are sent separately, up to this far apart. */
 const MAX_ISSUE_OFFSET_MS = 45 * MINUTE_MS;
 
-function OutlookMap({ outlookKey, issued, isArchived }: { outlookKey: OutlookKey; issued: string; isArchived: boolean }) {
+function OutlookMap({
+  outlookKey,
+  issued,
+  isArchived,
+}: {
+  outlookKey: OutlookKey;
+  issued: string;
+  isArchived: boolean;
+}) {
   const issuedMs = Date.parse(issued);
   const [openedMs] = useState(useAppSelector(selectNow));
-  const time = isArchived ? new Date(Math.min(issuedMs + MAX_ISSUE_OFFSET_MS, openedMs)).toISOString() : undefined;
+  const time = isArchived
+    ? new Date(Math.min(issuedMs + MAX_ISSUE_OFFSET_MS, openedMs)).toISOString()
+    : undefined;
   const { data, isLoading } = useListOutlooksQuery({ ...outlookKey, time });
   const outlook = data?.outlooks.findLast(
     (candidate) => Math.abs(Date.parse(candidate.issued ?? issued) - issuedMs) <= MAX_ISSUE_OFFSET_MS,
   );
-  const areas = useMemo(() => (outlook ? getRiskAreas(outlookKey.type, outlook) : []), [outlookKey.type, outlook]);
+  const areas = useMemo(
+    () => (outlook ? getRiskAreas(outlookKey.type, outlook) : []),
+    [outlookKey.type, outlook],
+  );
   const title = formatOutlookTitle(outlookKey);
   const missingText = isLoading ? 'Loading the map…' : 'The map of this outlook is unavailable.';
   return (

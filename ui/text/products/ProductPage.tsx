@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { useState } from 'react';
 
+import { selectNow } from '@/state/device';
 import { selectIsUnlocked } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
 import type { ProductQuery, TextProduct } from '@/state/text/endpoints';
@@ -26,15 +27,20 @@ interface ProductDetailsProps {
 }
 
 function ProductDetails({ product, isArchived, isWithdrawn }: ProductDetailsProps) {
+  const nowMs = useAppSelector(selectNow);
   return (
     <Columns
       first={
         <>
           {isWithdrawn && (
-            <Banner icon={ClockCounterClockwiseIcon} title="No longer current" message="It has ended or been replaced." />
+            <Banner
+              icon={ClockCounterClockwiseIcon}
+              title="No longer current"
+              message="It has ended or been replaced."
+            />
           )}
           <ProductMap product={product} isArchived={isArchived} />
-          <ProductFacts product={product} />
+          <ProductFacts product={product} timeMs={nowMs} />
         </>
       }
       second={

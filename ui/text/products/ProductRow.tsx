@@ -24,7 +24,9 @@ export function ProductRow({ product, isArchived, onPress }: ProductRowProps) {
   const styles = useStyles();
   const timeDisplay = useAppSelector(selectTimeDisplay);
   const timeText = useAppSelector((state) =>
-    isArchived ? formatTime(product.issued, timeDisplay, 'dateTime') : formatAge(product.issued, selectNow(state)),
+    isArchived
+      ? formatTime(product.issued, timeDisplay, 'dateTime')
+      : formatAge(product.issued, selectNow(state)),
   );
   const hasExpired = useAppSelector((state) => !isArchived && isExpired(product, selectNow(state)));
   const description = product.areaNames || product.summary;
@@ -32,7 +34,11 @@ export function ProductRow({ product, isArchived, onPress }: ProductRowProps) {
   return (
     <Touchable testID="text-product" onPress={onPress} style={styles.row}>
       <View style={[styles.disc, hasExpired && styles.expiredDisc]}>
-        <Glyph icon={TEXT_TYPES[product.type].icon} size={20} color={hasExpired ? 'textSecondary' : 'accent'} />
+        <Glyph
+          icon={TEXT_TYPES[product.type].icon}
+          size={20}
+          color={hasExpired ? 'textSecondary' : 'accent'}
+        />
       </View>
       <View style={styles.text}>
         <Text variant="bodyStrong">{product.title}</Text>

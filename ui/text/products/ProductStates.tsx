@@ -8,7 +8,11 @@ import { Banner } from '../../primitives/Banner';
 import { StateView } from '../../primitives/StateView';
 import type { ProductResult } from './useProductQuery';
 
-const OFFLINE = { icon: WifiSlashIcon, title: 'You are offline', message: 'Reconnect to load text products.' };
+const OFFLINE = {
+  icon: WifiSlashIcon,
+  title: 'You are offline',
+  message: 'Reconnect to load text products.',
+};
 const UNAVAILABLE = {
   icon: WarningIcon,
   title: 'Text products are unavailable',

@@ -17,7 +17,11 @@ import { TEXT_TYPES } from './textTypes';
 const CURRENT_QUERY = {};
 const FILTERS: { value: TextType | undefined; label: string; emptyTitle: string }[] = [
   { value: undefined, label: 'All', emptyTitle: 'No current text products' },
-  { value: 'discussion', label: TEXT_TYPES.discussion.name, emptyTitle: 'No discussions in the last 24 hours' },
+  {
+    value: 'discussion',
+    label: TEXT_TYPES.discussion.name,
+    emptyTitle: 'No discussions in the last 24 hours',
+  },
   { value: 'statement', label: TEXT_TYPES.statement.name, emptyTitle: 'No statements in effect' },
   { value: 'outlook', label: TEXT_TYPES.outlook.name, emptyTitle: 'No current outlook texts' },
 ];

@@ -42,8 +42,16 @@ function ReportDetails({ report }: { report: StormReport }) {
         </Text>
       </Card>
       <Section>
-        <ListRow icon={MapPinIcon} title={report.location || 'Unnamed location'} subtitle={offsetText ?? undefined} />
-        <ListRow icon={MegaphoneIcon} title={report.source || 'Unnamed source'} subtitle={`Relayed by ${report.office}`} />
+        <ListRow
+          icon={MapPinIcon}
+          title={report.location || 'Unnamed location'}
+          subtitle={offsetText ?? undefined}
+        />
+        <ListRow
+          icon={MegaphoneIcon}
+          title={report.source || 'Unnamed source'}
+          subtitle={`Relayed by ${report.office}`}
+        />
       </Section>
       <NearbyReports
         title="Other reports nearby"
