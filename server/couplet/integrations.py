@@ -13,13 +13,13 @@ class Integrations:
     """The services that act on a user's behalf. Development uses fakes, also with live weather."""
 
     stores: StoreClients
-    mailer: Mailer
+    mailer: Mailer | None
     destinations: ReportDestinations
 
 
 def create_integrations(http: httpx.Client, clock: Clock) -> Integrations:
     return Integrations(
         stores=create_store_clients(http, clock),
-        mailer=create_mailer(http, clock),
+        mailer=create_mailer(),
         destinations=create_report_destinations(http, clock),
     )

@@ -30,9 +30,26 @@ Feature = Literal[
     "push",
     "deviceSharing",
 ]
+BillingPeriod = Literal["annual", "monthly"]
+
+
+class SubscriptionProduct(ApiModel):
+    tier: Tier
+    period: BillingPeriod
+
+
+class AccountRules(ApiModel):
+    min_password_length: int = 10
+    max_password_length: int = 128
+    code_length: int = 6
+    code_lifetime_min: int = 15
+    max_device_count: int = 5
 
 
 class FeatureTable(ApiModel):
+    account_rules: AccountRules = AccountRules()
+    # By product ID, which is the same in both stores.
+    products: dict[str, SubscriptionProduct]
     required_tiers: dict[Feature, Tier]
     frame_caps: dict[Tier, int]
     # ISO 3166 codes, as in RadarSite.country.
@@ -43,6 +60,11 @@ ALL_REGIONS = ["US", "CA", "DE", "FI", "DK"]
 
 
 FEATURE_TABLE = FeatureTable(
+    products={
+        "tier1.annual": SubscriptionProduct(tier=1, period="annual"),
+        "tier2.annual": SubscriptionProduct(tier=2, period="annual"),
+        "tier2.monthly": SubscriptionProduct(tier=2, period="monthly"),
+    },
     required_tiers={
         "lightning": 1,
         "statement": 1,

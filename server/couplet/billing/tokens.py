@@ -1,6 +1,7 @@
-"""Short-lived JWTs that carry a subscription tier and nothing about the user."""
+"""The server's own JWTs. A tier token carries a subscription tier and nothing about the user."""
 
 from datetime import datetime, timedelta
+from typing import TypeVar
 
 import jwt
 from pydantic import BaseModel, ValidationError
@@ -9,6 +10,8 @@ from couplet.billing.features import Tier
 from couplet.context import Context
 from couplet.errors import CoupletError
 from couplet.schemas import ApiModel, UtcTime
+
+Claims = TypeVar("Claims", bound=BaseModel)
 
 ALGORITHM = "HS256"
 AUDIENCE = "couplet-tier"
@@ -31,11 +34,30 @@ class TierToken(ApiModel):
 
 class TierClaims(BaseModel):
     tier: Tier
-    exp: int
 
 
 def load_signing_key(context: Context) -> jwt.Key:
     return jwt.Key.load(context.settings.token_secret.get_secret_value(), ALGORITHM)
+
+
+def encode_token(context: Context, audience: str, claims: BaseModel, expires_at: datetime) -> str:
+    payload = {**claims.model_dump(mode="json"), "aud": audience, "exp": expires_at}
+    return jwt.encode(payload, load_signing_key(context), ALGORITHM)
+
+
+def decode_token(context: Context, audience: str, claims_type: type[Claims], token: str) -> Claims:
+    key = load_signing_key(context)
+    try:
+        # PyJWT compares exp with the system time; the context's clock is used below instead.
+        payload = jwt.decode(
+            token, key, [ALGORITHM], audience=audience, options={"verify_exp": False, "require": ["exp"]}
+        )
+        claims = claims_type.model_validate(payload)
+    except (jwt.InvalidTokenError, ValidationError, UnicodeError) as error:
+        raise InvalidTokenError(f"the token is not a valid {audience} token") from error
+    if payload["exp"] <= context.get_time().timestamp():
+        raise ExpiredTokenError(f"the {audience} token has expired")
+    return claims
 
 
 def issue_tier_token(context: Context, tier: Tier, entitlement_expiry: datetime | None = None) -> TierToken:
@@ -43,19 +65,9 @@ def issue_tier_token(context: Context, tier: Tier, entitlement_expiry: datetime 
     expires_at = context.get_time() + TOKEN_LIFETIME
     if entitlement_expiry is not None:
         expires_at = min(expires_at, entitlement_expiry)
-    claims = {"tier": tier, "aud": AUDIENCE, "exp": expires_at}
-    token = jwt.encode(claims, load_signing_key(context), ALGORITHM)
+    token = encode_token(context, AUDIENCE, TierClaims(tier=tier), expires_at)
     return TierToken(token=token, expires_at=expires_at)
 
 
 def verify_tier_token(context: Context, token: str) -> Tier:
-    key = load_signing_key(context)
-    try:
-        # PyJWT compares exp with the system time; the context's clock is used below instead.
-        payload = jwt.decode(token, key, [ALGORITHM], audience=AUDIENCE, options={"verify_exp": False})
-        claims = TierClaims.model_validate(payload)
-    except (jwt.InvalidTokenError, ValidationError) as error:
-        raise InvalidTokenError("the bearer token is not a valid tier token") from error
-    if claims.exp <= context.get_time().timestamp():
-        raise ExpiredTokenError("the tier token has expired")
-    return claims.tier
+    return decode_token(context, AUDIENCE, TierClaims, token).tier
