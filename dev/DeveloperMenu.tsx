@@ -1,11 +1,15 @@
+import { openURL } from 'expo-linking';
 import { useState } from 'react';
 
 import type { Entitlement } from '@/core/billing/entitlement';
 import { DAY_MS, MINUTE_MS } from '@/core/time';
 import { ChoiceRow } from '@/ui/primitives/ChoiceRow';
+import { ListRow } from '@/ui/primitives/ListRow';
 import { Section } from '@/ui/primitives/Section';
 
 import type { FakeBilling, FakeBillingState } from './FakeBilling';
+import type { FakeStore, FakeStoreState } from './FakeStore';
+import { devOptions } from './options';
 
 const TIERS = ([0, 1, 2] as const).map((value) => ({ value, label: `Tier ${value}` }));
 const SOURCES = [
@@ -21,16 +25,34 @@ const EXPIRIES = [
 const FAILURES = [
   { value: null, label: 'Works' },
   { value: 'refused', label: 'Refuses' },
+  { value: 'cancelled', label: 'Cancels' },
+  { value: 'pending', label: 'Awaits approval' },
   { value: 'timeout', label: 'Times out' },
   { value: 'unreachable', label: 'Unreachable' },
 ] as const;
+const STORES = [
+  { value: 'apple', label: 'App Store' },
+  { value: 'google', label: 'Google Play' },
+] as const;
+const CUSTOMERS = ['Alex', 'Sam'].map((value) => ({ value, label: value }));
 
-export function DeveloperMenu({ billing, getTime }: { billing: FakeBilling; getTime: () => number }) {
-  const [{ entitlement, failure }, setState] = useState(billing.getState());
+interface DeveloperMenuProps {
+  fakeBilling: FakeBilling;
+  fakeStore: FakeStore;
+  getTime: () => number;
+}
+
+export function DeveloperMenu({ fakeBilling, fakeStore, getTime }: DeveloperMenuProps) {
+  const [{ storeName, customer }, setStoreState] = useState(fakeStore.getState());
+  const switchAccount = (newStoreName: FakeStoreState['storeName'], newCustomer?: string) => {
+    fakeStore.switchAccount(newStoreName, newCustomer);
+    setStoreState(fakeStore.getState());
+  };
+  const [{ entitlement, failure }, setState] = useState(fakeBilling.getState());
   const [expiryOffsetMs, setExpiryOffsetMs] = useState<number>();
   const update = (changes: Partial<FakeBillingState>) => {
-    billing.update(changes);
-    setState(billing.getState());
+    fakeBilling.update(changes);
+    setState(fakeBilling.getState());
   };
   const updateEntitlement = (changes: Partial<Entitlement>) =>
     update({ entitlement: { ...entitlement, ...changes } });
@@ -47,7 +69,10 @@ export function DeveloperMenu({ billing, getTime }: { billing: FakeBilling; getT
         label="Tier"
         options={TIERS}
         value={entitlement.tier}
-        onChange={(tier) => updateEntitlement({ tier })}
+        onChange={(tier) => {
+          updateEntitlement({ tier });
+          switchAccount(storeName);
+        }}
       />
       <ChoiceRow label="Expires" options={EXPIRIES} value={expiryOffsetMs} onChange={setExpiry} />
       <ChoiceRow
@@ -61,6 +86,19 @@ export function DeveloperMenu({ billing, getTime }: { billing: FakeBilling; getT
         options={FAILURES}
         value={failure}
         onChange={(value) => update({ failure: value })}
+      />
+      <ChoiceRow label="Platform" options={STORES} value={storeName} onChange={(value) => switchAccount(value)} />
+      <ChoiceRow
+        label="Store account"
+        subtitle="Choose the same one on another device to restore there"
+        options={CUSTOMERS}
+        value={customer}
+        onChange={(value) => switchAccount(storeName, value)}
+      />
+      <ListRow
+        title="Development mail"
+        subtitle="Codes for accounts"
+        onPress={() => void openURL(`${devOptions.apiUrl}/dev/mail`)}
       />
     </Section>
   );

@@ -1,17 +1,18 @@
 import type { Storage } from 'redux-persist';
 
-import { BASE_ENTITLEMENT, type Entitlement } from '@/core/billing/entitlement';
+import { BASE_ENTITLEMENT, type Entitlement, PRODUCTS } from '@/core/billing/entitlement';
 import { DAY_MS } from '@/core/time';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import { type Billing, BillingError, type BillingFailure, type StoreProduct } from '@/services/billing';
 
 const STORAGE_KEY = 'fake-billing';
 const PERIOD_DURATIONS_MS = { annual: 365 * DAY_MS, monthly: 30 * DAY_MS };
-const PRODUCTS: StoreProduct[] = [
-  { id: 'tier1.annual', tier: 1, period: 'annual', price: '$9.99' },
-  { id: 'tier2.annual', tier: 2, period: 'annual', price: '$99.99' },
-  { id: 'tier2.monthly', tier: 2, period: 'monthly', price: '$14.99' },
-];
+
+export const FAKE_PRICES: Record<string, string> = {
+  'tier1.annual': '$9.99',
+  'tier2.annual': '$99.99',
+  'tier2.monthly': '$14.99',
+};
 
 export interface FakeBillingState {
   entitlement: Entitlement;
@@ -24,11 +25,11 @@ interface FakeBillingOptions {
   requestToken: (entitlement: Entitlement) => Promise<string>;
 }
 
-/** An app store whose entitlement and failures the developer menu and the tests control. */
+/** Billing whose entitlement and failures the developer menu and the tests control. */
 export class FakeBilling implements Billing {
   private state: FakeBillingState = { entitlement: BASE_ENTITLEMENT, failure: null };
   private readonly listeners = new Set<(entitlement: Entitlement) => void>();
-  private readonly stateLoaded: Promise<void>;
+  readonly stateLoaded: Promise<void>;
 
   constructor(private readonly options: FakeBillingOptions) {
     this.stateLoaded = options.storage.getItem(STORAGE_KEY).then((stored: string | null) => {
@@ -48,13 +49,13 @@ export class FakeBilling implements Billing {
 
   async getProducts(): Promise<StoreProduct[]> {
     await this.connect();
-    return PRODUCTS;
+    return PRODUCTS.map((product) => ({ ...product, price: FAKE_PRICES[product.id] ?? '' }));
   }
 
   async purchase(tierId: string): Promise<void> {
     await this.connect();
     const product = PRODUCTS.find(({ id }) => id === tierId);
-    if (!product || this.state.failure === 'refused') throw new BillingError('refused');
+    if (!product || this.state.failure) throw new BillingError(this.state.failure ?? 'refused');
     const expiresAt = new Date(this.options.getTime() + PERIOD_DURATIONS_MS[product.period]).toISOString();
     this.update({ entitlement: { tier: product.tier, period: product.period, expiresAt, source: 'store' } });
   }
@@ -62,6 +63,14 @@ export class FakeBilling implements Billing {
   async restore(): Promise<void> {
     await this.connect();
     this.update({});
+  }
+
+  refresh(): Promise<void> {
+    return this.connect();
+  }
+
+  manageSubscription(): Promise<void> {
+    return this.connect();
   }
 
   onEntitlementChange(listener: (entitlement: Entitlement) => void): () => void {

@@ -8,11 +8,17 @@ import {
   getRequiredTier,
   type Tier,
 } from '@/core/billing/entitlement';
+import { MINUTE_MS } from '@/core/time';
+import type { Billing } from '@/services/billing';
 import type { Services } from '@/services/types';
 
-import { selectNow } from './device';
+import { selectAccountEmail, selectIsAccountLoaded } from './account/slice';
+import { selectIsConnected, selectIsForeground, selectNow } from './device';
 import type { AppStore, RootState } from './store';
-import { combineSubscriptions, type Unsubscribe } from './subscriptions';
+import { combineSubscriptions, type Unsubscribe, watchState } from './subscriptions';
+
+const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
+const RETRY_INTERVAL_MS = MINUTE_MS;
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -42,9 +48,35 @@ export function selectIsUnlocked(state: RootState, feature: Feature): boolean {
   return selectTier(state) >= getRequiredTier(feature);
 }
 
+/** Any change of these is a reason to check the entitlement at once. Null stops the checks. */
+function selectRefreshTriggers(state: RootState) {
+  const entitlement = selectEntitlement(state);
+  const hasExpired = getActiveTier(entitlement, selectNow(state)) < entitlement.tier;
+  if (!selectIsAccountLoaded(state) || !(selectIsForeground(state) || hasExpired)) return null;
+  return { hasExpired, isConnected: selectIsConnected(state), email: selectAccountEmail(state) };
+}
+
+function startRefreshing(billing: Billing): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+  async function refreshEntitlement() {
+    const delayMs = await billing.refresh().then(
+      () => REFRESH_INTERVAL_MS,
+      () => RETRY_INTERVAL_MS,
+    );
+    if (!isStopped) timer = setTimeout(refreshEntitlement, delayMs);
+  }
+  void refreshEntitlement();
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+  };
+}
+
 export function startEntitlementEffects(store: AppStore, { billing, api }: Services): Unsubscribe {
   return combineSubscriptions(
     billing.onEntitlementChange((entitlement) => store.dispatch(setEntitlement(entitlement))),
     api.onLocked(() => store.dispatch(markEntitlementRefused())),
+    watchState(store, selectRefreshTriggers, (triggers) => (triggers ? startRefreshing(billing) : undefined)),
   );
 }

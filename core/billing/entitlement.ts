@@ -13,6 +13,14 @@ export interface Entitlement {
 
 export const BASE_ENTITLEMENT: Entitlement = { tier: 0, period: null, expiresAt: null, source: 'store' };
 export const FEATURES = Object.keys(featureTable.requiredTiers) as Feature[];
+export const HIGHEST_TIER: Tier = 2;
+export const ACCOUNT_RULES = featureTable.accountRules;
+/** The subscriptions, whose IDs are the same in both stores. */
+export const PRODUCTS = Object.entries(featureTable.products).map(([id, { tier, period }]) => ({
+  id,
+  tier: tier as Tier,
+  period: period as BillingPeriod,
+}));
 
 export function getRequiredTier(feature: Feature): Tier {
   return featureTable.requiredTiers[feature] as Tier;
@@ -33,4 +41,8 @@ export function getTierForFrameCount(frameCount: number): Tier {
 
 export function getActiveTier({ tier, expiresAt }: Entitlement, nowMs: number): Tier {
   return expiresAt !== null && Date.parse(expiresAt) <= nowMs ? 0 : tier;
+}
+
+export function isSameEntitlement(first: Entitlement, second: Entitlement | null): boolean {
+  return (['tier', 'period', 'expiresAt', 'source'] as const).every((key) => first[key] === second?.[key]);
 }

@@ -1,4 +1,4 @@
-import { type AxiosRequestConfig, type AxiosResponse, create as createAxios, isAxiosError } from 'axios';
+import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create as createAxios, isAxiosError } from 'axios';
 
 import type { Billing } from '../billing';
 import type { FileCache } from '../fileCache';
@@ -25,14 +25,13 @@ export interface ApiClient {
 const hasStatus = (error: unknown, status: number) =>
   isAxiosError(error) && error.response?.status === status;
 
-export function createApiClient(
+export function createHttpClient(
   baseURL: string,
-  billing: Billing,
   // The default XHR adapter passes binary bodies through base64.
   adapter: AxiosRequestConfig['adapter'] = 'fetch',
-): ApiClient {
+): AxiosInstance {
   const validateStatus = (status: number) => status < 300 || status === 304;
-  const http = createAxios({
+  return createAxios({
     baseURL,
     adapter,
     validateStatus,
@@ -42,6 +41,10 @@ export function createApiClient(
     responseType: 'json',
     transitional: { silentJSONParsing: false },
   });
+}
+
+export function createApiClient(baseURL: string, billing: Billing, adapter?: AxiosRequestConfig['adapter']): ApiClient {
+  const http = createHttpClient(baseURL, adapter);
   const lockedListeners = new Set<() => void>();
   let sharedToken: Promise<string> | null = null;
   billing.onEntitlementChange(() => (sharedToken = null));

@@ -18,7 +18,9 @@ class InvalidCodeError(CoupletError):
 
 
 def compute_digest(context: Context, text: str) -> str:
-    return hmac.digest(context.settings.token_secret.get_secret_value().encode(), text.encode(), "sha256").hex()
+    return hmac.digest(
+        context.settings.token_secret.get_secret_value().encode(), text.encode(), "sha256"
+    ).hex()
 
 
 def get_code_key(context: Context, purpose: CodePurpose, email: str) -> str:
@@ -41,4 +43,6 @@ def redeem_code(context: Context, purpose: CodePurpose, email: str, code: str) -
 
 
 def delete_codes(context: Context, email: str) -> None:
-    context.redis.delete(get_code_key(context, "signUp", email), get_code_key(context, "resetPassword", email))
+    context.redis.delete(
+        get_code_key(context, "signUp", email), get_code_key(context, "resetPassword", email)
+    )

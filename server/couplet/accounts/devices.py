@@ -46,7 +46,9 @@ def register_device(
             count_query = select(func.count()).where(Device.account_id == session.account_id)
             if database.scalars(count_query).one() >= RULES.max_device_count:
                 raise DeviceLimitError
-            device = Device(account_id=session.account_id, id=registration.id, registered_at=context.get_time())
+            device = Device(
+                account_id=session.account_id, id=registration.id, registered_at=context.get_time()
+            )
             database.add(device)
         elif device.session_id != session.id:
             # Two sessions that claim one device ID would otherwise take turns in its slot.

@@ -11,7 +11,9 @@ SharingStatus = Literal["noSubscription", "heldByAnotherAccount", "deviceNotRegi
 
 class Receipt(ApiModel):
     store: Literal["apple", "google"]
-    value: str = Field(max_length=12_000, description="Apple's signed transaction or Google's purchase token.")
+    value: str = Field(
+        max_length=12_000, description="Apple's signed transaction or Google's purchase token."
+    )
 
 
 class EntitlementRequest(ApiModel):

@@ -24,7 +24,9 @@ class LocalMailer:
         self.maildir.parent.mkdir(parents=True, exist_ok=True)
         mailbox = Mailbox(self.maildir)
         loop = asyncio.get_running_loop()
-        async with await loop.create_server(lambda: SMTP(mailbox, hostname="localhost"), LOOPBACK, 0) as server:
+        async with await loop.create_server(
+            lambda: SMTP(mailbox, hostname="localhost"), LOOPBACK, 0
+        ) as server:
             port = server.sockets[0].getsockname()[1]
             settings = MailSettings(
                 server=LOOPBACK, port=port, sender="couplet@example.org", security="none", username=""

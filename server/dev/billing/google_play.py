@@ -48,7 +48,9 @@ def issue_access_token(request: httpx.Request) -> httpx.Response:
     )
     if claims["scope"] != SCOPE:
         return httpx.Response(400, json={"error": "invalid_scope"})
-    return httpx.Response(200, json={"access_token": ACCESS_TOKEN, "expires_in": 3599, "token_type": "Bearer"})
+    return httpx.Response(
+        200, json={"access_token": ACCESS_TOKEN, "expires_in": 3599, "token_type": "Bearer"}
+    )
 
 
 def list_signing_keys(_: httpx.Request) -> httpx.Response:

@@ -35,7 +35,9 @@ def create_device_purchase(context: Context, store: StoreName, purchase: FakePur
 
 
 @router.get("/purchases")
-def list_current_purchases(store: StoreName, customer: str, context: ContextDependency) -> list[DevicePurchase]:
+def list_current_purchases(
+    store: StoreName, customer: str, context: ContextDependency
+) -> list[DevicePurchase]:
     current = get_ledger(context.settings).find_current_purchase(f"{store} {customer}", context.get_time())
     return [create_device_purchase(context, store, current)] if current else []
 

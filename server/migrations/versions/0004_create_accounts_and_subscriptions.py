@@ -19,16 +19,30 @@ def upgrade() -> None:
     op.create_table(
         "account_sessions",
         sa.Column("id", sa.Uuid(), primary_key=True),
-        sa.Column("account_id", sa.Uuid(), sa.ForeignKey("accounts.id", ondelete="CASCADE"), nullable=False, index=True),
+        sa.Column(
+            "account_id",
+            sa.Uuid(),
+            sa.ForeignKey("accounts.id", ondelete="CASCADE"),
+            nullable=False,
+            index=True,
+        ),
         sa.Column("generation", sa.Integer(), nullable=False),
         sa.Column("last_request_id", sa.Uuid()),
         sa.Column("expires_at", TIME, nullable=False),
     )
     op.create_table(
         "devices",
-        sa.Column("account_id", sa.Uuid(), sa.ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True),
+        sa.Column(
+            "account_id", sa.Uuid(), sa.ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True
+        ),
         sa.Column("id", sa.Uuid(), primary_key=True),
-        sa.Column("session_id", sa.Uuid(), sa.ForeignKey("account_sessions.id", ondelete="CASCADE"), nullable=False, index=True),
+        sa.Column(
+            "session_id",
+            sa.Uuid(),
+            sa.ForeignKey("account_sessions.id", ondelete="CASCADE"),
+            nullable=False,
+            index=True,
+        ),
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("platform", sa.String(), nullable=False),
         sa.Column("registered_at", TIME, nullable=False),

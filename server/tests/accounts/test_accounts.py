@@ -50,7 +50,9 @@ def test_every_character_of_a_long_password_counts(visitor):
 
 def test_short_password_is_refused_without_using_the_code(visitor):
     code = visitor.fetch_code("signUp")
-    statuses = [visitor.submit_code("/account", code, password).status_code for password in ("short", NEW_PASSWORD)]
+    statuses = [
+        visitor.submit_code("/account", code, password).status_code for password in ("short", NEW_PASSWORD)
+    ]
     assert statuses == [422, 201]
 
 
@@ -65,7 +67,10 @@ def test_code_works_once(user):
 
 
 def test_code_of_another_address_is_refused(user, visitor):
-    assert get_error(user.submit_code("/account/password", visitor.fetch_code("signUp"))) == (422, "invalid_code")
+    assert get_error(user.submit_code("/account/password", visitor.fetch_code("signUp"))) == (
+        422,
+        "invalid_code",
+    )
 
 
 def test_code_expires_after_15_minutes(context, visitor):
@@ -99,7 +104,9 @@ def test_code_response_is_the_same_with_and_without_an_account(user, visitor, pu
 def test_code_request_leaves_the_address_lookup_to_the_worker(context, user):
     context.task_queue.conf.task_always_eager = False
     statements = []
-    event.listen(context.database, "before_cursor_execute", lambda *arguments: statements.append(arguments[2]))
+    event.listen(
+        context.database, "before_cursor_execute", lambda *arguments: statements.append(arguments[2])
+    )
     assert (user.request_code("resetPassword").status_code, statements) == (202, [])
 
 

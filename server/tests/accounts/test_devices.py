@@ -64,13 +64,18 @@ def test_registration_needs_tier_2(user):
 def test_sixth_device_is_refused(subscriber):
     register_devices(subscriber, 5)
     response = subscriber.register_device()
-    assert (response.status_code, response.json()["message"]) == (409, "Device limit reached \N{EN DASH} remove a device.")
+    assert (response.status_code, response.json()["message"]) == (
+        409,
+        "Device limit reached \N{EN DASH} remove a device.",
+    )
 
 
 def test_concurrent_registrations_stop_at_five(subscriber):
     sessions = [subscriber.start_session() for _ in range(10)]
     with ThreadPoolExecutor(len(sessions)) as executor:
-        statuses = sorted(response.status_code for response in executor.map(subscriber.register_device, sessions))
+        statuses = sorted(
+            response.status_code for response in executor.map(subscriber.register_device, sessions)
+        )
     assert (statuses, len(subscriber.list_devices())) == ([200] * 5 + [409] * 5, 5)
 
 

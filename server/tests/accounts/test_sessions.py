@@ -31,7 +31,9 @@ def test_unused_refresh_token_expires(client, clock, user):
     assert get_error(refresh(client, user.tokens)) == (401, "token_expired")
 
 
-@pytest.mark.parametrize("request_ids", [(None, None), (str(uuid4()), str(uuid4()))], ids=["no ID", "two IDs"])
+@pytest.mark.parametrize(
+    "request_ids", [(None, None), (str(uuid4()), str(uuid4()))], ids=["no ID", "two IDs"]
+)
 def test_reused_refresh_token_ends_the_session(client, user, request_ids):
     new_tokens = refresh(client, user.tokens, request_ids[0]).json()
     responses = [

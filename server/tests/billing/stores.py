@@ -67,7 +67,9 @@ class AppleSubscription:
         return {"signedPayload": (chain or get_signing_chain()).sign_payload(payload)}
 
     def create_refund(self, notification_type="REFUND", **fields):
-        return self.create_notification(notification_type, revocationDate=get_epoch_ms(self.clock()), **fields)
+        return self.create_notification(
+            notification_type, revocationDate=get_epoch_ms(self.clock()), **fields
+        )
 
     def post_notification(self, notification):
         return self.client.post("/notifications/apple", json=notification)
@@ -98,11 +100,16 @@ class GooglePlay:
             "email_verified": True,
             "exp": self.context.get_time() + timedelta(hours=1),
         }
-        token = jwt.encode(default_claims | claims, key or get_private_key(), "RS256", {"kid": SIGNING_KEY_ID})
+        token = jwt.encode(
+            default_claims | claims, key or get_private_key(), "RS256", {"kid": SIGNING_KEY_ID}
+        )
         return {"Authorization": f"Bearer {token}"}
 
     def post_notification(self, receipt, kind="subscriptionNotification", message_id=None, headers=None):
         data = {"version": "1.0", "packageName": APP_ID, kind: {"purchaseToken": receipt["value"]}}
-        message = {"messageId": message_id or uuid4().hex, "data": b64encode(json.dumps(data).encode()).decode()}
+        message = {
+            "messageId": message_id or uuid4().hex,
+            "data": b64encode(json.dumps(data).encode()).decode(),
+        }
         headers = self.create_push_headers() if headers is None else headers
         return self.client.post("/notifications/google", json={"message": message}, headers=headers)

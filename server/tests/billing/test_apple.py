@@ -25,13 +25,17 @@ def create_chain_under(intermediate):
     return SigningChain(create_identity("Leaf", intermediate, LEAF_OID, False), intermediate, CHAIN.root)
 
 
-EXPIRED_LEAF = create_identity("Leaf", CHAIN.intermediate, LEAF_OID, False, VALIDITY_START + timedelta(days=1))
+EXPIRED_LEAF = create_identity(
+    "Leaf", CHAIN.intermediate, LEAF_OID, False, VALIDITY_START + timedelta(days=1)
+)
 FORGED_CHAINS = {
     "another root": OTHER_CHAIN,
     "the pinned root after another chain": replace(OTHER_CHAIN, root=CHAIN.root),
     "a leaf of another intermediate": replace(CHAIN, leaf=OTHER_CHAIN.leaf),
     "another key than the leaf's": replace(CHAIN, leaf=replace(CHAIN.leaf, key=OTHER_CHAIN.leaf.key)),
-    "a leaf without the marker": replace(CHAIN, leaf=create_identity("Leaf", CHAIN.intermediate, None, False)),
+    "a leaf without the marker": replace(
+        CHAIN, leaf=create_identity("Leaf", CHAIN.intermediate, None, False)
+    ),
     "an expired leaf": replace(CHAIN, leaf=EXPIRED_LEAF),
     "an intermediate without the marker": create_chain_under(create_identity("Other", CHAIN.root)),
     "an intermediate that is no authority": create_chain_under(
@@ -73,7 +77,10 @@ def test_family_member_gets_the_shared_tier(client, apple, product_id, expected_
 
 @pytest.mark.parametrize("name", FORGED_CHAINS)
 def test_forged_receipt_is_refused(client, apple, name):
-    assert get_error(post_receipts(client, apple.create_receipt(FORGED_CHAINS[name]))) == (422, "invalid_receipt")
+    assert get_error(post_receipts(client, apple.create_receipt(FORGED_CHAINS[name]))) == (
+        422,
+        "invalid_receipt",
+    )
 
 
 def test_receipt_with_an_edited_payload_is_refused(client, apple):
@@ -89,12 +96,16 @@ def test_unsigned_receipt_is_refused(client, apple):
     assert get_error(post_receipts(client, {"store": "apple", "value": value})) == (422, "invalid_receipt")
 
 
-@pytest.mark.parametrize("value", ["", "a.b.c", "é", jwt.encode({}, CHAIN.leaf.key, "ES256", {"x5c": ["AA=="] * 3})], ids=range(4))
+@pytest.mark.parametrize(
+    "value", ["", "a.b.c", "é", jwt.encode({}, CHAIN.leaf.key, "ES256", {"x5c": ["AA=="] * 3})], ids=range(4)
+)
 def test_malformed_receipt_is_refused(client, value):
     assert get_error(post_receipts(client, {"store": "apple", "value": value})) == (422, "invalid_receipt")
 
 
-@pytest.mark.parametrize("fields", [{"bundleId": "org.example.other"}, {"environment": "Xcode"}, {"environment": "Sandbox"}])
+@pytest.mark.parametrize(
+    "fields", [{"bundleId": "org.example.other"}, {"environment": "Xcode"}, {"environment": "Sandbox"}]
+)
 def test_receipt_of_another_app_or_environment_is_refused(client, apple, fields):
     assert get_error(post_receipts(client, apple.create_receipt(**fields))) == (422, "invalid_receipt")
 
@@ -104,7 +115,9 @@ def test_production_refuses_the_development_chain(http, clock, apple):
         create_store_clients(http, clock).apple.verify_transaction(apple.create_receipt()["value"])
 
 
-@pytest.mark.parametrize("fields", [{"revocationDate": 1779310800000}, {"isUpgraded": True}, {"productId": "other"}])
+@pytest.mark.parametrize(
+    "fields", [{"revocationDate": 1779310800000}, {"isUpgraded": True}, {"productId": "other"}]
+)
 def test_revoked_upgraded_or_unknown_product_grants_nothing(client, apple, fields):
     assert fetch_tier(client, apple.create_receipt(**fields)) == 0
 
@@ -140,8 +153,12 @@ def test_grace_period_keeps_the_tier_until_it_ends(client, clock, apple, day_cou
     assert fetch_tier(client, apple.create_receipt()) == expected_tier
 
 
-@pytest.mark.parametrize(("notification_type", "ownership"), [("REFUND", "PURCHASED"), ("REVOKE", "FAMILY_SHARED")])
-def test_receipt_signed_before_a_revocation_grants_nothing(client, clock, apple, notification_type, ownership):
+@pytest.mark.parametrize(
+    ("notification_type", "ownership"), [("REFUND", "PURCHASED"), ("REVOKE", "FAMILY_SHARED")]
+)
+def test_receipt_signed_before_a_revocation_grants_nothing(
+    client, clock, apple, notification_type, ownership
+):
     receipt = apple.create_receipt(inAppOwnershipType=ownership)
     post_receipts(client, receipt)
     clock.advance(days=1)
@@ -183,7 +200,10 @@ def test_sandbox_notification_leaves_a_production_subscription_alone(client, clo
     assert fetch_tier(client, receipt) == 2
 
 
-@pytest.mark.parametrize("fields", [{"chain": OTHER_CHAIN}, {"data": {"bundleId": "org.example.other"}}, {"data": {"appAppleId": 1}}])
+@pytest.mark.parametrize(
+    "fields",
+    [{"chain": OTHER_CHAIN}, {"data": {"bundleId": "org.example.other"}}, {"data": {"appAppleId": 1}}],
+)
 def test_forged_or_wrong_app_notification_is_refused(apple, fields):
     assert get_error(apple.post_notification(apple.create_refund(**fields))) == (401, "invalid_notification")
 

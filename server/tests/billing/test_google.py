@@ -72,7 +72,10 @@ def test_notification_acknowledges_a_purchase_that_the_app_never_sent(play):
 
 
 def test_unknown_token_is_refused(client):
-    assert get_error(post_receipts(client, {"store": "google", "value": "forged"})) == (422, "invalid_receipt")
+    assert get_error(post_receipts(client, {"store": "google", "value": "forged"})) == (
+        422,
+        "invalid_receipt",
+    )
 
 
 @pytest.mark.parametrize("value", ["", "..", "a/../../orders", "a?b", "a\n"])
@@ -188,7 +191,10 @@ def test_notification_with_an_invalid_token_is_refused(play, token_fields):
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer x"}])
 def test_notification_without_a_token_is_refused(play, headers):
-    assert get_error(play.post_notification(play.buy_product(), headers=headers)) == (401, "invalid_notification")
+    assert get_error(play.post_notification(play.buy_product(), headers=headers)) == (
+        401,
+        "invalid_notification",
+    )
 
 
 def test_incomplete_google_settings_stop_startup(http, clock, monkeypatch):

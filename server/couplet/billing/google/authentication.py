@@ -45,7 +45,9 @@ class GoogleAuthenticator:
                 options={"verify_exp": False, "verify_iat": False, "require": ["exp"]},
             )
         except (jwt.InvalidTokenError, KeyError) as error:
-            raise InvalidNotificationError("Google did not sign the bearer token for this audience") from error
+            raise InvalidNotificationError(
+                "Google did not sign the bearer token for this audience"
+            ) from error
         if claims["exp"] <= self.get_time().timestamp():
             raise InvalidNotificationError("the bearer token has expired")
         # Any Google Cloud project can get a signed token for this audience.
@@ -64,7 +66,9 @@ class GoogleAuthenticator:
             "iat": now,
             "exp": now + timedelta(hours=1),
         }
-        assertion = jwt.encode(claims, jwt.Key.load(self.key.private_key.get_secret_value(), "RS256"), "RS256")
+        assertion = jwt.encode(
+            claims, jwt.Key.load(self.key.private_key.get_secret_value(), "RS256"), "RS256"
+        )
         form = {"grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer", "assertion": assertion}
         try:
             response = self.http.post(TOKEN_URL, data=form).raise_for_status()

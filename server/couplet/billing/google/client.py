@@ -47,7 +47,9 @@ class GooglePlayClient:
         is_granted = purchase.subscription_state in GRANTING_STATES
         if is_granted and purchase.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING":
             self._acknowledge_purchase(item.product_id, purchase_token)
-        linked_token = None if purchase.subscription_state in UNPAID_STATES else purchase.linked_purchase_token
+        linked_token = (
+            None if purchase.subscription_state in UNPAID_STATES else purchase.linked_purchase_token
+        )
         return PurchaseState(
             subscription_id=get_subscription_id(purchase_token),
             product_id=item.product_id,

@@ -8,7 +8,12 @@ export interface StoreProduct {
   price: string;
 }
 
-export type BillingFailure = 'refused' | 'timeout' | 'unreachable';
+/**
+ * `pending` awaits a parent's approval or a cash payment. `unconfirmed` is a purchase that the server
+ * could not be asked about, and `rejected` one that it found invalid.
+ */
+export type BillingFailure =
+  'refused' | 'cancelled' | 'pending' | 'timeout' | 'unreachable' | 'unconfirmed' | 'rejected';
 
 export class BillingError extends Error {
   constructor(readonly failure: BillingFailure) {
@@ -20,7 +25,11 @@ export interface Billing {
   getProducts(): Promise<StoreProduct[]>;
   purchase(tierId: StoreProduct['id']): Promise<void>;
   restore(): Promise<void>;
-  /** Called at launch, and after each change, when the store can be reached. */
+  /** Checks the entitlement again. Unlike `restore`, it never prompts the user. */
+  refresh(): Promise<void>;
+  /** Opens the store's own page for changing or cancelling a subscription. */
+  manageSubscription(): Promise<void>;
+  /** Called once the entitlement is first known, after each change, and after a purchase or restore. */
   onEntitlementChange(listener: (entitlement: Entitlement) => void): () => void;
   /** Requests a new short-lived JWT that proves the tier to the server. */
   fetchTierToken(): Promise<string>;
@@ -33,6 +42,8 @@ export const disconnectedBilling: Billing = {
   getProducts: rejectAsUnreachable,
   purchase: rejectAsUnreachable,
   restore: rejectAsUnreachable,
+  refresh: rejectAsUnreachable,
+  manageSubscription: rejectAsUnreachable,
   fetchTierToken: rejectAsUnreachable,
   onEntitlementChange: () => () => {},
 };
