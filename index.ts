@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
-import { disconnectedBilling } from '@/services/billing';
+import { createDeviceBilling } from '@/services/billing/deviceBilling';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { createDeviceFileStore } from '@/services/fileStore';
 import { DatePicker } from '@/ui/primitives/DatePicker';
@@ -11,7 +11,7 @@ import { Root } from '@/ui/root/Root';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
 
-const services = createDeviceServices(apiUrl, disconnectedBilling, createDeviceFileStore('weather'));
+const services = createDeviceServices(apiUrl, createDeviceBilling(apiUrl), createDeviceFileStore('weather'));
 const host = { services, DatePicker };
 
 void preventAutoHideAsync();

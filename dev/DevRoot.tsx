@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios from 'axios';
 import { Platform } from 'react-native';
 import type { Storage } from 'redux-persist';
 
-import { REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { createDeviceFileStore } from '@/services/fileStore';
+import { deviceSecureStorage } from '@/services/secureStorage';
 import { DatePicker } from '@/ui/primitives/DatePicker';
 import type { Host } from '@/ui/root/HostContext';
 import { Root } from '@/ui/root/Root';
@@ -16,8 +15,8 @@ import { browserDocuments } from './browser/documents';
 import { createBrowserFileStore } from './browser/fileStore';
 import { reportFontScale } from './browser/fontScale';
 import { browserLocation } from './browser/location';
+import { createDevBilling } from './createDevBilling';
 import { DeveloperMenu } from './DeveloperMenu';
-import { FakeBilling } from './FakeBilling';
 import { devOptions } from './options';
 
 const { apiUrl, clockOffsetMs, profile } = devOptions;
@@ -32,32 +31,30 @@ const storage: Storage = {
   removeItem: (key) => AsyncStorage.removeItem(`${profile}:${key}`),
 };
 
-const billing = new FakeBilling({
+const secureStorage = isBrowser ? storage : deviceSecureStorage;
+const { fakeBilling, fakeStore, ...billingServices } = createDevBilling({
+  apiUrl,
   storage,
+  secureStorage,
   getTime,
-  async requestToken({ tier, expiresAt }) {
-    const options = { timeout: REQUEST_TIMEOUT_MS };
-    return (await axios.post<{ token: string }>(`${apiUrl}/dev/token`, { tier, expiresAt }, options)).data
-      .token;
-  },
 });
 
 const fileStore = isBrowser ? createBrowserFileStore(profile) : createDeviceFileStore(profile);
 
 const host: Host = {
   services: {
-    ...createDeviceServices(apiUrl, billing, fileStore),
+    ...createDeviceServices(apiUrl, billingServices, fileStore),
     ...(isBrowser && {
       basemap: browserBasemap,
       documents: browserDocuments,
       location: browserLocation,
-      secureStorage: storage,
     }),
+    secureStorage,
     storage,
     getTime,
   },
   DatePicker: isBrowser ? BrowserDatePicker : DatePicker,
-  MenuExtension: () => <DeveloperMenu billing={billing} getTime={getTime} />,
+  MenuExtension: () => <DeveloperMenu fakeBilling={fakeBilling} fakeStore={fakeStore} getTime={getTime} />,
 };
 
 export function DevRoot() {

@@ -87,7 +87,12 @@ export function DeveloperMenu({ fakeBilling, fakeStore, getTime }: DeveloperMenu
         value={failure}
         onChange={(value) => update({ failure: value })}
       />
-      <ChoiceRow label="Platform" options={STORES} value={storeName} onChange={(value) => switchAccount(value)} />
+      <ChoiceRow
+        label="Platform"
+        options={STORES}
+        value={storeName}
+        onChange={(value) => switchAccount(value)}
+      />
       <ChoiceRow
         label="Store account"
         subtitle="Choose the same one on another device to restore there"

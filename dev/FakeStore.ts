@@ -2,7 +2,12 @@ import type { AxiosInstance } from 'axios';
 import type { Storage } from 'redux-persist';
 
 import type { BillingFailure } from '@/services/billing';
-import type { NativeOffer, NativePurchase, NativeStore, PurchaseRequest } from '@/services/billing/nativeStore';
+import type {
+  NativeOffer,
+  NativePurchase,
+  NativeStore,
+  PurchaseRequest,
+} from '@/services/billing/nativeStore';
 
 import { FAKE_PRICES } from './FakeBilling';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { createApiClient } from './api/client';
 import { bundledBasemap } from './basemap';
-import type { Billing } from './billing';
+import type { BillingServices } from './billing/deviceBilling';
 import { deviceDocuments } from './documents';
 import { createFileCache, type FileStore } from './fileCache';
 import { deviceLocation } from './location';
@@ -13,8 +13,13 @@ import { deviceConnectivity, deviceForeground } from './signals';
 import { loadBundledTypefaces } from './typefaces';
 import type { Services } from './types';
 
-export function createDeviceServices(apiUrl: string, billing: Billing, fileStore: FileStore): Services {
+export function createDeviceServices(
+  apiUrl: string,
+  { account, billing }: BillingServices,
+  fileStore: FileStore,
+): Services {
   return {
+    account,
     api: createApiClient(apiUrl, billing),
     basemap: bundledBasemap,
     billing,

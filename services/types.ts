@@ -1,5 +1,6 @@
 import type { Storage } from 'redux-persist';
 
+import type { AccountClient } from './account/AccountClient';
 import type { ApiClient } from './api/client';
 import type { BasemapService } from './basemap';
 import type { Billing } from './billing';
@@ -13,6 +14,7 @@ import type { Typefaces } from './typefaces';
 
 /** Every device and network dependency. The entry point chooses the implementations. */
 export interface Services {
+  account: AccountClient;
   api: ApiClient;
   basemap: BasemapService;
   billing: Billing;

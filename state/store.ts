@@ -55,7 +55,7 @@ function createRootReducer(storage: Storage) {
     ...createArchiveReducers(storage),
     ...createPaneReducers(storage),
     ...createTextReducers(storage),
-    ...createAccountReducers(storage),
+    ...createAccountReducers(),
     ...createReportReducers(storage),
     ...createPaletteReducers(storage),
     ...createSavedLocationReducers(storage),

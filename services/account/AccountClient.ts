@@ -92,7 +92,9 @@ export class AccountClient {
       return await this.fetchSharedEntitlement(request);
     } catch (error) {
       if (!(error instanceof SignedOutError)) throw error;
-      return receipts.length > 0 ? (await this.options.http.request<EntitlementResponse>(request)).data : null;
+      return receipts.length > 0
+        ? (await this.options.http.request<EntitlementResponse>(request)).data
+        : null;
     }
   }
 
@@ -132,7 +134,10 @@ export class AccountClient {
   }
 
   private async startSession(email: string, request: AxiosRequestConfig): Promise<void> {
-    const { data } = await this.options.http.request<Schemas['SessionTokens']>({ method: 'POST', ...request });
+    const { data } = await this.options.http.request<Schemas['SessionTokens']>({
+      method: 'POST',
+      ...request,
+    });
     await this.session.saveTokens(email, data);
     this.announceStatus({ ...SIGNED_OUT, email });
   }

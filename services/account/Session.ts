@@ -93,7 +93,10 @@ export class Session {
     const { email, refreshToken, requestId } = credentials;
     try {
       const body = { refreshToken, requestId };
-      const { data } = await this.options.http.post<Schemas['SessionTokens']>('/account/session/refresh', body);
+      const { data } = await this.options.http.post<Schemas['SessionTokens']>(
+        '/account/session/refresh',
+        body,
+      );
       if (credentials === this.credentials) await this.saveTokens(email, data);
     } catch (error) {
       if (!isTokenRefused(error)) throw error;

@@ -1,4 +1,10 @@
-import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create as createAxios, isAxiosError } from 'axios';
+import {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create as createAxios,
+  isAxiosError,
+} from 'axios';
 
 import type { Billing } from '../billing';
 import type { FileCache } from '../fileCache';
@@ -43,7 +49,11 @@ export function createHttpClient(
   });
 }
 
-export function createApiClient(baseURL: string, billing: Billing, adapter?: AxiosRequestConfig['adapter']): ApiClient {
+export function createApiClient(
+  baseURL: string,
+  billing: Billing,
+  adapter?: AxiosRequestConfig['adapter'],
+): ApiClient {
   const http = createHttpClient(baseURL, adapter);
   const lockedListeners = new Set<() => void>();
   let sharedToken: Promise<string> | null = null;

@@ -1,4 +1,9 @@
-import { BASE_ENTITLEMENT, type Entitlement, HIGHEST_TIER, isSameEntitlement } from '@/core/billing/entitlement';
+import {
+  BASE_ENTITLEMENT,
+  type Entitlement,
+  HIGHEST_TIER,
+  isSameEntitlement,
+} from '@/core/billing/entitlement';
 
 import type { AccountClient } from '../account/AccountClient';
 import { toApiFailure } from '../api/failure';

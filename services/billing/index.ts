@@ -35,19 +35,6 @@ export interface Billing {
   fetchTierToken(): Promise<string>;
 }
 
-const rejectAsUnreachable = () => Promise.reject(new BillingError('unreachable'));
-
-/** Billing for a build that has no connection to an app store: every paid feature stays locked. */
-export const disconnectedBilling: Billing = {
-  getProducts: rejectAsUnreachable,
-  purchase: rejectAsUnreachable,
-  restore: rejectAsUnreachable,
-  refresh: rejectAsUnreachable,
-  manageSubscription: rejectAsUnreachable,
-  fetchTierToken: rejectAsUnreachable,
-  onEntitlementChange: () => () => {},
-};
-
 /** Anything that is not a BillingError, such as a failed native call, counts as an unreachable store. */
 export function getBillingFailure(error: unknown): BillingFailure {
   return error instanceof BillingError ? error.failure : 'unreachable';

@@ -4,7 +4,6 @@ import type { AddressInfo } from 'node:net';
 
 import { createApiClient, loadImmutableBytes } from '@/services/api/client';
 import { toApiFailure } from '@/services/api/failure';
-import { disconnectedBilling } from '@/services/billing';
 
 import { createFakeServices } from '../support/fakeServices';
 
@@ -13,7 +12,7 @@ async function requestFromLoopback(listener: RequestListener) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const client = createApiClient(
     `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    disconnectedBilling,
+    createFakeServices().billing,
   );
   return client
     .send({ url: '/' })

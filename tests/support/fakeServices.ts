@@ -4,7 +4,8 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 
 import { BASE_ENTITLEMENT, type Tier } from '@/core/billing/entitlement';
 import { FakeBilling } from '@/dev/FakeBilling';
-import { createApiClient } from '@/services/api/client';
+import { AccountClient } from '@/services/account/AccountClient';
+import { createApiClient, createHttpClient } from '@/services/api/client';
 import { createFileCache, type FileStore } from '@/services/fileCache';
 import type { Services } from '@/services/types';
 
@@ -80,7 +81,14 @@ export function createFakeServices({ tier = 0 }: { tier?: Tier } = {}) {
     requestToken: async (entitlement) => `tier-${entitlement.tier}`,
   });
   billing.update({ entitlement: { ...BASE_ENTITLEMENT, tier } });
+  const secureStorage = createMemoryStorage();
   const services = {
+    account: new AccountClient({
+      http: createHttpClient('http://127.0.0.1', server.adapter),
+      secureStorage,
+      createUuid: randomUUID,
+      describeDevice: () => ({ name: 'iPhone', platform: 'ios' }),
+    }),
     api: createApiClient('http://127.0.0.1', billing, server.adapter),
     basemap: createFakeBasemap(),
     billing,
@@ -90,7 +98,7 @@ export function createFakeServices({ tier = 0 }: { tier?: Tier } = {}) {
     foreground: createFakeSignal(),
     location: createFakeLocation(),
     push: createFakePush(),
-    secureStorage: createMemoryStorage(),
+    secureStorage,
     storage,
     createUuid: randomUUID,
     getTime,

@@ -10,6 +10,19 @@ import { Banner } from '../primitives/Banner';
 import type { StoreOutcome } from './useStoreActions';
 
 const FAILURE_TEXTS: Record<BillingFailure, { title: string; message: string }> = {
+  cancelled: { title: 'Cancelled', message: 'You were not charged, and your plan has not changed.' },
+  pending: {
+    title: 'Waiting for approval',
+    message: 'Your plan starts by itself once the purchase is approved or paid.',
+  },
+  unconfirmed: {
+    title: 'Couplet could not confirm your purchases',
+    message: 'Nothing is lost. Couplet keeps trying, and unlocks what you paid for once it connects.',
+  },
+  rejected: {
+    title: 'The purchase could not be verified',
+    message: 'If you were charged, try Restore purchases, or ask the store for a refund.',
+  },
   refused: {
     title: 'The purchase was declined',
     message: 'Check your payment method. Your plan has not changed.',

@@ -63,7 +63,7 @@ class SigningChain:
     def sign_payload(self, payload: Mapping[str, object]) -> str:
         certificates = [identity.certificate for identity in (self.leaf, self.intermediate, self.root)]
         x5c = [b64encode(certificate.public_bytes(Encoding.DER)).decode() for certificate in certificates]
-        return jwt.encode(dict(payload), self.leaf.key, "ES256", headers={"x5c": x5c})
+        return jwt.encode(dict(payload), jwt.Key.load(self.leaf.key, "ES256"), "ES256", headers={"x5c": x5c})
 
 
 def create_signing_chain() -> SigningChain:

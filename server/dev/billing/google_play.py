@@ -41,7 +41,7 @@ def issue_access_token(request: httpx.Request) -> httpx.Response:
     assertion = parse_qs(request.content.decode())["assertion"][0]
     claims = jwt.decode(
         assertion,
-        get_private_key().public_key(),
+        jwt.Key.load(get_private_key().public_key(), "RS256"),
         ["RS256"],
         audience=TOKEN_URL,
         options={"verify_exp": False, "verify_iat": False, "require": ["iss", "iat", "exp"]},
@@ -60,7 +60,7 @@ def list_signing_keys(_: httpx.Request) -> httpx.Response:
 
 def describe_purchase(purchase: FakePurchase) -> dict[str, object]:
     acknowledgement = "ACKNOWLEDGED" if purchase.is_acknowledged else "PENDING"
-    document = {
+    document: dict[str, object] = {
         "kind": "androidpublisher#subscriptionPurchaseV2",
         "subscriptionState": f"SUBSCRIPTION_STATE_{purchase.google_state}",
         "acknowledgementState": f"ACKNOWLEDGEMENT_STATE_{acknowledgement}",

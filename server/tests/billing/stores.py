@@ -101,7 +101,10 @@ class GooglePlay:
             "exp": self.context.get_time() + timedelta(hours=1),
         }
         token = jwt.encode(
-            default_claims | claims, key or get_private_key(), "RS256", {"kid": SIGNING_KEY_ID}
+            default_claims | claims,
+            jwt.Key.load(key or get_private_key(), "RS256"),
+            "RS256",
+            {"kid": SIGNING_KEY_ID},
         )
         return {"Authorization": f"Bearer {token}"}
 

@@ -97,7 +97,9 @@ def test_unsigned_receipt_is_refused(client, apple):
 
 
 @pytest.mark.parametrize(
-    "value", ["", "a.b.c", "é", jwt.encode({}, CHAIN.leaf.key, "ES256", {"x5c": ["AA=="] * 3})], ids=range(4)
+    "value",
+    ["", "a.b.c", "é", jwt.encode({}, jwt.Key.load(CHAIN.leaf.key, "ES256"), "ES256", {"x5c": ["AA=="] * 3})],
+    ids=["empty", "no JSON", "no ASCII", "no certificates"],
 )
 def test_malformed_receipt_is_refused(client, value):
     assert get_error(post_receipts(client, {"store": "apple", "value": value})) == (422, "invalid_receipt")

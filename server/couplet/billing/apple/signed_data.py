@@ -70,7 +70,8 @@ def decode_signed_data(signed_data: str, payload_type: type[Payload], root_finge
         public_key = chain[0].public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise InvalidReceiptError("the leaf certificate has no elliptic curve key")
-        payload = payload_type.model_validate(jwt.decode(signed_data, public_key, [header.alg]))
+        key = jwt.Key.load(public_key, header.alg)
+        payload = payload_type.model_validate(jwt.decode(signed_data, key, [header.alg]))
     except VERIFICATION_ERRORS as error:
         raise InvalidReceiptError(f"the signed data failed with {type(error).__name__}") from error
     if not all(is_valid_at(certificate, payload.signed_date) for certificate in chain):
