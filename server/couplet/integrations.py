@@ -21,5 +21,5 @@ def create_integrations(http: httpx.Client, clock: Clock) -> Integrations:
     return Integrations(
         stores=create_store_clients(http, clock),
         mailer=create_mailer(),
-        destinations=create_report_destinations(http, clock),
+        destinations=create_report_destinations(http),
     )
