@@ -6,9 +6,11 @@ import type { RootState } from '@/state/store';
 import { connectTileCache } from '../basemap/TileCache';
 import type { MapLayerContext, MapLayerFactory } from '../map/mapLayer';
 
+export type LayerDependencies = Pick<MapLayerContext, 'store' | 'services' | 'typefaces'>;
+
 /** A layer context for drawing once, without a view. Resolves when the base map can be read. */
 export async function createOffscreenContext(
-  dependencies: Pick<MapLayerContext, 'store' | 'services' | 'typefaces'>,
+  dependencies: LayerDependencies,
 ): Promise<MapLayerContext> {
   const context = { ...dependencies, redraw: () => {} };
   await connectTileCache(context).opened;
