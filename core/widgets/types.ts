@@ -3,14 +3,27 @@
 /** The `locationId` of a surface that follows the device. */
 export const CURRENT_LOCATION_ID = 'current';
 
+/** Names of SF Symbols. */
+export type WidgetSymbol =
+  | 'tornado'
+  | 'wind'
+  | 'cloud.bolt.fill'
+  | 'drop.fill'
+  | 'snowflake'
+  | 'sailboat.fill'
+  | 'hurricane'
+  | 'water.waves'
+  | 'exclamationmark.triangle.fill'
+  | 'checkmark.circle'
+  | 'questionmark.circle';
+
 /** A warning, or the reason why none is shown. */
 export interface WidgetStatus {
   title: string;
   /** Fits a circular complication. */
   shortTitle: string;
   detail: string;
-  /** The name of an SF Symbol. */
-  symbol: string;
+  symbol: WidgetSymbol;
   /** #RRGGBB, for the symbol on a dark background. */
   color: string;
   /** True for a warning that covers the location. */
@@ -58,3 +71,19 @@ export interface WidgetSnapshot {
   /** Ascending by `startMs`. */
   entries: WidgetEntry[];
 }
+
+export interface WidgetPayload {
+  snapshots: WidgetSnapshot[];
+  /** The saved locations that a widget's configuration offers. */
+  locations: { id: string; name: string }[];
+}
+
+export interface WidgetFormat {
+  /** Width and height of the images. */
+  sizePt: number;
+  zoom: number;
+  frameCount: number;
+}
+
+export const HOME_SCREEN_FORMAT: WidgetFormat = { sizePt: 364, zoom: 7.5, frameCount: 1 };
+export const WATCH_FORMAT: WidgetFormat = { sizePt: 200, zoom: 7.2, frameCount: 4 };

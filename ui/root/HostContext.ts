@@ -2,6 +2,7 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { Typefaces } from '@/services/typefaces';
 import type { Services } from '@/services/types';
+import type { WidgetService } from '@/services/widgets';
 
 import type { DatePickerProps } from '../primitives/DatePicker';
 
@@ -9,6 +10,8 @@ import type { DatePickerProps } from '../primitives/DatePicker';
 export interface Host {
   services: Services;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Absent in a build without the native widget code, such as Expo Go. */
+  widgets?: WidgetService;
   /** Shown at the end of the More sheet. */
   MenuExtension?: ComponentType;
 }
