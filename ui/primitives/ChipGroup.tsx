@@ -22,16 +22,16 @@ export interface ChipGroupProps<Value> {
 export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={option.label}
+          key={index}
           role="radio"
           aria-checked={option.value === value}
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[options.length <= 4 && styles.stretched, options.length === 2 && styles.half]}
+          style={[styles.chip, options.length <= 4 && styles.stretched, options.length === 2 && styles.half]}
         />
       ))}
     </View>
@@ -40,6 +40,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
+  chip: { maxWidth: '100%' },
   half: { minWidth: '48%' },
   stretched: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { Typefaces } from '@/services/typefaces';
 import type { Services } from '@/services/types';
-import type { WidgetService } from '@/services/widgets';
+import type { WidgetService } from '@/services/widgets/types';
 
 import type { DatePickerProps } from '../primitives/DatePicker';
 

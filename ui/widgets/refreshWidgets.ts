@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/core/time';
 import type { Services } from '@/services/types';
-import type { WidgetService } from '@/services/widgets';
+import type { WidgetService } from '@/services/widgets/types';
 import { selectIsForeground, selectNow } from '@/state/device';
 import { selectUserPosition } from '@/state/location/slice';
 import {

@@ -34,10 +34,10 @@ export function getThumbnailViewport({ lat, lon }: LatLon, { sizePt, zoom }: Wid
   return { ...toMercator(center), zoom, width: sizePt, height: sizePt };
 }
 
-/** Every surface has a dark background, whichever style the app's map has. */
+/** Every surface has a dark background, and an online base map would request the tiles around the location. */
 const applyDarkStyle = (state: RootState): RootState => ({
   ...state,
-  settings: { ...state.settings, mapStyle: 'dark' },
+  settings: { ...state.settings, mapStyle: 'dark', baseMap: 'standard' },
 });
 
 /** The base map, with the scan where there is one, as a base64 JPEG. */

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { getSharedViewport } from '@/core/share/viewport';
+import { useAppSelector } from '@/state/hooks';
+import { selectViewport } from '@/state/map';
+import { selectDisplayedScan } from '@/state/radar/selectors';
+import { SPACING } from '@/theme/tokens';
+
+import { useHomeLayout } from '../home/useHomeLayout';
+import { useLayerDependencies } from '../snapshot/useLayerDependencies';
+import { renderShareImage, type ShareImage } from './renderShareImage';
+
+/** Sharp on a phone. A tablet's map is large enough at a lower scale. */
+const IMAGE_SIDE_PX = 1800;
+const MAX_SCALE = 3;
+
+type ShareResult = { status: 'drawing' | 'empty' | 'failed' } | { status: 'ready'; image: ShareImage };
+
+/** Draws the map once, so that the user shares the image that they saw, also when a new scan arrives. */
+export function useShareImage() {
+  const dependencies = useLayerDependencies();
+  const { mapInsets } = useHomeLayout();
+  const canDraw = useAppSelector((state) => selectDisplayedScan(state) !== undefined && selectViewport(state) !== null);
+  const [result, setResult] = useState<ShareResult>({ status: 'drawing' });
+  const [retryCount, setRetryCount] = useState(0);
+
+  const drawImage = useEffectEvent(async (): Promise<ShareResult> => {
+    const homeViewport = selectViewport(dependencies.store.getState());
+    if (!homeViewport) return { status: 'empty' };
+    const viewport = getSharedViewport(homeViewport, {
+      top: mapInsets.top - SPACING.gutter,
+      right: mapInsets.right - SPACING.gutter,
+      bottom: mapInsets.bottom - SPACING.gutter,
+      left: mapInsets.left - SPACING.gutter,
+    });
+    const scale = Math.min(MAX_SCALE, Math.ceil(IMAGE_SIDE_PX / Math.max(viewport.width, viewport.height)));
+    const image = await renderShareImage(dependencies, viewport, scale);
+    return image ? { status: 'ready', image } : { status: 'empty' };
+  });
+  useEffect(() => {
+    drawImage().then(setResult, () => setResult({ status: 'failed' }));
+  }, [canDraw, retryCount]);
+
+  return { result, retry: () => setRetryCount(retryCount + 1) };
+}
