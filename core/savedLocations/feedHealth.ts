@@ -11,7 +11,11 @@ interface Radar extends LatLon {
 }
 
 /** The health of the warning feeds that cover `position`, whichever radar is selected. */
-export function getFeedHealthAt(health: ServerHealth, radars: readonly Radar[], position: LatLon): FeedHealth {
+export function getFeedHealthAt(
+  health: ServerHealth,
+  radars: readonly Radar[],
+  position: LatLon,
+): FeedHealth {
   const countries = getCountriesAround(position, radars);
   const isCovered =
     countries.includes('AU') || radars.some((radar) => getDistanceM(radar, position) <= MAX_RADAR_DISTANCE_M);

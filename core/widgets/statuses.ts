@@ -40,7 +40,7 @@ export function formatWidgetTime(timeMs: number, { nowMs, timeDisplay }: Display
     : formatAlertTime(timeMs, nowMs, timeDisplay);
 }
 
-function formatDistance(distanceM: number, units: UnitSystem): string {
+export function formatDistance(distanceM: number, units: UnitSystem): string {
   const unit = { ...QUANTITIES.distance[units], decimalCount: 0 };
   return distanceM * unit.scale < 1 ? `<1 ${unit.symbol}` : formatValueWithUnit(distanceM, unit);
 }

@@ -15,7 +15,7 @@ import type { WidgetEntry, WidgetStatus } from './types';
 
 const STALE_AGE_MS = 15 * MINUTE_MS;
 /** 200 km or 125 mi, which reaches the corners of a widget's image. */
-const WARNING_RADIUS_M: Record<UnitSystem, number> = { metric: 200_000, imperial: 201_168 };
+export const WARNING_RADIUS_M: Record<UnitSystem, number> = { metric: 200_000, imperial: 201_168 };
 const UPDATE_HINT = 'Open Couplet to update';
 
 export interface TimelineInput<Warning extends WidgetWarning> extends DisplayOptions {

@@ -20,7 +20,10 @@ export const browserWidgets: WidgetService = {
       },
       async publish(payload) {
         if (payload.snapshots.length === 0) return;
-        (globalThis.coupletWidgetUpdates ??= []).push({ ...payload, durationMs: performance.now() - startMs });
+        (globalThis.coupletWidgetUpdates ??= []).push({
+          ...payload,
+          durationMs: performance.now() - startMs,
+        });
       },
     },
   ],

@@ -1,16 +1,18 @@
 import { ArrowCircleDownIcon } from 'phosphor-react-native/src/icons/ArrowCircleDown';
 import { ArrowCircleUpIcon } from 'phosphor-react-native/src/icons/ArrowCircleUp';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 
-import { describeApproach, estimateWarningApproach } from '@/core/alerts/arrival';
+import { describeApproach, describeLocationImpact, estimateWarningApproach } from '@/core/alerts/arrival';
 import { describeUpdate } from '@/core/alerts/changes';
 import type { Alert } from '@/state/alerts/types';
 import { selectAlertsOverUser } from '@/state/alerts/selectors';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import { selectUserPosition } from '@/state/location/slice';
+import { selectSavedLocations } from '@/state/savedLocations/slice';
 import { selectSettings } from '@/state/settings';
 
 import { ListRow } from '../primitives/ListRow';
@@ -33,7 +35,17 @@ function useApproachText({ hazards: { motion } }: Alert): string | null {
   return approach && describeApproach(approach, { nowMs, units, timeDisplay });
 }
 
-/** What the alert means for the user's position, what its last update changed, and any gap in its outline. */
+function useLocationImpacts(alert: Alert) {
+  const locations = useAppSelector(selectSavedLocations);
+  const nowMs = useAppSelector(selectNow);
+  const { units, timeDisplay } = useAppSelector(selectSettings);
+  return locations.flatMap((location) => {
+    const impact = describeLocationImpact(alert, location, { nowMs, units, timeDisplay });
+    return impact ? { id: location.id, ...impact } : [];
+  });
+}
+
+/** What the alert means for the user's places, what its last update changed, and any gap in its outline. */
 export function AlertFacts({ alert }: { alert: Alert }) {
   const { units, timeDisplay } = useAppSelector(selectSettings);
   const isOverUser = useAppSelector((state) => selectAlertsOverUser(state).includes(alert));
@@ -41,7 +53,8 @@ export function AlertFacts({ alert }: { alert: Alert }) {
   const update = describeUpdate(alert, units, timeDisplay);
   const approachText = useApproachText(alert);
   const positionTitle = isOverUser ? `You are inside this ${alert.kind}` : approachText;
-  if (!positionTitle && !update && alert.isPolygonComplete) return null;
+  const impacts = useLocationImpacts(alert);
+  if (!positionTitle && impacts.length === 0 && !update && alert.isPolygonComplete) return null;
   return (
     <Section>
       {positionTitle && (
@@ -51,6 +64,14 @@ export function AlertFacts({ alert }: { alert: Alert }) {
           subtitle={approachText ? `${isOverUser ? `${approachText}. ` : ''}${ESTIMATE_NOTE}` : undefined}
         />
       )}
+      {impacts.map(({ id, title, estimate }) => (
+        <ListRow
+          key={id}
+          icon={MapPinIcon}
+          title={title}
+          subtitle={estimate ? `${estimate}. ${ESTIMATE_NOTE}` : undefined}
+        />
+      ))}
       {update && (
         <ListRow
           icon={UPDATE_ICONS[update.verb]}

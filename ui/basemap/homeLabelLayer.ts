@@ -2,6 +2,7 @@ import { STATION_OBSTACLES } from '../features/observation/stationPlacement';
 import { createIsolineObstacles } from '../grids/isolineLayer';
 import { LOCATION_OBSTACLES } from '../location/locationLayer';
 import type { MapLayerContext } from '../map/mapLayer';
+import { createSavedLocationObstacles } from '../savedLocations/mapLayers';
 import { createMarkerObstacles } from '../sites/markerLayer';
 import { selectSiteMarkers } from '../sites/siteLayers';
 import { TRACK_OBSTACLES } from '../tracks/trackLayer';
@@ -12,6 +13,7 @@ export function createHomeLabelLayer(context: MapLayerContext) {
   return createLabelLayer(context, [
     createMarkerObstacles(context, selectSiteMarkers),
     LOCATION_OBSTACLES,
+    createSavedLocationObstacles(context),
     STATION_OBSTACLES,
     TRACK_OBSTACLES,
     ...createIsolineObstacles(context),

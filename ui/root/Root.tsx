@@ -6,7 +6,7 @@ import { createStore } from '@/state/store';
 import { combineSubscriptions } from '@/state/subscriptions';
 
 import { startFrameCache } from '../radar/FrameCache';
-import { startWidgetUpdates } from '../widgets/refreshWidgets';
+import { WidgetUpdates } from '../widgets/WidgetUpdates';
 import { AppProviders, type AppProvidersProps } from './AppProviders';
 import type { Host } from './HostContext';
 
@@ -26,14 +26,10 @@ export function Root({ host }: { host: Host }) {
     );
     return () => void effectsStarted.then((stopEffects) => stopEffects());
   }, [host]);
-  useEffect(() => {
-    if (!providerProps?.host.widgets) return;
-    const { services, typefaces, widgets } = providerProps.host;
-    return startWidgetUpdates({ store: providerProps.store, services, typefaces }, widgets);
-  }, [providerProps]);
   return (
     providerProps && (
       <AppProviders {...providerProps}>
+        <WidgetUpdates />
         <ExpoRoot context={routes} />
       </AppProviders>
     )

@@ -57,7 +57,12 @@ export function LocationActions({ location: { id, name } }: { location: SavedLoc
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  actions: { flexDirection: 'row', marginHorizontal: SPACING.sm, borderTopWidth: 1, borderColor: colors.divider },
+  actions: {
+    flexDirection: 'row',
+    marginHorizontal: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
   action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm + 2 },
   label: { textAlign: 'center' },
 }));

@@ -51,13 +51,36 @@ export class CaptionPainter {
   drawHeader(canvas: SkCanvas): void {
     const { siteId, siteName, product, time, date, isArchive } = this.caption;
     const right = this.width - MARGIN;
-    const timeWidth = this.drawText(canvas, time, { x: right, y: 26 }, { weight: 'bold', size: 16, color: 'text', alignment: 1 });
-    const dateWidth = this.drawText(canvas, isArchive ? `Archive · ${date}` : date, { x: right, y: 44 }, {
-      weight: isArchive ? 'bold' : 'regular', size: 12.5, color: isArchive ? 'caution' : 'textSecondary', alignment: 1,
-    });
+    const timeWidth = this.drawText(
+      canvas,
+      time,
+      { x: right, y: 26 },
+      { weight: 'bold', size: 16, color: 'text', alignment: 1 },
+    );
+    const dateWidth = this.drawText(
+      canvas,
+      isArchive ? `Archive · ${date}` : date,
+      { x: right, y: 44 },
+      {
+        weight: isArchive ? 'bold' : 'regular',
+        size: 12.5,
+        color: isArchive ? 'caution' : 'textSecondary',
+        alignment: 1,
+      },
+    );
     const getFreeWidth = (usedWidth: number) => this.innerWidth - usedWidth - SPACING.md;
-    this.drawText(canvas, `${siteId} ${siteName}`, { x: MARGIN, y: 26 }, { weight: 'bold', size: 16, color: 'text', maxWidth: getFreeWidth(timeWidth) });
-    this.drawText(canvas, product, { x: MARGIN, y: 44 }, { ...SMALL_TEXT, size: 12.5, maxWidth: getFreeWidth(dateWidth) });
+    this.drawText(
+      canvas,
+      `${siteId} ${siteName}`,
+      { x: MARGIN, y: 26 },
+      { weight: 'bold', size: 16, color: 'text', maxWidth: getFreeWidth(timeWidth) },
+    );
+    this.drawText(
+      canvas,
+      product,
+      { x: MARGIN, y: 44 },
+      { ...SMALL_TEXT, size: 12.5, maxWidth: getFreeWidth(dateWidth) },
+    );
   }
 
   /** The origin is the footer's top left corner. */
@@ -75,8 +98,18 @@ export class CaptionPainter {
       this.drawText(canvas, this.mapCredit, { x: MARGIN, y }, lineStyle);
       y += LINE_HEIGHT;
     }
-    this.drawText(canvas, `Radar: ${credit}`, { x: MARGIN, y }, { ...lineStyle, maxWidth: 0.75 * this.innerWidth });
-    this.drawText(canvas, 'Couplet', { x: this.width - MARGIN, y }, { weight: 'bold', size: 12.5, color: 'accent', alignment: 1 });
+    this.drawText(
+      canvas,
+      `Radar: ${credit}`,
+      { x: MARGIN, y },
+      { ...lineStyle, maxWidth: 0.75 * this.innerWidth },
+    );
+    this.drawText(
+      canvas,
+      'Couplet',
+      { x: this.width - MARGIN, y },
+      { weight: 'bold', size: 12.5, color: 'accent', alignment: 1 },
+    );
   }
 
   private get columnCount(): number {
@@ -98,7 +131,12 @@ export class CaptionPainter {
       canvas.drawRRect({ rect: { x, y, width: SWATCH_SIZE, height: SWATCH_SIZE }, rx: 3, ry: 3 }, paint);
       paint.dispose();
       const textOffset = SWATCH_SIZE + SPACING.xs;
-      this.drawText(canvas, name, { x: x + textOffset, y: y + SWATCH_SIZE - 1 }, { ...SMALL_TEXT, maxWidth: columnWidth - textOffset - SPACING.xs });
+      this.drawText(
+        canvas,
+        name,
+        { x: x + textOffset, y: y + SWATCH_SIZE - 1 },
+        { ...SMALL_TEXT, maxWidth: columnWidth - textOffset - SPACING.xs },
+      );
     });
   }
 
@@ -107,9 +145,14 @@ export class CaptionPainter {
     const [min, max] = palette.legendRange;
     const rect = { x: MARGIN, y: SPACING.md, width: this.innerWidth, height: BAR_HEIGHT };
     const colors = Array.from({ length: Math.ceil(rect.width) + 1 }, (_, index) =>
-      Skia.Color(formatColor(getScaleColor(palette.stops, min + ((max - min) * index) / Math.ceil(rect.width)))),
+      Skia.Color(
+        formatColor(getScaleColor(palette.stops, min + ((max - min) * index) / Math.ceil(rect.width))),
+      ),
     );
-    const [start, end] = [{ x: rect.x, y: 0 }, { x: rect.x + rect.width, y: 0 }];
+    const [start, end] = [
+      { x: rect.x, y: 0 },
+      { x: rect.x + rect.width, y: 0 },
+    ];
     const shader = Skia.Shader.MakeLinearGradient(start, end, colors, null, TileMode.Clamp);
     const paint = createFillPaint(this.colors.text);
     paint.setShader(shader);

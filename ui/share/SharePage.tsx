@@ -56,7 +56,12 @@ function ShareForm({ image }: { image: ShareImage }) {
       <ImagePreview image={image} />
       <View style={[styles.controls, isWide && styles.wideControls]}>
         {hasFailed && (
-          <Banner icon={WarningCircleIcon} tone="danger" title="Can’t open the share sheet" message="Try again." />
+          <Banner
+            icon={WarningCircleIcon}
+            tone="danger"
+            title="Can’t open the share sheet"
+            message="Try again."
+          />
         )}
         <View style={styles.note}>
           <Glyph icon={ShieldCheckIcon} size={18} color="success" />

@@ -20,7 +20,9 @@ type ShareResult = { status: 'drawing' | 'empty' | 'failed' } | { status: 'ready
 export function useShareImage() {
   const dependencies = useLayerDependencies();
   const { mapInsets } = useHomeLayout();
-  const canDraw = useAppSelector((state) => selectDisplayedScan(state) !== undefined && selectViewport(state) !== null);
+  const canDraw = useAppSelector(
+    (state) => selectDisplayedScan(state) !== undefined && selectViewport(state) !== null,
+  );
   const [result, setResult] = useState<ShareResult>({ status: 'drawing' });
   const [retryCount, setRetryCount] = useState(0);
 

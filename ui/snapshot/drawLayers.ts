@@ -9,9 +9,7 @@ import type { MapLayerContext, MapLayerFactory } from '../map/mapLayer';
 export type LayerDependencies = Pick<MapLayerContext, 'store' | 'services' | 'typefaces'>;
 
 /** A layer context for drawing once, without a view. Resolves when the base map can be read. */
-export async function createOffscreenContext(
-  dependencies: LayerDependencies,
-): Promise<MapLayerContext> {
+export async function createOffscreenContext(dependencies: LayerDependencies): Promise<MapLayerContext> {
   const context = { ...dependencies, redraw: () => {} };
   await connectTileCache(context).opened;
   return context;

@@ -61,7 +61,10 @@ export function renderFrame(
     selectInput: () => null,
     getBoxes: () => (target ? [getPinBox(viewport, target.position)] : []),
   };
-  const upperLayers: MapLayerFactory[] = [createLineLayer, () => createLabelLayer(context, [markerObstacles])];
+  const upperLayers: MapLayerFactory[] = [
+    createLineLayer,
+    () => createLabelLayer(context, [markerObstacles]),
+  ];
   const image = renderImage(
     { ...viewport, scale: IMAGE_SCALE },
     (canvas) => {

@@ -7,7 +7,12 @@ import {
 } from 'react-native-android-widget';
 
 import type { Size } from '@/core/geo/mercator';
-import { HOME_SCREEN_FORMAT, type WidgetEntry, type WidgetSnapshot, type WidgetStatus } from '@/core/widgets/types';
+import {
+  HOME_SCREEN_FORMAT,
+  type WidgetEntry,
+  type WidgetSnapshot,
+  type WidgetStatus,
+} from '@/core/widgets/types';
 import { COLORS } from '@/theme/tokens';
 
 // The library calls these functions itself and draws the result into a bitmap, so they cannot use hooks.
@@ -25,7 +30,12 @@ interface ViewProps {
 
 function MapImage({ snapshot, entry, size }: ViewProps) {
   const sideDp = Math.max(HOME_SCREEN_FORMAT.sizePt, size.width, size.height);
-  const imageProps = { imageWidth: sideDp, imageHeight: sideDp, resizeMode: 'center', style: FULL_SIZE } as const;
+  const imageProps = {
+    imageWidth: sideDp,
+    imageHeight: sideDp,
+    resizeMode: 'center',
+    style: FULL_SIZE,
+  } as const;
   const [frame, overlay] = [snapshot.frames.at(-1), snapshot.overlays[entry.overlayIndex]];
   return (
     <OverlapWidget style={FULL_SIZE}>
@@ -55,7 +65,12 @@ function StatusRow({ status }: { status: WidgetStatus }) {
 function Heading({ title, scanText, entry }: { title: string; scanText: string; entry: WidgetEntry }) {
   return (
     <FlexWidget style={{ width: 'match_parent', paddingHorizontal: 12, paddingVertical: 6 }}>
-      <TextWidget text={title} maxLines={1} truncate="END" style={{ color: colors.text, fontSize: 13, fontWeight: 'bold' }} />
+      <TextWidget
+        text={title}
+        maxLines={1}
+        truncate="END"
+        style={{ color: colors.text, fontSize: 13, fontWeight: 'bold' }}
+      />
       <Line text={scanText} color={entry.isStale ? colors.danger : colors.textSecondary} />
       {entry.notice && <Line text={entry.notice} color={colors.caution} />}
     </FlexWidget>
@@ -73,7 +88,13 @@ export function AndroidWidgetView(props: ViewProps) {
       clickAction="OPEN_URI"
       clickActionData={{ uri: snapshot.url }}
       accessibilityLabel={`${snapshot.title}, ${entry.scanText}, ${entry.status.title}, ${entry.status.detail}`}
-      style={{ ...FULL_SIZE, flexDirection: 'row', borderRadius: 22, overflow: 'hidden', backgroundColor: colors.background }}
+      style={{
+        ...FULL_SIZE,
+        flexDirection: 'row',
+        borderRadius: 22,
+        overflow: 'hidden',
+        backgroundColor: colors.background,
+      }}
     >
       {isSideBySide && (
         <FlexWidget style={{ flex: 1, width: 0, height: 'match_parent' }}>
@@ -81,7 +102,11 @@ export function AndroidWidgetView(props: ViewProps) {
         </FlexWidget>
       )}
       <FlexWidget style={{ flex: 1, width: 0, height: 'match_parent' }}>
-        <Heading title={snapshot.title} scanText={isWide ? entry.scanText : entry.shortScanText} entry={entry} />
+        <Heading
+          title={snapshot.title}
+          scanText={isWide ? entry.scanText : entry.shortScanText}
+          entry={entry}
+        />
         <FlexWidget style={{ flex: 1, width: 'match_parent', height: 0 }}>
           {!isSideBySide && <MapImage {...props} />}
         </FlexWidget>

@@ -16,7 +16,12 @@ interface WidgetConfigurationRootProps extends WidgetConfigurationScreenProps {
   refresh: () => Promise<void>;
 }
 
-export function WidgetConfigurationRoot({ host, refresh, widgetInfo, setResult }: WidgetConfigurationRootProps) {
+export function WidgetConfigurationRoot({
+  host,
+  refresh,
+  widgetInfo,
+  setResult,
+}: WidgetConfigurationRootProps) {
   const { services } = host;
   const { widgetId } = widgetInfo;
   const [loaded, setLoaded] = useState<[AppStore, Typefaces, string] | null>(null);

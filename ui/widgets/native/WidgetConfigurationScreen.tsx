@@ -1,3 +1,5 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
@@ -14,8 +16,9 @@ import { SPACING } from '@/theme/tokens';
 
 import { Banner } from '../../primitives/Banner';
 import { Button } from '../../primitives/Button';
-import { ChoiceRow } from '../../primitives/ChoiceRow';
+import { Glyph } from '../../primitives/Glyph';
 import { IconButton } from '../../primitives/IconButton';
+import { ListRow } from '../../primitives/ListRow';
 import { Section } from '../../primitives/Section';
 import { TitleBar } from '../../primitives/TitleBar';
 
@@ -26,7 +29,11 @@ interface WidgetConfigurationScreenProps {
 }
 
 /** Android shows it in an activity of its own, without the router, when a widget is added or reconfigured. */
-export function WidgetConfigurationScreen({ initialLocationId, onSave, onCancel }: WidgetConfigurationScreenProps) {
+export function WidgetConfigurationScreen({
+  initialLocationId,
+  onSave,
+  onCancel,
+}: WidgetConfigurationScreenProps) {
   const styles = useStyles();
   const locations = useAppSelector(selectSavedLocations);
   const [locationId, setLocationId] = useState(
@@ -46,17 +53,39 @@ export function WidgetConfigurationScreen({ initialLocationId, onSave, onCancel 
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
-        <TitleBar title="Radar widget" trailing={<IconButton icon={XIcon} label="Cancel" onPress={onCancel} />} />
+        <TitleBar
+          title="Radar widget"
+          trailing={<IconButton icon={XIcon} label="Cancel" onPress={onCancel} />}
+        />
         <Section title="Location" footer="To add places, open Couplet, then More, then Saved locations.">
           {options.map(({ id, name, icon }) => (
-            <ChoiceRow key={id} title={name} icon={icon} isSelected={id === locationId} onPress={() => setLocationId(id)} />
+            <ListRow
+              key={id}
+              title={name}
+              icon={icon}
+              isSelected={id === locationId}
+              accessory={
+                id === locationId ? (
+                  <Glyph icon={CheckCircleIcon} color="accent" weight="fill" />
+                ) : (
+                  <Glyph icon={CircleIcon} color="textSecondary" />
+                )
+              }
+              onPress={() => setLocationId(id)}
+            />
           ))}
         </Section>
       </ScrollView>
       {status === 'failed' && (
         <Banner icon={WarningCircleIcon} tone="danger" title="Can’t set up the widget" message="Try again." />
       )}
-      <Button label="Save" isBusy={status === 'saving'} disabled={status === 'saving'} onPress={saveChoice} style={styles.save} />
+      <Button
+        label="Save"
+        isBusy={status === 'saving'}
+        disabled={status === 'saving'}
+        onPress={saveChoice}
+        style={styles.save}
+      />
     </SafeAreaView>
   );
 }

@@ -29,7 +29,10 @@ export type PreviewKind = keyof typeof PREVIEWS;
 export function WidgetPreview({ kind, locationId }: { kind: PreviewKind; locationId: string }) {
   const styles = useStyles();
   const colors = useColors();
-  const snapshot = useWidgetSnapshot(locationId, kind === 'watch' ? WATCH_PREVIEW_FORMAT : HOME_SCREEN_FORMAT);
+  const snapshot = useWidgetSnapshot(
+    locationId,
+    kind === 'watch' ? WATCH_PREVIEW_FORMAT : HOME_SCREEN_FORMAT,
+  );
   const entry = useAppSelector((state) => snapshot && findEntryAt(snapshot.entries, selectNow(state)));
   const Preview = PREVIEWS[kind];
   if (!snapshot || !entry) {
@@ -45,7 +48,13 @@ export function WidgetPreview({ kind, locationId }: { kind: PreviewKind; locatio
   const { status, scanText, notice } = entry;
   const summary = [snapshot.title, scanText, status.title, status.detail, notice].filter(Boolean).join(', ');
   return (
-    <View accessible role="img" aria-label={`Widget preview: ${summary}`} testID="widget-preview" style={styles.stage}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Widget preview: ${summary}`}
+      testID="widget-preview"
+      style={styles.stage}
+    >
       <ColorSchemeContext value="dark">
         <Preview snapshot={snapshot} entry={entry} />
       </ColorSchemeContext>

@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { HOME_SCREEN_FORMAT } from '@/core/widgets/types';
 import { SPACING } from '@/theme/tokens';
 
-import { MapHeader, MapImage, Notice, type PreviewProps, StatusRow, WIDGET_COLORS, WidgetText } from './parts';
+import {
+  MapHeader,
+  MapImage,
+  Notice,
+  type PreviewProps,
+  StatusRow,
+  WIDGET_COLORS,
+  WidgetText,
+} from './parts';
 
 // These follow the layouts of targets/widget/RadarWidgetView.swift.
 

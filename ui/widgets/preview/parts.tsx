@@ -60,7 +60,15 @@ export function MapImage({ snapshot, entry, sizePt, style }: MapImageProps) {
 }
 
 /** The location and the scan time, over the top of the map. */
-export function MapHeader({ title, scanText, isStale }: { title: string; scanText: string; isStale: boolean }) {
+export function MapHeader({
+  title,
+  scanText,
+  isStale,
+}: {
+  title: string;
+  scanText: string;
+  isStale: boolean;
+}) {
   return (
     <View style={styles.header}>
       <WidgetText variant="captionStrong" style={[styles.pill, styles.title]}>
@@ -129,5 +137,10 @@ const styles = StyleSheet.create({
   rowTitle: { fontSize: 12, lineHeight: 14 },
   rowDetail: { fontSize: 11, lineHeight: 14 },
   urgentText: { color: WIDGET_COLORS.background },
-  notice: { paddingHorizontal: 10, paddingVertical: 2, fontSize: 11, backgroundColor: WIDGET_COLORS.background },
+  notice: {
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    fontSize: 11,
+    backgroundColor: WIDGET_COLORS.background,
+  },
 });

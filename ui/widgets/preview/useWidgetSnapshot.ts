@@ -14,7 +14,10 @@ interface BuildResult {
 }
 
 /** The live snapshot; undefined until the first build has ended, and null after a failed one. */
-export function useWidgetSnapshot(locationId: string, format: WidgetFormat): WidgetSnapshot | null | undefined {
+export function useWidgetSnapshot(
+  locationId: string,
+  format: WidgetFormat,
+): WidgetSnapshot | null | undefined {
   const dependencies = useLayerDependencies();
   const [result, setResult] = useState<BuildResult | null>(null);
   useEffect(() => {
