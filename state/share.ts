@@ -2,7 +2,7 @@ import { formatTilt, PRODUCTS } from '@/core/radar/products';
 import { formatSiteId } from '@/core/sites/sites';
 import { formatTime } from '@/core/time';
 
-import { selectFeedNotice } from './alerts/selectors';
+import { selectDisplayedNotice } from './alerts/selectors';
 import { selectIsArchive } from './archive/slice';
 import { selectRadarPalette } from './palettes/selectors';
 import { selectDisplayedScan, selectProductLabel, selectTilt } from './radar/selectors';
@@ -23,7 +23,7 @@ export function redactPrivateState(state: RootState): RootState {
 /** Why the image may lack a warning, or null. */
 function selectWarningNotice(state: RootState): string | null {
   if (!state.layers.enabled.warnings) return 'Warnings not shown';
-  return selectIsArchive(state) ? null : selectFeedNotice(state);
+  return selectDisplayedNotice(state);
 }
 
 /** The texts and the legend of the shared image; null while the map shows no scan. */

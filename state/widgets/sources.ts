@@ -1,15 +1,17 @@
+import { MINUTE_MS } from '@/core/time';
 import type { Services } from '@/services/types';
 
 import { refreshAlerts } from '../alerts/endpoint';
-import { setTime } from '../device';
+import { selectNow, setTime } from '../device';
 import { selectUserPosition } from '../location/slice';
 import { selectNewestScan } from '../radar/selectors';
 import { selectSavedLocations } from '../savedLocations/slice';
 import { selectSettings } from '../settings';
 import { sitesApi } from '../sites/api';
+import { selectAvailableSites } from '../sites/availability';
 import { type AppStore, type AppThunk, createStore, type RootState } from '../store';
 
-/** Updates what a snapshot reads from the store, since polling and the clock stop in the background. */
+/** Updates what a snapshot reads from a store whose polling and clock are not running. */
 export function refreshWidgetSources(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { getTime }) => {
     const outageRequest = sitesApi.endpoints.getSiteOutages.initiate(undefined, { subscribe: false });
@@ -28,11 +30,14 @@ export function createReadOnlyStore(services: Services): Promise<AppStore> {
 /** A change of any field makes the snapshots obsolete. The position counts in steps of about 1 km. */
 export function selectSnapshotInputs(state: RootState) {
   const position = selectUserPosition(state);
+  const { feeds, hasRequestFailed, respondedMs } = state.alertHealth;
   return {
     scanTime: selectNewestScan(state)?.scanTime,
     alerts: state.alertList.alerts,
-    feeds: state.alertHealth.feeds,
-    hasAlertRequestFailed: state.alertHealth.hasRequestFailed,
+    feeds,
+    hasRequestFailed,
+    hasRecentResponse: selectNow(state) - (respondedMs ?? 0) < MINUTE_MS,
+    sites: selectAvailableSites(state),
     locations: selectSavedLocations(state),
     previewId: state.savedLocations.previewId,
     settings: selectSettings(state),

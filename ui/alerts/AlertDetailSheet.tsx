@@ -5,9 +5,14 @@ import { useState } from 'react';
 import { describeAllHazards } from '@/core/alerts/hazards';
 import { isExpired } from '@/core/alerts/list';
 import { formatTimeLeft, formatValidPeriod } from '@/core/alerts/times';
+import { formatTime } from '@/core/time';
 import type { Alert } from '@/state/alerts/types';
-import { selectAlertById, selectAlertCredit, selectFeedState } from '@/state/alerts/selectors';
-import { selectNow } from '@/state/device';
+import {
+  selectAlertById,
+  selectAlertClock,
+  selectAlertCredit,
+  selectFeedState,
+} from '@/state/alerts/selectors';
 import { useAppSelector } from '@/state/hooks';
 import { selectSettings } from '@/state/settings';
 
@@ -43,11 +48,12 @@ const MISSING_STATES = {
 
 function AlertDetail({ alert, hasEnded }: { alert: Alert; hasEnded: boolean }) {
   const { units, timeDisplay } = useAppSelector(selectSettings);
-  const nowMs = useAppSelector(selectNow);
+  const nowMs = useAppSelector((state) => selectAlertClock(state, alert));
   const credit = useAppSelector((state) => selectAlertCredit(state, alert));
   const hazards = describeAllHazards(alert.hazards, units);
   const subtitle = (
     <>
+      {alert.archive && `Archive · ${formatTime(alert.firstIssued, timeDisplay, 'date')}\n`}
       {`${alert.office}\n${formatValidPeriod(alert, nowMs, timeDisplay)}\u00A0· `}
       <Text variant="captionStrong" color="textSecondary">
         {hasEnded ? 'Ended' : formatTimeLeft(alert, nowMs).replaceAll(' ', '\u00A0')}
@@ -65,7 +71,7 @@ function AlertDetail({ alert, hasEnded }: { alert: Alert; hasEnded: boolean }) {
           action={LIST_ACTION}
         />
       )}
-      <OutageNotice country={alert.country} />
+      {!alert.archive && <OutageNotice country={alert.country} />}
       {hazards.length > 0 && (
         <Card>
           <StatGrid stats={hazards} />

@@ -27,11 +27,11 @@ const UPDATE_ICONS = {
   Updated: ArrowsClockwiseIcon,
 };
 
-function useApproachText({ hazards: { motion } }: Alert): string | null {
+function useApproachText({ hazards: { motion }, archive }: Alert): string | null {
   const position = useAppSelector(selectUserPosition);
   const nowMs = useAppSelector(selectNow);
   const { units, timeDisplay } = useAppSelector(selectSettings);
-  const approach = position && motion && estimateWarningApproach(motion, position);
+  const approach = position && motion && !archive ? estimateWarningApproach(motion, position) : null;
   return approach && describeApproach(approach, { nowMs, units, timeDisplay });
 }
 
@@ -39,6 +39,7 @@ function useLocationImpacts(alert: Alert) {
   const locations = useAppSelector(selectSavedLocations);
   const nowMs = useAppSelector(selectNow);
   const { units, timeDisplay } = useAppSelector(selectSettings);
+  if (alert.archive) return [];
   return locations.flatMap((location) => {
     const impact = describeLocationImpact(alert, location, { nowMs, units, timeDisplay });
     return impact ? { id: location.id, ...impact } : [];

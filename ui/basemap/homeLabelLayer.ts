@@ -5,6 +5,7 @@ import type { MapLayerContext } from '../map/mapLayer';
 import { createSavedLocationObstacles } from '../savedLocations/mapLayers';
 import { createMarkerObstacles } from '../sites/markerLayer';
 import { selectSiteMarkers } from '../sites/siteLayers';
+import { TEXT_MARK_OBSTACLES } from '../text/marks';
 import { TRACK_OBSTACLES } from '../tracks/trackLayer';
 import { createLabelLayer } from './labelLayer';
 
@@ -16,6 +17,7 @@ export function createHomeLabelLayer(context: MapLayerContext) {
     createSavedLocationObstacles(context),
     STATION_OBSTACLES,
     TRACK_OBSTACLES,
+    TEXT_MARK_OBSTACLES,
     ...createIsolineObstacles(context),
   ]);
 }

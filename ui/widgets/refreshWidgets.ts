@@ -25,8 +25,15 @@ async function updateStoredPosition(state: RootState, services: Services, locati
   else if (position) await storeWidgetPosition(services, position);
 }
 
-/** Publishes new snapshots to the installed surfaces. Without any, it sends no request and draws nothing. */
-export async function refreshWidgets(dependencies: LayerDependencies, widgets: WidgetService): Promise<void> {
+/**
+ * Publishes new snapshots to the installed surfaces, after `updateSources`.
+ * Without any surface, it sends no request and draws nothing.
+ */
+export async function refreshWidgets(
+  dependencies: LayerDependencies,
+  widgets: WidgetService,
+  updateSources?: () => Promise<void>,
+): Promise<void> {
   const { store, services } = dependencies;
   const defaultId = selectPreviewLocationId(store.getState());
   const requests = await Promise.all(
@@ -36,7 +43,7 @@ export async function refreshWidgets(dependencies: LayerDependencies, widgets: W
   const isInstalled = locationIds.length > 0;
   await widgets.setBackgroundRefresh(isInstalled);
   await updateStoredPosition(store.getState(), services, locationIds);
-  if (isInstalled) await store.dispatch(refreshWidgetSources());
+  if (isInstalled) await updateSources?.();
 
   const locations = selectSavedLocations(store.getState()).map(({ id, name }) => ({ id, name }));
   for (const { surface, ids } of requests) {
@@ -51,7 +58,7 @@ export async function refreshWidgets(dependencies: LayerDependencies, widgets: W
 /** For the background task, the watch and Android's widget host, which can start without the app's root. */
 export async function refreshWidgetsHeadless(services: Services, widgets: WidgetService): Promise<void> {
   const [store, typefaces] = await Promise.all([createReadOnlyStore(services), services.loadTypefaces()]);
-  await refreshWidgets({ store, services, typefaces }, widgets);
+  await refreshWidgets({ store, services, typefaces }, widgets, () => store.dispatch(refreshWidgetSources()));
 }
 
 /** Returns a function that runs `task` with no overlap. The calls during a run share one further run. */
