@@ -6,6 +6,7 @@ import uuid
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
+import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url
@@ -20,6 +21,16 @@ from dev.database import create_database, drop_database
 from dev.fake_upstream import FakeUpstream
 from dev.integrations import create_fake_integrations
 from dev.settings import DevSettings
+
+# Property tests are seeded, so that a failure repeats. Their examples share one test's fixtures.
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    database=None,
+    suppress_health_check=list(hypothesis.HealthCheck),
+)
+hypothesis.settings.load_profile("seeded")
 
 
 def pytest_make_parametrize_id(val, argname):
