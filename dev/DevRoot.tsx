@@ -15,6 +15,7 @@ import { browserDocuments } from './browser/documents';
 import { createBrowserFileStore } from './browser/fileStore';
 import { reportFontScale } from './browser/fontScale';
 import { browserLocation } from './browser/location';
+import { browserWidgets } from './browser/widgets';
 import { createDevBilling } from './createDevBilling';
 import { DeveloperMenu } from './DeveloperMenu';
 import { devOptions } from './options';
@@ -54,6 +55,7 @@ const host: Host = {
     getTime,
   },
   DatePicker: isBrowser ? BrowserDatePicker : DatePicker,
+  widgets: isBrowser ? browserWidgets : undefined,
   MenuExtension: () => <DeveloperMenu fakeBilling={fakeBilling} fakeStore={fakeStore} getTime={getTime} />,
 };
 

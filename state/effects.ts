@@ -16,7 +16,6 @@ import { startPaneEffects } from './panes';
 import { startTextEffects } from './text';
 import { startAccountEffects } from './account';
 import { startReportEffects } from './reports';
-import { startSavedLocationEffects } from './savedLocations';
 import { startPushEffects } from './push';
 import { startTrackEffects } from './tracks';
 
@@ -36,7 +35,6 @@ const EFFECTS: ((store: AppStore, services: Services) => Unsubscribe)[] = [
   startTextEffects,
   startAccountEffects,
   startReportEffects,
-  startSavedLocationEffects,
   startPushEffects,
 ];
 

@@ -21,7 +21,7 @@ export const WEATHER_CREDITS: readonly Credit[] = [
   },
   {
     name: 'Iowa Environmental Mesonet',
-    content: 'Radar, soundings, watch texts',
+    content: 'Radar, soundings, bulletins, storm reports, past warnings',
     license: 'Public domain',
     url: 'https://mesonet.agron.iastate.edu',
   },

@@ -13,7 +13,7 @@ import { createLocationLayer } from '../location/locationLayer';
 import { createRadarLayer } from '../radar/radarLayer';
 import { savedLocationLayers } from '../savedLocations/mapLayers';
 import { siteLayers } from '../sites/siteLayers';
-import { stormReportLayers, textAreaLayers } from '../text/mapLayers';
+import { stormReportLayers, textAreaLayers, textFillLayers } from '../text/mapLayers';
 import { createDistanceLayer } from '../tracks/distance/distanceLayer';
 import { createTrackLineLayer, createTrackSymbolLayer } from '../tracks/trackLayer';
 import type { MapLayerFactory } from './mapLayer';
@@ -23,6 +23,7 @@ export const HOME_LAYERS: readonly MapLayerFactory[] = [
   createGroundLayer,
   ...onlineGroundLayers,
   ...gridFillLayers,
+  ...textFillLayers,
   createRadarLayer,
   ...onlineLineLayers,
   createLineLayer,
