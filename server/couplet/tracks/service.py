@@ -11,6 +11,7 @@ from couplet.radar.archive.index import PUBLICATION_DELAY
 from couplet.radar.archive.limits import check_depth, check_site_dates, check_window
 from couplet.radar.schemas import RadarSite
 from couplet.tracks.cache import load_shared
+from couplet.tracks.iem import IemTrackArchive
 from couplet.tracks.provider import VolumeListing
 from couplet.tracks.schemas import TrackPage, TrackVolume
 
@@ -19,6 +20,7 @@ TRACKED_NETWORKS = ("WSR-88D", "TDWR")
 MAX_HISTORY = timedelta(hours=9)
 DEFAULT_HISTORY = timedelta(hours=1)
 LISTING_TTL = timedelta(seconds=20)
+OLDER_PAGE_TTL = timedelta(hours=1)
 # Bounds the downloads of one request, which must end within the app's timeout.
 PAGE_SIZE = 12
 DOWNLOAD_THREAD_COUNT = 6
@@ -33,13 +35,8 @@ def get_listings(context: Context, site: RadarSite) -> list[VolumeListing]:
     return LISTINGS.validate_json(load_shared(context, f"{site.id}:listing", LISTING_TTL, load))
 
 
-def get_archive_listings(
-    context: Context, site: RadarSite, start_time: datetime, end_time: datetime
-) -> list[VolumeListing]:
+def get_archive_listings(context: Context, site: RadarSite, end_time: datetime) -> list[VolumeListing]:
     provider, now = context.sources.tracks.provider, context.get_time()
-    check_window(start_time, end_time, now, MAX_HISTORY)
-    check_site_dates(site, start_time, end_time)
-    check_depth(end_time, now - provider.depth)
 
     def load() -> bytes:
         # The same range for each page of a window.
@@ -65,16 +62,10 @@ def get_volume(context: Context, site: RadarSite, listing: VolumeListing) -> Tra
         return error
 
 
-def get_track_page(
-    context: Context, site: RadarSite, since: datetime | None, end_time: datetime | None = None
+def create_page(
+    context: Context, site: RadarSite, listings: list[VolumeListing], since: datetime
 ) -> TrackPage:
     """Return the oldest volumes after `since` and the newest one. An unreadable volume is left out."""
-    if site.network not in TRACKED_NETWORKS:
-        raise OutOfCoverageError(f"site {site.id} of the network {site.network} publishes no storm tracks")
-    since = since or (end_time or context.get_time()) - DEFAULT_HISTORY
-    listings = (
-        get_archive_listings(context, site, since, end_time) if end_time else get_listings(context, site)
-    )
     pending = [listing for listing in listings if listing.time > since]
     has_more = len(pending) > PAGE_SIZE + 1
     page = pending[:PAGE_SIZE] if has_more else pending
@@ -90,3 +81,35 @@ def get_track_page(
         next_since=max((listing.time for listing in page if listing.is_final), default=since),
         has_more=has_more,
     )
+
+
+def get_older_page(
+    context: Context, site: RadarSite, archive: IemTrackArchive, since: datetime, end_time: datetime
+) -> TrackPage:
+    check_depth(end_time, archive.start_time)
+
+    def load() -> bytes:
+        volumes = archive.fetch_volumes(site, since, end_time)
+        page = TrackPage(provider=archive.name, volumes=volumes, next_since=end_time, has_more=False)
+        return page.model_dump_json().encode()
+
+    name = f"{site.id}:older:{since.isoformat()}:{end_time.isoformat()}"
+    return TrackPage.model_validate_json(load_shared(context, name, OLDER_PAGE_TTL, load))
+
+
+def get_track_page(
+    context: Context, site: RadarSite, since: datetime | None, end_time: datetime | None = None
+) -> TrackPage:
+    """`end_time` selects the archive."""
+    if site.network not in TRACKED_NETWORKS:
+        raise OutOfCoverageError(f"site {site.id} of the network {site.network} publishes no storm tracks")
+    sources, now = context.sources.tracks, context.get_time()
+    since = since or (end_time or now) - DEFAULT_HISTORY
+    if end_time is None:
+        return create_page(context, site, get_listings(context, site), since)
+    check_window(since, end_time, now, MAX_HISTORY)
+    check_site_dates(site, since, end_time)
+    if sources.older_archive and end_time < now - sources.provider.depth:
+        return get_older_page(context, site, sources.older_archive, since, end_time)
+    check_depth(end_time, now - sources.provider.depth)
+    return create_page(context, site, get_archive_listings(context, site, end_time), since)

@@ -34,12 +34,14 @@ NCR_ROW = re.compile(
 Packet = dict[str, Any]
 
 
+def convert_motion(from_deg: int, speed_kt: int) -> CellMotion:
+    """The tables give the direction that the cell comes from."""
+    return CellMotion(heading_deg=(from_deg + 180) % 360, speed_mps=round(speed_kt * MPS_PER_KNOT, 1))
+
+
 def parse_motion(row: re.Match[str]) -> CellMotion | None:
-    """The tables give the direction that the cell comes from. A new cell has no motion."""
-    if row["from_deg"] is None:
-        return None
-    speed_mps = round(int(row["knots"]) * MPS_PER_KNOT, 1)
-    return CellMotion(heading_deg=(int(row["from_deg"]) + 180) % 360, speed_mps=speed_mps)
+    """A new cell has no motion."""
+    return None if row["from_deg"] is None else convert_motion(int(row["from_deg"]), int(row["knots"]))
 
 
 def add_hail(track: StormTrack, row: re.Match[str]) -> None:

@@ -27,7 +27,8 @@ def list_messages(
     sites = [
         site
         for site in get_storm_sites()
-        if region is None or region.distance(shapely.Point(site.lon, site.lat)) < MAX_ALERT_DISTANCE_DEG
+        if region is None
+        or shapely.distance(region, shapely.Point(site.lon, site.lat)) < MAX_ALERT_DISTANCE_DEG
     ]
     messages = {}
     # The last sample follows the window, so that each revision of the window has its successor.

@@ -143,6 +143,6 @@ def test_an_archive_window_needs_tier_2(client, create_tier_headers):
     assert get_archive_tracks(client, create_tier_headers(1), VOLUME_TIME).status_code == 403
 
 
-def test_a_window_before_level_3_has_its_own_code(client, create_tier_headers):
-    response = get_archive_tracks(client, create_tier_headers(2), VOLUME_TIME.replace(year=2013))
+def test_a_window_before_2005_has_its_own_code(client, create_tier_headers):
+    response = get_archive_tracks(client, create_tier_headers(2), VOLUME_TIME.replace(year=2004))
     assert response.json()["code"] == "beyond_archive_depth"

@@ -49,7 +49,9 @@ def is_selected(
     if message.issued > end_time or message.end <= max(start_time, message.issued):
         return False
     # An alert without an outline may lie in any region.
-    return region is None or not message.polygon or region.intersects(convert_to_area(message.polygon))
+    if region is None or not message.polygon:
+        return True
+    return bool(shapely.intersects(region, convert_to_area(message.polygon)))
 
 
 def select_tag_times(warnings: list[ArchivedMessage]) -> list[datetime]:

@@ -15,6 +15,8 @@ from couplet.upstream.http import MEBIBYTE
 
 # No volume and no Level III period is longer.
 MAX_VOLUME_DURATION = timedelta(minutes=15)
+# The time in the key of a legacy volume can be later than its first radial.
+MAX_KEY_DELAY = timedelta(minutes=1)
 NEARBY_INTERVAL = timedelta(minutes=30)
 MAX_PATTERN_ATTEMPT_COUNT = 3
 
@@ -35,7 +37,7 @@ class ArchiveStore:
 
     def load_window_volumes(self, start_time: datetime, end_time: datetime) -> list[IndexedVolume]:
         """Return the volumes that began in the window, and the one that was in progress at its start."""
-        volumes = self.index.load_volumes(start_time - MAX_VOLUME_DURATION, end_time)
+        volumes = self.index.load_volumes(start_time - MAX_VOLUME_DURATION, end_time + MAX_KEY_DELAY)
         earlier_count = sum(volume.entry.start_time <= start_time for volume in volumes)
         return volumes[max(earlier_count - 1, 0) :]
 

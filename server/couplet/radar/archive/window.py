@@ -60,7 +60,7 @@ class WindowLoader:
             scans += ready_scans
             if volume.is_pending or len(ready_scans) < len(intact_cuts):
                 pending_volumes.append(volume)
-            is_in_window = volume.entry.start_time >= self.window.start_time
+            is_in_window = self.window.start_time <= volume.entry.start_time <= self.window.end_time
             if (volume.is_unreadable and is_in_window) or len(intact_cuts) < len(cuts):
                 unreadable_times.append(volume.entry.start_time)
         if not scans and not pending_volumes:

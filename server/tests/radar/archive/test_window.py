@@ -66,6 +66,11 @@ def test_window_includes_a_frame_of_the_volume_in_progress_at_its_start(radar, a
     assert archive.list_offsets(archive.load(30, 600)) == [60]
 
 
+def test_window_includes_a_frame_that_precedes_the_time_in_its_key(radar, archive):
+    radar.add_volume(610, start_time=radar.get_time(590), cuts=ONE_CUT)
+    assert archive.list_offsets(archive.load(0, 600)) == [590]
+
+
 def test_window_spans_midnight(radar, archive):
     add_volumes(radar, 7100, 7300)
     assert archive.list_offsets(archive.load(7000, 7400)) == [7300, 7100]
