@@ -5,7 +5,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class RadarSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="RADAR_")
+    model_config = SettingsConfigDict(env_prefix="RADAR_", env_ignore_empty=True)
 
     archive_url: str = "https://unidata-nexrad-level2.s3.amazonaws.com"
     chunks_url: str = "https://unidata-nexrad-level2-chunks.s3.amazonaws.com"

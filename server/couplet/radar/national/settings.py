@@ -6,7 +6,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class NationalSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="NATIONAL_RADAR_")
+    model_config = SettingsConfigDict(env_prefix="NATIONAL_RADAR_", env_ignore_empty=True)
 
     dwd_url: str = "https://opendata.dwd.de/weather/radar/sites"
     fmi_url: str = "https://fmi-opendata-radar-volume-hdf5.s3.amazonaws.com"
