@@ -1,7 +1,7 @@
 import type { Viewport } from '../geo/mercator';
 import { getScreenTiles, type TileAddress } from '../geo/tiles';
 
-/** The cap keeps a request from locating the user to better than about 8 km. */
+/** For privacy: a request never names an area smaller than this level's tile, about 8 km wide. */
 const MAX_IMAGERY_LEVEL = 12;
 /** Finer imagery exists only in the United States. */
 const MAX_GLOBAL_IMAGERY_LEVEL = 8;

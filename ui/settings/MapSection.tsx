@@ -33,7 +33,7 @@ const BASE_MAPS: { id: BaseMap; title: string; subtitle: string; icon: Icon }[] 
 
 const PRIVACY_NOTE =
   'Satellite and Transportation download the area on screen from Couplet’s server, which can therefore ' +
-  'tell where you are looking to within about 5 miles (8 km). It keeps no record of who asked. ' +
+  'tell where you are looking to within a few miles. It keeps no record of who asked. ' +
   'Areas that you have viewed are saved for offline use.';
 
 export function MapSection() {

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ColorPicker, { HueSlider, OpacitySlider, Panel1 } from 'reanimated-color-picker';
+import ColorPicker, { type ColorPickerRef, HueSlider, OpacitySlider, Panel1 } from 'reanimated-color-picker';
 
 import { formatColor, parseColor } from '@/core/palettes/colorScale';
 import { normalizeColor } from '@/core/palettes/customPalette';
@@ -16,18 +16,20 @@ const parsePercent = (text: string) => (/^\d+$/.test(text) && Number(text) <= 10
 
 export function ColorField({ color, onChange }: { color: string; onChange: (color: string) => void }) {
   // The picker gets only typed colours: its own, rounded to 8 bits, would move the thumbs during a drag.
-  const [pickerColor, setPickerColor] = useState(color);
+  const [initialColor] = useState(color);
+  const pickerRef = useRef<ColorPickerRef>(null);
   const [red, green, blue, alpha] = parseColor(color);
 
   function applyTypedColor(typedColor: string) {
-    setPickerColor(typedColor);
+    pickerRef.current?.setColor(typedColor);
     onChange(typedColor);
   }
 
   return (
     <>
       <ColorPicker
-        value={pickerColor}
+        ref={pickerRef}
+        value={initialColor}
         sliderThickness={MIN_TOUCH_SIZE}
         thumbSize={THUMB_SIZE}
         thumbShape="ring"
