@@ -65,7 +65,7 @@ export function AboutPage() {
               />
               <ListRow
                 title="Your location stays on this device"
-                subtitle="Couplet has no ads, analytics or tracking. The nearest radar and the warnings over you are worked out on your device."
+                subtitle="Couplet has no ads, analytics or tracking. The nearest radar and the warnings over you are worked out on your device. Your position leaves it only in a report that you send, or while you share it with Spotter Network."
                 icon={ShieldCheckIcon}
               />
             </Section>
