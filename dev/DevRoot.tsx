@@ -19,6 +19,7 @@ import { browserWidgets } from './browser/widgets';
 import { createDevBilling } from './createDevBilling';
 import { DeveloperMenu } from './DeveloperMenu';
 import { devOptions } from './options';
+import { SurfacePreview } from './surfaces/SurfacePreview';
 
 const { apiUrl, clockOffsetMs, profile } = devOptions;
 const isBrowser = Platform.OS === 'web';
@@ -60,5 +61,5 @@ const host: Host = {
 };
 
 export function DevRoot() {
-  return <Root host={host} />;
+  return isBrowser ? <SurfacePreview host={host} /> : <Root host={host} />;
 }
