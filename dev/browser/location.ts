@@ -29,6 +29,8 @@ export const browserLocation: LocationService = {
     const watchId = navigator.geolocation.watchPosition(
       ({ coords }) => onPosition({ lat: coords.latitude, lon: coords.longitude }),
       onError,
+      // A second watch would otherwise get nothing until the position changes.
+      { maximumAge: Infinity },
     );
     return () => navigator.geolocation.clearWatch(watchId);
   },

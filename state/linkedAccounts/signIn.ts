@@ -40,7 +40,7 @@ export function signInToDataPlan(key: string): SignInThunk {
     try {
       const request = { url: '/data-plan/account', headers: createBearerHeaders(key) };
       const { providerName } = (await api.send<Schemas['DataPlanAccount']>(request)).data;
-      const label = `${providerName} ··${key.slice(-VISIBLE_KEY_LENGTH)}`;
+      const label = `${providerName}, key ending ${key.slice(-VISIBLE_KEY_LENGTH)}`;
       return await dispatch(storeAccount('dataPlan', { label, status: 'active' }, key));
     } catch (error) {
       return toApiFailure(error);

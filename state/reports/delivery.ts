@@ -62,8 +62,8 @@ function submitReport(record: ReportRecord): AppThunk<Promise<void>> {
     if (attemptCount >= MAX_ATTEMPT_COUNT) return dispatch(abandonReport(record, 'server_unreachable'));
     const headers = content.target === 'spotter' ? await readLinkedHeaders(services, 'spotter') : {};
     if (headers === null) {
-      dispatch(abandonReport(record, 'token_revoked'));
-      return dispatch(revokeLinkedAccount('spotter'));
+      void dispatch(revokeLinkedAccount('spotter'));
+      return dispatch(abandonReport(record, 'token_revoked'));
     }
     dispatch(updateReport({ id, attemptCount: attemptCount + 1, wasSubmitted: true }));
     await dispatch(flushPersistedState());

@@ -106,7 +106,7 @@ defineScene('report-discard', async (app) => {
 defineScene('report-history-empty', (app) => app.launch({ path: '/report/history' }));
 
 defineScene('report-history', async (app) => {
-  await app.launch({ state: { reports: { records: RECORDS } } });
+  await app.launch({ state: { ...SIGNED_IN, reports: { records: RECORDS } } });
   await waitForStoredMenu(app);
   await app.page.context().setOffline(true);
   await submitRainReport(app);

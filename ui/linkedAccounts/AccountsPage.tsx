@@ -1,5 +1,7 @@
+import { CoupletAccountRow } from '../account/CoupletAccountRow';
 import { Columns } from '../primitives/Columns';
 import { Page } from '../primitives/Page';
+import { Section } from '../primitives/Section';
 import { useDiscardGuard } from '../primitives/useDiscardGuard';
 import { DataPlanSection } from './DataPlanSection';
 import { SpotterSection } from './SpotterSection';
@@ -10,7 +12,17 @@ export function AccountsPage() {
   const { discardDialog } = useDiscardGuard(spotter.isDirty || dataPlan.isDirty, 'Leave without signing in?');
   return (
     <Page title="Accounts">
-      <Columns first={<SpotterSection form={spotter} />} second={<DataPlanSection form={dataPlan} />} />
+      <Columns
+        first={<SpotterSection form={spotter} />}
+        second={
+          <>
+            <DataPlanSection form={dataPlan} />
+            <Section title="Couplet">
+              <CoupletAccountRow />
+            </Section>
+          </>
+        }
+      />
       {discardDialog}
     </Page>
   );

@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
+import { KeyboardArea } from './KeyboardArea';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 interface PageProps extends Omit<TitleBarProps, 'leading'> {
@@ -29,13 +30,15 @@ export function Page({ children, isScrollable = true, ...titleProps }: PageProps
         />
       </View>
       {isScrollable ? (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
-          {children}
-        </ScrollView>
+        <KeyboardArea>
+          <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
+        </KeyboardArea>
       ) : (
         children
       )}

@@ -16,7 +16,6 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { WavesIcon } from 'phosphor-react-native/src/icons/Waves';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 
-import type { LatLon } from '@/core/geo/greatCircle';
 import { formatHailSize, HAIL_SIZES } from '@/core/reports/magnitudes';
 import type { ReportTarget } from '@/core/reports/rules';
 import { formatValueWithUnit, QUANTITIES, type UnitSystem } from '@/core/units';
@@ -77,8 +76,4 @@ export function describeReport({ content, crowdNames }: ReportDraft, units: Unit
     content.hasInjury && 'Injuries',
   ];
   return { title: name, detail: facts.filter(Boolean).join(' · '), icon };
-}
-
-export function formatCoordinates({ lat, lon }: LatLon): string {
-  return `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(4)}° ${lon < 0 ? 'W' : 'E'}`;
 }

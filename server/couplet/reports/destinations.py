@@ -2,7 +2,6 @@ from dataclasses import dataclass
 
 import httpx
 
-from couplet.clock import Clock
 from couplet.reports.mping import MpingClient
 from couplet.reports.settings import ReportSettings
 from couplet.reports.spotter_network import SpotterNetworkClient
@@ -14,7 +13,7 @@ class ReportDestinations:
     mping: MpingClient
 
 
-def create_report_destinations(http: httpx.Client, clock: Clock | None = None) -> ReportDestinations:
+def create_report_destinations(http: httpx.Client) -> ReportDestinations:
     settings = ReportSettings()
     return ReportDestinations(
         spotter_network=SpotterNetworkClient(http, settings.spotter_url),

@@ -139,6 +139,8 @@ describe('with a server that does not answer', () => {
       throw new Error('timeout');
     });
     await queue.store.dispatch(queueReport(createCrowdDraft()));
+    // The background stops the polls of the other features, which would slow the test.
+    queue.services.foreground.emit(false);
     await advanceTime(25 * MINUTE_MS);
     return { ...queue, attemptTimesS };
   }

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useEffect, useEffectEvent } from 'react';
 
+import { formatCoordinates } from '@/core/geo/coordinates';
 import { useAppSelector } from '@/state/hooks';
 import { type LocationStatus, selectLocationStatus, selectUserPosition } from '@/state/location/slice';
 
 import { ChipGroup } from '../../primitives/ChipGroup';
 import { ListRow } from '../../primitives/ListRow';
-import { formatCoordinates } from '../descriptions';
 import { useReportForm } from './useReportForm';
 
 const SOURCES = [

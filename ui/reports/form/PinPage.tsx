@@ -1,9 +1,10 @@
 import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 
+import { formatCoordinates } from '@/core/geo/coordinates';
+
 import { Button } from '../../primitives/Button';
 import { PinPicker } from '../../savedLocations/PinPicker';
-import { formatCoordinates } from '../descriptions';
 import { StepPage } from './StepPage';
 import { useReportForm } from './useReportForm';
 

@@ -7,6 +7,7 @@ import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTi
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { use, useRef, useState } from 'react';
 
+import { formatCoordinates } from '@/core/geo/coordinates';
 import { DESTINATION_NAMES, MAX_AGE_MS, type ReportTarget } from '@/core/reports/rules';
 import { formatAge, formatTime } from '@/core/time';
 import { selectIsConnected, selectNow } from '@/state/device';
@@ -21,7 +22,7 @@ import { Card } from '../../primitives/Card';
 import { Columns } from '../../primitives/Columns';
 import { ListRow } from '../../primitives/ListRow';
 import { Section } from '../../primitives/Section';
-import { DESTINATION_ICONS, formatCoordinates } from '../descriptions';
+import { DESTINATION_ICONS } from '../descriptions';
 import { ReportHeading } from '../ReportHeading';
 import { createDraft } from './schema';
 import { StepPage } from './StepPage';
@@ -58,7 +59,7 @@ function Summary({ draft: { content, isPin } }: { draft: ReportDraft }) {
 function OfflineNotice({ draft: { content } }: { draft: ReportDraft }) {
   const timeDisplay = useAppSelector(selectTimeDisplay);
   const deadline = formatTime(Date.parse(content.time) + MAX_AGE_MS[content.target], timeDisplay);
-  const message = `The report is saved, and sends if Couplet is open and back online by ${deadline}.`;
+  const message = `A queued report sends if Couplet is open and back online by ${deadline}.`;
   return <Banner icon={CloudSlashIcon} title="You’re offline" message={message} />;
 }
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
 
+import { KeyboardArea } from '../../primitives/KeyboardArea';
 import { Page } from '../../primitives/Page';
 
 interface StepPageProps {
@@ -19,8 +20,7 @@ export function StepPage({ children, footer, isScrollable = true, ...titleProps 
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   return (
     <Page {...titleProps} isScrollable={false}>
-      {/* iOS adjusts the scroll view's insets instead, which also reveals the focused field. */}
-      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
+      <KeyboardArea>
         {isScrollable ? (
           <ScrollView
             automaticallyAdjustKeyboardInsets
@@ -34,7 +34,7 @@ export function StepPage({ children, footer, isScrollable = true, ...titleProps 
           <View style={[styles.fill, styles.content]}>{children}</View>
         )}
         <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
-      </KeyboardAvoidingView>
+      </KeyboardArea>
     </Page>
   );
 }

@@ -9,6 +9,8 @@ import { Touchable } from '../../primitives/Touchable';
 
 const LARGE_FONT_SCALE = 1.3;
 const BORDER_WIDTH = 2;
+/** Three rows of large tiles reach the bottom of a phone, where the thumb is. */
+const LARGE_TILE = { windowFraction: 0.18, minHeight: 84, maxHeight: 152 };
 
 interface TileProps {
   title: string;
@@ -22,13 +24,19 @@ interface TileProps {
 /** A choice that is large enough for a thumb in a moving car. */
 export function Tile({ title, detail, symbol, isSelected, onPress }: TileProps) {
   const styles = useStyles();
+  const { windowFraction, minHeight, maxHeight } = LARGE_TILE;
+  const largeHeight = Math.min(maxHeight, Math.max(minHeight, useWindowDimensions().height * windowFraction));
   return (
     <Touchable
       hasHaptic
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected === undefined && styles.large, isSelected && styles.selected]}
+      style={[
+        styles.tile,
+        isSelected === undefined && { minHeight: largeHeight },
+        isSelected && styles.selected,
+      ]}
     >
       {symbol}
       <View>
@@ -89,7 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOW.card,
   },
-  large: { minHeight: 112, gap: SPACING.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
   centered: { textAlign: 'center' },
 }));

@@ -12,8 +12,8 @@ import { useReportForm } from './useReportForm';
 
 const SHORTCUTS = [
   { value: 0, label: 'Now' },
-  { value: 5, label: '5 min ago' },
-  { value: 10, label: '10 min ago' },
+  { value: 5, label: '−5 min' },
+  { value: 10, label: '−10 min' },
 ];
 
 export function TimeRow() {

@@ -25,7 +25,7 @@ const TITLE = 'What do you see?';
 const COLUMN_COUNT = 3;
 
 function TypeTile({ name, icon, onPress }: { name: string; icon: Icon; onPress: () => void }) {
-  return <Tile title={name} symbol={<Glyph icon={icon} size={36} color="accent" />} onPress={onPress} />;
+  return <Tile title={name} symbol={<Glyph icon={icon} size={40} color="accent" />} onPress={onPress} />;
 }
 
 export function SpotterTypes({ onChoose }: TypesProps) {

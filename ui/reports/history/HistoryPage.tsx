@@ -66,6 +66,7 @@ export function HistoryPage() {
     <Page title="Your reports" isScrollable={false}>
       <FlashList
         data={records}
+        masonry
         numColumns={columnCount}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ paddingHorizontal: SPACING.sm, paddingBottom }}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
@@ -5,10 +6,12 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCoordinates } from '@/core/geo/coordinates';
 import { DESTINATION_NAMES } from '@/core/reports/rules';
 import { formatTime } from '@/core/time';
 import { selectIsConnected } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
+import { selectLinkedAccount } from '@/state/linkedAccounts/slice';
 import { getReportStatus } from '@/state/reports/slice';
 import type { ReportRecord } from '@/state/reports/types';
 import { selectTimeDisplay } from '@/state/settings';
@@ -19,7 +22,6 @@ import { Button } from '../../primitives/Button';
 import { Card } from '../../primitives/Card';
 import { IconButton } from '../../primitives/IconButton';
 import { Text } from '../../primitives/Text';
-import { formatCoordinates } from '../descriptions';
 import { ReportHeading } from '../ReportHeading';
 import { explainStatus } from '../statusText';
 
@@ -40,6 +42,9 @@ export function ReportCard({ record, onRetry, onDelete }: ReportCardProps) {
   const timeDisplay = useAppSelector(selectTimeDisplay);
   const { content } = record;
   const status = getReportStatus(record);
+  const canRetry = useAppSelector(
+    (state) => content.target === 'crowd' || selectLinkedAccount(state, 'spotter')?.status === 'active',
+  );
   const deleteButton = (
     <IconButton
       variant="muted"
@@ -67,7 +72,10 @@ export function ReportCard({ record, onRetry, onDelete }: ReportCardProps) {
           {explainStatus(record, isConnected)}
         </Text>
       </View>
-      {status === 'failed' && (
+      {status === 'failed' && !canRetry && (
+        <Button variant="secondary" label="Open Accounts to retry" onPress={() => router.push('/accounts')} />
+      )}
+      {status === 'failed' && canRetry && (
         <Button
           variant="secondary"
           icon={ArrowClockwiseIcon}
@@ -80,6 +88,6 @@ export function ReportCard({ record, onRetry, onDelete }: ReportCardProps) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  explanation: { flex: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  explanation: { flexShrink: 1 },
 });
