@@ -25,7 +25,7 @@ MAX_CLOCK_SKEW = timedelta(minutes=5)
 
 def enqueue_report(context: Context, report_id: UUID) -> None:
     task = context.task_queue.tasks[FORWARD_TASK_NAME]
-    task.apply_async([str(report_id)], expires=2 * SWEEP_INTERVAL_S, retry=False)
+    task.apply_async((str(report_id),), expires=2 * SWEEP_INTERVAL_S, retry=False)
 
 
 def deliver_report(context: Context, encrypted_payload: bytes) -> None:
