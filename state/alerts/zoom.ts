@@ -2,6 +2,7 @@ import { getOutlineCenter, getOutlinePositions } from '@/core/alerts/geometry';
 import { getDistanceM } from '@/core/geo/greatCircle';
 
 import type { Alert } from './types';
+import { closeArchive } from '../archive/actions';
 import { setLayerEnabled } from '../layers';
 import { setCameraTarget } from '../map';
 import { selectLowestBeamSite } from '../sites/availability';
@@ -12,9 +13,12 @@ import { LAYER_IDS } from './selectors';
 /** Fits the alert's outline on the map, under a radar that covers it when there is one. */
 export function zoomToAlert(alert: Alert): AppThunk {
   return (dispatch, getState) => {
+    // Only the live map draws a current alert.
+    if (!alert.archive) dispatch(closeArchive());
     const center = getOutlineCenter(alert);
     const currentSite = selectSite(getState());
-    if (!currentSite || getDistanceM(currentSite, center) > currentSite.rangeM) {
+    const isCovered = currentSite && getDistanceM(currentSite, center) <= currentSite.rangeM;
+    if (!isCovered && !alert.archive) {
       const coveringSite = selectLowestBeamSite(getState(), center);
       if (coveringSite) dispatch(setSite(coveringSite.id));
     }

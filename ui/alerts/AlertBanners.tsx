@@ -8,6 +8,7 @@ import { getHazardSurface } from '@/core/alerts/style';
 import type { Alert } from '@/state/alerts/types';
 import { dismissBanner } from '@/state/alerts/bannerSlice';
 import { selectBanners, selectOutageText } from '@/state/alerts/selectors';
+import { selectIsArchive } from '@/state/archive/slice';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { ColorSchemeContext } from '@/theme/ThemeContext';
 import { RADIUS, SHADOW, SPACING } from '@/theme/tokens';
@@ -24,6 +25,7 @@ import { useAlertTime } from './useAlertTime';
 function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean }) {
   const dispatch = useAppDispatch();
   const title = isUpgrade ? `Upgraded: ${alert.title}` : alert.title;
+  const isArchive = useAppSelector(selectIsArchive);
   const expiryText = useAlertTime(alert.expires);
   const surface = getHazardSurface(alert);
   const color = surface.isLight ? 'text' : 'onPrimary';
@@ -46,7 +48,7 @@ function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean 
         <Glyph icon={PHENOMENON_ICONS[alert.phenomenon]} size={26} color={color} weight="bold" />
         <View style={styles.text}>
           <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.5}>
-            {title}
+            {isArchive ? `Right now: ${title}` : title}
           </Text>
           <Text variant="caption" color={color} maxFontSizeMultiplier={1.5}>
             For your location until {expiryText}
@@ -62,13 +64,14 @@ function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean 
 export function AlertBanners() {
   const [banner] = useAppSelector(selectBanners);
   const outageText = useAppSelector(selectOutageText);
+  const outageMessage = useAppSelector(selectIsArchive) ? 'This is about today, not the archive.' : undefined;
   return (
     <>
       {/* The banner's surface is the same in both map styles, so its text must be too. */}
       <ColorSchemeContext value="light">
         {banner && <WarningBanner key={banner.alert.id} {...banner} />}
       </ColorSchemeContext>
-      {outageText && <Banner icon={WarningIcon} title={outageText} />}
+      {outageText && <Banner icon={WarningIcon} title={outageText} message={outageMessage} />}
     </>
   );
 }

@@ -10,6 +10,8 @@ import { selectPaneCount } from '@/state/panes/slice';
 import type { RootState } from '@/state/store';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
+import { AlertHistoryChip } from '../archive/AlertHistoryChip';
+import { BaseMapCredit } from '../basemap/BaseMapCredit';
 import { FeatureStatusChips } from '../features/FeatureStatusChips';
 import { GridStatusChips } from '../grids/GridStatusChips';
 import { FloatingSurface } from '../primitives/FloatingSurface';
@@ -49,6 +51,7 @@ export function StatusChips() {
         <FeatureStatusChips />
         <TextStatusChips />
       </ChipsCollapsedContext>
+      <AlertHistoryChip />
       <TrackStatusChip />
       {isCollapsible && (
         <Touchable
@@ -67,6 +70,7 @@ export function StatusChips() {
           </FloatingSurface>
         </Touchable>
       )}
+      <BaseMapCredit />
     </View>
   );
 }

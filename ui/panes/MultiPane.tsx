@@ -10,7 +10,8 @@ import {
   setInspectedPosition,
   UNITED_STATES_CAMERA,
 } from '@/state/map';
-import { PANE_INDICES, setPaneCount } from '@/state/panes/slice';
+import { PANE_INDICES, type PaneIndex, setPaneCount } from '@/state/panes/slice';
+import { useColors } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
 import { AlertBanners } from '../alerts/AlertBanners';
@@ -26,20 +27,21 @@ import { PlaybackControls } from '../radar/PlaybackControls';
 import { Pane } from './Pane';
 import { usePaneLayout } from './usePaneLayout';
 
-const PANE_GAP = 2;
+const PANE_GAP = 1.5;
 
 function PaneGrid() {
   const store = useAppStore();
   const { left, right } = useSafeAreaInsets();
   const { paneCount, columnCount } = usePaneLayout();
+  const dividerColor = useColors().textSecondary;
   const camera = useCamera(selectCamera(store.getState()) ?? UNITED_STATES_CAMERA);
   // A foldable or a resized window can change its size class while the panes are open.
   useEffect(() => void store.dispatch(setPaneCount(paneCount)), [store, paneCount]);
-  const renderPane = (paneIndex: (typeof PANE_INDICES)[number]) => (
+  const renderPane = (paneIndex: PaneIndex) => (
     <Pane key={paneIndex} paneIndex={paneIndex} camera={camera} isLast={paneIndex === paneCount - 1} />
   );
   return (
-    <View style={[styles.grid, { marginLeft: left, marginRight: right }]}>
+    <View style={[styles.grid, { marginLeft: left, marginRight: right, backgroundColor: dividerColor }]}>
       <View style={[styles.grid, columnCount === 2 && styles.row]}>
         {PANE_INDICES.slice(0, 2).map(renderPane)}
       </View>
@@ -91,7 +93,7 @@ export function MultiPane() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  top: { gap: SPACING.xs + 2, paddingBottom: PANE_GAP },
+  top: { gap: SPACING.xs + 2, paddingBottom: SPACING.xs / 2 },
   narrowTop: { paddingVertical: SPACING.sm, paddingBottom: SPACING.sm },
   header: { flexDirection: 'row', gap: SPACING.sm },
   wideHeader: { width: 400, maxWidth: '50%' },

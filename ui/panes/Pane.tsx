@@ -5,6 +5,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectInspectedPosition } from '@/state/map';
 import type { PaneIndex } from '@/state/panes/slice';
 import { PANE_SELECTORS, selectRadarProblem } from '@/state/radar/selectors';
+import { useColors } from '@/theme/ThemeContext';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { StatusChips } from '../home/StatusChips';
@@ -37,19 +38,21 @@ function PaneControls({ paneIndex, isLast }: Omit<PaneProps, 'camera'>) {
     <View style={styles.controls}>
       <PaneTitle paneIndex={paneIndex} />
       {hasOwnBanner && <RadarBanner paneIndex={paneIndex} />}
-      <View style={styles.footer}>
-        {position ? <PaneReadout paneIndex={paneIndex} position={position} /> : isLast && <StatusChips />}
-      </View>
-      <FloatingSurface style={styles.legend}>
-        <ProductLegend productCode={productCode} />
-      </FloatingSurface>
+      <View style={styles.footer}>{isLast && <StatusChips />}</View>
+      {position ? (
+        <PaneReadout paneIndex={paneIndex} position={position} />
+      ) : (
+        <FloatingSurface style={styles.legend}>
+          <ProductLegend productCode={productCode} />
+        </FloatingSurface>
+      )}
     </View>
   );
 }
 
 export function Pane({ paneIndex, camera, isLast }: PaneProps) {
   return (
-    <View testID="pane" style={styles.pane}>
+    <View testID="pane" style={[styles.pane, { backgroundColor: useColors().background }]}>
       <HomeMap insets={PANE_INSETS} paneIndex={paneIndex} sharedCamera={camera} />
       <PaneControls paneIndex={paneIndex} isLast={isLast} />
     </View>

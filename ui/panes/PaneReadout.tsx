@@ -56,7 +56,7 @@ export function PaneReadout({ paneIndex, position }: { paneIndex: PaneIndex; pos
 
 const styles = StyleSheet.create({
   readout: {
-    flexShrink: 1,
+    alignSelf: 'flex-start',
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,

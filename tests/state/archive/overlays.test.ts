@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/core/time';
 import { selectWarningMotion } from '@/state/alerts/nearest';
 import { selectBanners, selectDisplayedNotice, selectDrawnAlerts } from '@/state/alerts/selectors';
 import type { Alert } from '@/state/alerts/types';
+import { zoomToAlert } from '@/state/alerts/zoom';
 import { seekToScan } from '@/state/radar/playback';
 import { selectLoadedScans } from '@/state/radar/selectors';
 import type { AppStore } from '@/state/store';
@@ -58,6 +59,12 @@ test('a new warning over the user is announced while the archive is open, and an
   server.handlers.set('/alerts', () => ({ data: createAlertList([createAlert({ title: 'Today' })]) }));
   await advanceTime(MINUTE_MS);
   expect(selectBanners(store.getState()).map(({ alert }) => alert.title)).toEqual(['Today']);
+});
+
+test('zooming to a current warning leaves the archive', async () => {
+  const store = await startArchive(createServices().services);
+  store.dispatch(zoomToAlert(createAlert()));
+  expect(getDrawnTitles(store)).toEqual(['Today']);
 });
 
 test('the storm motion stays that of the chosen time while the frame changes', async () => {
