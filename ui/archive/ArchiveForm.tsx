@@ -97,7 +97,7 @@ export function ArchiveForm() {
         />
         <ChoiceRow
           label="Loop length"
- subtitle="Around that time, up to 50 frames"
+          subtitle="Around that time, up to 50 frames"
           icon={HourglassIcon}
           options={DURATION_OPTIONS}
           value={durationMs}

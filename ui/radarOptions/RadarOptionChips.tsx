@@ -14,7 +14,14 @@ import { useMotionText } from './useMotionText';
 
 function StormMotionChip() {
   const { isKnown, ...text } = useMotionText();
-  return <MapChip icon={NavigationArrowIcon} href="/products/motion" tone={isKnown ? 'accent' : 'caution'} {...text} />;
+  return (
+    <MapChip
+      icon={NavigationArrowIcon}
+      href="/products/motion"
+      tone={isKnown ? 'accent' : 'caution'}
+      {...text}
+    />
+  );
 }
 
 /** Names each option that alters the radar image. */
@@ -33,9 +40,7 @@ export function RadarOptionChips() {
           href="/products/filter"
         />
       )}
-      {isDataSaverOn && (
-        <MapChip icon={LeafIcon} title="Data saver" detail="Less detail" href="/settings" />
-      )}
+      {isDataSaverOn && <MapChip icon={LeafIcon} title="Data saver" detail="Less detail" href="/settings" />}
     </>
   );
 }
