@@ -1,11 +1,21 @@
 import { type App, KTLX, type LaunchOptions } from './support/App';
+import { expect } from './support/fixtures';
+import { waitForFrame } from './support/radar';
 import { defineScene } from './support/scenes';
 
 const CITY = { lat: 35.42, lon: -97.5, zoom: 10 };
 
 async function launchMap(app: App, settings: Record<string, string>, camera: LaunchOptions['camera']) {
   await app.launch({ tier: 2, camera, state: { settings } });
-  await app.page.waitForLoadState('networkidle');
+  await waitForFrame(app);
+  // Each tile that arrives starts the next request, so the count settles only when all have loaded.
+  const countRequests = () => app.getRequests('/basemap').length;
+  await expect(async () => {
+    const requestCount = countRequests();
+    await Promise.all(app.getRequests('/basemap').map((request) => request.response()));
+    await app.page.waitForTimeout(500);
+    expect(countRequests()).toBe(requestCount);
+  }).toPass();
 }
 
 defineScene('basemap-satellite', (app) => launchMap(app, { baseMap: 'satellite' }, CITY));

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { getRequiredTier } from '@/core/billing/entitlement';
 import { getTarget, isRadarTarget, type TargetId } from '@/core/palettes/targets';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/state/hooks';
-import { selectCamera, UNITED_STATES_CAMERA } from '@/state/map';
-import { selectPreviewStatus, showTargetOnMap } from '@/state/palettes/mapProduct';
+import { selectCamera, selectViewport, setViewport, UNITED_STATES_CAMERA } from '@/state/map';
+import { type PreviewStatus, selectPreviewStatus, showTargetOnMap } from '@/state/palettes/mapProduct';
 import { selectCanCustomize, selectPalette } from '@/state/palettes/selectors';
 import { selectMapStyle, selectUnits } from '@/state/settings';
 import { ColorSchemeContext } from '@/theme/ThemeContext';
@@ -41,9 +41,8 @@ const LAYERS = {
 /** The preview is smaller than the home map, so it starts further out. */
 const ZOOM_OFFSET = -0.5;
 
-function PreviewNotice({ targetId }: { targetId: TargetId }) {
+function PreviewNotice({ targetId, status }: { targetId: TargetId; status: PreviewStatus }) {
   const dispatch = useAppDispatch();
-  const status = useAppSelector((state) => selectPreviewStatus(state, targetId));
   const isLocked = useAppSelector(
     (state) => !isRadarTarget(targetId) && !selectCanCustomize(state, targetId),
   );
@@ -75,7 +74,7 @@ function PreviewLegend({ targetId }: { targetId: TargetId }) {
 export function PalettePreview({ targetId }: { targetId: TargetId }) {
   const store = useAppStore();
   const mapStyle = useAppSelector(selectMapStyle);
-  const isOnMap = useAppSelector((state) => selectPreviewStatus(state, targetId) !== 'notOnMap');
+  const status = useAppSelector((state) => selectPreviewStatus(state, targetId));
   const [camera] = useState(() => selectCamera(store.getState()) ?? UNITED_STATES_CAMERA);
   const dataLayers = isRadarTarget(targetId) ? LAYERS.radar : LAYERS.grid;
   return (
@@ -84,14 +83,23 @@ export function PalettePreview({ targetId }: { targetId: TargetId }) {
         <View style={styles.map}>
           <MapView
             label={`Preview of ${getTarget(targetId).name}`}
-            layers={isOnMap ? dataLayers : LAYERS.none}
+            layers={status === 'notOnMap' ? LAYERS.none : dataLayers}
             initialCamera={{
               ...camera,
               zoom: Math.max(UNITED_STATES_CAMERA.zoom, camera.zoom + ZOOM_OFFSET),
             }}
+            onSettle={(viewport) => {
+              // Layers load for the home map's viewport, which a deep link leaves unset.
+              if (!selectViewport(store.getState())) store.dispatch(setViewport(viewport));
+            }}
           />
-          <View style={styles.overlay}>
-            <PreviewNotice targetId={targetId} />
+          <View
+            style={[
+              styles.overlay,
+              status !== 'ready' && { backgroundColor: `${COLORS[mapStyle].background}99` },
+            ]}
+          >
+            <PreviewNotice targetId={targetId} status={status} />
           </View>
         </View>
         <View style={styles.legend}>

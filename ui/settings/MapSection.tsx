@@ -6,7 +6,6 @@ import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { RoadHorizonIcon } from 'phosphor-react-native/src/icons/RoadHorizon';
 import { View } from 'react-native';
 
-import { getRequiredTier } from '@/core/billing/entitlement';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { type BaseMap, selectBaseMap, selectSettings, updateSettings } from '@/state/settings';
 
@@ -40,14 +39,13 @@ export function MapSection() {
   const dispatch = useAppDispatch();
   const { mapStyle, baseMap: chosenId } = useAppSelector(selectSettings);
   const activeId = useAppSelector(selectBaseMap);
-  const lockedSubtitle = `Your choice, which returns with Tier ${getRequiredTier('richBaseMaps')}`;
   return (
     <Section title="Map" footer={PRIVACY_NOTE}>
       {BASE_MAPS.map(({ id, subtitle, ...row }) => (
         <GatedRow
           key={id}
           {...row}
-          subtitle={id === chosenId && id !== activeId ? lockedSubtitle : subtitle}
+          subtitle={id === chosenId && id !== activeId ? 'Your choice, now locked' : subtitle}
           feature={id === 'standard' ? undefined : 'richBaseMaps'}
           isSelected={id === activeId}
           accessory={
