@@ -11,6 +11,7 @@ import { getTarget, isTargetId, type TargetId } from './targets';
 export const MAX_NAME_LENGTH = 40;
 /** Keeps the stored record under the 2 MB that Android's AsyncStorage can read. */
 export const MAX_PALETTE_COUNT = 100;
+const LEGEND_MARGIN_FRACTION = 0.05;
 
 const colorSchema = z.string().regex(/^#[0-9a-f]{8}$/);
 const stopsSchema = z
@@ -80,12 +81,19 @@ export function createTable(palette: RadarPalette, targetId: TargetId, units: Un
   };
 }
 
-/** Leaves out a constant colour at the low end, which built-in palettes extend far below their legend. */
+/** Shortens a long constant colour at the low end, and makes room for a last colour that starts at a hard edge. */
 function getLegendRange(stops: ColorStop[]): [number, number] {
-  const [first, second, third] = stops;
-  const isExtension = first?.rgba === second?.rgba && second?.value !== third?.value && third !== undefined;
-  const [min, max] = [(isExtension ? second : first)?.value ?? 0, stops.at(-1)?.value ?? 0];
-  return min < max ? [min, max] : [min - 1, max + 1];
+  const [first = 0, second = 0] = stops.map(({ value }) => value);
+  const last = stops.at(-1)?.value ?? 0;
+  if (first === last) return [first - 1, last + 1];
+  const isLongBand =
+    stops[0]?.rgba === stops[1]?.rgba && second - first > (last - first) / 4 && second < last;
+  const start = isLongBand ? second : first;
+  const margin = (last - start) * LEGEND_MARGIN_FRACTION;
+  return [
+    isLongBand ? Math.max(first, start - margin) : start,
+    stops.at(-2)?.value === last ? last + margin : last,
+  ];
 }
 
 /** Converts the stops to API units, for drawing. */

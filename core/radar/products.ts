@@ -44,7 +44,7 @@ export const PRODUCTS = {
   VEL: {
     name: 'Velocity',
     shortName: 'Velocity',
-    explanation: 'Wind toward (green) or away (red)',
+    explanation: 'Wind toward or away from the radar',
     quantity: QUANTITIES.speed,
     palette: VELOCITY_PALETTE,
   },

@@ -59,6 +59,11 @@ test.each(['metric', 'imperial'] as const)(
   },
 );
 
+test('the legend has room for the last of solid bands', () => {
+  const stops = STOPS.map((stop) => ({ ...stop, endRgba: stop.rgba }));
+  expect(resolvePalette(createDraft('A', { ...EMPTY_TABLE, stops }, 'REF')).legendRange).toEqual([0, 105]);
+});
+
 test('the export of any product names that product', () => {
   const guesses = TARGET_IDS.map((id) =>
     guessTarget(createTable(getTarget(id).defaultPalette, id, 'metric'), id),
