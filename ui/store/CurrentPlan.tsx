@@ -7,7 +7,6 @@ import { selectEntitlement, selectIsRefusedByServer } from '@/state/entitlement'
 import { useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay } from '@/state/settings';
 
-import { Badge } from '../primitives/Badge';
 import { ListRow } from '../primitives/ListRow';
 
 const SOURCE_TEXTS = {
@@ -38,7 +37,6 @@ export function CurrentPlan() {
       subtitle={describePlan()}
       subtitleColor={tier > 0 && isRefused ? 'caution' : undefined}
       icon={SealCheckIcon}
-      accessory={<Badge label="Your plan" tone={tier > 0 && !isRefused ? 'success' : 'accent'} />}
     />
   );
 }

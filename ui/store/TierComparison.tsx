@@ -11,7 +11,7 @@ import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
 import { COMPARISON_GROUPS, type ComparisonRow, TIER_NAMES, TIERS } from './comparisonGroups';
 
-const COLUMN_WIDTH = 44;
+const COLUMN_WIDTH = 46;
 // The columns keep their width, and each row's label gives a screen reader the same facts.
 const MAX_CELL_FONT_SCALE = 1.1;
 

@@ -4,6 +4,9 @@ import json
 
 import pytest
 
+from couplet.radar.settings import get_radar_settings
+from couplet.sources import create_upstream_sources
+from dev.radar.data_plan import URL_TEMPLATE
 from dev.settings import SERVER_DIRECTORY
 
 # Needs an account's access token, a store's signature or a linked service's token; no tier opens it.
@@ -16,6 +19,8 @@ NOW = "2026-05-20T21:00:00Z"
 PAST = "2013-05-20T20:00:00Z"
 PAST_WINDOW = f"start={PAST}&end=2013-05-20T21:00:00Z"
 GRID_KINDS = ("satellite", "mosaic", "analysis", "model", "contour")
+# For a route that validates its body before its credential.
+BODIES = {"/spotter/positions": {"time": NOW, "lat": 35, "lon": -97}}
 
 # By operation: the access that each sample URL needs. A bare value uses the path itself as the URL.
 ROUTE_ACCESS = {
@@ -47,6 +52,14 @@ ROUTE_ACCESS = {
     "GET /alerts/text/{text_id}": {"/alerts/text/absent": 2},
     "GET /tracks": {"/tracks?site=KTLX": 0, f"/tracks?site=KTLX&end={PAST}": 2},
     "GET /lightning": 1,
+    "GET /text": {"/text": 1, "/text?type=discussion&date=2013-05-20": 2},
+    "GET /text/offices": 1,
+    "GET /layer/discussion": 1,
+    "GET /layer/stormReport": 1,
+    "GET /layer/outlook": 1,
+    "GET /basemap/credits": 2,
+    "GET /basemap/imagery/{z}/{x}/{y}": {"/basemap/imagery/99/0/0": 2},
+    "GET /basemap/roads/{z}/{x}/{y}": {"/basemap/roads/99/0/0": 2},
     "GET /layer/observation": 2,
     "GET /layer/probability": 2,
     "GET /layer/{kind}": {f"/layer/{kind}?product=absent": 2 for kind in GRID_KINDS},
@@ -85,6 +98,13 @@ ROUTE_ACCESS = {
 }
 
 
+@pytest.fixture
+def sources(http, clock, monkeypatch):
+    """With a data plan service, whose routes otherwise answer 503 to everyone."""
+    monkeypatch.setattr(get_radar_settings(), "data_plan_url", URL_TEMPLATE)
+    return create_upstream_sources(http, clock)
+
+
 def list_samples(*expected_accesses):
     samples = []
     for operation, entry in ROUTE_ACCESS.items():
@@ -111,4 +131,4 @@ def test_route_opens_at_its_tier_and_not_below(client, create_tier_headers, meth
 
 @pytest.mark.parametrize(("method", "url", "_"), list_samples(OWN_CREDENTIAL))
 def test_route_with_its_own_credential_is_401_without_it(client, method, url, _):
-    assert client.request(method, url).status_code == 401
+    assert client.request(method, url, json=BODIES.get(url)).status_code == 401
