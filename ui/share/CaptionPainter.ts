@@ -1,4 +1,4 @@
-import { type SkCanvas, Skia, TileMode } from '@shopify/react-native-skia';
+import { ClipOp, type SkCanvas, Skia } from '@shopify/react-native-skia';
 
 import type { Point } from '@/core/geo/mercator';
 import { formatColor, getScaleColor } from '@/core/palettes/colorScale';
@@ -144,20 +144,17 @@ export class CaptionPainter {
     const { palette, unit } = this.caption;
     const [min, max] = palette.legendRange;
     const rect = { x: MARGIN, y: SPACING.md, width: this.innerWidth, height: BAR_HEIGHT };
-    const colors = Array.from({ length: Math.ceil(rect.width) + 1 }, (_, index) =>
-      Skia.Color(
-        formatColor(getScaleColor(palette.stops, min + ((max - min) * index) / Math.ceil(rect.width))),
-      ),
-    );
-    const [start, end] = [
-      { x: rect.x, y: 0 },
-      { x: rect.x + rect.width, y: 0 },
-    ];
-    const shader = Skia.Shader.MakeLinearGradient(start, end, colors, null, TileMode.Clamp);
-    const paint = createFillPaint(this.colors.text);
-    paint.setShader(shader);
-    canvas.drawRRect({ rect, rx: BAR_HEIGHT / 2, ry: BAR_HEIGHT / 2 }, paint);
-    [paint, shader].forEach((resource) => resource.dispose());
+    const paint = Skia.Paint();
+    paint.setAntiAlias(false);
+    canvas.save();
+    canvas.clipRRect({ rect, rx: BAR_HEIGHT / 2, ry: BAR_HEIGHT / 2 }, ClipOp.Intersect, true);
+    for (let offset = 0; offset < rect.width; offset++) {
+      const value = min + ((max - min) * offset) / rect.width;
+      paint.setColor(Skia.Color(formatColor(getScaleColor(palette.stops, value))));
+      canvas.drawRect({ ...rect, x: rect.x + offset, width: 1 }, paint);
+    }
+    canvas.restore();
+    paint.dispose();
     const y = rect.y + BAR_HEIGHT + LINE_HEIGHT - 1;
     this.drawText(canvas, unit.symbol, { x: MARGIN, y }, SMALL_TEXT);
     for (const { label, fraction } of getLegendTicks(min, max, unit)) {
