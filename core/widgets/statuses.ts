@@ -48,13 +48,14 @@ export function formatDistance(distanceM: number, units: UnitSystem): string {
 export function describeWarning(
   { alert, distanceM, bearingDeg }: AlertOffset<WidgetWarning>,
   options: DisplayOptions,
+  insideLabel = 'Here',
 ): WidgetStatus {
   const isUrgent = bearingDeg === null;
   const distance = formatDistance(distanceM, options.units);
-  const offset = isUrgent ? 'Here' : `${distance} ${getCompassPoint(bearingDeg)}`;
+  const offset = isUrgent ? insideLabel : `${distance} ${getCompassPoint(bearingDeg)}`;
   return {
     title: alert.title,
-    shortTitle: isUrgent ? 'Here' : distance,
+    shortTitle: isUrgent ? insideLabel : distance,
     detail: `${offset} · until ${formatWidgetTime(Date.parse(alert.expires), options)}`,
     symbol: SYMBOLS[alert.phenomenon],
     color: getHazardColors(alert).outline,

@@ -20,6 +20,8 @@ const UPDATE_HINT = 'Open Couplet to update';
 
 export interface TimelineInput<Warning extends WidgetWarning> extends DisplayOptions {
   position: LatLon;
+  /** Replaces "Here" where `position` is not a place of the user's. */
+  insideLabel?: string;
   /** Null when no radar reaches the position. */
   siteLabel: string | null;
   scanTimeMs: number | null;
@@ -101,7 +103,7 @@ export function buildTimeline<Warning extends WidgetWarning>(input: TimelineInpu
   const entries = listStartTimes([...overlayTimesMs, ...staleTimesMs]).map((startMs): WidgetEntry => {
     const warnings = listActiveAt(startMs)
       .sort((first, second) => first.distanceM - second.distanceM)
-      .map((offset) => describeWarning(offset, input));
+      .map((offset) => describeWarning(offset, input, input.insideLabel));
     const overlayIndex = overlayTimesMs.findLastIndex((timeMs) => timeMs <= startMs);
     return { ...createEntry(input, startMs, warnings), overlayIndex };
   });

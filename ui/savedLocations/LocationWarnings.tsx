@@ -40,7 +40,7 @@ export function LocationWarnings({ location }: { location: SavedLocation }) {
         <WarningLine key={warning.id} warning={warning} />
       ))}
       {notice && (
-        <Text variant="captionStrong" color="caution">
+        <Text variant="captionStrong" color="caution" style={warnings.length > 0 && styles.spacedNotice}>
           {notice}
         </Text>
       )}
@@ -56,4 +56,5 @@ export function LocationWarnings({ location }: { location: SavedLocation }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs + 2 },
   text: { flex: 1 },
+  spacedNotice: { marginTop: SPACING.xs + 2 },
 });

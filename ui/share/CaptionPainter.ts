@@ -8,7 +8,7 @@ import type { ShareCaption } from '@/state/share';
 import { type Colors, SPACING } from '@/theme/tokens';
 
 import { createMapFont } from '../basemap/LabelPainter';
-import { createFillPaint, measureLabelWidth } from '../map/drawing';
+import { createFillPaint, createStrokePaint, measureLabelWidth } from '../map/drawing';
 
 export const HEADER_HEIGHT = 58;
 const MARGIN = SPACING.md + 2;
@@ -35,7 +35,7 @@ export class CaptionPainter {
 
   constructor(
     private readonly caption: ShareCaption,
-    private readonly mapCredit: string | null,
+    private readonly mapCredits: readonly string[],
     private readonly width: number,
     private readonly typefaces: Typefaces,
     private readonly colors: Colors,
@@ -44,7 +44,7 @@ export class CaptionPainter {
   }
 
   get footerHeight(): number {
-    const lineCount = 1 + Number(this.caption.notice !== null) + Number(this.mapCredit !== null);
+    const lineCount = 1 + Number(this.caption.notice !== null) + this.mapCredits.length;
     return 2 * SPACING.md + this.legendHeight + lineCount * LINE_HEIGHT;
   }
 
@@ -94,8 +94,8 @@ export class CaptionPainter {
       this.drawText(canvas, notice, { x: MARGIN, y }, { ...lineStyle, weight: 'bold', color: 'caution' });
       y += LINE_HEIGHT;
     }
-    if (this.mapCredit) {
-      this.drawText(canvas, this.mapCredit, { x: MARGIN, y }, lineStyle);
+    for (const mapCredit of this.mapCredits) {
+      this.drawText(canvas, mapCredit, { x: MARGIN, y }, lineStyle);
       y += LINE_HEIGHT;
     }
     this.drawText(
@@ -127,9 +127,11 @@ export class CaptionPainter {
     this.caption.palette.categories?.forEach(({ name, rgba }, index) => {
       const x = MARGIN + (index % this.columnCount) * columnWidth;
       const y = SPACING.md + Math.floor(index / this.columnCount) * LINE_HEIGHT;
-      const paint = createFillPaint(rgba);
-      canvas.drawRRect({ rect: { x, y, width: SWATCH_SIZE, height: SWATCH_SIZE }, rx: 3, ry: 3 }, paint);
-      paint.dispose();
+      const swatch = { rect: { x, y, width: SWATCH_SIZE, height: SWATCH_SIZE }, rx: 3, ry: 3 };
+      for (const paint of [createStrokePaint(this.colors.track, 1.5), createFillPaint(rgba)]) {
+        canvas.drawRRect(swatch, paint);
+        paint.dispose();
+      }
       const textOffset = SWATCH_SIZE + SPACING.xs;
       this.drawText(
         canvas,

@@ -1,7 +1,8 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 
+import { ONLINE_CREDIT_LINES } from '@/core/basemap/credits';
 import type { Viewport } from '@/core/geo/mercator';
-import { selectMapStyle } from '@/state/settings';
+import { selectBaseMap, selectMapStyle } from '@/state/settings';
 import { redactPrivateState, selectShareCaption } from '@/state/share';
 import { COLORS } from '@/theme/tokens';
 
@@ -13,6 +14,9 @@ import { createOffscreenContext, drawLayers, type LayerDependencies } from '../s
 import { renderImage } from '../snapshot/renderImage';
 import { createDistanceLayer } from '../tracks/distance/distanceLayer';
 import { CaptionPainter, HEADER_HEIGHT } from './CaptionPainter';
+
+/** The sources of the bundled map whose licences require a credit. */
+const BUNDLED_CREDIT = 'Map: © OpenStreetMap contributors, GeoNames';
 
 /** The points of a tool are often the user's own position. */
 const TOOL_LAYERS: MapLayerFactory[] = [createDistanceLayer, createSelectionLayer, ...inspectorLayers];
@@ -31,6 +35,7 @@ export async function renderShareImage(
   dependencies: LayerDependencies,
   viewport: Viewport,
   scale: number,
+  onlineCredits = ONLINE_CREDIT_LINES,
 ): Promise<ShareImage | null> {
   const context = await createOffscreenContext(dependencies);
   const state = redactPrivateState(context.store.getState());
@@ -39,7 +44,12 @@ export async function renderShareImage(
 
   const { width } = viewport;
   const colors = COLORS[selectMapStyle(state)];
-  const painter = new CaptionPainter(caption, null, width, context.typefaces, colors);
+  const mapCredits = {
+    standard: [BUNDLED_CREDIT],
+    satellite: [BUNDLED_CREDIT, `Imagery: ${onlineCredits.imagery}`],
+    transportation: [BUNDLED_CREDIT, `Roads: ${onlineCredits.roads}`],
+  }[selectBaseMap(state)];
+  const painter = new CaptionPainter(caption, mapCredits, width, context.typefaces, colors);
   const height = HEADER_HEIGHT + viewport.height + painter.footerHeight;
   const layers = HOME_LAYERS.filter((createLayer) => !TOOL_LAYERS.includes(createLayer));
   const encoded = renderImage(

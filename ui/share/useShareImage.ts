@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getSharedViewport } from '@/core/share/viewport';
+import { useBasemapCreditsQuery } from '@/state/basemap/endpoints';
 import { useAppSelector } from '@/state/hooks';
 import { selectViewport } from '@/state/map';
 import { selectDisplayedScan } from '@/state/radar/selectors';
+import { selectBaseMap } from '@/state/settings';
 import { SPACING } from '@/theme/tokens';
 
 import { useHomeLayout } from '../home/useHomeLayout';
@@ -23,6 +25,8 @@ export function useShareImage() {
   const canDraw = useAppSelector(
     (state) => selectDisplayedScan(state) !== undefined && selectViewport(state) !== null,
   );
+  const hasOnlineMap = useAppSelector(selectBaseMap) !== 'standard';
+  const onlineCredits = useBasemapCreditsQuery(undefined, { skip: !hasOnlineMap }).data;
   const [result, setResult] = useState<ShareResult>({ status: 'drawing' });
   const [retryCount, setRetryCount] = useState(0);
 
@@ -36,7 +40,7 @@ export function useShareImage() {
       left: mapInsets.left - SPACING.gutter,
     });
     const scale = Math.min(MAX_SCALE, Math.ceil(IMAGE_SIDE_PX / Math.max(viewport.width, viewport.height)));
-    const image = await renderShareImage(dependencies, viewport, scale);
+    const image = await renderShareImage(dependencies, viewport, scale, onlineCredits);
     return image ? { status: 'ready', image } : { status: 'empty' };
   });
   useEffect(() => {

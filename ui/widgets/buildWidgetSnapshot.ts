@@ -64,6 +64,7 @@ export async function buildWidgetSnapshot(
   const { entries, overlayWarnings } = buildTimeline({
     ...display,
     position,
+    insideLabel: target.kind === 'site' ? 'At radar' : undefined,
     siteLabel: site ? formatSiteId(site.id) : null,
     scanTimeMs: newest ? getScanTimeMs(newest.scan) : null,
     warnings: selectActiveWarnings(state),

@@ -1,4 +1,4 @@
-import { ImageFormat } from '@shopify/react-native-skia';
+import { ImageFormat, type SkCanvas } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
 
 import type { LatLon } from '@/core/geo/greatCircle';
@@ -24,6 +24,8 @@ import { drawLayers } from '../snapshot/drawLayers';
 import { renderImage } from '../snapshot/renderImage';
 
 const JPEG_QUALITY = 80;
+/** At the map's own width, nested outlines would hide the storm in a thumbnail. */
+const OUTLINE_SCALE = 0.6;
 
 /** Warnings change more often than scans, and the radar shader is the costly part of a snapshot. */
 const frameImages = new LRUCache<string, string>({ max: 24 });
@@ -82,12 +84,25 @@ export function renderFrame(
   return image;
 }
 
+function drawThinOutlines(canvas: SkCanvas, viewport: Viewport, warnings: readonly Alert[]): void {
+  const enlargedViewport = {
+    ...viewport,
+    zoom: viewport.zoom - Math.log2(OUTLINE_SCALE),
+    width: viewport.width / OUTLINE_SCALE,
+    height: viewport.height / OUTLINE_SCALE,
+  };
+  canvas.save();
+  canvas.scale(OUTLINE_SCALE, OUTLINE_SCALE);
+  createAlertOutlineLayer().draw(canvas, enlargedViewport, warnings);
+  canvas.restore();
+}
+
 /** The outlines of `warnings` and the marker of `target`, as a transparent base64 PNG. */
 export function renderOverlay(viewport: Viewport, target: WidgetTarget, warnings: readonly Alert[]): string {
   return renderImage(
     { ...viewport, scale: IMAGE_SCALE },
     (canvas) => {
-      createAlertOutlineLayer().draw(canvas, viewport, warnings);
+      drawThinOutlines(canvas, viewport, warnings);
       if (target.kind === 'saved') drawPin(canvas, projectPosition(viewport, target.position));
       if (target.kind === 'device') createLocationLayer().draw(canvas, viewport, target.position);
     },

@@ -90,7 +90,9 @@ test.each([
 
 test('the configuration screen of an Android widget saves the chosen location', async () => {
   const onSave = jest.fn(async () => {});
-  const configuration = <WidgetConfigurationScreen initialLocationId="current" onSave={onSave} onCancel={jest.fn()} />;
+  const configuration = (
+    <WidgetConfigurationScreen initialLocationId="current" onSave={onSave} onCancel={jest.fn()} />
+  );
   await renderScreen(configuration, await createServices());
 
   await pressButton('Work');

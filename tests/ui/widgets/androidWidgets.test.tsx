@@ -59,7 +59,13 @@ test.each([
   const [{ renderWidget }] = jest.mocked(requestWidgetUpdateById).mock.lastCall!;
   const tree = JSON.stringify(buildWidgetTree(renderWidget({ width, height } as WidgetInfo)));
 
-  for (const expected of ['base64,frame', 'base64,outlined', '21:00', '"text":"Tornado Warning"', SNAPSHOT.url])
+  for (const expected of [
+    'base64,frame',
+    'base64,outlined',
+    '21:00',
+    '"text":"Tornado Warning"',
+    SNAPSHOT.url,
+  ])
     expect(tree).toContain(expected);
 });
 
