@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { MapLabel } from '../basemap/tile';
+import { formatCoordinates } from '../geo/coordinates';
 import { getDistanceM, type LatLon } from '../geo/greatCircle';
 import { fromMercator } from '../geo/mercator';
 
@@ -25,11 +26,6 @@ export const locationFormSchema = z.object({
     .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
 });
 
-export function formatCoordinates({ lat, lon }: LatLon): string {
-  const formatAngle = (angleDeg: number) => `${Math.abs(angleDeg).toFixed(2)}°`;
-  return `${formatAngle(lat)}${lat < 0 ? 'S' : 'N'}, ${formatAngle(lon)}${lon < 0 ? 'W' : 'E'}`;
-}
-
 /** The name of the nearest town among `labels`, or the coordinates where no town is near. */
 export function getDefaultName(labels: readonly MapLabel[], position: LatLon): string {
   const [nearest] = labels
@@ -37,5 +33,5 @@ export function getDefaultName(labels: readonly MapLabel[], position: LatLon): s
     .map((town) => ({ name: town.name, distanceM: getDistanceM(position, fromMercator(town)) }))
     .filter(({ distanceM }) => distanceM <= MAX_TOWN_DISTANCE_M)
     .sort((first, second) => first.distanceM - second.distanceM);
-  return nearest?.name.slice(0, MAX_NAME_LENGTH) ?? formatCoordinates(position);
+  return nearest?.name.slice(0, MAX_NAME_LENGTH) ?? formatCoordinates(position, 2);
 }

@@ -56,7 +56,7 @@ function describeScan(input: Input, isStale: boolean) {
   if (scanTimeMs === null) return { scanText: `${siteLabel} · no data`, shortScanText: 'No radar' };
   const time = formatWidgetTime(scanTimeMs, input);
   return isStale
-    ? { scanText: `${siteLabel} · ${time} · out of date`, shortScanText: `Old ${time}` }
+    ? { scanText: `${siteLabel} · ${time} · out\u00A0of\u00A0date`, shortScanText: `Old ${time}` }
     : { scanText: `${siteLabel} · ${time}`, shortScanText: time };
 }
 

@@ -5,8 +5,9 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatCoordinates } from '@/core/geo/coordinates';
 import type { LatLon } from '@/core/geo/greatCircle';
-import { formatCoordinates, locationFormSchema, MAX_NAME_LENGTH } from '@/core/savedLocations/locations';
+import { locationFormSchema, MAX_NAME_LENGTH } from '@/core/savedLocations/locations';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { addLocation, selectSavedLocation, updateLocation } from '@/state/savedLocations/slice';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
@@ -65,7 +66,7 @@ export function LocationEditorPage({ id }: { id?: string }) {
             name="name"
             label="Name"
             characterLimit={MAX_NAME_LENGTH}
-            hint={`Drag the map to move the pin${position ? ` · ${formatCoordinates(position)}` : ''}`}
+            hint={`Drag the map to move the pin${position ? ` · ${formatCoordinates(position, 2)}` : ''}`}
             autoCapitalize="words"
             enterKeyHint="done"
           />

@@ -31,7 +31,7 @@ function shortenName(name: string): string {
 
 const getNameCenter = ({ x, y }: Point): Point => ({ x, y: y - NAME_OFFSET_PT });
 
-export function getPinBox(viewport: Viewport, position: LatLon) {
+function getPinBox(viewport: Viewport, position: LatLon) {
   const { x, y } = projectPosition(viewport, position);
   return createBox({ x, y: y - PIN_SIZE.height / 2 }, PIN_SIZE);
 }

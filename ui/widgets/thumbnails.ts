@@ -1,6 +1,7 @@
 import { ImageFormat, type SkCanvas } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
 
+import { createBox } from '@/core/basemap/placement';
 import type { LatLon } from '@/core/geo/greatCircle';
 import { projectPosition, toMercator, type Viewport } from '@/core/geo/mercator';
 import { IMAGE_SCALE, type WidgetFormat } from '@/core/widgets/types';
@@ -19,13 +20,15 @@ import { createLocationLayer } from '../location/locationLayer';
 import type { MapLayerContext, MapLayerFactory } from '../map/mapLayer';
 import { drawRadar } from '../radar/drawRadar';
 import { RadarFrame } from '../radar/RadarFrame';
-import { drawPin, getPinBox } from '../savedLocations/mapLayers';
+import { drawPin } from '../savedLocations/mapLayers';
 import { drawLayers } from '../snapshot/drawLayers';
 import { renderImage } from '../snapshot/renderImage';
 
 const JPEG_QUALITY = 80;
 /** At the map's own width, nested outlines would hide the storm in a thumbnail. */
 const OUTLINE_SCALE = 0.6;
+/** Town names keep out of this area around the location, which is most of a small widget. */
+const LABEL_FREE_SIZE = { width: 64, height: 64 };
 
 /** Warnings change more often than scans, and the radar shader is the costly part of a snapshot. */
 const frameImages = new LRUCache<string, string>({ max: 24 });
@@ -61,7 +64,7 @@ export function renderFrame(
 
   const markerObstacles = {
     selectInput: () => null,
-    getBoxes: () => (target ? [getPinBox(viewport, target.position)] : []),
+    getBoxes: () => (target ? [createBox(projectPosition(viewport, target.position), LABEL_FREE_SIZE)] : []),
   };
   const upperLayers: MapLayerFactory[] = [
     createLineLayer,

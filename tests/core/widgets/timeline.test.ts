@@ -70,7 +70,7 @@ test('the scan turns stale 15 minutes after its own time', () => {
   const { getEntry } = createTimeline();
 
   expect([getEntry(12.9).isStale, getEntry(13).isStale]).toEqual([false, true]);
-  expect(getEntry(13).scanText).toBe('KTLX · 20:58\u00A0UTC · out of date');
+  expect(getEntry(13).scanText).toBe('KTLX · 20:58\u00A0UTC · out\u00A0of\u00A0date');
 });
 
 test('an expired warning leaves the list', () => {

@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADIUS.control,
     fontSize: 11,
-    backgroundColor: `${WIDGET_COLORS.background}E6`,
+    backgroundColor: WIDGET_COLORS.surface,
   },
   title: { flexShrink: 1 },
   time: { flexShrink: 0 },
