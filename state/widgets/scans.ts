@@ -13,12 +13,18 @@ export interface LoadedScan {
   data: DecodedScan;
 }
 
+interface ScanParams {
+  site: string;
+  product: string;
+  dataSaver: true | undefined;
+}
+
 const MAX_STORED_SCAN_COUNT = WATCH_FORMAT.frameCount;
 
 const getStorageKey = (siteId: string) => `widgets:scans:${siteId}`;
 
 /** A failed request gives no scans, and the snapshot reports the age of those that it has. */
-async function requestScans({ api }: Services, params: object, count: number): Promise<Scan[]> {
+async function requestScans({ api }: Services, params: ScanParams, count: number): Promise<Scan[]> {
   const responses = await Promise.allSettled([
     api.send<Scan>({ url: '/scan', params }),
     ...(count > 1 ? [api.send<Scan[]>({ url: '/scans', params: { ...params, count } })] : []),
@@ -34,21 +40,30 @@ async function loadScans(services: Services, scans: Scan[]): Promise<LoadedScan[
   return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
 }
 
+async function loadNewestScans(services: Services, params: ScanParams, count: number): Promise<LoadedScan[]> {
+  const storageKey = getStorageKey(params.site);
+  const storedScans = JSON.parse((await services.storage.getItem(storageKey)) ?? '[]') as Scan[];
+  const knownScans = mergeScans(storedScans, await requestScans(services, params, count));
+  const loaded = await loadScans(services, getLoopScans(knownScans, count));
+  if (loaded.length === 0) return loadScans(services, getLoopScans(storedScans, count));
+  await services.storage.setItem(storageKey, JSON.stringify(knownScans.slice(-MAX_STORED_SCAN_COUNT)));
+  return loaded;
+}
+
+/** Snapshots that are built together, for locations under one radar, share one download. */
+const pendingLoads = new Map<string, Promise<LoadedScan[]>>();
+
 /** Up to `count` reflectivity scans, oldest first. Offline, those of the last call come from the file cache. */
-export async function loadWidgetScans(
+export function loadWidgetScans(
   state: RootState,
   services: Services,
   siteId: string,
   count: number,
 ): Promise<LoadedScan[]> {
   const params = { site: siteId, product: 'REF', dataSaver: selectIsDataSaverOn(state) || undefined };
-  const storedScans = JSON.parse((await services.storage.getItem(getStorageKey(siteId))) ?? '[]') as Scan[];
-  const knownScans = mergeScans(storedScans, await requestScans(services, params, count));
-  const loaded = await loadScans(services, getLoopScans(knownScans, count));
-  if (loaded.length === 0) return loadScans(services, getLoopScans(storedScans, count));
-  await services.storage.setItem(
-    getStorageKey(siteId),
-    JSON.stringify(knownScans.slice(-MAX_STORED_SCAN_COUNT)),
-  );
-  return loaded;
+  const key = JSON.stringify([params, count]);
+  const load =
+    pendingLoads.get(key) ?? loadNewestScans(services, params, count).finally(() => pendingLoads.delete(key));
+  pendingLoads.set(key, load);
+  return load;
 }

@@ -12,6 +12,7 @@ test('acceptance check 10: the widget of a deleted location falls back to the cu
   await installWidgets(app, [WORK.id]);
   await app.launch({ path: '/locations', state: createLocationState([WORK], WORK.id) });
   await expect.poll(async () => (await getWidget())?.title).toBe('Work');
+  await page.getByRole('img', { name: /^Widget preview: Work/ }).waitFor();
 
   await app.pressButton('Options for Work');
   await app.pressButton('Delete');

@@ -7,7 +7,7 @@ import { LocationEditorPage } from '@/ui/savedLocations/LocationEditorPage';
 import { LocationsPage } from '@/ui/savedLocations/LocationsPage';
 import { WidgetConfigurationScreen } from '@/ui/widgets/native/WidgetConfigurationScreen';
 
-import { createAlert, createAlertList, NOW_MS } from '../../support/alerts';
+import { createAlert, createAlertList } from '../../support/alerts';
 import { createFakeServices } from '../../support/fakeServices';
 import { renderScreen } from '../../support/renderScreen';
 import { HOME, WORK } from '../../support/savedLocations';
@@ -15,11 +15,22 @@ import { HOME, WORK } from '../../support/savedLocations';
 // The preview draws a full-size image on the CPU; tests/ui/widgets covers its snapshot.
 jest.mock('@/ui/widgets/preview/WidgetPreview', () => ({ WidgetPreview: () => null }));
 
+// Dragging needs real layout, which the scenes in Chromium have.
+jest.mock('react-native-sortables', () => ({
+  __esModule: true,
+  default: {
+    Grid: ({ data, renderItem: RenderItem }: any) =>
+      data.map((item: any) => <RenderItem key={item.id} item={item} />),
+    Handle: () => null,
+  },
+}));
+
 /** Services whose storage holds Home and Work, with a tornado warning over Home. */
 async function createServices() {
-  jest.useFakeTimers({ now: NOW_MS });
+  jest.useFakeTimers();
+  const warning = createAlert({ expires: new Date(Date.now() + 30 * MINUTE_MS).toISOString() });
   const services = createFakeServices();
-  services.server.handlers.set('/alerts', () => ({ data: createAlertList([createAlert()]) }));
+  services.server.handlers.set('/alerts', () => ({ data: createAlertList([warning]) }));
   const store = await createStore(services);
   [HOME, WORK].forEach((location) => store.dispatch(addLocation(location)));
   await jest.advanceTimersByTimeAsync(100);

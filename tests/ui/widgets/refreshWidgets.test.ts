@@ -143,6 +143,15 @@ test('the only value that a request takes from the position is the radar', async
   );
 });
 
+test('two widgets under one radar share one download', async () => {
+  const { services, refresh } = await startWidgets([HOME.id, 'current'], { hasPosition: true });
+  services.server.requests.length = 0;
+
+  await refresh();
+
+  expect(services.server.getRequests('/scan')).toHaveLength(1);
+});
+
 test('without a surface, nothing is requested and the background task is off', async () => {
   const { services, widgets, refresh } = await startWidgets([]);
   services.server.requests.length = 0;

@@ -34,7 +34,7 @@ export interface PreviewProps {
 
 /** A preview has the widget's fixed size, so its text does not scale. */
 export function WidgetText(props: TextProps) {
-  return <Text variant="caption" numberOfLines={1} allowFontScaling={false} {...props} />;
+  return <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1} {...props} />;
 }
 
 interface MapImageProps extends PreviewProps {
@@ -89,7 +89,7 @@ export function StatusRow({ status, style }: { status: WidgetStatus; style?: Sty
     <View style={[styles.row, style, status.isUrgent && { backgroundColor: status.color }]}>
       <SymbolIcon size={16} weight="bold" color={status.isUrgent ? WIDGET_COLORS.background : status.color} />
       <View style={styles.rowText}>
-        <WidgetText variant="captionStrong" numberOfLines={2} style={[styles.rowTitle, urgentText]}>
+        <WidgetText variant="captionStrong" numberOfLines={3} style={[styles.rowTitle, urgentText]}>
           {status.title}
         </WidgetText>
         <WidgetText color="textSecondary" numberOfLines={2} style={[styles.rowDetail, urgentText]}>
