@@ -1,6 +1,6 @@
 import csv
 from datetime import date
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 
 from sqlalchemy import Engine, select
@@ -36,7 +36,9 @@ def load_sites(database: Engine) -> list[RadarSite]:
         return [RadarSite.model_validate(row, from_attributes=True) for row in rows]
 
 
+@lru_cache(maxsize=1024)
 def load_site(database: Engine, site_id: str) -> RadarSite:
+    """Cached, so that a site that has been requested stays live while PostgreSQL is down."""
     with Session(database) as session:
         row = session.get(RadarSiteRow, site_id)
         if row is None:

@@ -150,6 +150,7 @@ def test_worker_does_not_poll_the_data_plan(radar, upstream):
 
 def test_key_reaches_no_log_response_redis_or_file(radar, context, files, upstream, caplog):
     caplog.set_level(logging.DEBUG)
+    caplog.set_level(logging.DEBUG, logger="httpx")
     failing_url = f"{URL_TEMPLATE.format(key=VALID_KEY)}/{min(files)}"
     upstream.add_handler(failing_url, lambda _: httpx.Response(500))
     response = request_scan(radar, "/scans")
