@@ -62,8 +62,8 @@ test('the position leaves the device only in a report or while sharing is on', a
     await app.pressButton(/my location/i);
     await waitForData(app, 'lightning');
     await waitForData(app, 'observation');
-    await app.pressButton('More');
-    await app.pressButton('Accounts');
+    await app.pressButton(/^More$/);
+    await app.pressButton(/^Accounts/);
     await signInSpotter(app);
     await expect(sharingSwitch).not.toBeChecked();
     expect(takePathsWithPosition()).toEqual([]);

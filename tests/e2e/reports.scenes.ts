@@ -115,8 +115,8 @@ defineScene('report-history', async (app) => {
 
 defineScene('report-chips', async (app) => {
   await app.launch({ state: { reports: { records: RECORDS } } });
-  await app.pressButton('More');
-  await app.pressButton('Accounts');
+  await app.pressButton(/^More$/);
+  await app.pressButton(/^Accounts/);
   await signInSpotter(app);
   await app.page.getByRole('switch', { name: 'Share my location' }).click();
   await app.pressButton('Back');
