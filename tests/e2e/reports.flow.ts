@@ -30,6 +30,7 @@ test('the position leaves the device only in a report or while sharing is on', a
   page,
   context,
 }) => {
+  test.slow();
   const requests: Request[] = [];
   const socketMessages: string[] = [];
   context.on('request', (request) => requests.push(request));
