@@ -55,3 +55,9 @@ defineScene('archive-panes', async (app) => {
   await app.page.getByRole('button', { name: /^Pane 2: .*\d:\d\d/ }).waitFor({ timeout: 80_000 });
   await waitForWindow(app);
 });
+
+defineScene('archive-layers', async (app) => {
+  const layers = { enabled: { warnings: true, stormReport: true, lightning: true, mosaic: true } };
+  await app.launch({ ...OPTIONS, state: { ...OPTIONS.state, layers }, path: MOORE_LINK });
+  await waitForWindow(app);
+});

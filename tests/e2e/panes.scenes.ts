@@ -1,5 +1,6 @@
 import { type App, type LaunchOptions, NORMAN } from './support/App';
 import { openTool } from './support/archive';
+import { expect } from './support/fixtures';
 import { waitForFrame } from './support/radar';
 import { defineScene } from './support/scenes';
 
@@ -42,4 +43,14 @@ defineScene('data-plan-revoked', async (app) => {
   const linkedAccounts = { dataPlan: { label: '1234', status: 'revoked' } };
   await app.launch({ position: null, state: { radarOptions: { providerId: 'dataPlan' }, linkedAccounts } });
   await waitForFrame(app);
+});
+
+defineScene('panes-four-loaded', async (app) => {
+  await app.page.setViewportSize({ width: 1080, height: 810 });
+  await openPanes(app, { settings: { frames: 1 } });
+  await expect(app.page.getByRole('button', { name: /^Pane \d: .*\d:\d\d/ })).toHaveCount(4, {
+    timeout: 80_000,
+  });
+  await app.touch([[{ x: 270, y: 180 }]], 700);
+  await expect(app.page.getByTestId('pane-value').last()).toContainText('dB');
 });

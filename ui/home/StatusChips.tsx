@@ -27,10 +27,10 @@ import { ChipsCollapsedContext } from './ChipsCollapsedContext';
 /** More chips than this would cover much of a phone's map. */
 const MAX_EXPANDED_CHIP_COUNT = 3;
 
-/** Statements are drawn and counted with the warnings, and have no chip. */
+/** Each paid layer has a chip. */
 const selectChipCount = (state: RootState) =>
   (Object.keys(state.layers.enabled) as LayerId[]).filter(
-    (id) => id !== 'statement' && getLayerFeature(id) && selectIsLayerActive(state, id),
+    (id) => getLayerFeature(id) && selectIsLayerActive(state, id),
   ).length;
 
 /** The chips of the active layers and options. While they are collapsed, a layer with a problem keeps its chip. */
@@ -38,46 +38,53 @@ export function StatusChips() {
   const chipCount = useAppSelector(selectChipCount);
   const hasPanes = useAppSelector((state) => selectPaneCount(state) > 1);
   const [isCollapsedByUser, setIsCollapsedByUser] = useState<boolean | null>(null);
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
+  const [expandedHeight, setExpandedHeight] = useState(0);
   const isCollapsible = chipCount > (hasPanes ? 0 : 1);
-  const isCollapsed =
-    isCollapsible && (isCollapsedByUser ?? (hasPanes || chipCount > MAX_EXPANDED_CHIP_COUNT));
+  const startsCollapsed = hasPanes || chipCount > MAX_EXPANDED_CHIP_COUNT || expandedHeight > availableHeight;
+  const isCollapsed = isCollapsible && (isCollapsedByUser ?? startsCollapsed);
   const countText = chipCount === 1 ? '1 layer' : `${chipCount} layers`;
   return (
-    <View style={styles.chips}>
-      <ReportStatusChips />
-      <RadarOptionChips />
-      <ChipsCollapsedContext value={isCollapsed}>
-        <GridStatusChips />
-        <FeatureStatusChips />
-        <TextStatusChips />
-      </ChipsCollapsedContext>
-      <AlertHistoryChip />
-      <TrackStatusChip />
-      {isCollapsible && (
-        <Touchable
-          aria-label={`${isCollapsed ? 'Show' : 'Hide'} the legends of ${countText}`}
-          aria-expanded={!isCollapsed}
-          onPress={() => setIsCollapsedByUser(!isCollapsed)}
-        >
-          <FloatingSurface style={styles.toggle}>
-            {isCollapsed && <Glyph icon={StackIcon} size={18} color="accent" />}
-            {isCollapsed && (
-              <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
-                {countText}
-              </Text>
-            )}
-            <Glyph icon={isCollapsed ? CaretUpIcon : CaretDownIcon} size={18} />
-          </FloatingSurface>
-        </Touchable>
-      )}
-      <BaseMapCredit />
+    <View style={styles.area} onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}>
+      <View
+        style={styles.chips}
+        onLayout={({ nativeEvent }) => !isCollapsed && setExpandedHeight(nativeEvent.layout.height)}
+      >
+        <ReportStatusChips />
+        <RadarOptionChips />
+        <ChipsCollapsedContext value={isCollapsed}>
+          <GridStatusChips />
+          <FeatureStatusChips />
+          <TextStatusChips />
+        </ChipsCollapsedContext>
+        <AlertHistoryChip />
+        <TrackStatusChip />
+        {isCollapsible && (
+          <Touchable
+            aria-label={`${isCollapsed ? 'Show' : 'Hide'} the legends of ${countText}`}
+            aria-expanded={!isCollapsed}
+            onPress={() => setIsCollapsedByUser(!isCollapsed)}
+          >
+            <FloatingSurface style={styles.toggle}>
+              {isCollapsed && <Glyph icon={StackIcon} size={18} color="accent" />}
+              {isCollapsed && (
+                <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+                  {countText}
+                </Text>
+              )}
+              <Glyph icon={isCollapsed ? CaretUpIcon : CaretDownIcon} size={18} />
+            </FloatingSurface>
+          </Touchable>
+        )}
+        <BaseMapCredit />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  area: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   chips: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',

@@ -34,25 +34,30 @@ export function PaneTitle({ paneIndex }: { paneIndex: PaneIndex }) {
   const tilt = useAppSelector(pane.selectTilt);
   const timeText = useAppSelector((state) => selectTimeText(state, pane));
   const isStale = useAppSelector(pane.selectIsDataStale);
-  const title = tilt === null ? label : `${label} · ${formatTilt(tilt)}`;
+  const tiltText = tilt === null ? '' : `· ${formatTilt(tilt)}`;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
   return (
     <Touchable
-      aria-label={`Pane ${paneIndex + 1}: ${title}, ${timeText}${isStale ? ', out of date' : ''}`}
+      aria-label={`Pane ${paneIndex + 1}: ${[label, tiltText].join(' ').trim()}, ${timeText}${isStale ? ', out of date' : ''}`}
       accessibilityHint="Changes the product or tilt"
       onPress={() => openProductPicker(paneIndex)}
       style={styles.target}
     >
       <FloatingSurface style={styles.pill}>
         <Text variant="label" style={styles.title} {...textProps}>
-          {title}
+          {label}
         </Text>
+        {tilt !== null && (
+          <Text variant="label" style={styles.fixed} {...textProps}>
+            {tiltText}
+          </Text>
+        )}
         <Glyph icon={CaretDownIcon} size={14} />
         {isStale && <Glyph icon={WarningCircleIcon} size={13} color="danger" weight="fill" />}
         <Text
           variant="caption"
           color={isStale ? 'danger' : 'textSecondary'}
-          style={styles.time}
+          style={styles.fixed}
           {...textProps}
         >
           {timeText}
@@ -68,9 +73,9 @@ const styles = StyleSheet.create({
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs + 2,
+    gap: SPACING.xs + 1,
     paddingHorizontal: SPACING.md + 2,
   },
   title: { flexShrink: 1 },
-  time: { flexShrink: 0 },
+  fixed: { flexShrink: 0 },
 });
