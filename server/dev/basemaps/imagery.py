@@ -33,7 +33,8 @@ def draw_mask(tile: Tile, layer_name: str, blur_radius: float) -> Field:
             points = (shapely.get_coordinates(ring) * 2**tile.zoom - (tile.x, tile.y)) * size
             draw.polygon(points.ravel().tolist(), fill=0 if index else 255)
     blurred = mask.reduce(MASK_SCALE).filter(ImageFilter.GaussianBlur(blur_radius))
-    return np.asarray(np.divide(blurred, 255))
+    coverage: Field = np.asarray(blurred) / 255
+    return coverage
 
 
 def mix_colors(base: Field, color: Field | tuple[int, int, int], amount: Field) -> Field:

@@ -9,7 +9,7 @@ import { parsePaletteFile } from '@/core/palettes/parsePaletteFile';
 import type { TargetId } from '@/core/palettes/targets';
 import { MPS_PER_KNOT } from '@/core/units';
 
-const { SAMPLES_DIR } = process.env;
+const SAMPLES_DIR = process.env.SAMPLES_DIR;
 const directory = path.join(SAMPLES_DIR ?? '', 'palettes');
 const describeSamples = SAMPLES_DIR ? describe : describe.skip;
 
