@@ -35,7 +35,8 @@ export interface RiskLevel {
   hatching?: 'sparse' | 'dense' | 'crossed';
 }
 
-export type RiskArea = RiskLevel & { area: Area };
+/** `code` has at most four characters, such as SLGT or 15%. */
+export type RiskArea = RiskLevel & { code: string; area: Area };
 
 const [MINT, GREEN, BROWN, YELLOW, ORANGE] = ['#A5DDB0', '#3FB868', '#C79A72', '#FFE066', '#FFA14F'];
 const [RED, MAGENTA, VIOLET, BLUE, GRAY] = ['#FF6B6B', '#F47BF4', '#B592FF', '#6FA8FF', '#D5DCE8'];
@@ -102,7 +103,7 @@ function getProbabilityLevel(type: OutlookType, percent: number): RiskLevel {
 }
 
 /** A label that this version does not know is still drawn, under the issuer's name for it. */
-export function getRiskLevel(type: OutlookType, label: string): RiskLevel {
+function getRiskLevel(type: OutlookType, label: string): RiskLevel {
   const [, color, name, meaning] = CATEGORIES[type]?.find(([code]) => code === label) ?? [];
   if (color && name && meaning) return { shortName: name.replace(/ risk$/, ''), name, meaning, color };
   if (Number(label) > 0) return getProbabilityLevel(type, Math.round(Number(label) * 100));
@@ -117,6 +118,7 @@ export function getRiskAreas(type: OutlookType, { features }: OutlookFields): Ri
     .sort((first, second) => getRank(first) - getRank(second) || first.localeCompare(second))
     .map((label) => ({
       ...getRiskLevel(type, label),
+      code: Number(label) > 0 ? `${Math.round(Number(label) * 100)}%` : label,
       area: features.flatMap(({ geometry, properties }) =>
         properties.label === label ? geometry.coordinates : [],
       ),

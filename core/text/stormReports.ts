@@ -8,13 +8,13 @@ export const REPORT_SYMBOLS = {
     color: '#FF9ECF',
     path: 'M6 5h12M8 9h8M10 13h4M5 18.5q2.3-3 4.7 0t4.7 0t4.7 0',
   },
-  funnelCloud: { name: 'Funnel cloud', color: '#FFB067', path: 'M4 7h16M7 7l5 10l5-10' },
+  funnelCloud: { name: 'Funnel cloud', color: '#FFB067', path: 'M4 7h16M5 7q7 2 7 11q0-9 7-11' },
   hail: {
     name: 'Hail',
     color: '#5BE584',
     path: 'M11 7.5a1 1 0 1 0 2 0a1 1 0 1 0-2 0M6.5 15a1 1 0 1 0 2 0a1 1 0 1 0-2 0M15.5 15a1 1 0 1 0 2 0a1 1 0 1 0-2 0',
   },
-  windDamage: { name: 'Wind damage', color: '#B9A2FF', path: 'M5 19h12M9 19l3-5M8 11l8 5l2-11z' },
+  windDamage: { name: 'Wind damage', color: '#B9A2FF', path: 'M5 11l7-6.5l7 6.5v8H5zM13 10l-2.5 3.5l3 1.5l-2 4' },
   windGust: {
     name: 'Wind gust',
     color: '#6FB8FF',
@@ -28,7 +28,7 @@ export const REPORT_SYMBOLS = {
   fire: { name: 'Wildfire', color: '#FF8A4C', path: 'M13 4q0 4 3 7a5.3 5.3 0 1 1-8.5 0l2.5 2q0-5 3-9z' },
   lightning: { name: 'Lightning', color: '#FFE066', path: 'M14 4l-7 8h10l-7 8' },
   ice: { name: 'Ice or sleet', color: '#F3B8F3', path: 'M12 5l6 7l-6 7l-6-7z' },
-  snow: { name: 'Snow', color: '#F2F6FB', path: 'M12 5v14M6 8.5l12 7M6 15.5l12-7' },
+  snow: { name: 'Snow', color: '#DCE6F5', path: 'M12 5v14M6 8.5l12 7M6 15.5l12-7' },
   rain: { name: 'Rain', color: '#A9E4F5', path: 'M12 4.5l4.3 7a5 5 0 1 1-8.6 0z' },
   other: { name: 'Other', color: '#C3CCD9', path: 'M12 6v7M12 17.5v0.5' },
 };

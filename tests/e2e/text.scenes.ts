@@ -88,7 +88,7 @@ defineScene('storm-report-detail', async (app) => {
   await launchWithTextLayers(app, ['stormReport'], { camera: STORM_CAMERA });
   await app.tapMap(await findTornadoReport(app));
 });
-for (const id of ['discussion', 'stormReport'] as const) {
+for (const id of ['statement', 'discussion', 'stormReport'] as const) {
   defineScene(`${id}-options`, async (app) => {
     await launchWithTextLayers(app, [id]);
     await waitForTextLayer(app, id);

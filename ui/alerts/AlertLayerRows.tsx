@@ -11,7 +11,6 @@ import {
   selectOutageText,
   selectUnlocatedAlerts,
 } from '@/state/alerts/selectors';
-import { selectStatementResult } from '@/state/alerts/statements';
 import { selectIsArchive } from '@/state/archive/slice';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
@@ -19,8 +18,6 @@ import type { RootState } from '@/state/store';
 
 import { LayerToggle } from '../layers/LayerToggle';
 import { ListRow } from '../primitives/ListRow';
-import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
-import { GatedRow } from '../store/GatedRow';
 
 const PENDING_SUMMARIES = {
   checking: 'Checking…',
@@ -51,28 +48,6 @@ function selectWatchSummary(state: RootState): string {
   return count > 0 ? `${count} active` : 'No watches';
 }
 
-function StatementRow() {
-  const { title, summary, icon } = FEATURE_DESCRIPTIONS.statement;
-  const result = useAppSelector(selectStatementResult);
-  const count = useAppSelector((state) => countNearbyAlerts(state, 'statement'));
-  const feedState = useAppSelector(selectFeedState);
-  const hasFailed = result !== undefined && (result.error !== undefined || feedState === 'unavailable');
-  const countText = count > 0 ? `${count} active` : 'No statements';
-  const loadedText = feedState === 'unsupported' ? PENDING_SUMMARIES.unsupported : countText;
-  const liveText = result?.data ? loadedText : PENDING_SUMMARIES.checking;
-  const statusText = useAppSelector(selectIsArchive) ? 'Not in the archive' : liveText;
-  return (
-    <GatedRow
-      feature="statement"
-      icon={icon}
-      title={title}
-      subtitle={hasFailed ? 'Unavailable' : result ? statusText : summary}
-      subtitleColor={hasFailed ? 'caution' : 'textSecondary'}
-      control={<LayerToggle id="statement" label={title} />}
-    />
-  );
-}
-
 export function AlertLayerRows() {
   const subtitleColor = useAppSelector(selectFeedState) === 'unavailable' ? 'caution' : 'textSecondary';
   return (
@@ -91,7 +66,6 @@ export function AlertLayerRows() {
         subtitleColor={subtitleColor}
         control={<LayerToggle id="watches" label="Watches" />}
       />
-      <StatementRow />
     </>
   );
 }

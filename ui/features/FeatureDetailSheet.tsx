@@ -22,6 +22,7 @@ interface FeatureDetailSheetProps {
   /** Undefined when the item is no longer among the layer's data. */
   item: (LatLon & { timeMs: number }) | undefined;
   leading?: ReactNode;
+  ringRadiusPt?: number;
   children: ReactNode;
 }
 
@@ -36,9 +37,9 @@ export function ItemTime({ timeMs }: { timeMs: number }) {
 }
 
 /** The sheet that a tap on a station, a storm, a strike, a report or a discussion opens. */
-export function FeatureDetailSheet({ id, title, item, leading, children }: FeatureDetailSheetProps) {
+export function FeatureDetailSheet({ id, title, item, leading, ringRadiusPt, children }: FeatureDetailSheetProps) {
   const credit = useDataCredit(id);
-  useMapSelection(item);
+  useMapSelection(item, ringRadiusPt);
   return (
     <Sheet title={title} leading={leading} subtitle={item && <ItemTime timeMs={item.timeMs} />} isPartial>
       <FeatureGate feature={id}>

@@ -18,12 +18,14 @@ interface LayerOptionsSheetProps {
   id: PaidLayerId;
   status: LayerStatus;
   legend: ReactNode;
-  credit: string | undefined;
+  credit?: string;
+  /** False for a layer that is always drawn in full. */
+  hasOpacity?: boolean;
   /** The layer's own sections, such as its product choice. */
   children?: ReactNode;
 }
 
-export function LayerOptionsSheet({ id, status, legend, credit, children }: LayerOptionsSheetProps) {
+export function LayerOptionsSheet({ id, status, legend, credit, hasOpacity = true, children }: LayerOptionsSheetProps) {
   const dispatch = useAppDispatch();
   const { title, summary } = FEATURE_DESCRIPTIONS[id];
   const isActive = useAppSelector((state) => selectIsLayerActive(state, id));
@@ -43,7 +45,7 @@ export function LayerOptionsSheet({ id, status, legend, credit, children }: Laye
           </ListRow>
         </Section>
         {children}
-        <Section footer={credit}>
+        {hasOpacity && <Section footer={credit}>
           <ListRow
             title="Opacity"
             accessory={<Text color="textSecondary">{Math.round(opacity * 100)}%</Text>}
@@ -57,7 +59,7 @@ export function LayerOptionsSheet({ id, status, legend, credit, children }: Laye
               onChange={(value) => dispatch(setLayerOpacity({ id, opacity: value }))}
             />
           </ListRow>
-        </Section>
+        </Section>}
       </FeatureGate>
     </Sheet>
   );

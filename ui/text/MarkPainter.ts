@@ -33,7 +33,7 @@ export class MarkPainter {
     this.fill.setColor(Skia.Color(REPORT_SYMBOLS[report.type].color));
     canvas.drawCircle(x, y, radiusPt + CASING_WIDTH_PT, this.casing);
     canvas.drawCircle(x, y, radiusPt, this.fill);
-    if (magnitude) drawLabel(canvas, magnitude, { x, y: y + radiusPt + 8 }, this.labelStyle);
+    if (magnitude) drawLabel(canvas, magnitude.text, magnitude, this.labelStyle);
     const glyph = this.getGlyph(report.type);
     if (!glyph) return;
     const sizePt = 2 * radiusPt * GLYPH_FRACTION;

@@ -12,6 +12,9 @@ import { OVERSCAN_PT } from '../map/mapLayer';
 export type ColoredArea = Pick<RiskArea, 'area' | 'color' | 'hatching'>;
 
 const FILL_OPACITIES = { dark: 0.2, light: 0.34 };
+/** From this zoom, one level fills the screen and only has to tint it. */
+const STORM_ZOOM = 7;
+const STORM_ZOOM_OPACITY_FACTOR = 0.55;
 const HATCH_COLORS = { dark: '#FFFFFF66', light: '#12233F73' };
 const HATCH_SPACINGS_PT = { sparse: 18, dense: 9, crossed: 9 };
 /** A band on the inner side of an outline shows which side the area is on. */
@@ -85,7 +88,8 @@ export function drawRiskFills(
   areas: ColoredArea[],
   mapStyle: ColorScheme,
 ) {
-  drawWithOpacity(canvas, FILL_OPACITIES[mapStyle], () => {
+  const opacity = FILL_OPACITIES[mapStyle] * (viewport.zoom < STORM_ZOOM ? 1 : STORM_ZOOM_OPACITY_FACTOR);
+  drawWithOpacity(canvas, opacity, () => {
     for (const { area, color, hatching } of areas) if (!hatching) drawAreaFill(canvas, viewport, area, color);
   });
   for (const level of areas) drawHatching(canvas, viewport, level, HATCH_COLORS[mapStyle]);

@@ -19,14 +19,15 @@ const CHARACTER_WIDTH_PT = 6.2;
 const LABEL_HEIGHT_PT = 18;
 const MAGNITUDE_MIN_ZOOM = 7;
 const FULL_SIZE_ZOOM = 6.5;
-/** Labels gather near the middle of the part of the map that the panel leaves clear. */
-const ANCHOR_HEIGHT_FRACTION = 0.42;
+const MAGNITUDE_OFFSET_PT = 8;
+/** A label lies on its outline, nearest to the first of these fractions of the viewport that has room. */
+const LABEL_ANCHORS = [{ x: 0.5, y: 0.4 }, { x: 0.8, y: 0.3 }, { x: 0.2, y: 0.3 }, { x: 0.8, y: 0.55 }];
 const INSET_PT = 3;
 
-export interface ReportMark extends Point, BBox {
+export interface ReportMark extends Point {
   report: StormReport;
   radiusPt: number;
-  magnitude: string;
+  magnitude: (Point & { text: string }) | null;
 }
 
 export interface AreaLabel extends Point, BBox {
@@ -50,44 +51,58 @@ function createBox({ x, y }: Point, width: number, height: number): Point & BBox
   return { x, y, minX: x - width / 2, maxX: x + width / 2, minY: y - height / 2, maxY: y + height / 2 };
 }
 
-function createReportMarks(viewport: Viewport, { reports, units }: MarkInput): ReportMark[] {
+/** Claims the box and returns true, unless it overlaps an earlier one. */
+type ReserveBox = (box: BBox) => boolean;
+
+/** Every symbol is placed before any magnitude, so that a magnitude never displaces a report. */
+function placeReports(viewport: Viewport, { reports, units }: MarkInput, reserveBox: ReserveBox): ReportMark[] {
   const radiusPt = viewport.zoom < FULL_SIZE_ZOOM ? 7 : 10;
-  return reports.flatMap((report) => {
-    const point = projectPosition(viewport, report);
-    if (!isWithinOverscan(point, viewport)) return [];
-    const magnitude = viewport.zoom < MAGNITUDE_MIN_ZOOM ? '' : formatMagnitudeText(report, units);
-    const box = createBox(point, Math.max(2 * radiusPt, magnitude.length * CHARACTER_WIDTH_PT), 2 * radiusPt);
-    return { ...box, maxY: box.maxY + (magnitude ? MARK_FONT_SIZE + 2 : 0), report, radiusPt, magnitude };
+  const symbols = reports
+    .map((report) => ({ report, ...projectPosition(viewport, report) }))
+    .filter((mark) => isWithinOverscan(mark, viewport) && reserveBox(createBox(mark, 2 * radiusPt, 2 * radiusPt)));
+  return symbols.map(({ report, x, y }) => {
+    const text = viewport.zoom < MAGNITUDE_MIN_ZOOM ? '' : formatMagnitudeText(report, units);
+    const center = { x, y: y + radiusPt + MAGNITUDE_OFFSET_PT };
+    const box = createBox(center, text.length * CHARACTER_WIDTH_PT, MARK_FONT_SIZE);
+    return { report, x, y, radiusPt, magnitude: text !== '' && reserveBox(box) ? { ...center, text } : null };
   });
 }
 
-function createAreaLabels(viewport: Viewport, { discussions, riskAreas }: MarkInput): AreaLabel[] {
-  const anchor = { x: viewport.width / 2, y: viewport.height * ANCHOR_HEIGHT_FRACTION };
+function placeAreaLabels(viewport: Viewport, input: MarkInput, reserveBox: ReserveBox): AreaLabel[] {
   const labels = [
-    ...discussions.map(({ id, geometry, properties }) => ({
+    ...input.discussions.map(({ id, geometry, properties }) => ({
       text: formatDiscussionLabel(properties),
       color: getDiscussionStyle(properties).color,
       area: geometry.coordinates,
       discussionId: id,
     })),
-    ...riskAreas
+    ...input.riskAreas
       .filter((level) => !level.hatching)
       .map(({ shortName, color, area }) => ({ text: shortName, color, area }))
       .reverse(),
   ];
   return labels.flatMap((label) => {
-    const point = findNearestOutlinePoint(projectArea(label.area, viewport), anchor);
-    if (!point || !isWithinOverscan(point, viewport)) return [];
-    return { ...label, ...createBox(point, label.text.length * CHARACTER_WIDTH_PT + 16, LABEL_HEIGHT_PT) };
+    const rings = projectArea(label.area, viewport);
+    for (const { x, y } of LABEL_ANCHORS) {
+      const point = findNearestOutlinePoint(rings, { x: x * viewport.width, y: y * viewport.height });
+      if (!point || !isWithinOverscan(point, viewport)) continue;
+      const box = createBox(point, label.text.length * CHARACTER_WIDTH_PT + 16, LABEL_HEIGHT_PT);
+      if (reserveBox(box)) return { ...label, ...box };
+    }
+    return [];
   });
 }
 
 /** Leaves out each mark that would overlap a more important one. */
 export function placeMarks(viewport: Viewport, input: MarkInput) {
   const index = new RBush<BBox>();
-  const reserveBox = (box: BBox) => !index.collides(box) && index.insert(box);
-  const reports = createReportMarks(viewport, input).filter(reserveBox);
-  return { reports, labels: createAreaLabels(viewport, input).filter(reserveBox) };
+  function reserveBox(box: BBox): boolean {
+    const isFree = !index.collides(box);
+    if (isFree) index.insert(box);
+    return isFree;
+  }
+  const reports = placeReports(viewport, input, reserveBox);
+  return { reports, labels: placeAreaLabels(viewport, input, reserveBox), boxes: index.all() };
 }
 
 /** A label lies on its outline. This is the position beside it that is inside the area. */
@@ -101,8 +116,5 @@ export function getLabelPosition(label: AreaLabel, viewport: Viewport): LatLon {
 
 export const TEXT_MARK_OBSTACLES: ObstacleSource<MarkInput> = {
   selectInput: selectMarkInput,
-  getBoxes(viewport, input) {
-    const { reports, labels } = placeMarks(viewport, input);
-    return [...reports, ...labels];
-  },
+  getBoxes: (viewport, input) => placeMarks(viewport, input).boxes,
 };

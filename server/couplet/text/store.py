@@ -13,6 +13,7 @@ from pydantic import BaseModel
 from couplet.context import Context
 from couplet.layers.features.segment_store import load_shared, read_bytes
 from couplet.layers.features.segments import HOUR, floor_time, list_times
+from couplet.rate_limits import check_rate_limit
 from couplet.text.provider import Batch, Item
 from couplet.text.schemas import Outlook, OutlookKey, StormReportFeature, TextProduct, TextType
 
@@ -25,6 +26,9 @@ BULLETIN_LATENCY = timedelta(minutes=30)
 # Most reports reach an office within hours of their event.
 REPORT_LATENCY = timedelta(hours=8)
 REPORT_BATCH_DURATION = timedelta(hours=6)
+# Users choose the archive's dates, so all of them share a limit. Live data is never this old.
+ARCHIVE_MIN_AGE = 2 * DAY
+ARCHIVE_FETCH_LIMIT = "120/minute"
 
 
 def load_compressed(
@@ -92,7 +96,7 @@ class TextStore:
         return self._load(
             Batch[Outlook],
             f"outlook:{key.type}:{key.day}",
-            self.context.get_time(),
+            self.context.get_time() + DAY,
             lambda: self.context.sources.text.provider.fetch_newest_outlooks(key),
         )
 
@@ -110,6 +114,13 @@ class TextStore:
     def _load(
         self, model: type[Batch[Item]], name: str, last_change: datetime, fetch: Callable[[], Batch[Item]]
     ) -> Batch[Item]:
-        lifetime = CLOSED_LIFETIME if self.context.get_time() > last_change else OPEN_LIFETIME
-        content = load_compressed(self.context, name, lifetime, fetch)
+        age = self.context.get_time() - last_change
+
+        def fetch_within_limit() -> Batch[Item]:
+            if age > ARCHIVE_MIN_AGE:
+                check_rate_limit(self.context, "text archive", "all users", ARCHIVE_FETCH_LIMIT)
+            return fetch()
+
+        lifetime = CLOSED_LIFETIME if age > timedelta(0) else OPEN_LIFETIME
+        content = load_compressed(self.context, name, lifetime, fetch_within_limit)
         return model.model_validate_json(gzip.decompress(content))

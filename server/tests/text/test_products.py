@@ -3,6 +3,7 @@ from dataclasses import replace
 import httpx
 import pytest
 
+from couplet.text import store
 from dev.alerts.simulated import create_simulated_alert_sources
 from tests.text.text_files import SETTINGS, create_discussion, create_outlook_text, serve_bulletins
 
@@ -104,3 +105,11 @@ def test_new_discussion_is_listed_after_a_minute(send_request, upstream, clock):
     serve_bulletins(upstream, create_discussion())
     clock.advance(minutes=1)
     assert get_titles(send_request("/text", type="discussion")) == ["Mesoscale Discussion 655"]
+
+
+def test_archive_searches_share_an_upstream_limit_that_spares_live_data(send_request, upstream, monkeypatch):
+    monkeypatch.setattr(store, "ARCHIVE_FETCH_LIMIT", "1/hour")
+    serve_bulletins(upstream)
+    queries = [{"date": "2013-05-20"}, {"date": "2013-05-21"}, {}]
+    statuses = [send_request("/text", type="discussion", **query).status_code for query in queries]
+    assert statuses == [200, 429, 200]

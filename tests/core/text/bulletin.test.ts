@@ -22,7 +22,6 @@ LAT...LON   30199264 32449081 32119008
 
 test('a discussion keeps its labelled prose and loses its codes', () => {
   expect(reflowBulletin(DISCUSSION).map(({ label, body }) => `${label}: ${body}`)).toEqual([
-    'Areas affected: Lower Mississippi Valley',
     'SUMMARY: Damaging winds and a couple of tornadoes are possible with storms that move across the valley.',
     'DISCUSSION: The front advances slowly.',
   ]);

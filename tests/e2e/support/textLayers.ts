@@ -6,7 +6,7 @@ import type { Schemas } from '@/services/api/types';
 import { type App, KTLX, type LaunchOptions } from './App';
 import { expect } from './fixtures';
 
-type TextLayerId = 'outlook' | 'discussion' | 'stormReport';
+type TextLayerId = 'outlook' | 'statement' | 'discussion' | 'stormReport';
 
 const MAX_REPORT_AGE_MS = 2.9 * HOUR_MS;
 

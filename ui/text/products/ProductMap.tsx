@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Area } from '@/core/text/areas';
-import { formatOutlookTitle, getRiskAreas, type OutlookKey } from '@/core/text/outlooks';
+import { formatOutlookTitle, getRiskAreas, type OutlookKey, summarizeRisk } from '@/core/text/outlooks';
 import { MINUTE_MS } from '@/core/time';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
@@ -12,6 +12,7 @@ import { SPACING } from '@/theme/tokens';
 import { Text } from '../../primitives/Text';
 import { getDiscussionStyle } from '../discussion/discussionStyles';
 import { RiskLegend } from '../outlook/RiskLegend';
+import { useValidPeriodText } from '../useValidPeriodText';
 import { AreaMap } from './AreaMap';
 
 /** An outlook's text and its areas are sent separately, up to this far apart. */
@@ -39,6 +40,7 @@ function OutlookMap({
     () => (outlook ? getRiskAreas(outlookKey.type, outlook) : []),
     [outlookKey.type, outlook],
   );
+  const periodText = useValidPeriodText(outlook?.validFrom, outlook?.expires);
   const title = formatOutlookTitle(outlookKey);
   const missingText = isLoading ? 'Loading the map…' : 'The map of this outlook is unavailable.';
   return (
@@ -46,7 +48,7 @@ function OutlookMap({
       {areas.length > 0 && <AreaMap areas={areas} label={`Map of the ${title.toLowerCase()}`} />}
       <View style={styles.caption}>
         <Text variant="caption" color="textSecondary">
-          {!outlook ? missingText : areas.length > 0 ? title : `${title}: no risk area.`}
+          {outlook ? [summarizeRisk(areas), periodText].filter(Boolean).join(' · ') : missingText}
         </Text>
         {areas.length > 0 && <RiskLegend levels={areas} />}
       </View>

@@ -25,7 +25,7 @@ export function ProductRow({ product, isArchived, onPress }: ProductRowProps) {
   const timeDisplay = useAppSelector(selectTimeDisplay);
   const timeText = useAppSelector((state) =>
     isArchived
-      ? formatTime(product.issued, timeDisplay, 'dateTime')
+      ? formatTime(product.issued, timeDisplay, 'weekdayTime')
       : formatAge(product.issued, selectNow(state)),
   );
   const hasExpired = useAppSelector((state) => !isArchived && isExpired(product, selectNow(state)));

@@ -1,5 +1,5 @@
 import { Fragment, memo, useState } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { reflowBulletin } from '@/core/text/bulletin';
 
@@ -7,6 +7,8 @@ import { Card } from '../../primitives/Card';
 import { ChipGroup } from '../../primitives/ChipGroup';
 import { Text } from '../../primitives/Text';
 
+/** Wider than the 69 columns of a US bulletin. Canada's paragraphs have no line breaks, and wrap here. */
+const MAX_LINE_WIDTH = 600;
 const LAYOUT_OPTIONS = [
   { value: false, label: 'Reflowed' },
   { value: true, label: 'Original' },
@@ -34,12 +36,13 @@ function ReflowedText({ text }: { text: string }) {
 
 export const ProductText = memo(function ProductText({ text }: { text: string }) {
   const [isOriginal, setIsOriginal] = useState(false);
+  const maxWidth = MAX_LINE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card>
       <ChipGroup label="Layout" options={LAYOUT_OPTIONS} value={isOriginal} onChange={setIsOriginal} />
       {isOriginal ? (
         <ScrollView horizontal>
-          <Text selectable testID="original-text" variant="caption" style={styles.original}>
+          <Text selectable testID="original-text" variant="caption" style={[styles.original, { maxWidth }]}>
             {text}
           </Text>
         </ScrollView>

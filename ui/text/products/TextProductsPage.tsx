@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { TextType } from '@/state/text/endpoints';
+import { SPACING } from '@/theme/tokens';
 
-import { ListRow } from '../../primitives/ListRow';
+import { Card } from '../../primitives/Card';
 import { Page } from '../../primitives/Page';
 import { Section } from '../../primitives/Section';
 import { StateView } from '../../primitives/StateView';
@@ -30,7 +32,8 @@ export function TextProductsPage({ initialType }: { initialType?: string }) {
   const [type, setType] = useState(FILTERS.find(({ value }) => value === initialType)?.value);
   const { textProducts, bulletinArchive } = FEATURE_DESCRIPTIONS;
   const controls = (
-    <Section>
+    <>
+<Section>
       <GatedRow
         feature="bulletinArchive"
         icon={bulletinArchive.icon}
@@ -38,10 +41,8 @@ export function TextProductsPage({ initialType }: { initialType?: string }) {
         subtitle={bulletinArchive.summary}
         onPress={() => router.push('/text/archive')}
       />
-      <ListRow title="Latest">
-        <ScrollingChips label="Type" options={FILTERS} value={type} onChange={setType} />
-      </ListRow>
-    </Section>
+</Section>
+<Card style={styles.filters}><ScrollingChips label="Type" options={FILTERS} value={type} onChange={setType} /></Card></>
   );
   const emptyState = (
     <StateView
@@ -58,3 +59,5 @@ export function TextProductsPage({ initialType }: { initialType?: string }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ filters: { paddingVertical: SPACING.md } });

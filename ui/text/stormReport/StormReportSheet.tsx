@@ -19,6 +19,7 @@ import { Text } from '../../primitives/Text';
 import { NearbyReports } from './NearbyReports';
 import { ReportSymbol } from './ReportSymbol';
 
+const RING_RADIUS_PT = 14;
 const NEARBY_DISTANCE_M = 20_000;
 
 function getMagnitudeLabel({ isMeasured }: StormReport): string {
@@ -70,6 +71,7 @@ export function StormReportSheet({ id }: { id: string | undefined }) {
       id="stormReport"
       title={report?.name ?? 'Storm report'}
       leading={report && <ReportSymbol type={report.type} size={44} />}
+      ringRadiusPt={RING_RADIUS_PT}
       item={report}
     >
       {report && <ReportDetails report={report} />}

@@ -1,0 +1,1 @@
+export { StatementOptions as default } from '@/ui/text/statement/StatementOptions';
