@@ -4,12 +4,12 @@ import { reflowText } from '../alerts/text';
 const PREAMBLE_PATTERN =
   /^[A-Z]{4}\d\d [A-Z]{4} \d{6}[^]{0,900}?^.*\d{3,4} [AP]M \w+ \w{3} \w{3} +\d+ \d{4}.*$/im;
 /** Codes, and the fields that the page shows above the text. */
-const OMITTED_PARAGRAPH_PATTERN = /^(LAT\.\.\.LON|ATTN\.\.\.|TIME\.\.\.MOT|Valid \d{6}Z|\.\.\.Please see www|(Areas affected|Concerning|Probability of Watch Issuance)\.\.\.)/i;
+const OMITTED_PARAGRAPH_PATTERN =
+  /^(LAT\.\.\.LON|ATTN\.\.\.|TIME\.\.\.MOT|Valid \d{6}Z|\.\.\.Please see www|(Areas affected|Concerning|Probability of Watch Issuance)\.\.\.)/i;
 /** "...SUMMARY..." or ".SHORT TERM..." on a line of its own, above its paragraph. */
 const HEADING_PATTERN = /^ *\.(?:\.\.)?([^.\n].*?)\.\.\. *\n(?=.*\S)/gm;
 const HEADLINE_PATTERN = /^\.(?:\.\.)?([^.][^]*?)\.\.\.$/;
-const FIELD_NAMES =
-  'Summary|Discussion|Most probable [a-z ]+';
+const FIELD_NAMES = 'Summary|Discussion|Most probable [a-z ]+';
 const FIELD_PATTERN = new RegExp(`^(${FIELD_NAMES})\\.\\.\\.`, 'i');
 const FIELD_START_PATTERN = new RegExp(`\\n(?=(?:${FIELD_NAMES})\\.\\.\\.|Valid \\d{6}Z)`, 'gi');
 

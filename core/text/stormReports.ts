@@ -14,7 +14,11 @@ export const REPORT_SYMBOLS = {
     color: '#5BE584',
     path: 'M11 7.5a1 1 0 1 0 2 0a1 1 0 1 0-2 0M6.5 15a1 1 0 1 0 2 0a1 1 0 1 0-2 0M15.5 15a1 1 0 1 0 2 0a1 1 0 1 0-2 0',
   },
-  windDamage: { name: 'Wind damage', color: '#B9A2FF', path: 'M5 11l7-6.5l7 6.5v8H5zM13 10l-2.5 3.5l3 1.5l-2 4' },
+  windDamage: {
+    name: 'Wind damage',
+    color: '#B9A2FF',
+    path: 'M5 11l7-6.5l7 6.5v8H5zM13 10l-2.5 3.5l3 1.5l-2 4',
+  },
   windGust: {
     name: 'Wind gust',
     color: '#6FB8FF',

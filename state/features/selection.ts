@@ -20,4 +20,5 @@ export const featureSelectionSlice = createSlice({
 export const { setSelectedPosition } = featureSelectionSlice.actions;
 
 /** The position of the station, storm or strike whose details are open. */
-export const selectSelectedPosition = (state: RootState): SelectedPosition | null => state.featureSelection.position;
+export const selectSelectedPosition = (state: RootState): SelectedPosition | null =>
+  state.featureSelection.position;

@@ -72,6 +72,12 @@ defineScene('text-layers-map', async (app) => {
   });
   await waitForTextLayer(app, 'stormReport');
 });
+defineScene('text-layers-archive', async (app) => {
+  const path = '/radar?site=KTLX&product=REF&time=2013-05-20T20:16Z';
+  const state = { settings: { frames: 2 } };
+  await launchWithTextLayers(app, ['discussion', 'stormReport', 'outlook'], { tier: 2, path, state });
+  await expect(getTextChip(app, 'stormReport')).toContainText('May 20, 2013', { timeout: 60_000 });
+});
 defineScene('text-layers-failures', async (app) => {
   await app.failRequests('/layer/outlook', null);
   await app.failRequests('/layer/discussion', 502);

@@ -37,7 +37,14 @@ export function ItemTime({ timeMs }: { timeMs: number }) {
 }
 
 /** The sheet that a tap on a station, a storm, a strike, a report or a discussion opens. */
-export function FeatureDetailSheet({ id, title, item, leading, ringRadiusPt, children }: FeatureDetailSheetProps) {
+export function FeatureDetailSheet({
+  id,
+  title,
+  item,
+  leading,
+  ringRadiusPt,
+  children,
+}: FeatureDetailSheetProps) {
   const credit = useDataCredit(id);
   useMapSelection(item, ringRadiusPt);
   return (

@@ -11,7 +11,14 @@ export function FeatureStatusChip({ id, title }: { id: WindowLayerId; title: str
   const unavailableSources = useUnavailableSources(id);
   if (!useIsLayerActive(id)) return null;
   const isPartial = unavailableSources !== '' && status.kind === 'ready';
-  return <LayerStatusChip id={id} title={isPartial ? `${title} · partial` : title} status={status} hasNotice={isPartial} />;
+  return (
+    <LayerStatusChip
+      id={id}
+      title={isPartial ? `${title} · partial` : title}
+      status={status}
+      hasNotice={isPartial}
+    />
+  );
 }
 
 export function FeatureStatusChips() {

@@ -25,7 +25,14 @@ interface LayerOptionsSheetProps {
   children?: ReactNode;
 }
 
-export function LayerOptionsSheet({ id, status, legend, credit, hasOpacity = true, children }: LayerOptionsSheetProps) {
+export function LayerOptionsSheet({
+  id,
+  status,
+  legend,
+  credit,
+  hasOpacity = true,
+  children,
+}: LayerOptionsSheetProps) {
   const dispatch = useAppDispatch();
   const { title, summary } = FEATURE_DESCRIPTIONS[id];
   const isActive = useAppSelector((state) => selectIsLayerActive(state, id));
@@ -45,21 +52,23 @@ export function LayerOptionsSheet({ id, status, legend, credit, hasOpacity = tru
           </ListRow>
         </Section>
         {children}
-        {hasOpacity && <Section footer={credit}>
-          <ListRow
-            title="Opacity"
-            accessory={<Text color="textSecondary">{Math.round(opacity * 100)}%</Text>}
-          >
-            <ValueSlider
-              label="Opacity"
-              value={opacity}
-              min={0.2}
-              max={1}
-              step={0.05}
-              onChange={(value) => dispatch(setLayerOpacity({ id, opacity: value }))}
-            />
-          </ListRow>
-        </Section>}
+        {hasOpacity && (
+          <Section footer={credit}>
+            <ListRow
+              title="Opacity"
+              accessory={<Text color="textSecondary">{Math.round(opacity * 100)}%</Text>}
+            >
+              <ValueSlider
+                label="Opacity"
+                value={opacity}
+                min={0.2}
+                max={1}
+                step={0.05}
+                onChange={(value) => dispatch(setLayerOpacity({ id, opacity: value }))}
+              />
+            </ListRow>
+          </Section>
+        )}
       </FeatureGate>
     </Sheet>
   );

@@ -17,11 +17,7 @@ function OutlookStatusChip() {
   const title = formatOutlookTitle(useAppSelector(selectOutlookKey));
   const hasLegend = areas.length > 0 && status.kind !== 'outOfCoverage';
   return (
-    <LayerStatusChip
-      id="outlook"
-      {...{ title, status }}
-      legend={hasLegend && <RiskScale levels={areas} />}
-    />
+    <LayerStatusChip id="outlook" {...{ title, status }} legend={hasLegend && <RiskScale levels={areas} />} />
   );
 }
 

@@ -21,7 +21,12 @@ const MAGNITUDE_MIN_ZOOM = 7;
 const FULL_SIZE_ZOOM = 6.5;
 const MAGNITUDE_OFFSET_PT = 8;
 /** A label lies on its outline, nearest to the first of these fractions of the viewport that has room. */
-const LABEL_ANCHORS = [{ x: 0.5, y: 0.4 }, { x: 0.8, y: 0.3 }, { x: 0.2, y: 0.3 }, { x: 0.8, y: 0.55 }];
+const LABEL_ANCHORS = [
+  { x: 0.5, y: 0.4 },
+  { x: 0.8, y: 0.3 },
+  { x: 0.2, y: 0.3 },
+  { x: 0.8, y: 0.55 },
+];
 const INSET_PT = 3;
 
 export interface ReportMark extends Point {
@@ -55,11 +60,17 @@ function createBox({ x, y }: Point, width: number, height: number): Point & BBox
 type ReserveBox = (box: BBox) => boolean;
 
 /** Every symbol is placed before any magnitude, so that a magnitude never displaces a report. */
-function placeReports(viewport: Viewport, { reports, units }: MarkInput, reserveBox: ReserveBox): ReportMark[] {
+function placeReports(
+  viewport: Viewport,
+  { reports, units }: MarkInput,
+  reserveBox: ReserveBox,
+): ReportMark[] {
   const radiusPt = viewport.zoom < FULL_SIZE_ZOOM ? 7 : 10;
   const symbols = reports
     .map((report) => ({ report, ...projectPosition(viewport, report) }))
-    .filter((mark) => isWithinOverscan(mark, viewport) && reserveBox(createBox(mark, 2 * radiusPt, 2 * radiusPt)));
+    .filter(
+      (mark) => isWithinOverscan(mark, viewport) && reserveBox(createBox(mark, 2 * radiusPt, 2 * radiusPt)),
+    );
   return symbols.map(({ report, x, y }) => {
     const text = viewport.zoom < MAGNITUDE_MIN_ZOOM ? '' : formatMagnitudeText(report, units);
     const center = { x, y: y + radiusPt + MAGNITUDE_OFFSET_PT };

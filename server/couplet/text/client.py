@@ -47,8 +47,6 @@ def decode_bulletins(content: bytes, text_type: TextType, day: date, credit: str
     text = content.decode(errors="replace")
     if text.startswith("ERROR: Could not Find"):
         return Batch[TextProduct](items=[])
-    if "\x03" not in text:
-        raise DecodeError("the response is neither bulletins nor a report of no match")
     parts = text.split("\x03")[:-1]
     products = []
     for part in parts:
@@ -56,6 +54,8 @@ def decode_bulletins(content: bytes, text_type: TextType, day: date, credit: str
             products.append(decode_bulletin(part, text_type, day, credit))
         except DecodeError as error:
             logger.warning("Skipped a bulletin of type %s from %s: %s", text_type, day, error)
+    if not products:
+        raise DecodeError("the response has neither a readable bulletin nor a report of no match")
     is_complete = len(products) == len(parts) < MAX_BULLETIN_COUNT
     return Batch[TextProduct](items=products, is_complete=is_complete)
 

@@ -30,4 +30,6 @@ def decode_features(
             features.append(model.model_validate(document))
         except ValidationError:
             continue
+    if documents and not features:
+        raise DecodeError(f"none of the {len(documents)} features is readable")
     return features, len(documents)

@@ -80,7 +80,7 @@ def test_unreadable_bulletin_is_skipped_and_reported():
     assert (len(batch.items), batch.is_complete) == (1, False)
 
 
-@pytest.mark.parametrize("content", [b"", b"<html>Maintenance</html>"])
+@pytest.mark.parametrize("content", [b"", b"<html>Maintenance</html>", b"noise\x03"])
 def test_error_page_is_not_an_empty_list(content):
     with pytest.raises(DecodeError):
         decode_bulletins(content, "discussion", DAY, "")

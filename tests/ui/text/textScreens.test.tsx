@@ -18,8 +18,7 @@ const createList = (products: object[], unavailableSources: string[] = []) => ({
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function renderPage(page: ReactElement, response: FakeResponse, tier: Tier = 2) {
-  jest.useFakeTimers({ now: NOW_MS });
-  const services = createFakeServices({ tier });
+  const services = { ...createFakeServices({ tier }), getTime: () => NOW_MS };
   const setResponse = (next: FakeResponse) => services.server.handlers.set('/text', () => next);
   setResponse(response);
   await renderScreen(page, services);

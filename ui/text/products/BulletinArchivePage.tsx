@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatTime } from '@/core/time';
 import { selectNow } from '@/state/device';
@@ -34,6 +35,18 @@ function SearchForm({ date, today }: { date: string; today: string }) {
   const { type, office } = useAppSelector(selectBulletinSearch);
   const officeUse = TEXT_TYPES[type].office;
   const noOfficeText = officeUse === 'required' ? 'Choose one' : 'All offices';
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const datePicker = (
+    <DatePicker
+      label="Date"
+      mode="date"
+      timeDisplay="utc"
+      value={new Date(`${date}T12:00Z`)}
+      minimumDate={new Date(Date.UTC(new Date(today).getUTCFullYear() - ARCHIVE_YEAR_COUNT, 0))}
+      maximumDate={new Date(`${today}T23:59Z`)}
+      onChange={(value) => dispatch(updateBulletinSearch({ date: formatUtcDay(value) }))}
+    />
+  );
   return (
     <Section footer={type === 'statement' ? 'The archive has US statements only.' : undefined}>
       <ListRow title="Type" subtitle={TEXT_TYPES[type].name}>
@@ -52,22 +65,9 @@ function SearchForm({ date, today }: { date: string; today: string }) {
           onPress={openOfficePicker}
         />
       )}
-      <ListRow
-        icon={CalendarBlankIcon}
-        title="Date"
-        subtitle="UTC"
-        control={
-          <DatePicker
-            label="Date"
-            mode="date"
-            timeDisplay="utc"
-            value={new Date(`${date}T12:00Z`)}
-            minimumDate={new Date(Date.UTC(new Date(today).getUTCFullYear() - ARCHIVE_YEAR_COUNT, 0))}
-            maximumDate={new Date(`${today}T23:59Z`)}
-            onChange={(value) => dispatch(updateBulletinSearch({ date: formatUtcDay(value) }))}
-          />
-        }
-      />
+      <ListRow icon={CalendarBlankIcon} title="Date" subtitle="UTC" control={!hasLargeText && datePicker}>
+        {hasLargeText && <View style={styles.picker}>{datePicker}</View>}
+      </ListRow>
     </Section>
   );
 }
@@ -111,3 +111,5 @@ export function BulletinArchivePage() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ picker: { alignItems: 'flex-start' } });

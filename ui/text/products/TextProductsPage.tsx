@@ -33,16 +33,19 @@ export function TextProductsPage({ initialType }: { initialType?: string }) {
   const { textProducts, bulletinArchive } = FEATURE_DESCRIPTIONS;
   const controls = (
     <>
-<Section>
-      <GatedRow
-        feature="bulletinArchive"
-        icon={bulletinArchive.icon}
-        title={bulletinArchive.title}
-        subtitle={bulletinArchive.summary}
-        onPress={() => router.push('/text/archive')}
-      />
-</Section>
-<Card style={styles.filters}><ScrollingChips label="Type" options={FILTERS} value={type} onChange={setType} /></Card></>
+      <Section>
+        <GatedRow
+          feature="bulletinArchive"
+          icon={bulletinArchive.icon}
+          title={bulletinArchive.title}
+          subtitle={bulletinArchive.summary}
+          onPress={() => router.push('/text/archive')}
+        />
+      </Section>
+      <Card style={styles.filters}>
+        <ScrollingChips label="Type" options={FILTERS} value={type} onChange={setType} />
+      </Card>
+    </>
   );
   const emptyState = (
     <StateView
