@@ -14,7 +14,7 @@ export function DiscussionSheet({ id, position }: { id: string | undefined; posi
   return (
     <FeatureDetailSheet id="discussion" title={product?.title ?? 'Mesoscale discussion'} item={item}>
       {product && <ProductFacts product={product} timeMs={frameTimeMs} />}
-      {product && <ProductText text={product.text} />}
+      {product && <ProductText product={product} />}
     </FeatureDetailSheet>
   );
 }

@@ -45,7 +45,7 @@ function ProductDetails({ product, isArchived, isWithdrawn }: ProductDetailsProp
       }
       second={
         <>
-          <ProductText text={product.text} />
+          <ProductText product={product} />
           <Text variant="caption" color="textSecondary">
             {product.credit}
           </Text>

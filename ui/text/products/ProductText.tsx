@@ -2,6 +2,7 @@ import { Fragment, memo, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { reflowBulletin } from '@/core/text/bulletin';
+import type { TextProduct } from '@/state/text/endpoints';
 
 import { Card } from '../../primitives/Card';
 import { ChipGroup } from '../../primitives/ChipGroup';
@@ -34,8 +35,9 @@ function ReflowedText({ text }: { text: string }) {
   );
 }
 
-export const ProductText = memo(function ProductText({ text }: { text: string }) {
-  const [isOriginal, setIsOriginal] = useState(false);
+export const ProductText = memo(function ProductText({ product: { text, type } }: { product: TextProduct }) {
+  // A storm report bulletin is a table, which needs its columns.
+  const [isOriginal, setIsOriginal] = useState(type === 'stormReport');
   const maxWidth = MAX_LINE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card>
