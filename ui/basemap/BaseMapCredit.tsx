@@ -27,7 +27,7 @@ function CreditLine({ source }: { source: keyof typeof TITLES }) {
       <View style={styles.label}>
         {status === 'failed' && (
           <Text variant="captionStrong" color="caution" maxFontSizeMultiplier={1.3}>
-            {isConnected ? `${TITLES[source]} unavailable` : 'Offline'} · built-in map fills the gaps
+            {isConnected ? `${TITLES[source]} unavailable` : 'Offline: saved areas only'}
           </Text>
         )}
         {status === 'outOfCoverage' && (
@@ -56,6 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: 3,
     borderRadius: RADIUS.control - SPACING.xs,
-    backgroundColor: `${colors.floating}E6`,
+    backgroundColor: colors.floating,
   },
 }));

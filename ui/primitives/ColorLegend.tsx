@@ -8,7 +8,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { Text } from './Text';
 
-const TICK_WIDTH = 48;
+const TICK_WIDTH = 64;
 
 interface ColorLegendProps {
   stops: readonly ColorStop[];
