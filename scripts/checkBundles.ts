@@ -7,11 +7,13 @@ const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests|scripts)\//;
 const PACKAGE_DIRECTORY = /^\/?(.*node_modules\/(?:@[^/]+\/)?[^/]+)\//;
 const TV_OUTPUT_DIRECTORY = path.join('dist', 'tv');
+// The Hermes compiler has no Linux build for Arm.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
 function runExpo(commandArguments: string[]): void {
   execFileSync('expo', commandArguments, {
     stdio: 'inherit',
-    env: { EXPO_PUBLIC_API_URL: 'https://api.couplet.invalid', ...process.env },
+    env: { EXPO_PUBLIC_API_URL: 'https://api.couplet.invalid', APPLE_TEAM_ID: 'TEAMID0000', ...process.env },
   });
 }
 
@@ -43,10 +45,8 @@ function lacksTvosSupport(packageDirectory: string): boolean {
 
 /** A car build has the same bundle. Only its native project differs. */
 function checkPhoneBundles(): void {
-  // The Hermes compiler has no Linux build for Arm.
-  const bytecodeOptions = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  runExpo(['export', '--source-maps', ...platformOptions, ...bytecodeOptions]);
+  runExpo(['export', '--source-maps', ...platformOptions, ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode'])]);
   for (const platform of PLATFORMS) {
     const directory = path.join('dist', '_expo', 'static', 'js', platform);
     const sources = readdirSync(directory)
@@ -63,6 +63,8 @@ function checkTvBundle(): void {
   runExpo([
     ...['export:embed', '--entry-file', 'index.tv.ts', '--platform', 'ios', '--dev', 'false'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
+    // Metro reuses the phone bundle's transformed modules only when this option is the same.
+    ...(HAS_HERMES_COMPILER ? ['--bytecode'] : []),
   ]);
   const sources = readSources(`${bundlePath}.map`).map((source) => source.replace(process.cwd(), ''));
   checkSources('tvOS', sources, ['index.tv.ts']);
