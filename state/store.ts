@@ -18,6 +18,8 @@ import { createRadarReducers } from './radar';
 import { settingsSlice } from './settings';
 import { createSiteReducers } from './sites';
 import { createSoundingReducers } from './sounding';
+import { storedLayers, storedMap, storedSettings } from './stored/choices';
+import { storedEntitlement } from './stored/userData';
 import { createRadarOptionReducers } from './radarOptions';
 import { createArchiveReducers } from './archive';
 import { createPaneReducers } from './panes';
@@ -35,14 +37,11 @@ function createRootReducer(storage: Storage) {
     api: api.reducer,
     car: carSlice.reducer,
     device: deviceSlice.reducer,
-    entitlement: persistSlice(storage, entitlementSlice, { version: 1, keys: ['cached'] }),
-    layers: persistSlice(storage, layersSlice, { version: 1, keys: ['enabled', 'opacities'] }),
-    map: persistSlice(storage, mapSlice, { version: 1, keys: ['camera'] }),
+    entitlement: persistSlice(storage, entitlementSlice, { version: 1, schema: storedEntitlement }),
+    layers: persistSlice(storage, layersSlice, { version: 1, schema: storedLayers }),
+    map: persistSlice(storage, mapSlice, { version: 1, schema: storedMap }),
     push: pushSlice.reducer,
-    settings: persistSlice(storage, settingsSlice, {
-      version: 1,
-      keys: ['units', 'frames', 'loopMs', 'smoothing', 'mapStyle', 'baseMap', 'appearance', 'timeDisplay'],
-    }),
+    settings: persistSlice(storage, settingsSlice, { version: 1, schema: storedSettings }),
     tv: tvSlice.reducer,
     ...createSiteReducers(storage),
     ...createLocationReducers(),

@@ -7,9 +7,10 @@ import { selectIsForeground } from '../device';
 import { persistSlice } from '../persistence';
 import { selectAlertRevision, selectStatementRevision } from '../push/slice';
 import type { AppStore, RootState } from '../store';
+import { storedAlertBanners, storedAlertHealth, storedAlertList } from '../stored/alerts';
+import { createChunkedStorage } from '../stored/chunkedStorage';
 import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 import { alertBannerSlice, announceWarnings } from './bannerSlice';
-import { createChunkedStorage } from './chunkedStorage';
 import { alertsEndpoint } from './endpoint';
 import { alertHealthSlice } from './healthSlice';
 import { alertListSlice } from './listSlice';
@@ -23,10 +24,10 @@ export function createAlertReducers(storage: Storage) {
   return {
     alertList: persistSlice(createChunkedStorage(storage), alertListSlice, {
       version: 1,
-      keys: ['alerts', 'cursor'],
+      schema: storedAlertList,
     }),
-    alertHealth: persistSlice(storage, alertHealthSlice, { version: 1, keys: ['feeds', 'respondedMs'] }),
-    alertBanners: persistSlice(storage, alertBannerSlice, { version: 1, keys: ['announcedById'] }),
+    alertHealth: persistSlice(storage, alertHealthSlice, { version: 1, schema: storedAlertHealth }),
+    alertBanners: persistSlice(storage, alertBannerSlice, { version: 1, schema: storedAlertBanners }),
   };
 }
 

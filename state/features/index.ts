@@ -2,6 +2,7 @@ import type { Storage } from 'redux-persist';
 
 import { persistSlice } from '../persistence';
 import type { AppStore } from '../store';
+import { storedFeatureOptions } from '../stored/choices';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 import { lightningQuery } from './lightning';
 import { observationQuery } from './observations';
@@ -12,10 +13,7 @@ import { featureSelectionSlice } from './selection';
 export function createFeatureReducers(storage: Storage) {
   return {
     featureSelection: featureSelectionSlice.reducer,
-    featureOptions: persistSlice(storage, featureOptionsSlice, {
-      version: 1,
-      keys: ['stationProduct', 'hazard', 'strikeHistoryMin'],
-    }),
+    featureOptions: persistSlice(storage, featureOptionsSlice, { version: 1, schema: storedFeatureOptions }),
   };
 }
 

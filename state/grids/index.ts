@@ -5,6 +5,7 @@ import type { Services } from '@/services/types';
 
 import { persistSlice } from '../persistence';
 import type { AppStore } from '../store';
+import { storedGridOptions } from '../stored/choices';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 import { gridDataSlice } from './data';
 import { startListing } from './listing';
@@ -15,10 +16,7 @@ import { startTileLoading } from './tileLoading';
 export function createGridReducers(storage: Storage) {
   return {
     // Times and runs are left out, so that the app never starts on old weather.
-    gridOptions: persistSlice(storage, gridOptionsSlice, {
-      version: 1,
-      keys: ['products', 'fields', 'modelId'],
-    }),
+    gridOptions: persistSlice(storage, gridOptionsSlice, { version: 1, schema: storedGridOptions }),
     gridData: gridDataSlice.reducer,
   };
 }

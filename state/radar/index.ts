@@ -5,6 +5,7 @@ import type { Services } from '@/services/types';
 
 import { persistSlice } from '../persistence';
 import type { AppStore, RootState } from '../store';
+import { storedRadar } from '../stored/weather';
 import { combineSubscriptions, pollQuery, type Unsubscribe } from '../subscriptions';
 import { radarApi } from './api';
 import { startPlayback } from './playback';
@@ -17,10 +18,7 @@ const PRODUCT_POLL_INTERVAL_MS = 10 * MINUTE_MS;
 
 export function createRadarReducers(storage: Storage) {
   return {
-    radar: persistSlice(storage, radarSlice, {
-      version: 1,
-      keys: ['productCode', 'previousProductCode', 'tilt', 'loops', 'isPanelCollapsed'],
-    }),
+    radar: persistSlice(storage, radarSlice, { version: 1, schema: storedRadar }),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Storage } from 'redux-persist';
 
 import { persistSlice } from '../persistence';
+import { storedRadarOptions } from '../stored/choices';
 import { radarOptionsSlice } from './slice';
 
 export { startStormMotion as startRadarOptionEffects } from './stormMotion';
@@ -8,9 +9,6 @@ export { startStormMotion as startRadarOptionEffects } from './stormMotion';
 export function createRadarOptionReducers(storage: Storage) {
   return {
     // A manual motion suits one storm, so it does not survive a restart.
-    radarOptions: persistSlice(storage, radarOptionsSlice, {
-      version: 1,
-      keys: ['providerId', 'isDataSaverOn', 'minReflectivityDbz', 'appliedMotion'],
-    }),
+    radarOptions: persistSlice(storage, radarOptionsSlice, { version: 1, schema: storedRadarOptions }),
   };
 }

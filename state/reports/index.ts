@@ -7,6 +7,7 @@ import { sharingSlice } from '../linkedAccounts/sharingSlice';
 import { linkedAccountsSlice } from '../linkedAccounts/slice';
 import { persistSlice } from '../persistence';
 import type { AppStore } from '../store';
+import { storedLinkedAccounts, storedReports, storedSharing } from '../stored/userData';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 import { startMenuRefresh } from './menu';
 import { startReportQueue } from './queue';
@@ -14,12 +15,9 @@ import { reportsSlice } from './slice';
 
 export function createReportReducers(storage: Storage) {
   return {
-    linkedAccounts: persistSlice(storage, linkedAccountsSlice, { version: 1, keys: ['spotter', 'dataPlan'] }),
-    sharing: persistSlice(storage, sharingSlice, { version: 1, keys: ['isOn', 'wasDenied'] }),
-    reports: persistSlice(storage, reportsSlice, {
-      version: 1,
-      keys: ['records', 'lastTarget', 'crowdMenu'],
-    }),
+    linkedAccounts: persistSlice(storage, linkedAccountsSlice, { version: 1, schema: storedLinkedAccounts }),
+    sharing: persistSlice(storage, sharingSlice, { version: 1, schema: storedSharing }),
+    reports: persistSlice(storage, reportsSlice, { version: 1, schema: storedReports }),
   };
 }
 

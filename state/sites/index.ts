@@ -8,6 +8,7 @@ import { selectUserPosition } from '../location/slice';
 import { selectCamera, setCameraTarget } from '../map';
 import { persistSlice } from '../persistence';
 import type { AppStore, RootState } from '../store';
+import { storedSites } from '../stored/weather';
 import { combineSubscriptions, pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 import { sitesApi } from './api';
 import { selectAvailableSites } from './availability';
@@ -22,10 +23,7 @@ const UNITED_STATES_CORNERS: LatLon[] = [
 
 export function createSiteReducers(storage: Storage) {
   return {
-    sites: persistSlice(storage, sitesSlice, {
-      version: 1,
-      keys: ['selectedId', 'favoriteIds', 'fetchedSites'],
-    }),
+    sites: persistSlice(storage, sitesSlice, { version: 1, schema: storedSites }),
   };
 }
 

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@/core/time';
 
 import { persistSlice } from '../persistence';
 import type { AppStore } from '../store';
+import { storedTextOptions } from '../stored/choices';
 import { combineSubscriptions, pollQuery, type Unsubscribe } from '../subscriptions';
 import { discussionQuery } from './discussions';
 import { textApi } from './endpoints';
@@ -15,7 +16,7 @@ const OUTLOOK_POLL_INTERVAL_MS = 2 * MINUTE_MS;
 
 export function createTextReducers(storage: Storage) {
   return {
-    textOptions: persistSlice(storage, textOptionsSlice, { version: 1, keys: ['outlook', 'reportHistoryH'] }),
+    textOptions: persistSlice(storage, textOptionsSlice, { version: 1, schema: storedTextOptions }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { CHUNK_LENGTH, createChunkedStorage } from '@/state/alerts/chunkedStorage';
+import { CHUNK_LENGTH, createChunkedStorage } from '@/state/stored/chunkedStorage';
 
 import { createMemoryStorage } from '../../support/fakeServices';
 

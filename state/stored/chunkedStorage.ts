@@ -1,6 +1,6 @@
 import type { Storage } from 'redux-persist';
 
-/** Android cannot read a record above 2 MB, which the zone texts of a hurricane landfall can exceed. */
+/** Android cannot read a record above 2 MB, which the alerts of a hurricane landfall, or 100 long palettes, can exceed. */
 export const CHUNK_LENGTH = 1_000_000;
 
 const getChunkKey = (key: string, index: number) => (index === 0 ? key : `${key}:${index}`);
