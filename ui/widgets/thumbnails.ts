@@ -30,8 +30,15 @@ const OUTLINE_SCALE = 0.6;
 /** Town names keep out of this area around the location, which is most of a small widget. */
 const LABEL_FREE_SIZE = { width: 64, height: 64 };
 
-/** Warnings change more often than scans, and the radar shader is the costly part of a snapshot. */
-const frameImages = new LRUCache<string, string>({ max: 24 });
+/** Most refreshes change neither the scan nor the nearby warnings. */
+const images = new LRUCache<string, string>({ max: 48 });
+
+function renderOnce(inputs: unknown[], render: () => string): string {
+  const key = JSON.stringify(inputs);
+  const image = images.get(key) ?? render();
+  images.set(key, image);
+  return image;
+}
 
 /** Rounded to about 1 km, so that the jitter of a position fix does not cause a new drawing. */
 export function getThumbnailViewport({ lat, lon }: LatLon, { sizePt, zoom }: WidgetFormat): Viewport {
@@ -58,10 +65,6 @@ export function renderFrame(
     isSmoothed: selectSettings(state).smoothing,
     minValue: selectMinReflectivityDbz(state),
   };
-  const cacheKey = JSON.stringify([viewport, loaded?.scan.dataPath, style]);
-  const cachedImage = frameImages.get(cacheKey);
-  if (cachedImage) return cachedImage;
-
   const markerObstacles = {
     selectInput: () => null,
     getBoxes: () => (target ? [createBox(projectPosition(viewport, target.position), LABEL_FREE_SIZE)] : []),
@@ -70,21 +73,27 @@ export function renderFrame(
     createLineLayer,
     () => createLabelLayer(context, [markerObstacles]),
   ];
-  const image = renderImage(
-    { ...viewport, scale: IMAGE_SCALE },
-    (canvas) => {
-      drawLayers(canvas, [createGroundLayer], viewport, context, state);
-      if (loaded && target?.site) {
-        const frame = new RadarFrame(loaded.data);
-        drawRadar(canvas, viewport, { frame, site: target.site, ...style });
-        frame.dispose();
-      }
-      drawLayers(canvas, upperLayers, viewport, context, state);
-    },
-    (rendered) => rendered.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY),
+  return renderOnce([viewport, loaded?.scan.dataPath, style], () =>
+    renderImage(
+      { ...viewport, scale: IMAGE_SCALE },
+      (canvas) => {
+        drawLayers(canvas, [createGroundLayer], viewport, context, state);
+        if (loaded && target?.site) {
+          const frame = new RadarFrame(loaded.data);
+          // The shader is the costly part on the CPU, so it runs once for each point instead of each pixel.
+          const drawing = { frame, site: target.site, ...style };
+          renderImage(
+            { ...viewport, scale: 1 },
+            (radarCanvas) => drawRadar(radarCanvas, viewport, drawing),
+            (radarImage) => canvas.drawImage(radarImage, 0, 0),
+          );
+          frame.dispose();
+        }
+        drawLayers(canvas, upperLayers, viewport, context, state);
+      },
+      (rendered) => rendered.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY),
+    ),
   );
-  frameImages.set(cacheKey, image);
-  return image;
 }
 
 function drawThinOutlines(canvas: SkCanvas, viewport: Viewport, warnings: readonly Alert[]): void {
@@ -102,13 +111,16 @@ function drawThinOutlines(canvas: SkCanvas, viewport: Viewport, warnings: readon
 
 /** The outlines of `warnings` and the marker of `target`, as a transparent base64 PNG. */
 export function renderOverlay(viewport: Viewport, target: WidgetTarget, warnings: readonly Alert[]): string {
-  return renderImage(
-    { ...viewport, scale: IMAGE_SCALE },
-    (canvas) => {
-      drawThinOutlines(canvas, viewport, warnings);
-      if (target.kind === 'saved') drawPin(canvas, projectPosition(viewport, target.position));
-      if (target.kind === 'device') createLocationLayer().draw(canvas, viewport, target.position);
-    },
-    (rendered) => rendered.encodeToBase64(),
+  const { kind, position } = target;
+  return renderOnce([viewport, kind, position, warnings], () =>
+    renderImage(
+      { ...viewport, scale: IMAGE_SCALE },
+      (canvas) => {
+        drawThinOutlines(canvas, viewport, warnings);
+        if (kind === 'saved') drawPin(canvas, projectPosition(viewport, position));
+        if (kind === 'device') createLocationLayer().draw(canvas, viewport, position);
+      },
+      (rendered) => rendered.encodeToBase64(),
+    ),
   );
 }
