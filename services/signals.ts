@@ -18,6 +18,8 @@ export const deviceConnectivity: BooleanSignal = {
 
 export const deviceForeground: BooleanSignal = {
   subscribe(listener) {
+    // iOS mounts the root also when it launches the app for a background task, and sends no event then.
+    if (AppState.currentState === 'background') listener(false);
     const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
     return () => subscription.remove();
   },

@@ -30,7 +30,6 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure, object, Response
 export const api = createApi({
   baseQuery: sendRequest,
   refetchOnFocus: true,
-  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 

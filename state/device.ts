@@ -35,8 +35,10 @@ export function startDeviceEffects(store: AppStore, services: Services): Unsubsc
         store.dispatch(isForeground ? onFocus() : onFocusLost());
     }),
     services.connectivity.subscribe((isConnected) => {
-      if (isConnected !== selectIsConnected(store.getState()))
-        store.dispatch(isConnected ? onOnline() : onOffline());
+      if (isConnected === selectIsConnected(store.getState())) return;
+      store.dispatch(isConnected ? onOnline() : onOffline());
+      // This refetches every query. `refetchOnReconnect` would do so in the background too.
+      if (isConnected && selectIsForeground(store.getState())) store.dispatch(onFocus());
     }),
     watchState(store, selectIsForeground, (isForeground) => {
       if (!isForeground) return;

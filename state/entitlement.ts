@@ -52,7 +52,7 @@ export function selectIsUnlocked(state: RootState, feature: Feature): boolean {
 function selectRefreshTriggers(state: RootState) {
   const entitlement = selectEntitlement(state);
   const hasExpired = getActiveTier(entitlement, selectNow(state)) < entitlement.tier;
-  if (!selectIsAccountLoaded(state) || !(selectIsForeground(state) || hasExpired)) return null;
+  if (!selectIsAccountLoaded(state) || !selectIsForeground(state)) return null;
   return { hasExpired, isConnected: selectIsConnected(state), email: selectAccountEmail(state) };
 }
 

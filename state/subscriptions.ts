@@ -77,20 +77,27 @@ export function pollQuery<Argument>(
   intervalMs = MINUTE_MS,
   selectRevision: (state: RootState) => string | null = () => null,
 ): Unsubscribe {
-  return watchState(store, selectArgument, (argument) => {
+  // A new argument starts a request, so it waits for the foreground.
+  let foregroundArgument: Argument | null = null;
+  const selectForegroundArgument = (state: RootState) => {
+    if (state.api.config.focused) foregroundArgument = selectArgument(state);
+    return foregroundArgument;
+  };
+  return watchState(store, selectForegroundArgument, (argument) => {
     if (argument === null) return;
     const subscription = store.dispatch(
       endpoint.initiate(argument, { forceRefetch: intervalMs / SECOND_MS }),
     );
     const selectResult = endpoint.select(argument);
     const selectIntervalMs = (state: RootState) => {
+      if (!state.api.config.focused) return 0;
       const failureKind = getQueryFailure(selectResult(state).error)?.kind;
       const isTransient = failureKind === 'offline' || failureKind === 'unavailable';
       if (isTransient) return Math.min(RETRY_INTERVAL_MS, intervalMs);
       return failureKind === undefined && selectRevision(state) !== null ? 0 : intervalMs;
     };
     const stopWatchingInterval = watchState(store, selectIntervalMs, (pollingInterval) =>
-      subscription.updateSubscriptionOptions({ pollingInterval, skipPollingIfUnfocused: true }),
+      subscription.updateSubscriptionOptions({ pollingInterval }),
     );
     let fetchedRevision = selectRevision(store.getState());
     // RTK Query ignores a refetch during a request, whose response may predate the revision.

@@ -7,6 +7,7 @@ import type { ApiFailure } from '@/services/api/failure';
 
 import { getQueryFailure } from '../api';
 import { useAppDispatch, useAppSelector } from '../hooks';
+import { usePolling } from '../usePolling';
 import {
   type Sounding,
   useGetSoundingQuery,
@@ -15,11 +16,7 @@ import {
 } from './endpoints';
 import { selectSoundingState, selectStationId, updateSoundingState } from './slice';
 
-const POLLING = {
-  pollingInterval: 5 * MINUTE_MS,
-  skipPollingIfUnfocused: true,
-  refetchOnMountOrArgChange: 60,
-};
+const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 // A listing spans 7 days each way, so one request serves every time in a block of this length.
 const LISTING_BLOCK_MS = 4 * DAY_MS;
 
@@ -36,13 +33,14 @@ export interface SoundingResult {
 
 /** Loads the selected station's launch at `timeMs`, or its newest, and stores it for offline use. */
 export function useSounding(timeMs: number | null): SoundingResult {
+  const polling = usePolling(POLL_INTERVAL_MS);
   const dispatch = useAppDispatch();
   const { chosenStationId, lastViewed } = useAppSelector(selectSoundingState);
   const stationId = useAppSelector(selectStationId);
   const stationsQuery = useListSoundingStationsQuery();
   const query = useGetSoundingQuery(
     stationId ? { stationId, timeMs } : skipToken,
-    timeMs === null ? POLLING : {},
+    timeMs === null ? polling : {},
   );
   const { currentData } = query;
   useEffect(() => {
@@ -77,8 +75,9 @@ export interface LaunchSlotsResult {
 
 /** The launches and gaps around `timeMs`, or the newest ones. */
 export function useLaunchSlots(stationId: string | null, timeMs: number | null): LaunchSlotsResult {
+  const polling = usePolling(POLL_INTERVAL_MS);
   const centerMs = timeMs === null ? null : Math.floor(timeMs / LISTING_BLOCK_MS) * LISTING_BLOCK_MS;
-  const query = useListSoundingTimesQuery(stationId ? { stationId, timeMs: centerMs } : skipToken, POLLING);
+  const query = useListSoundingTimesQuery(stationId ? { stationId, timeMs: centerMs } : skipToken, polling);
   const { data, currentData } = query;
   // The last listing overlaps the next one, which keeps the stepper usable while that loads.
   const overlaps =
