@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 export interface PickedDocument {
@@ -29,8 +29,12 @@ export const deviceDocuments: Documents = {
     return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
   },
   async shareDocument({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    // The receiving app may read the file after `shareAsync` has resolved, so the next share deletes it.
+    const directory = new Directory(Paths.cache, 'shared');
+    if (directory.exists) directory.delete();
+    directory.create();
+    const file = new File(directory, name);
+    file.create();
     file.write(content);
     await shareAsync(file.uri, { mimeType });
   },

@@ -11,7 +11,7 @@ export function createDeviceFileStore(directoryName: string): FileStore {
         .map((file) => ({ name: file.name, byteCount: file.size, modifiedMs: file.lastModified ?? 0 }))
         .sort((first, second) => first.modifiedMs - second.modifiedMs);
     },
-    readFile: (name) => new File(directory, name).bytes(),
+    readFile: async (name) => new File(directory, name).bytes(),
     async writeFile(name, bytes) {
       directory.create({ idempotent: true });
       new File(directory, name).write(bytes);
