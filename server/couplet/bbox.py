@@ -25,6 +25,9 @@ class BoundingBox:
         return shapely.MultiPolygon([shapely.box(west, self.south, east, self.north) for west, east in spans])
 
 
+WORLD_BBOX = BoundingBox(-180, -90, 180, 90)
+
+
 def parse_bbox(text: str) -> BoundingBox:
     try:
         west, south, east, north = map(float, text.split(","))

@@ -1,7 +1,5 @@
 """Limits on the rate and size of requests."""
 
-import hashlib
-import hmac
 import math
 import time
 from collections import Counter
@@ -16,6 +14,7 @@ from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from couplet.context import Context
+from couplet.digests import compute_keyed_digest
 from couplet.error_handlers import create_error_response
 from couplet.errors import BodyTooLargeError, CoupletError, RateLimitedError
 
@@ -36,8 +35,7 @@ def check_rate_limit(context: Context, action: str, identity: str, limit: str) -
 
     Blocks on Redis, which stores only a keyed hash of `identity`.
     """
-    secret = context.settings.token_secret.get_secret_value().encode()
-    digest = hmac.new(secret, identity.encode(errors="replace"), hashlib.sha256).hexdigest()
+    digest = compute_keyed_digest(context.settings, identity)
     storage = RedisStorage("redis://", context.redis.connection_pool, key_prefix="couplet:rate")
     limiter, hit = FixedWindowRateLimiter(storage), (parse(limit), action, digest)
     if not limiter.hit(*hit):

@@ -10,7 +10,6 @@ from couplet.layers.grids.tasks import register_grid_tasks
 from couplet.radar.tasks import register_radar_tasks
 from couplet.reports.tasks import register_report_tasks
 from couplet.soundings.tasks import register_sounding_tasks
-from couplet.text.tasks import register_text_tasks
 
 
 def create_worker(context: Context) -> Celery:
@@ -20,7 +19,6 @@ def create_worker(context: Context) -> Celery:
     register_grid_tasks(context)
     register_feature_tasks(context)
     register_sounding_tasks(context)
-    register_text_tasks(context)
     register_basemap_tasks(context)
     register_account_tasks(context)
     register_billing_tasks(context)

@@ -1,4 +1,5 @@
 import sys
+import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -7,7 +8,7 @@ from alembic.config import Config
 from sqlalchemy import Connection, make_url, text
 
 from couplet.database import create_database_engine
-from dev.settings import SERVER_DIRECTORY
+from dev.settings import SERVER_DIRECTORY, DevSettings
 
 
 @contextmanager
@@ -33,6 +34,18 @@ def create_database(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     with connect_to_cluster(database_url) as (connection, quoted_name):
         connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+
+
+@contextmanager
+def create_temporary_database(name_prefix: str) -> Iterator[str]:
+    """Yield the URL of a migrated database in the cluster of DATABASE_URL, and drop it afterwards."""
+    url = make_url(DevSettings().database_url).set(database=f"{name_prefix}_{uuid.uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    create_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 if __name__ == "__main__":

@@ -2,14 +2,12 @@ import os
 import subprocess
 import tempfile
 import time
-import uuid
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url
 
 from couplet.app import create_app
 from couplet.billing.tokens import issue_tier_token
@@ -17,7 +15,7 @@ from couplet.context import create_context
 from couplet.sources import create_upstream_sources
 from couplet.upstream.http import create_http_client
 from couplet.worker import create_worker
-from dev.database import create_database, drop_database
+from dev.database import create_temporary_database
 from dev.fake_upstream import FakeUpstream
 from dev.integrations import create_fake_integrations
 from dev.settings import DevSettings
@@ -82,12 +80,8 @@ def redis_url():
 
 @pytest.fixture(scope="session")
 def database_url():
-    """A migrated temporary database in the cluster of DATABASE_URL."""
-    url = make_url(DevSettings().database_url).set(database=f"couplet_test_{uuid.uuid4().hex}")
-    url_text = url.render_as_string(hide_password=False)
-    create_database(url_text)
-    yield url_text
-    drop_database(url_text)
+    with create_temporary_database("couplet_test") as url:
+        yield url
 
 
 @pytest.fixture

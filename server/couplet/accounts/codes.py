@@ -1,11 +1,11 @@
 """Single-use codes that prove access to a mailbox. Redis holds neither the address nor the code."""
 
-import hmac
 import secrets
 from datetime import timedelta
 
 from couplet.accounts.schemas import RULES, CodePurpose
 from couplet.context import Context
+from couplet.digests import compute_keyed_digest
 from couplet.errors import CoupletError
 
 CODE_LIFETIME = timedelta(minutes=RULES.code_lifetime_min)
@@ -17,26 +17,22 @@ class InvalidCodeError(CoupletError):
     parameter = "code"
 
 
-def compute_digest(context: Context, text: str) -> str:
-    return hmac.digest(
-        context.settings.token_secret.get_secret_value().encode(), text.encode(), "sha256"
-    ).hex()
-
-
 def get_code_key(context: Context, purpose: CodePurpose, email: str) -> str:
-    return f"couplet:account-code:{compute_digest(context, f'{purpose} {email}')}"
+    return f"couplet:account-code:{compute_keyed_digest(context.settings, f'{purpose} {email}')}"
 
 
 def create_code(context: Context, purpose: CodePurpose, email: str) -> str:
     """Replaces the earlier code of the same purpose and address."""
     code = f"{secrets.randbelow(10**RULES.code_length):0{RULES.code_length}}"
-    context.redis.set(get_code_key(context, purpose, email), compute_digest(context, code), ex=CODE_LIFETIME)
+    context.redis.set(
+        get_code_key(context, purpose, email), compute_keyed_digest(context.settings, code), ex=CODE_LIFETIME
+    )
     return code
 
 
 def redeem_code(context: Context, purpose: CodePurpose, email: str, code: str) -> None:
     key = get_code_key(context, purpose, email)
-    is_correct = context.redis.get(key) == compute_digest(context, code).encode()
+    is_correct = context.redis.get(key) == compute_keyed_digest(context.settings, code).encode()
     # Of two concurrent requests, only one deletes the key.
     if not is_correct or not context.redis.delete(key):
         raise InvalidCodeError("code is wrong, used or expired")

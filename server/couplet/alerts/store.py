@@ -13,6 +13,7 @@ from couplet.alerts.assembly import ZoneArea
 from couplet.alerts.geometry import convert_to_area
 from couplet.alerts.messages import FeedSnapshot
 from couplet.alerts.schemas import Alert
+from couplet.cache.shared import read_bytes
 
 Model = TypeVar("Model", bound=BaseModel)
 
@@ -47,8 +48,7 @@ class AlertStore:
     redis: Redis
 
     def read(self, key: str) -> bytes | None:
-        content = self.redis.get(f"couplet:alerts:{key}")
-        return content if isinstance(content, bytes) else None
+        return read_bytes(self.redis, f"couplet:alerts:{key}")
 
     def read_model(self, key: str, model: type[Model]) -> Model | None:
         content = self.read(key)

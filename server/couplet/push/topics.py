@@ -11,7 +11,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from couplet.alerts.schemas import AlertKind
 from couplet.alerts.service import AlertQuery, get_alert_list
-from couplet.bbox import BoundingBox
+from couplet.bbox import WORLD_BBOX
 from couplet.billing.features import FEATURE_TABLE
 from couplet.context import Context
 from couplet.push.schemas import AlertRevisions
@@ -25,7 +25,6 @@ Value = TypeVar("Value")
 # Without a notice, a load still renews the worker's watch, detects a failed feed and covers a lost notice.
 RELOAD_INTERVAL_S = 15.0
 LOAD_TIMEOUT_S = 10.0
-WORLD = BoundingBox(-180, -90, 180, 90)
 
 
 class Topic(Generic[Value]):
@@ -61,7 +60,7 @@ class Topic(Generic[Value]):
 
 def load_alert_revisions(context: Context) -> AlertRevisions:
     def load_etag(*kinds: AlertKind) -> str:
-        return get_alert_list(context, AlertQuery(WORLD, None, set(kinds)))[1]
+        return get_alert_list(context, AlertQuery(WORLD_BBOX, None, set(kinds)))[1]
 
     return AlertRevisions(alerts=load_etag("warning", "watch"), statements=load_etag("statement"))
 

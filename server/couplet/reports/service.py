@@ -5,6 +5,7 @@ from uuid import UUID
 from kombu.exceptions import OperationalError as BrokerError
 
 from couplet.cache.locks import load_once
+from couplet.cache.shared import read_bytes
 from couplet.context import Context
 from couplet.errors import NotFoundError
 from couplet.reports import store
@@ -37,8 +38,8 @@ def load_crowd_menu(context: Context) -> CrowdMenu:
         return CrowdMenu(is_enabled=False, categories=[])
 
     def read_menu() -> CrowdMenu | None:
-        cached = context.redis.get(MENU_KEY)
-        return CrowdMenu.model_validate_json(cached) if isinstance(cached, bytes) else None
+        cached = read_bytes(context.redis, MENU_KEY)
+        return None if cached is None else CrowdMenu.model_validate_json(cached)
 
     def fetch_menu() -> CrowdMenu:
         menu = mping.fetch_menu()

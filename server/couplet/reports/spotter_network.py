@@ -24,9 +24,8 @@ from couplet.reports.schemas import (
     SpotterReportType,
     SpotterSession,
 )
+from couplet.units import MM_PER_INCH, MPS_PER_MPH
 
-MM_PER_INCH = 25.4
-MPS_PER_MPH = 0.44704
 TYPE_FLAGS: dict[SpotterReportType, str] = {
     "tornado": "tornado",
     "funnelCloud": "funnelcloud",

@@ -11,12 +11,12 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from couplet.errors import DecodeError, NotFoundError
 from couplet.soundings.launch import Launch, ReportedLevel
 from couplet.soundings.schemas import SoundingStation
+from couplet.units import MPS_PER_KNOT
 from couplet.upstream.http import MEBIBYTE, fetch_bytes
 
 PROVIDER_NAME = "Iowa Environmental Mesonet"
 MAX_RESPONSE_BYTE_COUNT = 4 * MEBIBYTE
 MAX_LEVEL_COUNT = 10_000
-MPS_PER_KNOT = 1852 / 3600
 # An ID with this prefix joins the records of several stations, which are also listed separately.
 VIRTUAL_STATION_PREFIX = "_"
 

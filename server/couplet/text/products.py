@@ -6,7 +6,7 @@ from datetime import date
 
 from couplet.alerts.schemas import Alert
 from couplet.alerts.service import AlertQuery, get_alert_list
-from couplet.bbox import BoundingBox
+from couplet.bbox import WORLD_BBOX
 from couplet.context import Context
 from couplet.errors import CoupletError, InvalidParameterError, UpstreamUnavailableError
 from couplet.text.bulletins import is_addressed_to, merge_corrections
@@ -15,7 +15,6 @@ from couplet.text.schemas import TextProduct, TextProductList, TextType
 from couplet.text.store import DAY, TextStore, list_days
 
 ARCHIVE_YEAR_COUNT = 20
-WORLD = BoundingBox(-180, -90, 180, 90)
 STATEMENT_SOURCES = {"US": "US statements", "CA": "Canadian statements"}
 SOURCE_NAMES = {"discussion": "Discussions", "statement": "Statements", "outlook": "Outlooks"}
 PARTIAL_SOURCE_NAME = "Some bulletins"
@@ -56,7 +55,7 @@ def convert_statement(alert: Alert, credit: str) -> TextProduct:
 
 
 def list_active_statements(context: Context) -> TextProductList:
-    alert_list, _ = get_alert_list(context, AlertQuery(WORLD, None, {"statement"}))
+    alert_list, _ = get_alert_list(context, AlertQuery(WORLD_BBOX, None, {"statement"}))
     feeds = {feed.country: feed for feed in alert_list.feeds if feed.country in STATEMENT_SOURCES}
     products = [
         convert_statement(alert, feeds[alert.country].credit)

@@ -10,8 +10,8 @@ from typing import TypeVar
 from isal import igzip
 from pydantic import BaseModel
 
+from couplet.cache.shared import load_shared_bytes
 from couplet.context import Context
-from couplet.layers.features.segment_store import load_shared, read_bytes
 from couplet.layers.features.segments import HOUR, floor_time, list_times
 from couplet.rate_limits import check_rate_limit
 from couplet.text.provider import Batch, Item
@@ -37,12 +37,11 @@ def load_compressed(
     """Return the model as gzip-compressed JSON. `create` runs once in each period of `lifetime`."""
     key = f"couplet:text:{name}:{lifetime}:{floor_time(context.get_time(), lifetime)}"
 
-    def load() -> bytes:
+    def create_content() -> bytes:
         content: bytes = igzip.compress(create().model_dump_json().encode(), compresslevel=3)
-        context.redis.set(key, content, ex=lifetime)
         return content
 
-    return load_shared(context, key, lambda: read_bytes(context, key), load)
+    return load_shared_bytes(context.redis, key, lifetime, create_content)
 
 
 def merge_batches(load: Callable[[Argument], Batch[Item]], arguments: Iterable[Argument]) -> Batch[Item]:

@@ -5,17 +5,15 @@ import re
 
 from pydantic import BaseModel, Field
 
-from couplet.alerts.nws.hazards import MPH_PER_KNOT, MPS_PER_KNOT
 from couplet.layers.features.schemas import Latitude, Longitude, StationPoint
 from couplet.schemas import UtcTime
 from couplet.text.geojson import Feature, decode_features
 from couplet.text.offices import get_office_name
 from couplet.text.provider import Batch
 from couplet.text.schemas import StormReport, StormReportFeature, StormReportType
+from couplet.units import MM_PER_INCH, MPS_PER_KNOT, MPS_PER_MPH
 
 MAX_REPORT_COUNT = 10_000
-MM_PER_INCH = 25.4
-MPS_PER_MPH = MPS_PER_KNOT / MPH_PER_KNOT
 # The archive stores a trace as 0.0001 inches.
 MAX_TRACE_IN = 0.001
 ABBREVIATIONS = {

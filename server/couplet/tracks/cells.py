@@ -7,12 +7,12 @@ from datetime import datetime
 from pyproj import Geod
 
 from couplet.tracks.schemas import MIN_MESOCYCLONE_RANK, Location, StormTrack, TrackPosition
+from couplet.units import KM_PER_NAUTICAL_MILE
 
 # The sphere on which the app draws the radar image.
 EARTH = Geod(a=6_371_000, f=0)
 # About 11 m. The products resolve 250 m.
 COORDINATE_DECIMAL_COUNT = 4
-KM_PER_NAUTICAL_MILE = 1.852
 
 # Kilometres east and north of the radar.
 Offset = tuple[float, float]

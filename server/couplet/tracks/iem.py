@@ -13,9 +13,9 @@ from pydantic_settings import BaseSettings
 from couplet.errors import DecodeError, NotFoundError, UpstreamUnavailableError
 from couplet.radar.schemas import RadarSite
 from couplet.tracks.cells import COORDINATE_DECIMAL_COUNT, EARTH, add_circulation_rank
-from couplet.tracks.products import M_PER_KILOFOOT
 from couplet.tracks.schemas import StormTrack, TrackPosition, TrackVolume
-from couplet.tracks.tables import MM_PER_INCH, convert_motion
+from couplet.tracks.tables import convert_motion
+from couplet.units import METERS_PER_KILOFOOT, MM_PER_INCH
 from couplet.upstream.http import MEBIBYTE, fetch_bytes
 
 MAX_TABLE_BYTE_COUNT = 8 * MEBIBYTE
@@ -75,7 +75,7 @@ def create_track(site: RadarSite, row: CellRow) -> StormTrack:
         meso=row.meso == "MESO",
         max_dbz=row.max_dbz,
         vil_kg_m2=row.vil,
-        top_m=round(row.top * M_PER_KILOFOOT),
+        top_m=round(row.top * METERS_PER_KILOFOOT),
     )
     if (rank := row.meso.rstrip("LS")).isdecimal():
         add_circulation_rank(track, int(rank))

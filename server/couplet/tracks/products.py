@@ -10,10 +10,10 @@ from couplet.tracks import tables
 from couplet.tracks.cells import EARTH, CellTable, Offset, add_circulation_rank, convert_polar_offset
 from couplet.tracks.schemas import MIN_MESOCYCLONE_RANK, CellMotion, Circulation, Location, TrackPosition
 from couplet.tracks.tables import Packet
+from couplet.units import METERS_PER_KILOFOOT
 
 DEFAULT_FORECAST_INTERVAL_MIN = 15
 MIN_VOLUME_DURATION = timedelta(minutes=3)
-M_PER_KILOFOOT = 304.8
 
 
 @dataclass(frozen=True)
@@ -79,7 +79,7 @@ def read_composite_table(product: AttributeProduct, cells: CellTable) -> None:
         track.motion = track.motion or tables.parse_motion(row)
         track.tvs |= row["tvs"] != "NONE"
         track.max_dbz, track.vil_kg_m2 = int(row["dbz"]), int(row["vil"])
-        track.top_m = round(float(row["top_kft"]) * M_PER_KILOFOOT)
+        track.top_m = round(float(row["top_kft"]) * METERS_PER_KILOFOOT)
         track.top_bound = tables.BOUNDS.get(row["top_bound"])
         if row["rank"]:
             add_circulation_rank(track, int(row["rank"]))

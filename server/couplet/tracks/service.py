@@ -10,7 +10,7 @@ from couplet.layers.errors import OutOfCoverageError
 from couplet.radar.archive.index import PUBLICATION_DELAY
 from couplet.radar.archive.limits import check_depth, check_site_dates, check_window
 from couplet.radar.schemas import RadarSite
-from couplet.tracks.cache import load_shared
+from couplet.tracks.cache import load_cached
 from couplet.tracks.iem import IemTrackArchive
 from couplet.tracks.provider import VolumeListing
 from couplet.tracks.schemas import TrackPage, TrackVolume
@@ -32,7 +32,7 @@ def get_listings(context: Context, site: RadarSite) -> list[VolumeListing]:
         now = context.get_time()
         return LISTINGS.dump_json(context.sources.tracks.provider.list_volumes(site, now - MAX_HISTORY, now))
 
-    return LISTINGS.validate_json(load_shared(context, f"{site.id}:listing", LISTING_TTL, load))
+    return LISTINGS.validate_json(load_cached(context, f"{site.id}:listing", LISTING_TTL, load))
 
 
 def get_archive_listings(context: Context, site: RadarSite, end_time: datetime) -> list[VolumeListing]:
@@ -44,7 +44,7 @@ def get_archive_listings(context: Context, site: RadarSite, end_time: datetime) 
         return LISTINGS.dump_json(listings)
 
     listings = LISTINGS.validate_json(
-        load_shared(context, f"{site.id}:listing:{end_time.isoformat()}", LISTING_TTL, load)
+        load_cached(context, f"{site.id}:listing:{end_time.isoformat()}", LISTING_TTL, load)
     )
     if now - end_time < PUBLICATION_DELAY:
         return listings
@@ -57,7 +57,7 @@ def get_volume(context: Context, site: RadarSite, listing: VolumeListing) -> Tra
 
     name = f"{site.id}:{listing.time.isoformat()}:{len(listing.keys)}"
     try:
-        return TrackVolume.model_validate_json(load_shared(context, name, MAX_HISTORY, load))
+        return TrackVolume.model_validate_json(load_cached(context, name, MAX_HISTORY, load))
     except DecodeError as error:
         return error
 
@@ -94,7 +94,7 @@ def get_older_page(
         return page.model_dump_json().encode()
 
     name = f"{site.id}:older:{since.isoformat()}:{end_time.isoformat()}"
-    return TrackPage.model_validate_json(load_shared(context, name, OLDER_PAGE_TTL, load))
+    return TrackPage.model_validate_json(load_cached(context, name, OLDER_PAGE_TTL, load))
 
 
 def get_track_page(

@@ -1,12 +1,11 @@
-"""Patterns and units of the text tables in the attribute products."""
+"""Patterns of the text tables in the attribute products."""
 
 import re
 from typing import Any
 
 from couplet.tracks.schemas import Bound, CellMotion, StormTrack
+from couplet.units import MM_PER_INCH, MPS_PER_KNOT
 
-MPS_PER_KNOT = 0.514444
-MM_PER_INCH = 25.4
 BOUNDS: dict[str, Bound] = {"<": "<", ">": ">"}
 
 CELL_ID = r"(?P<cell_id>[A-Z]\d)"

@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Mapping
 
 import httpx
@@ -11,6 +12,9 @@ MEBIBYTE = 1 << 20
 
 
 def create_http_client(operator_contact: str, transport: httpx.BaseTransport | None = None) -> httpx.Client:
+    # Below WARNING these libraries log URLs, which hold purchase tokens, data plan keys and tile addresses.
+    for logger_name in ("httpx", "httpcore"):
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
     return httpx.Client(
         headers={"User-Agent": f"Couplet/{VERSION} ({operator_contact})"},
         timeout=UPSTREAM_TIMEOUT_S,

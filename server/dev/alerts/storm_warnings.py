@@ -7,8 +7,8 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from couplet.alerts.nws.hazards import MPH_PER_KNOT, MPS_PER_KNOT
 from couplet.alerts.schemas import Position
+from couplet.units import METERS_PER_MILE, MPH_PER_KNOT, MPS_PER_KNOT
 from dev.alerts.features import SimulatedMessage, offset_position
 from dev.storms import EPOCH, METERS_PER_DEGREE, STORM_LIFETIME, Storm
 
@@ -18,7 +18,7 @@ WARNING_DURATION = WARNING_INTERVAL + timedelta(minutes=3)
 UPDATE_INTERVAL = WARNING_INTERVAL / 4
 LAST_UPDATE_INDEX = 3
 DIRECTIONS = ("north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest")
-MILES_PER_DEGREE = METERS_PER_DEGREE / 1609.344
+MILES_PER_DEGREE = METERS_PER_DEGREE / METERS_PER_MILE
 
 
 @dataclass(frozen=True)

@@ -6,10 +6,10 @@ from functools import lru_cache
 import numpy as np
 from numpy.typing import NDArray
 
-from couplet.layers.features.metar import HPA_PER_INCH_HG, METERS_PER_FOOT, METERS_PER_MILE, MPS_PER_KNOT
 from couplet.layers.features.records import create_feature_records, create_observation_feature
 from couplet.layers.features.schemas import CloudLayer, Observation, ObservationFeature, SkyCover
 from couplet.layers.features.segments import Records, Segment, floor_time
+from couplet.units import HPA_PER_INCH_HG, METERS_PER_FOOT, METERS_PER_MILE, MPS_PER_KNOT
 from dev.features.stations import Station, get_stations
 from dev.features.storm_geometry import project_core_offsets
 from dev.grids.atmosphere import Atmosphere

@@ -1,7 +1,8 @@
 from functools import partial
 
+from couplet.bbox import WORLD_BBOX
 from couplet.clock import Clock
-from couplet.layers.features.metar import WORLD, list_snapshots
+from couplet.layers.features.metar import list_snapshots
 from couplet.layers.features.probsevere import MRMS_CONUS
 from couplet.layers.features.sources import FeatureSources
 from couplet.lightning.glm import EAST_COVERAGE, WEST_COVERAGE
@@ -23,7 +24,7 @@ LIGHTNING_NETWORKS = [
 def create_simulated_feature_sources(clock: Clock) -> FeatureSources:
     return FeatureSources(
         observations=SimulatedSource(
-            clock, "Simulated METAR", WORLD, list_snapshots, create_observation_records
+            clock, "Simulated METAR", WORLD_BBOX, list_snapshots, create_observation_records
         ),
         probabilities=SimulatedSource(
             clock, "Simulated ProbSevere", MRMS_CONUS, list_probability_segments, create_probability_records

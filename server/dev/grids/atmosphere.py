@@ -152,16 +152,3 @@ class Atmosphere:
         waves = self.wave_amplitude * np.maximum(np.cos(self.wave_phase + 0.7), 0)
         ascent: Field = np.minimum(overrunning + tropics + waves, 1)
         return ascent
-
-
-def get_surface_weather(lon: float, lat: float, time: datetime) -> tuple[float, float, float, float, float]:
-    """Return temperature and dewpoint in °C, wind direction in degrees, speed in m/s and pressure in hPa."""
-    atmosphere = Atmosphere(np.array([lon], np.float32), np.array([[lat]], np.float32), time)
-    u, v = (component.item() for component in atmosphere.wind_mps)
-    return (
-        atmosphere.temperature_c.item(),
-        atmosphere.dewpoint_c.item(),
-        math.degrees(math.atan2(-u, -v)) % 360,
-        math.hypot(u, v),
-        atmosphere.pressure_hpa.item(),
-    )

@@ -10,7 +10,8 @@ from couplet.accounts.codes import get_code_key
 from couplet.accounts.mailer import Mail, MailSettings, SmtpMailer
 from couplet.database import Base
 from couplet.errors import UpstreamUnavailableError
-from tests.billing.stores import fetch_tier, get_error, post_receipts
+from tests.billing.stores import fetch_tier, post_receipts
+from tests.responses import get_error
 
 NEW_PASSWORD = "another long password"
 

@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.billing.stores import GooglePlay, fetch_entitlement, fetch_tier, get_error, post_receipts
+from tests.billing.stores import GooglePlay, fetch_entitlement, fetch_tier, post_receipts
+from tests.responses import get_error
 
 
 def register_devices(user, device_count):

@@ -4,7 +4,7 @@ import jwt
 import pytest
 
 from couplet.billing.tokens import InvalidTokenError, verify_tier_token
-from tests.billing.stores import get_error
+from tests.responses import get_error
 
 
 def refresh(client, tokens, request_id=None):

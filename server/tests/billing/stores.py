@@ -28,10 +28,6 @@ def fetch_tier(client, *receipts, headers=None):
     return fetch_entitlement(client, *receipts, headers=headers)["tier"]
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 class AppleSubscription:
     """One subscription. Keyword arguments replace fields of its transaction."""
 

@@ -15,7 +15,8 @@ from dev.billing.app_store import (
     create_signing_chain,
     get_signing_chain,
 )
-from tests.billing.stores import AppleSubscription, fetch_entitlement, fetch_tier, get_error, post_receipts
+from tests.billing.stores import AppleSubscription, fetch_entitlement, fetch_tier, post_receipts
+from tests.responses import get_error
 
 CHAIN = get_signing_chain()
 OTHER_CHAIN = create_signing_chain()

@@ -9,7 +9,8 @@ from couplet.billing.purchases import InvalidReceiptError
 from couplet.billing.stores import create_store_clients
 from dev.billing.fakes import create_fake_store_clients
 from dev.billing.google_play import PURCHASES_URL
-from tests.billing.stores import GooglePlay, fetch_entitlement, fetch_tier, get_error, post_receipts
+from tests.billing.stores import GooglePlay, fetch_entitlement, fetch_tier, post_receipts
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -16,6 +16,7 @@ from tests.tracks.track_files import (
 
 BUCKET_URL = get_level3_settings().bucket_url
 NEXT_TIME = VOLUME_TIME + timedelta(minutes=5)
+LISTING_KEY = "couplet:tracks:NOAA:KTLX:listing"
 
 
 @pytest.fixture
@@ -25,7 +26,7 @@ def publish(upstream, context):
 
     def add_product(product_id, content, time=VOLUME_TIME):
         objects[f"TLX_{product_id}_{time:%Y_%m_%d_%H_%M_%S}"] = content
-        context.redis.delete("couplet:tracks:NOAA:KTLX:listing")
+        context.redis.delete(LISTING_KEY, f"{LISTING_KEY}:failure")
 
     return add_product
 

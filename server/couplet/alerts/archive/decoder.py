@@ -18,8 +18,8 @@ from couplet.alerts.decoding import decode_entries, merge_geometries, parse_feat
 from couplet.alerts.messages import AlertMessage
 from couplet.alerts.nws.decoder import NATIONAL_WATCH_OFFICE
 from couplet.alerts.nws.events import ENDING_ACTIONS, EVENT_TYPES
-from couplet.alerts.nws.hazards import MPH_PER_KNOT
 from couplet.alerts.schemas import AlertRevision, Hazards
+from couplet.units import MPH_PER_KNOT
 
 EVENTS_BY_CODE = {event_type.code: event for event, event_type in EVENT_TYPES.items()}
 CODES_BY_WATCH_TYPE = {"TOR": "TO.A", "SVR": "SV.A"}

@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from couplet.alerts.schemas import AlertHistory, AlertKind, AlertList, AlertText, FeedStatus
 from couplet.bbox import BoundingBox
 from couplet.cache.locks import load_once
+from couplet.cache.shared import read_bytes
 from couplet.context import Context
 from couplet.radar.archive.limits import check_depth, check_window
 
@@ -17,8 +18,8 @@ def load_cached(context: Context, name: str, lifetime: timedelta, fetch: Callabl
     key = f"couplet:alerts:archive:{name}"
 
     def read_content() -> bytes | None:
-        stored = context.redis.get(key)
-        return zlib.decompress(stored) if isinstance(stored, bytes) else None
+        stored = read_bytes(context.redis, key)
+        return None if stored is None else zlib.decompress(stored)
 
     def store_content() -> bytes:
         content = fetch().encode()

@@ -10,13 +10,13 @@ from couplet.alerts.messages import AlertMessage
 from couplet.alerts.schemas import Hazards, Position, StormMotion
 from couplet.alerts.severity import LEVELS_BY_RISK_COLOR
 from couplet.errors import DecodeError
+from couplet.units import MPS_PER_KMH
 
 CANADIAN_PROFILE = "profile:CAP-CP"
 THREAT_AREA_GEOCODE = "layer:EC-MSC-SMC:DLC:1.1"
 BOM_PRODUCT_PATTERN = re.compile(r"AusBoM-(ID[A-Z]\d{5})-")
 ENDED_HEADLINE_PATTERN = re.compile(r"^cancel|\bended$", re.IGNORECASE)
 DEGREES = r"-?\d{1,3}(?:\.\d+)?"
-MPS_PER_KMH = 1 / 3.6
 # A cancellation needs no `info`, so it may name no event.
 UNNAMED_EVENT = NamedEvent("warning", "other", "")
 

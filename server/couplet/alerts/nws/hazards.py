@@ -6,9 +6,8 @@ from collections.abc import Mapping
 from pydantic import ValidationError
 
 from couplet.alerts.schemas import Hazards, StormMotion
+from couplet.units import MPH_PER_KNOT, MPS_PER_KNOT
 
-MPS_PER_KNOT = 1852 / 3600
-MPH_PER_KNOT = 1852 / 1609.344
 NUMBER = r"\d{0,3}\.?\d{1,6}"
 MOTION_PATTERN = re.compile(
     r"(?P<time>[^.]+)\.\.\..*?(?P<from_deg>\d{1,3})DEG\.\.\.(?P<speed_kt>\d{1,3})KT\.\.\.(?P<positions>.*)"

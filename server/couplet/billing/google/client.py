@@ -1,5 +1,4 @@
 import hashlib
-import logging
 import re
 from dataclasses import dataclass
 from datetime import UTC, datetime
@@ -22,9 +21,6 @@ UNPAID_STATES = {f"SUBSCRIPTION_STATE_{name}" for name in ("PENDING", "PENDING_P
 UNKNOWN_TOKEN_STATUSES = (httpx.codes.BAD_REQUEST, httpx.codes.NOT_FOUND, httpx.codes.GONE)
 # The Play API always reports the current period, so only `reported_at` orders its states.
 PURCHASE_TIME = datetime.fromtimestamp(0, UTC)
-
-# At the INFO level httpx logs each URL, and these URLs hold purchase tokens.
-logging.getLogger("httpx").setLevel(logging.WARNING)
 
 
 def get_subscription_id(purchase_token: str) -> str:

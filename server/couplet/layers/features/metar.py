@@ -12,7 +12,7 @@ from typing import get_args
 
 import httpx
 
-from couplet.bbox import BoundingBox
+from couplet.bbox import WORLD_BBOX, BoundingBox
 from couplet.clock import Clock
 from couplet.errors import DecodeError, NotFoundError
 from couplet.layers.features.records import create_feature_records, create_observation_feature
@@ -24,18 +24,14 @@ from couplet.layers.features.schemas import (
     SkyCover,
 )
 from couplet.layers.features.segments import HOUR, Records, Segment, floor_time, list_times
+from couplet.units import HPA_PER_INCH_HG, METERS_PER_FOOT, METERS_PER_MILE, MPS_PER_KNOT
 from couplet.upstream.compression import decompress_file
 from couplet.upstream.http import MEBIBYTE, fetch_bytes
 
 MAX_FILE_BYTE_COUNT = 32 * MEBIBYTE
 REFRESH_INTERVAL = timedelta(minutes=2)
 HISTORY_INTERVAL = timedelta(minutes=10)
-WORLD = BoundingBox(-180, -90, 180, 90)
 
-MPS_PER_KNOT = 1852 / 3600
-METERS_PER_MILE = 1609.344
-METERS_PER_FOOT = 0.3048
-HPA_PER_INCH_HG = 33.8639
 SKY_COVERS: tuple[SkyCover, ...] = get_args(SkyCover)
 FLIGHT_CATEGORIES: dict[str, FlightCategory] = {name: name for name in get_args(FlightCategory)}
 CLEAR_SKY_PATTERN = re.compile(r" (CLR|SKC|NSC|NCD|CAVOK)\b")
@@ -127,7 +123,7 @@ class MetarSource:
     url: str
     name: str = "METAR"
     credit: str = "NOAA Aviation Weather Center"
-    coverage: BoundingBox = WORLD
+    coverage: BoundingBox = WORLD_BBOX
 
     def list_segments(self, hour: datetime) -> list[Segment]:
         return list_snapshots(hour, self.clock())

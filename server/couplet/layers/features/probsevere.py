@@ -10,15 +10,15 @@ from pydantic import BaseModel, Field
 
 from couplet.bbox import BoundingBox
 from couplet.errors import DecodeError
-from couplet.layers.features.metar import MPS_PER_KNOT, parse_number
+from couplet.layers.features.metar import parse_number
 from couplet.layers.features.records import create_feature_records, create_probability_feature
 from couplet.layers.features.schemas import ProbabilityFeature, StormPolygon, StormProbability
 from couplet.layers.features.segments import Records, Segment
+from couplet.units import MM_PER_INCH, MPS_PER_KNOT
 from couplet.upstream.http import MEBIBYTE
 from couplet.upstream.s3 import S3Bucket
 
 MAX_FILE_BYTE_COUNT = 32 * MEBIBYTE
-MILLIMETERS_PER_INCH = 25.4
 MRMS_CONUS = BoundingBox(-130, 20, -60, 55)
 KEY_PATTERN = re.compile(r"_(\d{8}_\d{6})\.json$")
 
@@ -60,7 +60,7 @@ def parse_storm(storm: StormObject, time: datetime) -> ProbabilityFeature:
         hail_percent=storm.get_percent("ProbHail"),
         wind_percent=storm.get_percent("ProbWind"),
         tornado_percent=storm.get_percent("ProbTor"),
-        mesh_mm=storm.get_predictor("MESH", MILLIMETERS_PER_INCH),
+        mesh_mm=storm.get_predictor("MESH", MM_PER_INCH),
         flash_rate_per_min=storm.get_predictor("FLASH_RATE"),
         low_level_shear_per_s=storm.get_predictor("MAXLLAZ", minimum=-0.1),
         mid_level_shear_per_s=storm.get_predictor("P98MLAZ", minimum=-0.1),

@@ -7,13 +7,13 @@ from fastapi import Response
 from isal import igzip
 
 from couplet.bbox import BoundingBox
+from couplet.cache.shared import read_bytes
 from couplet.context import Context
 from couplet.layers.errors import OutOfCoverageError
 from couplet.layers.features.layers import FeatureLayer
 from couplet.layers.features.periods import Period, intersect_periods, merge_periods
 from couplet.layers.features.query import FeatureQuery
 from couplet.layers.features.schemas import DataPeriod, WindowMetadata
-from couplet.layers.features.segment_store import read_bytes
 from couplet.layers.features.segments import SegmentSource, decode_records, floor_time, intersects_bbox
 from couplet.layers.features.window import LoadedSegment, Window, load_window
 
@@ -70,7 +70,7 @@ def create_window_response(
 ) -> Response:
     now = context.get_time()
     key = f"couplet:features:response:{layer.id}:{query}:{floor_time(now, RESPONSE_LIFETIME)}"
-    if (body := read_bytes(context, key)) is None:
+    if (body := read_bytes(context.redis, key)) is None:
         start, end = query.resolve_span(layer, now)
         area = query.bbox.to_geometry()
         covering = [source for source in sources if source.coverage.to_geometry().intersects(area)]

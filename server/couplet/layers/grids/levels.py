@@ -3,12 +3,13 @@
 from collections.abc import Iterable
 
 from couplet.layers.grids.schemas import ContourLevel, IsolineUnit
+from couplet.units import MM_PER_INCH, MPS_PER_MPH
 
 # (scale, offset): the value in the layer's unit is level * scale + offset.
 CONVERSIONS: dict[IsolineUnit, tuple[float, float]] = {
     "°F": (5 / 9, -160 / 9),
-    "mph": (0.44704, 0),
-    "in": (25.4, 0),
+    "mph": (MPS_PER_MPH, 0),
+    "in": (MM_PER_INCH, 0),
 }
 
 

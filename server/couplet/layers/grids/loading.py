@@ -7,14 +7,8 @@ from typing import cast
 
 import aiofiles.os
 
+from couplet.cache.failures import UPSTREAM_ERRORS, decode_failure, encode_failure
 from couplet.context import Context
-from couplet.errors import (
-    CoupletError,
-    DecodeError,
-    NotFoundError,
-    SizeLimitError,
-    UpstreamUnavailableError,
-)
 from couplet.layers.grids.caches import get_cache_key, get_pyramid_cache
 from couplet.layers.grids.frames import Frame
 from couplet.layers.grids.rendering import create_pyramid_file
@@ -27,14 +21,10 @@ LOAD_TIMEOUT_S = 30
 FAILURE_TTL_S = 20
 POLL_INTERVAL_S = 0.03
 LOADING_STATE = b"loading"
-ERROR_TYPES: dict[str, type[CoupletError]] = {
-    error_type.code: error_type
-    for error_type in (NotFoundError, UpstreamUnavailableError, DecodeError, SizeLimitError)
-}
 
 
 def get_state_key(frame: Frame) -> str:
-    """The Redis value is LOADING_STATE, or the code and the message of the last failure."""
+    """The Redis value is LOADING_STATE, or the last failure."""
     return f"couplet:grids:state:{frame.key}"
 
 
@@ -44,9 +34,9 @@ def load_frame(context: Context, frame: Frame) -> None:
         if not cache.contains(key):
             grids = context.sources.grids.by_kind[frame.dataset.kind].fetch_grids(frame)
             cache.write(key, create_pyramid_file(grids, frame.product))
-    except (NotFoundError, UpstreamUnavailableError, DecodeError) as error:
+    except UPSTREAM_ERRORS as error:
         logger.warning("Loading %s failed: %s", frame.key, error)
-        context.redis.set(get_state_key(frame), f"{error.code} {error}", ex=FAILURE_TTL_S)
+        context.redis.set(get_state_key(frame), encode_failure(error), ex=FAILURE_TTL_S)
     else:
         context.redis.delete(get_state_key(frame))
 
@@ -72,6 +62,5 @@ async def wait_for_pyramid(context: Context, frame: Frame) -> Path:
         if await aiofiles.os.path.exists(path):
             return path
         if state is not None and state != LOADING_STATE:
-            code, _, message = state.decode().partition(" ")
-            raise ERROR_TYPES[code](message)
+            raise decode_failure(state)
         await asyncio.sleep(POLL_INTERVAL_S)

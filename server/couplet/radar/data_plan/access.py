@@ -1,6 +1,5 @@
 """Reads a request's credentials: a tier token, or a data plan key with an optional tier token."""
 
-import hmac
 from contextlib import suppress
 from dataclasses import dataclass
 from typing import Annotated
@@ -11,7 +10,9 @@ from fastapi.concurrency import run_in_threadpool
 from couplet.billing.access import BearerCredentials, get_tier
 from couplet.billing.features import Tier
 from couplet.billing.tokens import verify_tier_token
-from couplet.context import Context, ContextDependency
+from couplet.cache.shared import read_bytes
+from couplet.context import ContextDependency
+from couplet.digests import compute_keyed_digest
 from couplet.errors import CoupletError, ServiceUnavailableError, UpstreamUnavailableError
 from couplet.radar.data_plan.service import DATA_PLAN_PROVIDER_ID, KEY_PATTERN, Subscription
 from couplet.rate_limits import check_rate_limit, get_client_address
@@ -41,11 +42,6 @@ class RadarAccess:
     subscription: Subscription | None = None
 
 
-def get_subscriber_id(context: Context, key: str) -> str:
-    secret = context.settings.token_secret.get_secret_value().encode()
-    return hmac.digest(secret, f"data-plan:{key}".encode(), "sha256").hex()
-
-
 def verify_subscription(
     request: Request, context: ContextDependency, credentials: BearerCredentials
 ) -> Subscription:
@@ -55,10 +51,10 @@ def verify_subscription(
     if credentials is None or not KEY_PATTERN.fullmatch(credentials.credentials):
         raise InvalidKeyError("the bearer token is not a key of 32 hexadecimal characters")
     key = credentials.credentials
-    subscriber_id = get_subscriber_id(context, key)
+    subscriber_id = compute_keyed_digest(context.settings, f"data-plan:{key}")
     status_key = f"couplet:radar:data-plan:{subscriber_id}:status"
-    stored_status = context.redis.get(status_key)
-    if isinstance(stored_status, bytes):
+    stored_status = read_bytes(context.redis, status_key)
+    if stored_status is not None:
         status = stored_status.decode()
     else:
         check_rate_limit(context, "data-plan-key-check", get_client_address(request), KEY_CHECK_LIMIT)

@@ -1,6 +1,5 @@
 """The data plan's server. The key is a path segment of every URL, so no URL may be logged or stored."""
 
-import logging
 import re
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -53,16 +52,7 @@ class DataPlanService:
         return Provider(id=DATA_PLAN_PROVIDER_ID, name=self.name, description=description, tier_required=0)
 
 
-def redact_keys(record: logging.LogRecord) -> bool:
-    record.msg, record.args = KEY_PATTERN.sub("[key]", record.getMessage()), None
-    return True
-
-
 def connect_data_plan(http: httpx.Client, clock: Clock, name: str, url_template: str) -> DataPlanService:
-    # httpx logs the URL of each request, and httpcore the Location header of a redirect.
-    for logger_name in ("httpx", "httpcore.http11"):
-        logging.getLogger(logger_name).addFilter(redact_keys)
-
     def get_base_url(key: str) -> str:
         return url_template.format(key=key).rstrip("/")
 

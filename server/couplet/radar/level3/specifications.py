@@ -6,10 +6,8 @@ MetPy's maximum range divided by the gate count is wrong on the higher tilts, so
 from dataclasses import dataclass
 
 from couplet.radar.product_codes import ProductCode
+from couplet.units import METERS_PER_KILOFOOT, MM_PER_INCH, MPS_PER_KNOT
 
-MPS_PER_KNOT = 1852 / 3600
-MM_PER_INCH = 25.4
-M_PER_KILOFOOT = 304.8
 HYDROMETEOR_RANGE_FOLDED_LEVEL = 150
 
 
@@ -33,7 +31,7 @@ SPECIFICATIONS = {
     94: Specification("REF", 1000),
     99: Specification("VEL", 250, range_folded_level=1),
     134: Specification("VIL", 1000),
-    135: Specification("ET", 1000, M_PER_KILOFOOT),
+    135: Specification("ET", 1000, METERS_PER_KILOFOOT),
     153: Specification("REF", 250, range_folded_level=1),
     154: Specification("VEL", 250, range_folded_level=1),
     159: Specification("ZDR", 250, range_folded_level=1),

@@ -9,7 +9,7 @@ from couplet.errors import NotFoundError
 from couplet.layers.grids.catalog import get_dataset
 from couplet.layers.grids.encoding import get_values
 from couplet.layers.grids.frames import Frame
-from dev.grids.atmosphere import get_surface_weather
+from dev.grids.atmosphere import Atmosphere
 from dev.grids.simulated import SimulatedGridSource
 from dev.storms import get_storms
 
@@ -56,7 +56,8 @@ def test_rotation_track_follows_the_mesocyclone():
 
 
 def test_dryline_lies_west_of_central_oklahoma():
-    west_dewpoint_c, east_dewpoint_c = (get_surface_weather(lon, 35, TIME)[1] for lon in (-103, -97))
+    atmosphere = Atmosphere(np.array([-103, -97], np.float32), np.array([[35]], np.float32), TIME)
+    [[west_dewpoint_c, east_dewpoint_c]] = atmosphere.dewpoint_c
     assert east_dewpoint_c - west_dewpoint_c > 12
 
 

@@ -13,6 +13,7 @@ from tests.layers.features.feature_files import (
     create_storm,
     create_storm_file,
 )
+from tests.responses import get_error
 
 SETTINGS = FeatureSettings()
 OKLAHOMA = "-101.25,31.95,-90,40.98"
@@ -50,10 +51,6 @@ def publish_metars(upstream):
 
 def get_times(response):
     return sorted(feature["properties"]["time"][11:16] for feature in response.json()["features"])
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.mark.parametrize("kind", ["observation", "probability"])

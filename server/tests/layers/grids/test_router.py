@@ -7,6 +7,7 @@ import pytest
 from couplet.layers.grids import router
 from couplet.layers.grids.caches import get_pyramid_cache, get_tile_cache
 from tests.layers.grids.builders import build_mrms_message, request_value
+from tests.responses import get_error
 
 KINDS = ["satellite", "mosaic", "analysis", "model", "contour"]
 DIRECTORY = "MergedReflectivityQCComposite_00.50"
@@ -21,10 +22,6 @@ def publish(buckets):
         buckets["mrms-pds"][f"{region}/{directory}/{stamp[:8]}/MRMS_{directory}_{stamp}.grib2.gz"] = content
 
     return publish_file
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def get_frame_times(response):

@@ -8,16 +8,13 @@ from couplet.radar.level3.settings import get_level3_settings
 from couplet.task_queue import BULK_QUEUE
 from dev.level2_builder import CutSpec, VolumeSpec, build_volume
 from dev.level3_builder import ProductSpec, build_product
+from tests.responses import get_error
 
 ONE_CUT = (CutSpec(0.5),)
 
 
 def add_volumes(radar, *offsets_s):
     return [radar.add_volume(offset_s, cuts=ONE_CUT) for offset_s in offsets_s]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.fixture
