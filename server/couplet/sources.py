@@ -31,10 +31,10 @@ def create_upstream_sources(http: httpx.Client, clock: Clock) -> Sources:
     return Sources(
         radar=create_radar_sources(http, clock),
         alerts=create_alert_sources(http, clock),
-        grids=create_grid_sources(http, clock),
+        grids=create_grid_sources(http),
         features=create_feature_sources(http, clock),
-        soundings=create_sounding_sources(http, clock),
-        text=create_text_sources(http, clock),
-        basemaps=create_basemap_sources(http, clock),
-        tracks=create_track_sources(http, clock),
+        soundings=create_sounding_sources(http),
+        text=create_text_sources(http),
+        basemaps=create_basemap_sources(http),
+        tracks=create_track_sources(http),
     )

@@ -9,6 +9,6 @@ from dev.settings import DevSettings
 def create_fake_integrations(settings: DevSettings, clock: Clock) -> Integrations:
     return Integrations(
         stores=create_fake_store_clients(settings, clock),
-        mailer=create_fake_mailer(settings, clock),
+        mailer=create_fake_mailer(settings),
         destinations=create_fake_report_destinations(),
     )

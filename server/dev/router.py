@@ -26,7 +26,7 @@ async def create_tier_token(request: TokenRequest, context: ContextDependency) -
 @router.get("/mail", response_class=PlainTextResponse)
 def read_mail(context: ContextDependency, recipient: str | None = None) -> str:
     """Show what the local SMTP server has received, newest first."""
-    mails = create_fake_mailer(context.settings, context.get_time).read_mails()
+    mails = create_fake_mailer(context.settings).read_mails()
     texts = [
         f"To: {mail.recipient}\nSubject: {mail.subject}\n\n{mail.text}"
         for mail in mails

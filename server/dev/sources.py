@@ -29,8 +29,8 @@ def create_simulated_sources(clock: Clock) -> Sources:
         features=create_simulated_feature_sources(clock),
         soundings=create_simulated_sounding_sources(clock),
         text=create_simulated_text_sources(clock),
-        basemaps=create_simulated_basemap_sources(clock),
-        tracks=create_simulated_track_sources(clock),
+        basemaps=create_simulated_basemap_sources(),
+        tracks=create_simulated_track_sources(),
     )
 
 
@@ -38,9 +38,9 @@ def create_replay_upstream(samples_directory: Path, clock: Clock) -> FakeUpstrea
     upstream = FakeUpstream()
     add_radar_samples(upstream, samples_directory, clock)
     add_alert_samples(upstream, samples_directory, clock)
-    add_grid_samples(upstream, samples_directory, clock)
+    add_grid_samples(upstream, samples_directory)
     add_feature_samples(upstream, samples_directory, clock)
-    add_sounding_samples(upstream, samples_directory, clock)
+    add_sounding_samples(upstream, samples_directory)
     add_text_samples(upstream, samples_directory, clock)
     return upstream
 

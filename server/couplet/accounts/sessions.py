@@ -61,7 +61,7 @@ def refresh_session(context: Context, request: RefreshRequest) -> SessionTokens:
         is_same_request = request.request_id is not None and request.request_id == session.last_request_id
         if is_same_request and claims.generation == session.generation - 1:
             return issue_session_tokens(context, session)
-        # Two parties hold this session's tokens, and either may be the thief.
+        # Two parties hold this session's tokens, and either may have stolen them.
         end_session(database, session.id)
     raise InvalidTokenError("the refresh token was used twice, so the session has ended")
 

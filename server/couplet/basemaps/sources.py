@@ -6,7 +6,6 @@ from couplet.basemaps.imagery import PublicImagery
 from couplet.basemaps.models import ImagerySource, RoadSource
 from couplet.basemaps.settings import BasemapSettings
 from couplet.basemaps.tiger import TigerRoads
-from couplet.clock import Clock
 
 
 @dataclass(frozen=True)
@@ -15,6 +14,6 @@ class BasemapSources:
     roads: RoadSource
 
 
-def create_basemap_sources(http: httpx.Client, clock: Clock) -> BasemapSources:
+def create_basemap_sources(http: httpx.Client) -> BasemapSources:
     settings = BasemapSettings()
     return BasemapSources(PublicImagery(http, settings), TigerRoads(http, settings))

@@ -2,7 +2,6 @@ from dataclasses import dataclass
 
 import httpx
 
-from couplet.clock import Clock
 from couplet.soundings.iem import IemProvider, IemSettings
 from couplet.soundings.launch import LaunchProvider
 
@@ -12,5 +11,5 @@ class SoundingSources:
     provider: LaunchProvider
 
 
-def create_sounding_sources(http: httpx.Client, clock: Clock) -> SoundingSources:
+def create_sounding_sources(http: httpx.Client) -> SoundingSources:
     return SoundingSources(IemProvider(http, IemSettings()))

@@ -2,7 +2,6 @@ from dataclasses import dataclass
 
 import httpx
 
-from couplet.clock import Clock
 from couplet.text.client import TextSettings, UpstreamTextProvider
 from couplet.text.provider import TextProvider
 
@@ -12,5 +11,5 @@ class TextSources:
     provider: TextProvider
 
 
-def create_text_sources(http: httpx.Client, clock: Clock) -> TextSources:
+def create_text_sources(http: httpx.Client) -> TextSources:
     return TextSources(UpstreamTextProvider(http, TextSettings()))

@@ -2,7 +2,6 @@ from dataclasses import dataclass
 
 import httpx
 
-from couplet.clock import Clock
 from couplet.radar.level3.settings import get_level3_settings
 from couplet.tracks.iem import IemTrackArchive, TrackArchiveSettings
 from couplet.tracks.noaa import NoaaTrackProvider
@@ -17,6 +16,6 @@ class TrackSources:
     older_archive: IemTrackArchive | None = None
 
 
-def create_track_sources(http: httpx.Client, clock: Clock) -> TrackSources:
+def create_track_sources(http: httpx.Client) -> TrackSources:
     provider = NoaaTrackProvider(S3Bucket(http, get_level3_settings().bucket_url))
     return TrackSources(provider, IemTrackArchive(http, TrackArchiveSettings()))

@@ -8,7 +8,6 @@ from aiosmtpd.handlers import Mailbox
 from aiosmtpd.smtp import SMTP
 
 from couplet.accounts.mailer import Mail, MailSettings, SmtpMailer
-from couplet.clock import Clock
 from couplet.settings import Settings
 
 LOOPBACK = "127.0.0.1"
@@ -44,5 +43,5 @@ def parse_mail(message: EmailMessage) -> Mail:
     return Mail(str(message["X-RcptTo"]), str(message["Subject"]), body.get_content() if body else "")
 
 
-def create_fake_mailer(settings: Settings, clock: Clock) -> LocalMailer:
+def create_fake_mailer(settings: Settings) -> LocalMailer:
     return LocalMailer(settings.cache_directory / "mail")

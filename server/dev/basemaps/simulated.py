@@ -1,8 +1,7 @@
 from couplet.basemaps.sources import BasemapSources
-from couplet.clock import Clock
 from dev.basemaps.imagery import SimulatedImagery
 from dev.basemaps.roads import SimulatedRoads
 
 
-def create_simulated_basemap_sources(clock: Clock) -> BasemapSources:
+def create_simulated_basemap_sources() -> BasemapSources:
     return BasemapSources(SimulatedImagery(), SimulatedRoads())

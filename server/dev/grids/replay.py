@@ -6,7 +6,6 @@ from datetime import UTC, datetime
 from functools import cache, partial
 from pathlib import Path
 
-from couplet.clock import Clock
 from couplet.layers.grids.upstreams.settings import GridSettings
 from dev.fake_upstream import BucketObjects, FakeUpstream
 
@@ -72,7 +71,7 @@ def get_ecmwf_objects(path: Path, key: str) -> BucketObjects:
     return {key: path, key.replace(".grib2", ".index"): json.dumps(entry).encode()}
 
 
-def add_grid_samples(upstream: FakeUpstream, samples_directory: Path, clock: Clock) -> None:
+def add_grid_samples(upstream: FakeUpstream, samples_directory: Path) -> None:
     settings, directory = GridSettings(), samples_directory / "layers"
 
     def add_objects(url: str, get_objects: Callable[..., BucketObjects], *arguments: object) -> None:

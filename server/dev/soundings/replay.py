@@ -5,7 +5,6 @@ from pathlib import Path
 
 import httpx
 
-from couplet.clock import Clock
 from couplet.soundings.iem import IemSettings
 from dev.fake_upstream import FakeUpstream
 from dev.soundings.stations import get_launch_sites
@@ -59,6 +58,6 @@ def add_iem_archive(upstream: FakeUpstream, get_responses: Callable[[], Iterable
     )
 
 
-def add_sounding_samples(upstream: FakeUpstream, samples_directory: Path, clock: Clock) -> None:
+def add_sounding_samples(upstream: FakeUpstream, samples_directory: Path) -> None:
     directory = samples_directory / "layers" / "soundings"
     add_iem_archive(upstream, lambda: [path.read_bytes() for path in directory.glob("iem-*.json")])

@@ -5,7 +5,6 @@ from datetime import datetime, timedelta
 
 import numpy as np
 
-from couplet.clock import Clock
 from couplet.radar.archive.limits import LEVEL2_DEPTH
 from couplet.radar.schemas import RadarSite
 from couplet.tracks.cells import COORDINATE_DECIMAL_COUNT, EARTH, add_circulation_rank
@@ -79,5 +78,5 @@ class SimulatedTrackProvider:
         return TrackVolume(time=listing.time, tracks=[create_track(storm, listing.time) for storm in storms])
 
 
-def create_simulated_track_sources(clock: Clock) -> TrackSources:
+def create_simulated_track_sources() -> TrackSources:
     return TrackSources(SimulatedTrackProvider())

@@ -3,7 +3,6 @@ from dataclasses import dataclass
 
 import httpx
 
-from couplet.clock import Clock
 from couplet.layers.grids.frames import GridSource
 from couplet.layers.grids.schemas import GridKind
 from couplet.layers.grids.upstreams.goes import GoesSource
@@ -19,7 +18,7 @@ class GridSources:
     provider_name: str = ""
 
 
-def create_grid_sources(http: httpx.Client, clock: Clock) -> GridSources:
+def create_grid_sources(http: httpx.Client) -> GridSources:
     settings = GridSettings()
     mrms, models = MrmsSource(http, settings), ModelSource(http, settings)
     return GridSources(

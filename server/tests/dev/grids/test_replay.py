@@ -22,7 +22,7 @@ from tests.layers.grids.builders import request_value
 def test_sample_is_served_at_its_time(
     client, upstream, clock, create_tier_headers, samples_directory, time, query, lon, lat, expected
 ):
-    add_grid_samples(upstream, samples_directory, clock)
+    add_grid_samples(upstream, samples_directory)
     clock.time = datetime.fromisoformat(time)
     client.headers.update(create_tier_headers(2))
     layer = client.get(f"/layer/{query}").raise_for_status().json()
