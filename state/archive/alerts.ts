@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { DAY_MS } from '@/core/time';
+import { DAY_MS, MINUTE_MS } from '@/core/time';
 import type { Schemas } from '@/services/api/types';
 
 import { selectAlertBbox } from '../alerts/bbox';
@@ -10,7 +10,7 @@ import { api, getQueryFailure } from '../api';
 import { selectPastFrameTime } from '../radar/frameTime';
 import { selectSite } from '../sites/slice';
 import type { AppStore, RootState } from '../store';
-import { pollQuery, type Unsubscribe } from '../subscriptions';
+import { pollQuery, type Unsubscribe, watchState } from '../subscriptions';
 import { selectArchiveWindow } from './slice';
 
 /** Event numbers restart each year, so an archived alert can have the id of a current one. */
@@ -26,10 +26,10 @@ function toAlertHistory({ revisions, feeds }: Schemas['AlertHistory']): AlertHis
   return {
     feeds,
     revisions: revisions
-      .map(({ start, end, alert, textId }) => ({
+      .map(({ start, end, alert, textId, areTagsMissing }) => ({
         startMs: Date.parse(start),
         endMs: Date.parse(end),
-        alert: { ...alert, id: ID_PREFIX + alert.id, archive: { textId } },
+        alert: { ...alert, id: ID_PREFIX + alert.id, archive: { textId, areTagsMissing } },
       }))
       .sort((first, second) => second.alert.rank - first.alert.rank),
   };
@@ -77,6 +77,12 @@ export const selectArchivedAlerts = createAlertSelector((state) => selectPastFra
 /** The alerts of the window's chosen time, which do not change while the loop plays. */
 export const selectAlertsAtChosenTime = createAlertSelector((state) => selectArchiveWindow(state)?.timeMs);
 
+/** True when a warning of the window may be drawn below its real threat level. */
+export const selectAreTagsMissing = createSelector(
+  selectAlertHistory,
+  (history) => history?.revisions.some(({ alert }) => alert.archive?.areTagsMissing) ?? false,
+);
+
 const HISTORY_NOTICES = {
   loading: 'Loading this period’s warnings',
   failed: 'This period’s warnings are unavailable',
@@ -105,6 +111,8 @@ export function selectHistoryNotice(state: RootState): string | null {
   return problem && HISTORY_NOTICES[problem];
 }
 
-/** The past does not change, so the polling only repeats a request that failed. */
+/** The past does not change, so the polling only repeats a request that failed or lacked tags. */
 export const startAlertHistory = (store: AppStore): Unsubscribe =>
-  pollQuery(store, endpoint, selectParams, DAY_MS);
+  watchState(store, selectAreTagsMissing, (areTagsMissing) =>
+    pollQuery(store, endpoint, selectParams, areTagsMissing ? MINUTE_MS : DAY_MS),
+  );

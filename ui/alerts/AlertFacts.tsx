@@ -4,6 +4,7 @@ import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClock
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 
 import { describeApproach, describeLocationImpact, estimateWarningApproach } from '@/core/alerts/arrival';
 import { describeUpdate } from '@/core/alerts/changes';
@@ -46,7 +47,7 @@ function useLocationImpacts(alert: Alert) {
   });
 }
 
-/** What the alert means for the user's places, what its last update changed, and any gap in its outline. */
+/** What the alert means for the user's places, what its last update changed, and any gap in its data. */
 export function AlertFacts({ alert }: { alert: Alert }) {
   const { units, timeDisplay } = useAppSelector(selectSettings);
   const isOverUser = useAppSelector((state) => selectAlertsOverUser(state).includes(alert));
@@ -55,7 +56,9 @@ export function AlertFacts({ alert }: { alert: Alert }) {
   const approachText = useApproachText(alert);
   const positionTitle = isOverUser ? `You are inside this ${alert.kind}` : approachText;
   const impacts = useLocationImpacts(alert);
-  if (!positionTitle && impacts.length === 0 && !update && alert.isPolygonComplete) return null;
+  const areTagsMissing = alert.archive?.areTagsMissing;
+  const isComplete = alert.isPolygonComplete && !areTagsMissing;
+  if (!positionTitle && impacts.length === 0 && !update && isComplete) return null;
   return (
     <Section>
       {positionTitle && (
@@ -78,6 +81,13 @@ export function AlertFacts({ alert }: { alert: Alert }) {
           icon={UPDATE_ICONS[update.verb]}
           title={`${update.verb} at ${issuedText}`}
           subtitle={update.changes.join('\n')}
+        />
+      )}
+      {areTagsMissing && (
+        <ListRow
+          icon={WarningIcon}
+          title="The threat level didn’t load"
+          subtitle="It may have been higher than shown. Check the text below."
         />
       )}
       {!alert.isPolygonComplete && (

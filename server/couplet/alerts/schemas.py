@@ -105,6 +105,9 @@ class AlertRevision(ApiModel):
     end: UtcTime
     alert: Alert
     text_id: str | None = Field(description="Set when the text is at `/alerts/text/{textId}` instead.")
+    are_tags_missing: bool = Field(
+        description="The hazards did not load, so the threat level may be too low."
+    )
 
 
 class AlertHistory(ApiModel):

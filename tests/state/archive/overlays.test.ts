@@ -3,6 +3,7 @@ import { selectWarningMotion } from '@/state/alerts/nearest';
 import { selectBanners, selectDisplayedNotice, selectDrawnAlerts } from '@/state/alerts/selectors';
 import type { Alert } from '@/state/alerts/types';
 import { zoomToAlert } from '@/state/alerts/zoom';
+import { selectAreTagsMissing } from '@/state/archive/alerts';
 import { seekToScan } from '@/state/radar/playback';
 import { selectLoadedScans } from '@/state/radar/selectors';
 import type { AppStore } from '@/state/store';
@@ -19,7 +20,13 @@ const seekToLastFrame = (store: AppStore) =>
 
 function createRevision(startMinute: number, endMinute: number, overrides: Partial<Alert>) {
   const [start, end] = [formatArchiveTime(startMinute), formatArchiveTime(endMinute)];
-  return { start, end, textId: null, alert: createAlert({ expires: end, ...overrides }) };
+  return {
+    start,
+    end,
+    textId: null,
+    areTagsMissing: false,
+    alert: createAlert({ expires: end, ...overrides }),
+  };
 }
 
 function createServices() {
@@ -49,6 +56,17 @@ test('a failed history shows neither today’s warnings nor an all-clear', async
   const store = await startArchive(services);
   expect(getDrawnTitles(store)).toEqual([]);
   expect(selectDisplayedNotice(store.getState())).toBe('This period’s warnings are unavailable');
+});
+
+test('missing threat levels are reported until a repeated request has them', async () => {
+  const { services, server } = createServices();
+  const revision = { ...createRevision(-20, 5, {}), areTagsMissing: true };
+  server.handlers.set('/alerts/history', () => ({ data: { revisions: [revision], feeds: [createFeed()] } }));
+  const store = await startArchive(services);
+  expect(selectAreTagsMissing(store.getState())).toBe(true);
+  revision.areTagsMissing = false;
+  await advanceTime(2 * MINUTE_MS);
+  expect(selectAreTagsMissing(store.getState())).toBe(false);
 });
 
 test('a new warning over the user is announced while the archive is open, and an archived one is not', async () => {

@@ -58,7 +58,7 @@ def select_tag_times(warnings: list[ArchivedMessage]) -> list[datetime]:
     """Return few instants, such that each polygon is in effect at one. Those of tornadoes come first."""
     times: list[datetime] = []
     for warning in sorted(warnings, key=lambda warning: (warning.phenomenon != "tornado", warning.end)):
-        if not any(warning.issued <= time < warning.end for time in times):
+        if not any(map(warning.is_in_effect, times)):
             times.append(warning.end - timedelta(seconds=1))
     return times
 
@@ -86,9 +86,14 @@ class IemArchive:
             for message in [*pending_warnings.result(), *watches_by_id.values()]
             if is_selected(message, start_time, end_time, region)
         ]
-        hazards = self._fetch_hazards([message for message in messages if message.kind == "warning"])
+        tables = self._fetch_hazards([message for message in messages if message.kind == "warning"])
+        hazards = {key: hazards for table in tables.values() for key, hazards in table.items()}
         return [
-            message.create_revision(hazards.get((message.event_id, message.issued))) for message in messages
+            message.create_revision(
+                hazards.get((message.event_id, message.issued)),
+                are_tags_missing=message.kind == "warning" and not any(map(message.is_in_effect, tables)),
+            )
+            for message in messages
         ]
 
     def fetch_text(self, text_id: str) -> str:
@@ -109,8 +114,8 @@ class IemArchive:
         params = {"valid": f"{time:{TIME_FORMAT}}"}
         return self._fetch_collection(WATCHES_PATH, params, decode_watches)
 
-    def _fetch_hazards(self, warnings: list[ArchivedMessage]) -> HazardTable:
-        """The interval service has no tags. A warning whose tags do not arrive is served without them."""
+    def _fetch_hazards(self, warnings: list[ArchivedMessage]) -> dict[datetime, HazardTable]:
+        """The interval service has no tags. Return those of each instant whose request succeeds in time."""
 
         def fetch_instant(time: datetime) -> HazardTable:
             params = {"ts": f"{time:{TIME_FORMAT}}"}
@@ -118,13 +123,13 @@ class IemArchive:
 
         executor = ThreadPoolExecutor(PARALLEL_REQUEST_COUNT)
         times = select_tag_times(warnings)
-        requests = [executor.submit(fetch_instant, time) for time in times[:MAX_TAG_REQUEST_COUNT]]
+        requests = {executor.submit(fetch_instant, time): time for time in times[:MAX_TAG_REQUEST_COUNT]}
         finished, _ = wait(requests, TAG_TIMEOUT_S)
         executor.shutdown(wait=False, cancel_futures=True)
-        tables = [request.result() for request in finished if request.exception() is None]
+        tables = {requests[request]: request.result() for request in finished if request.exception() is None}
         if len(tables) < len(times):
             logger.warning("Loaded the warning tags of %d of %d instants", len(tables), len(times))
-        return {key: hazards for table in tables for key, hazards in table.items()}
+        return tables
 
     def _fetch_collection(
         self, path: str, params: dict[str, str], decode: Callable[[bytes], Result]

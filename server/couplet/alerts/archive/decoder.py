@@ -39,10 +39,21 @@ class ArchivedMessage(AlertMessage):
     end: datetime
     text_id: str | None = None
 
-    def create_revision(self, hazards: Hazards | None = None) -> AlertRevision:
+    def is_in_effect(self, time: datetime) -> bool:
+        return self.issued <= time < self.end
+
+    def create_revision(
+        self, hazards: Hazards | None = None, are_tags_missing: bool = False
+    ) -> AlertRevision:
         message = self.model_copy(update={"hazards": hazards or self.hazards})
         alert = create_alert([message], Supplements())
-        return AlertRevision(start=self.issued, end=self.end, alert=alert, text_id=self.text_id)
+        return AlertRevision(
+            start=self.issued,
+            end=self.end,
+            alert=alert,
+            text_id=self.text_id,
+            are_tags_missing=are_tags_missing,
+        )
 
 
 def get_event_id(key: WarningKey) -> str:

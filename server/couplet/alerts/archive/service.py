@@ -10,11 +10,12 @@ from couplet.context import Context
 from couplet.radar.archive.limits import check_depth, check_window
 
 CACHE_LIFETIME = timedelta(minutes=10)
-# A window that ends within CACHE_LIFETIME of now can still gain alerts.
-RECENT_CACHE_LIFETIME = timedelta(seconds=30)
+# A window that ends within CACHE_LIFETIME of now can still gain alerts, and missing tags can still load.
+PROVISIONAL_CACHE_LIFETIME = timedelta(seconds=30)
 
 
-def load_cached(context: Context, name: str, lifetime: timedelta, fetch: Callable[[], str]) -> bytes:
+def load_cached(context: Context, name: str, fetch: Callable[[], tuple[str, timedelta]]) -> bytes:
+    """`fetch` returns the content and its lifetime in the cache."""
     key = f"couplet:alerts:archive:{name}"
 
     def read_content() -> bytes | None:
@@ -22,7 +23,8 @@ def load_cached(context: Context, name: str, lifetime: timedelta, fetch: Callabl
         return None if stored is None else zlib.decompress(stored)
 
     def store_content() -> bytes:
-        content = fetch().encode()
+        text, lifetime = fetch()
+        content = text.encode()
         context.redis.set(key, zlib.compress(content), ex=lifetime)
         return content
 
@@ -36,7 +38,7 @@ def load_alert_history(
     check_window(start_time, end_time, now)
     check_depth(end_time, archive.start_time)
 
-    def fetch_history() -> str:
+    def fetch_history() -> tuple[str, timedelta]:
         revisions = archive.fetch_revisions(
             start_time, min(end_time, now), bbox.to_geometry() if bbox else None
         )
@@ -49,11 +51,14 @@ def load_alert_history(
             is_available=True,
             updated=now,
         )
-        return AlertHistory(revisions=revisions, feeds=[status]).model_dump_json()
+        is_provisional = now - end_time <= CACHE_LIFETIME or any(
+            revision.are_tags_missing for revision in revisions
+        )
+        lifetime = PROVISIONAL_CACHE_LIFETIME if is_provisional else CACHE_LIFETIME
+        return AlertHistory(revisions=revisions, feeds=[status]).model_dump_json(), lifetime
 
     name = f"{start_time.isoformat()}:{end_time.isoformat()}:{bbox}"
-    lifetime = CACHE_LIFETIME if now - end_time > CACHE_LIFETIME else RECENT_CACHE_LIFETIME
-    return AlertHistory.model_validate_json(load_cached(context, name, lifetime, fetch_history))
+    return AlertHistory.model_validate_json(load_cached(context, name, fetch_history))
 
 
 def load_past_alert_list(
@@ -66,5 +71,5 @@ def load_past_alert_list(
 
 def load_alert_text(context: Context, text_id: str) -> AlertText:
     archive = context.sources.alerts.archive
-    content = load_cached(context, f"text:{text_id}", CACHE_LIFETIME, lambda: archive.fetch_text(text_id))
+    content = load_cached(context, f"text:{text_id}", lambda: (archive.fetch_text(text_id), CACHE_LIFETIME))
     return AlertText(text=content.decode())

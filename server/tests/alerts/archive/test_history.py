@@ -115,6 +115,14 @@ def test_warning_is_served_when_its_tags_fail(iem, get_history, upstream):
     assert list_titles(get_history()) == ["Tornado Warning"]
 
 
+@pytest.mark.parametrize(("tag_status", "expected"), [(200, False), (429, True)])
+def test_only_a_warning_whose_tag_request_failed_is_marked(iem, get_history, upstream, tag_status, expected):
+    iem.add_warning(1, 15)
+    iem.add_watch(0, 60)
+    upstream.add_handler(BASE_URL + TAGS_PATH, lambda _: httpx.Response(tag_status, json={"features": []}))
+    assert [revision["areTagsMissing"] for revision in get_history().json()["revisions"]] == [expected, False]
+
+
 def test_watch_within_the_window_is_listed_once(iem, get_history):
     iem.add_watch(50, 130)
     assert list_titles(get_history(0, 240)) == ["Tornado Watch 191"]
