@@ -13,7 +13,7 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ApiRequest extends Pick<
   AxiosRequestConfig,
-  'method' | 'params' | 'data' | 'signal' | 'responseType'
+  'method' | 'params' | 'data' | 'signal' | 'responseType' | 'timeout'
 > {
   url: string;
   headers?: Record<string, string>;

@@ -8,7 +8,7 @@ export function createTickedApiClient(api: ApiClient, getTime: () => number) {
     async send<Body>(request: ApiRequest) {
       const controller = new AbortController();
       request.signal?.addEventListener?.('abort', () => controller.abort());
-      deadlinesMs.set(controller, getTime() + REQUEST_TIMEOUT_MS);
+      deadlinesMs.set(controller, getTime() + (request.timeout ?? REQUEST_TIMEOUT_MS));
       try {
         return await api.send<Body>({ ...request, signal: controller.signal });
       } finally {

@@ -1,6 +1,6 @@
 import type { ProductCode } from '@/core/radar/products';
 import { type DecodedScan, decodeScan, getScanByteCount } from '@/core/radar/scan';
-import { type ApiRequest, loadImmutableBytes } from '@/services/api/client';
+import { type ApiRequest, loadImmutableBytes, REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 import type { Services } from '@/services/types';
 
@@ -64,11 +64,12 @@ export async function loadScanData(
   services: Services,
   scan: Scan,
   signal: AbortSignal,
+  timeout = REQUEST_TIMEOUT_MS,
 ): Promise<DecodedScan> {
   const url = scan.dataPath;
   const headers = await readProviderHeaders(services, url.startsWith(DATA_PLAN_PATH_PREFIX));
   return decodeScan(
     scan,
-    await loadImmutableBytes(services, { url, headers, signal }, getScanByteCount(scan)),
+    await loadImmutableBytes(services, { url, headers, signal, timeout }, getScanByteCount(scan)),
   );
 }

@@ -1,10 +1,13 @@
 import { sortByProximity } from '@/core/radar/loop';
 import type { DecodedScan } from '@/core/radar/scan';
+import { MINUTE_MS } from '@/core/time';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import { toApiFailure } from '@/services/api/failure';
 import type { Services } from '@/services/types';
 
 import { selectArchiveWindow } from '../archive/slice';
 import { selectIsConnected, selectIsForeground } from '../device';
+import { updateRadarOptions } from '../radarOptions/slice';
 import type { AppStore, RootState } from '../store';
 import { combineSubscriptions, type Unsubscribe, watchState } from '../subscriptions';
 import { loadScanData } from './api';
@@ -13,6 +16,8 @@ import { selectFrameStatuses, selectVisiblePanes } from './selectors';
 import { markFramesUnloaded, removeScan, retryFailedFrames, type Scan, setFrameStatus } from './slice';
 
 export const CONCURRENT_LOAD_COUNT = 3;
+/** The timeout covers the whole body, and the largest frame takes this long at 35 kbit/s. */
+const DOWNLOAD_TIMEOUT_MS = MINUTE_MS;
 
 /** Holds the loaded frames, by `dataPath`, outside the store. */
 export interface FrameSink {
@@ -50,6 +55,13 @@ function selectScansToLoad(state: RootState): Scan[] {
   return nextEntries.slice(0, firstFrameCount || CONCURRENT_LOAD_COUNT).map(({ scan }) => scan);
 }
 
+function recordLoadDuration(store: AppStore, durationMs: number): void {
+  const isDownloadSlow = durationMs > REQUEST_TIMEOUT_MS;
+  if (isDownloadSlow !== store.getState().radarOptions.isDownloadSlow) {
+    store.dispatch(updateRadarOptions({ isDownloadSlow }));
+  }
+}
+
 function startFrameRetries(store: AppStore): Unsubscribe {
   const retryFrames = () => void store.dispatch(retryFailedFrames());
   const selectIsReachable = (state: RootState) => selectIsForeground(state) && selectIsConnected(state);
@@ -68,18 +80,23 @@ function startFrameRetries(store: AppStore): Unsubscribe {
 /** Loads the frames of the visible loops into `sink`, from the file cache or the server. */
 export function startFrameLoading(store: AppStore, services: Services, sink: FrameSink): Unsubscribe {
   const controllers = new Map<string, AbortController>();
+  // Without a connection, a long first attempt at one of these would hold back the others in the file cache.
+  const restoredPaths = selectLoopPaths(store.getState());
 
   async function loadFrame(scan: Scan): Promise<void> {
     const { dataPath } = scan;
     const controller = new AbortController();
     controllers.set(dataPath, controller);
+    const timeoutMs = restoredPaths.delete(dataPath) ? REQUEST_TIMEOUT_MS : DOWNLOAD_TIMEOUT_MS;
+    const startMs = services.getTime();
     try {
-      const decodedScan = await loadScanData(services, scan, controller.signal);
+      const decodedScan = await loadScanData(services, scan, controller.signal, timeoutMs);
       if (controller.signal.aborted) return;
       sink.add(dataPath, decodedScan);
       controllers.delete(dataPath);
       store.dispatch(setFrameStatus({ dataPath, status: 'loaded' }));
       store.dispatch(markFramesUnloaded(sink.evict(selectLoopPaths(store.getState()))));
+      recordLoadDuration(store, services.getTime() - startMs);
     } catch (error) {
       if (controller.signal.aborted) return;
       controllers.delete(dataPath);

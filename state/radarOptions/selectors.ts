@@ -23,6 +23,8 @@ export const getProviderFeature = (providerId: ProviderId | null | undefined): F
   providerId === 'iowa' ? 'thirdProvider' : undefined;
 
 export const selectIsDataSaverOn = (state: RootState): boolean => state.radarOptions.isDataSaverOn;
+export const selectShouldSuggestDataSaver = ({ radarOptions }: RootState): boolean =>
+  radarOptions.isDownloadSlow && !radarOptions.isDataSaverOn;
 export const selectMinReflectivityDbz = (state: RootState) => state.radarOptions.minReflectivityDbz;
 export const selectManualMotion = (state: RootState) => state.radarOptions.manualMotion;
 export const selectAppliedMotion = (state: RootState) => state.radarOptions.appliedMotion;

@@ -16,6 +16,8 @@ interface RadarOptionsState {
   /** The user's choice, which outlasts a lapsed tier. Null is the server's default. */
   providerId: ProviderId | null;
   isDataSaverOn: boolean;
+  /** The last frame that loaded took longer than the timeout of other requests. */
+  isDownloadSlow: boolean;
   /** Null turns the weak-echo filter off. */
   minReflectivityDbz: number | null;
   /** Follows the sliders at once. Null selects the automatic motion. */
@@ -27,6 +29,7 @@ interface RadarOptionsState {
 const initialState: RadarOptionsState = {
   providerId: null,
   isDataSaverOn: false,
+  isDownloadSlow: false,
   minReflectivityDbz: null,
   manualMotion: null,
   appliedMotion: null,

@@ -6,6 +6,7 @@ import { useAppSelector } from '@/state/hooks';
 import {
   selectIsDataSaverOn,
   selectIsStormRelative,
+  selectShouldSuggestDataSaver,
   selectWeakEchoThreshold,
 } from '@/state/radarOptions/selectors';
 
@@ -29,6 +30,7 @@ export function RadarOptionChips() {
   const isStormRelative = useAppSelector(selectIsStormRelative);
   const thresholdDbz = useAppSelector(selectWeakEchoThreshold);
   const isDataSaverOn = useAppSelector(selectIsDataSaverOn);
+  const shouldSuggestDataSaver = useAppSelector(selectShouldSuggestDataSaver);
   return (
     <>
       {isStormRelative && <StormMotionChip />}
@@ -41,6 +43,15 @@ export function RadarOptionChips() {
         />
       )}
       {isDataSaverOn && <MapChip icon={LeafIcon} title="Data saver" detail="Less detail" href="/settings" />}
+      {shouldSuggestDataSaver && (
+        <MapChip
+          icon={LeafIcon}
+          title="Slow connection"
+          detail="Try the data saver"
+          href="/settings"
+          tone="caution"
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 import { selectDisplayedScan, selectLoadedScans, selectRadarProblem } from '@/state/radar/selectors';
+import { selectShouldSuggestDataSaver } from '@/state/radarOptions/selectors';
 import { setSite } from '@/state/sites/slice';
 import { FrameCache } from '@/ui/radar/FrameCache';
 
@@ -85,4 +86,23 @@ test('a frame that has expired on the server leaves the loop without an outage',
   const { store } = await startRadar(services);
   expect(selectLoadedScans(store.getState())).toEqual(loop.slice(1));
   expect(selectRadarProblem(store.getState())).toBeNull();
+});
+
+test('a frame has a minute to download, while the poll keeps its timeout of 10 s', async () => {
+  const { services, server, radar } = createRadarServices();
+  const [scan] = radar.publishLoop(1);
+  await startRadar(services);
+  const timeoutsMs = [scan!.dataPath, '/scan'].map((path) => server.getRequests(path)[0]?.timeout);
+  expect(timeoutsMs).toEqual([MINUTE_MS, 10 * SECOND_MS]);
+});
+
+test.each([
+  [5, false],
+  [15, true],
+])('after a download of %d s, the suggestion of the data saver is %s', async (durationS, expected) => {
+  const { services, server, radar } = createRadarServices();
+  delayResponses(server, radar.publishLoop(1)[0]!.dataPath, () => durationS * SECOND_MS);
+  const { store } = await startRadar(services);
+  await advanceTime(durationS * SECOND_MS);
+  expect(selectShouldSuggestDataSaver(store.getState())).toBe(expected);
 });
