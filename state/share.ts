@@ -1,11 +1,17 @@
+import { GRID_KINDS } from '@/core/grids/kinds';
+import { PRODUCT_STYLES } from '@/core/grids/products';
 import { formatTilt, PRODUCTS } from '@/core/radar/products';
 import { formatSiteId } from '@/core/sites/sites';
 import { formatTime } from '@/core/time';
 
 import { selectDisplayedNotice } from './alerts/selectors';
 import { selectIsArchive } from './archive/slice';
+import { selectProductId } from './grids/options';
+import { selectSourceName } from './grids/sourceName';
+import { selectGridStatus } from './grids/status';
 import { selectRadarPalette } from './palettes/selectors';
-import { selectDisplayedScan, selectProductLabel, selectTilt } from './radar/selectors';
+import type { PaneIndex } from './panes/slice';
+import { PANE_SELECTORS } from './radar/selectors';
 import { selectSettings } from './settings';
 import { selectSite } from './sites/slice';
 import type { RootState } from './store';
@@ -26,8 +32,21 @@ function selectWarningNotice(state: RootState): string | null {
   return selectDisplayedNotice(state);
 }
 
-/** The texts and the legend of the shared image; null while the map shows no scan. */
-export function selectShareCaption(state: RootState) {
+/** Names each gridded layer on the map with its own time, so that a forecast is not taken for the radar. */
+export function selectGridCaptions(state: RootState): string[] {
+  return GRID_KINDS.flatMap((kind) => {
+    const { validTimeMs } = selectGridStatus(state, kind);
+    if (validTimeMs === null) return [];
+    const time = formatTime(validTimeMs, selectSettings(state).timeDisplay, 'full');
+    return [PRODUCT_STYLES[selectProductId(state, kind)].label, selectSourceName(state, kind), time].join(
+      ' · ',
+    );
+  });
+}
+
+/** The texts and the legend of one pane in the shared image; null while that pane shows no scan. */
+export function selectShareCaption(state: RootState, paneIndex: PaneIndex = 0) {
+  const { selectDisplayedScan, selectProductLabel, selectTilt } = PANE_SELECTORS[paneIndex];
   const [site, scan, tilt] = [selectSite(state), selectDisplayedScan(state), selectTilt(state)];
   if (!site || !scan) return null;
   const { units, timeDisplay } = selectSettings(state);
@@ -43,6 +62,7 @@ export function selectShareCaption(state: RootState) {
     date: formatTime(scan.scanTime, timeDisplay, 'date'),
     isArchive: selectIsArchive(state),
     credit: scan.providerName,
+    gridCaptions: selectGridCaptions(state),
     notice: selectWarningNotice(state),
     palette: selectRadarPalette(state, scan.productCode),
     unit: product.quantity[units],

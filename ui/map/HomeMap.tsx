@@ -18,9 +18,7 @@ import type { PaneIndex } from '@/state/panes/slice';
 import { watchState } from '@/state/subscriptions';
 import { placeDistancePoint, selectDistancePoints } from '@/state/tracks/distance';
 
-import { createRadarLayer } from '../radar/radarLayer';
-import { HOME_LAYERS } from './homeLayers';
-import type { MapLayerFactory } from './mapLayer';
+import { getPaneLayers } from './homeLayers';
 import { type MapHandle, MapView } from './MapView';
 import type { SharedCamera } from './useCamera';
 
@@ -29,13 +27,6 @@ interface HomeMapProps {
   insets: Insets;
   paneIndex?: PaneIndex;
   sharedCamera?: SharedCamera;
-}
-
-function getPaneLayers(paneIndex: PaneIndex): MapLayerFactory[] {
-  const createPaneRadarLayer: MapLayerFactory = (context) => createRadarLayer(context, paneIndex);
-  return HOME_LAYERS.map((createLayer) =>
-    createLayer === createRadarLayer ? createPaneRadarLayer : createLayer,
-  );
 }
 
 /** The map of the home screen or of one pane. It reads the store outside React. */

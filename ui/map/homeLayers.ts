@@ -1,3 +1,5 @@
+import type { PaneIndex } from '@/state/panes/slice';
+
 import { alertLayers } from '../alerts/alertLayer';
 import { createHomeLabelLayer } from '../basemap/homeLabelLayer';
 import { onlineGroundLayers, onlineLineLayers } from '../basemap/onlineLayers';
@@ -45,3 +47,10 @@ export const HOME_LAYERS: readonly MapLayerFactory[] = [
   createDistanceLayer,
   ...inspectorLayers,
 ];
+
+export function getPaneLayers(paneIndex: PaneIndex): MapLayerFactory[] {
+  const createPaneRadarLayer: MapLayerFactory = (context) => createRadarLayer(context, paneIndex);
+  return HOME_LAYERS.map((createLayer) =>
+    createLayer === createRadarLayer ? createPaneRadarLayer : createLayer,
+  );
+}

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 
-import { useAppDispatch } from '@/state/hooks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { inspectMapCenter } from '@/state/map';
+import { selectPaneCount } from '@/state/panes/slice';
 
 import { ArchiveToolRow } from '../archive/ArchiveToolRow';
 import { PaneToolRow } from '../panes/PaneToolRow';
@@ -16,6 +17,7 @@ import { DistanceToolRow } from '../tracks/distance/DistanceToolRow';
 
 export function ToolsSheet() {
   const dispatch = useAppDispatch();
+  const hasPanes = useAppSelector(selectPaneCount) > 1;
   const { title, summary, icon } = FEATURE_DESCRIPTIONS.sounding;
   return (
     <Sheet title="Tools">
@@ -29,8 +31,8 @@ export function ToolsSheet() {
             returnToMap();
           }}
         />
-        <DistanceToolRow />
-        <PaneToolRow />
+        {!hasPanes && <DistanceToolRow />}
+        {!hasPanes && <PaneToolRow />}
         <ArchiveToolRow />
         <GatedRow
           feature="sounding"

@@ -14,6 +14,7 @@ import type { SharedCamera } from '../map/useCamera';
 import { FloatingSurface } from '../primitives/FloatingSurface';
 import { ProductLegend } from '../radar/ProductLegend';
 import { RadarBanner } from '../radar/RadarBanner';
+import { PaneMenuButtons } from './PaneMenuButtons';
 import { PaneReadout } from './PaneReadout';
 import { PaneTitle } from './PaneTitle';
 
@@ -22,7 +23,7 @@ const PANE_INSETS: Insets = { top: 56, right: SPACING.gutter, bottom: 52, left: 
 interface PaneProps {
   paneIndex: PaneIndex;
   camera: SharedCamera;
-  /** The last pane holds the chips, which apply to all panes. */
+  /** The last pane holds the chips and menus, which apply to all panes. */
   isLast: boolean;
 }
 
@@ -38,7 +39,10 @@ function PaneControls({ paneIndex, isLast }: Omit<PaneProps, 'camera'>) {
     <View style={styles.controls}>
       <PaneTitle paneIndex={paneIndex} />
       {hasOwnBanner && <RadarBanner paneIndex={paneIndex} />}
-      <View style={styles.footer}>{isLast && <StatusChips />}</View>
+      <View style={styles.footer}>
+        {isLast && <StatusChips />}
+        {isLast && <PaneMenuButtons />}
+      </View>
       {position ? (
         <PaneReadout paneIndex={paneIndex} position={position} />
       ) : (
@@ -62,7 +66,13 @@ export function Pane({ paneIndex, camera, isLast }: PaneProps) {
 const styles = StyleSheet.create({
   pane: { flex: 1, overflow: 'hidden' },
   controls: { flex: 1, gap: SPACING.xs + 2, margin: SPACING.sm, pointerEvents: 'box-none' },
-  footer: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  footer: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
   legend: {
     maxWidth: 400,
     paddingHorizontal: SPACING.sm + 2,

@@ -44,7 +44,8 @@ export class CaptionPainter {
   }
 
   get footerHeight(): number {
-    const lineCount = 1 + Number(this.caption.notice !== null) + this.mapCredits.length;
+    const { notice, gridCaptions } = this.caption;
+    const lineCount = 1 + Number(notice !== null) + gridCaptions.length + this.mapCredits.length;
     return 2 * SPACING.md + this.legendHeight + lineCount * LINE_HEIGHT;
   }
 
@@ -85,13 +86,17 @@ export class CaptionPainter {
 
   /** The origin is the footer's top left corner. */
   drawFooter(canvas: SkCanvas): void {
-    const { palette, notice, credit } = this.caption;
+    const { palette, notice, gridCaptions, credit } = this.caption;
     if (palette.categories) this.drawCategories(canvas);
     else this.drawColorScale(canvas);
     let y = SPACING.md + this.legendHeight + LINE_HEIGHT;
     const lineStyle = { ...SMALL_TEXT, maxWidth: this.innerWidth };
     if (notice) {
       this.drawText(canvas, notice, { x: MARGIN, y }, { ...lineStyle, weight: 'bold', color: 'caution' });
+      y += LINE_HEIGHT;
+    }
+    for (const gridCaption of gridCaptions) {
+      this.drawText(canvas, gridCaption, { x: MARGIN, y }, { ...lineStyle, weight: 'bold', color: 'text' });
       y += LINE_HEIGHT;
     }
     for (const mapCredit of this.mapCredits) {

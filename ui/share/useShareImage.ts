@@ -4,17 +4,20 @@ import { getSharedViewport } from '@/core/share/viewport';
 import { useBasemapCreditsQuery } from '@/state/basemap/endpoints';
 import { useAppSelector } from '@/state/hooks';
 import { selectViewport } from '@/state/map';
+import { selectPaneCount } from '@/state/panes/slice';
 import { selectDisplayedScan } from '@/state/radar/selectors';
 import { selectBaseMap } from '@/state/settings';
 import { SPACING } from '@/theme/tokens';
 
 import { useHomeLayout } from '../home/useHomeLayout';
+import { usePaneLayout } from '../panes/usePaneLayout';
 import { useLayerDependencies } from '../snapshot/useLayerDependencies';
 import { renderShareImage, type ShareImage } from './renderShareImage';
 
 /** Sharp on a phone. A tablet's map is large enough at a lower scale. */
 const IMAGE_SIDE_PX = 1800;
 const MAX_SCALE = 3;
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 type ShareResult = { status: 'drawing' | 'empty' | 'failed' } | { status: 'ready'; image: ShareImage };
 
@@ -22,6 +25,8 @@ type ShareResult = { status: 'drawing' | 'empty' | 'failed' } | { status: 'ready
 export function useShareImage() {
   const dependencies = useLayerDependencies();
   const { mapInsets } = useHomeLayout();
+  const { columnCount } = usePaneLayout();
+  const hasPanes = useAppSelector(selectPaneCount) > 1;
   const canDraw = useAppSelector(
     (state) => selectDisplayedScan(state) !== undefined && selectViewport(state) !== null,
   );
@@ -33,14 +38,19 @@ export function useShareImage() {
   const drawImage = useEffectEvent(async (): Promise<ShareResult> => {
     const homeViewport = selectViewport(dependencies.store.getState());
     if (!homeViewport) return { status: 'empty' };
-    const viewport = getSharedViewport(homeViewport, {
-      top: mapInsets.top - SPACING.gutter,
-      right: mapInsets.right - SPACING.gutter,
-      bottom: mapInsets.bottom - SPACING.gutter,
-      left: mapInsets.left - SPACING.gutter,
-    });
+    const viewport = getSharedViewport(
+      homeViewport,
+      hasPanes
+        ? NO_INSETS
+        : {
+            top: mapInsets.top - SPACING.gutter,
+            right: mapInsets.right - SPACING.gutter,
+            bottom: mapInsets.bottom - SPACING.gutter,
+            left: mapInsets.left - SPACING.gutter,
+          },
+    );
     const scale = Math.min(MAX_SCALE, Math.ceil(IMAGE_SIDE_PX / Math.max(viewport.width, viewport.height)));
-    const image = await renderShareImage(dependencies, viewport, scale, onlineCredits);
+    const image = await renderShareImage(dependencies, viewport, scale, onlineCredits, columnCount);
     return image ? { status: 'ready', image } : { status: 'empty' };
   });
   useEffect(() => {

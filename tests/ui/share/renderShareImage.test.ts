@@ -2,6 +2,7 @@ import { toMercator } from '@/core/geo/mercator';
 import { setArchiveWindow } from '@/state/archive/slice';
 import { setUserPosition } from '@/state/location/slice';
 import { setInspectedPosition } from '@/state/map';
+import { openPanes } from '@/state/panes/actions';
 import { addLocation } from '@/state/savedLocations/slice';
 import { updateSettings } from '@/state/settings';
 import { selectShareCaption } from '@/state/share';
@@ -22,7 +23,8 @@ beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 
 async function startMap(frameCount = 1) {
   const services = createFakeServices({ tier: 2 });
-  createFakeRadar(services.server).publishLoop(frameCount);
+  const radar = createFakeRadar(services.server);
+  radar.publishLoop(frameCount);
   services.server.handlers.set('/alerts', () => ({ data: createAlertList([]) }));
   const { store } = await startStore(services);
   startFrameCache(store, services);
@@ -30,7 +32,7 @@ async function startMap(frameCount = 1) {
   store.dispatch(setSite('KTLX'));
   await jest.advanceTimersByTimeAsync(100);
   const render = () => renderShareImage({ store, services, typefaces: loadTestTypefaces() }, VIEWPORT, 1);
-  return { store, services, render, getCaption: () => selectShareCaption(store.getState()) };
+  return { store, services, radar, render, getCaption: () => selectShareCaption(store.getState()) };
 }
 
 test('the image is named and described by its site, product and time', async () => {
@@ -49,6 +51,16 @@ test('the position, a saved location and the inspected point change no byte of t
   store.dispatch(setInspectedPosition(MOORE));
 
   expect((await render())!.base64).toBe(expected);
+});
+
+test('the image has each pane', async () => {
+  const { store, radar, render } = await startMap();
+  radar.publishLoop(1, { productCode: 'VEL' });
+
+  store.dispatch(openPanes(2));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect((await render())?.description).toContain('Reflectivity · 0.5°, Velocity · 0.5°');
 });
 
 test('there is no image without a scan', async () => {
