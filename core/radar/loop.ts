@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../time';
 
-const STALE_AGE_MS = 15 * MINUTE_MS;
+export const STALE_AGE_MS = 15 * MINUTE_MS;
 /** Longer than the slowest scan pattern. */
 const MAX_FRAME_INTERVAL_MS = 15 * MINUTE_MS;
 /** Half of the slowest scan pattern, with a margin. */

@@ -1,7 +1,7 @@
 import { findNearestAlert } from '../alerts/nearest';
 import type { FeedHealth } from '../alerts/status';
 import type { LatLon } from '../geo/greatCircle';
-import { MINUTE_MS } from '../time';
+import { STALE_AGE_MS } from '../radar/loop';
 import type { UnitSystem } from '../units';
 import {
   describeAllClear,
@@ -13,7 +13,6 @@ import {
 } from './statuses';
 import type { WidgetEntry, WidgetStatus } from './types';
 
-const STALE_AGE_MS = 15 * MINUTE_MS;
 /** 200 km or 125 mi, which reaches the corners of a widget's image. */
 export const WARNING_RADIUS_M: Record<UnitSystem, number> = { metric: 200_000, imperial: 201_168 };
 const UPDATE_HINT = 'Open Couplet to update';
