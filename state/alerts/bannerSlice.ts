@@ -34,7 +34,9 @@ export const alertBannerSlice = createSlice({
         state.visibleById[warning.id] = announcement;
       }
       for (const [id, { expires }] of Object.entries(state.announcedById)) {
-        if (payload.nowMs - Date.parse(expires) > RECORD_RETENTION_MS) delete state.announcedById[id];
+        if (payload.nowMs - Date.parse(expires) <= RECORD_RETENTION_MS) continue;
+        delete state.announcedById[id];
+        delete state.visibleById[id];
       }
     },
     dismissBanner(state, action: PayloadAction<string>) {

@@ -7,6 +7,8 @@ import { loadScanData } from '../radar/api';
 import type { Scan } from '../radar/slice';
 import { selectIsDataSaverOn } from '../radarOptions/selectors';
 import type { RootState } from '../store';
+import { parseStoredJson } from '../stored/filters';
+import { scanListSchema } from '../stored/weather';
 
 export interface LoadedScan {
   scan: Scan;
@@ -42,7 +44,9 @@ async function loadScans(services: Services, scans: Scan[]): Promise<LoadedScan[
 
 async function loadNewestScans(services: Services, params: ScanParams, count: number): Promise<LoadedScan[]> {
   const storageKey = getStorageKey(params.site);
-  const storedScans = JSON.parse((await services.storage.getItem(storageKey)) ?? '[]') as Scan[];
+  const storedScans = scanListSchema
+    .catch([])
+    .parse(parseStoredJson(await services.storage.getItem(storageKey)));
   const knownScans = mergeScans(storedScans, await requestScans(services, params, count));
   const loaded = await loadScans(services, getLoopScans(knownScans, count));
   if (loaded.length === 0) return loadScans(services, getLoopScans(storedScans, count));

@@ -7,6 +7,8 @@ import { selectBestSite } from '../savedLocations/selectors';
 import { selectSavedLocation } from '../savedLocations/slice';
 import { type RadarSite, selectSite } from '../sites/slice';
 import type { RootState } from '../store';
+import { parseStoredJson } from '../stored/filters';
+import { storedWidgetPosition } from '../stored/userData';
 
 const POSITION_KEY = 'widgets:position';
 const MAX_POSITION_AGE_MS = DAY_MS;
@@ -24,9 +26,9 @@ export async function storeWidgetPosition(services: Services, position: LatLon |
 }
 
 async function readWidgetPosition({ location, storage, getTime }: Services): Promise<LatLon | null> {
-  const record: string | null = await storage.getItem(POSITION_KEY);
+  const record = storedWidgetPosition.safeParse(parseStoredJson(await storage.getItem(POSITION_KEY))).data;
   if (!record) return null;
-  const { position, timeMs } = JSON.parse(record) as { position: LatLon; timeMs: number };
+  const { position, timeMs } = record;
   if (getTime() - timeMs <= MAX_POSITION_AGE_MS && (await location.getPermission()) === 'granted')
     return position;
   await storage.removeItem(POSITION_KEY);

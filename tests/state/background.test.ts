@@ -87,7 +87,7 @@ test('a launch in the background sends no request', async () => {
 
 test('the return to the foreground refreshes every feed', async () => {
   const { services, enterBackground, getActivity } = await startEveryFeature();
-  const isFeed = (path = '') => /^\/(scan|alerts|tracks|layer\/\w+)$/.test(path);
+  const isFeed = (path = '') => /^\/(scan|alerts|tracks|lightning|layer\/\w+)$/.test(path);
   const feedPaths = new Set(getActivity().requestPaths.filter(isFeed));
   await enterBackground();
   services.foreground.emit(true);

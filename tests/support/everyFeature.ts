@@ -1,6 +1,6 @@
 import { GRID_KINDS, type GridKind } from '@/core/grids/kinds';
 import type { ProductId } from '@/core/grids/products';
-import { MINUTE_MS } from '@/core/time';
+import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { type LayerId, setLayerEnabled } from '@/state/layers';
 import { setViewport } from '@/state/map';
 import { setPaneCount } from '@/state/panes/slice';
@@ -8,7 +8,7 @@ import { setPlaying, setProduct } from '@/state/radar/slice';
 import { setSite } from '@/state/sites/slice';
 import type { AppStore } from '@/state/store';
 
-import { createAlert, createAlertList, createFeed, MOORE } from './alerts';
+import { createAlert, createAlertList, createBox, createFeed, MOORE } from './alerts';
 import { createFakeServices, type FakeHandler } from './fakeServices';
 import { createMetadata, createReport, createStorm, createStrikeBody, NOW_MS } from './featureResponses';
 import { createCodes, createGridLayer, TILE_CODE, VIEWPORT } from './gridLayers';
@@ -47,12 +47,15 @@ export function listScanTimes(count: number): number[] {
 /** The same times as ages before NOW_MS, which the response builders take. They are negative after it. */
 const listAgesMin = (count: number) => listScanTimes(count).map((timeMs) => (NOW_MS - timeMs) / MINUTE_MS);
 
-/** Every scan interval, one warning begins and one ends. */
+const createWindow = () => createMetadata([[listAgesMin(200)[0]!, listAgesMin(1)[0]!]]);
+
+/** Every scan interval, one warning begins and one ends. One in each hour covers the user. */
 function createAlerts() {
   const timesMs = listScanTimes(15);
   const alerts = timesMs.map((timeMs) => {
     const [issued, expires] = [formatIsoTime(timeMs), formatIsoTime(timeMs + 30 * MINUTE_MS)];
-    return createAlert({ id: `tornado-${timeMs}`, firstIssued: issued, issued, expires });
+    const area = timeMs % HOUR_MS === 0 ? {} : { polygon: createBox(-98.6, 35.25, -98.3, 35.45) };
+    return createAlert({ id: `tornado-${timeMs}`, firstIssued: issued, issued, expires, ...area });
   });
   const feeds = [createFeed({ updated: formatIsoTime(Date.now()) })];
   return createAlertList(alerts, { version: timesMs.at(-1)!, feeds });
@@ -66,7 +69,6 @@ function createTrackPage(since: string) {
 }
 
 function createLayerBodies(): Record<string, () => unknown> {
-  const createWindow = () => createMetadata([[listAgesMin(200)[0]!, listAgesMin(1)[0]!]]);
   const createCollection = (createFeature: (ageMin: number) => object) => () => ({
     ...createWindow(),
     features: listAgesMin(15).map(createFeature),
@@ -75,7 +77,6 @@ function createLayerBodies(): Record<string, () => unknown> {
     ...Object.fromEntries(
       GRID_KINDS.map((kind) => [kind, () => createGridLayer(kind, GRID_PRODUCTS[kind], listAgesMin(6))]),
     ),
-    lightning: () => createStrikeBody(listAgesMin(15), createWindow()),
     observation: createCollection((ageMin) => createReport(ageMin)),
     probability: createCollection((ageMin) => createStorm(ageMin, 60)),
     stormReport: createCollection((ageMin) => createStormReport(ageMin)),
@@ -106,6 +107,11 @@ export function createWeatherServices(sweepOptions = SMALL_SWEEP) {
   handlers.set('/scans', ({ params }) => ({ data: listScans(params, params.count) }));
   handlers.set('/alerts', ({ params }) => ({ data: params.kind ? createAlertList([]) : createAlerts() }));
   handlers.set('/tracks', ({ params }) => ({ data: createTrackPage(params.since) }));
+  handlers.set('/lightning', ({ params }) => {
+    const maxAgeMin = (NOW_MS - Date.parse(params.start)) / MINUTE_MS;
+    const agesMin = listAgesMin(15).filter((ageMin) => ageMin <= maxAgeMin);
+    return { data: createStrikeBody(agesMin, createWindow()) };
+  });
   handlers.set('/sites/outages', () => ({ data: [] }));
   handlers.set('/reports/menu', () => ({ data: CROWD_MENU }));
   for (const [id, createBody] of Object.entries(createLayerBodies())) {

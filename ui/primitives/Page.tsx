@@ -29,8 +29,8 @@ export function Page({ children, isScrollable = true, ...titleProps }: PageProps
           leading={<IconButton icon={CaretLeftIcon} label="Back" onPress={() => router.back()} />}
         />
       </View>
-      {isScrollable ? (
-        <KeyboardArea>
+      <KeyboardArea>
+        {isScrollable ? (
           <ScrollView
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
@@ -38,10 +38,10 @@ export function Page({ children, isScrollable = true, ...titleProps }: PageProps
           >
             {children}
           </ScrollView>
-        </KeyboardArea>
-      ) : (
-        children
-      )}
+        ) : (
+          children
+        )}
+      </KeyboardArea>
     </SafeAreaView>
   );
 }

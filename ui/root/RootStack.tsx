@@ -18,8 +18,20 @@ const SHEET_OPTIONS = {
   animationDuration: 150,
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
+const PAGE_OPTIONS = { headerShown: false } as const;
+// iOS cannot push onto a modal. Its default there, a card that a downward swipe closes, is smaller than the window.
+const PAGE_OVER_SHEET_OPTIONS = { ...PAGE_OPTIONS, presentation: 'fullScreenModal' } as const;
+
+type StackRoute = { key: string; name: string };
 
 const isSheet = (routeName: string) => SHEET_SEGMENTS.includes(routeName.split('/')[0] ?? '');
+
+function getScreenOptions(route: StackRoute, stackRoutes: readonly StackRoute[]) {
+  if (isSheet(route.name)) return SHEET_OPTIONS;
+  const sheetIndex = stackRoutes.findIndex(({ name }) => isSheet(name));
+  const isOverSheet = sheetIndex !== -1 && sheetIndex < stackRoutes.findIndex(({ key }) => key === route.key);
+  return isOverSheet ? PAGE_OVER_SHEET_OPTIONS : PAGE_OPTIONS;
+}
 
 export function RootStack() {
   const colorScheme = use(ColorSchemeContext);
@@ -33,7 +45,9 @@ export function RootStack() {
   return (
     <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
       <StatusBar style={statusBarBackground === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={({ route }) => (isSheet(route.name) ? SHEET_OPTIONS : { headerShown: false })} />
+      <Stack
+        screenOptions={({ route, navigation }) => getScreenOptions(route, navigation.getState().routes)}
+      />
     </ThemeProvider>
   );
 }

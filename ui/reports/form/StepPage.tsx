@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
 
-import { KeyboardArea } from '../../primitives/KeyboardArea';
 import { Page } from '../../primitives/Page';
 
 interface StepPageProps {
@@ -20,21 +19,19 @@ export function StepPage({ children, footer, isScrollable = true, ...titleProps 
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   return (
     <Page {...titleProps} isScrollable={false}>
-      <KeyboardArea>
-        {isScrollable ? (
-          <ScrollView
-            automaticallyAdjustKeyboardInsets
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, styles.content]}>{children}</View>
-        )}
-        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
-      </KeyboardArea>
+      {isScrollable ? (
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, styles.content]}>{children}</View>
+      )}
+      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
     </Page>
   );
 }
