@@ -22,11 +22,21 @@ const RETRY_INTERVAL_MS = MINUTE_MS;
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
-  initialState: { cached: BASE_ENTITLEMENT, isRefusedByServer: false },
+  initialState: {
+    cached: BASE_ENTITLEMENT,
+    isRefusedByServer: false,
+    previousTier: 0 as Tier,
+    isEndAcknowledged: false,
+  },
   reducers: {
     setEntitlement(state, action: PayloadAction<Entitlement>) {
+      if (action.payload.tier !== state.cached.tier) state.previousTier = state.cached.tier;
+      if (action.payload.tier > 0) state.isEndAcknowledged = false;
       state.cached = action.payload;
       state.isRefusedByServer = false;
+    },
+    acknowledgeTierEnd(state) {
+      state.isEndAcknowledged = true;
     },
     /** Locks the paid features until the next entitlement or launch, so that a 403 is not repeated. */
     markEntitlementRefused(state) {
@@ -35,13 +45,20 @@ export const entitlementSlice = createSlice({
   },
 });
 
-export const { setEntitlement, markEntitlementRefused } = entitlementSlice.actions;
+export const { setEntitlement, acknowledgeTierEnd, markEntitlementRefused } = entitlementSlice.actions;
 
 export const selectEntitlement = (state: RootState): Entitlement => state.entitlement.cached;
 export const selectIsRefusedByServer = (state: RootState): boolean => state.entitlement.isRefusedByServer;
 
 export function selectTier(state: RootState): Tier {
   return selectIsRefusedByServer(state) ? 0 : getActiveTier(selectEntitlement(state), selectNow(state));
+}
+
+/** The tier that has expired or been withdrawn, until the user acknowledges it. Otherwise null. */
+export function selectEndedTier(state: RootState): Tier | null {
+  const { cached, previousTier, isEndAcknowledged } = state.entitlement;
+  const heldTier = previousTier > cached.tier ? previousTier : cached.tier;
+  return !isEndAcknowledged && getActiveTier(cached, selectNow(state)) < heldTier ? heldTier : null;
 }
 
 export function selectIsUnlocked(state: RootState, feature: Feature): boolean {

@@ -1,5 +1,5 @@
 import { BASE_ENTITLEMENT } from '@/core/billing/entitlement';
-import { selectTier } from '@/state/entitlement';
+import { acknowledgeTierEnd, selectEndedTier, selectTier } from '@/state/entitlement';
 import { selectIsLayerActive, setLayerEnabled } from '@/state/layers';
 import { selectFrameCount, updateSettings } from '@/state/settings';
 
@@ -42,4 +42,21 @@ test('a 403 locks the paid features', async () => {
   services.server.handlers.set('/layer', () => ({ status: 403 }));
   await services.api.send({ url: '/layer', requiresTier: true }).catch(() => {});
   expect(selectTier(store.getState())).toBe(0);
+});
+
+test('an expired tier is reported', async () => {
+  const { store, services } = await startStore();
+  const expiresAt = new Date(Date.now() + 60_000).toISOString();
+  services.billing.update({ entitlement: { ...BASE_ENTITLEMENT, tier: 2, expiresAt } });
+  const endedTierBefore = selectEndedTier(store.getState());
+  await jest.advanceTimersByTimeAsync(65_000);
+  expect([endedTierBefore, selectEndedTier(store.getState())]).toEqual([null, 2]);
+});
+
+test('a withdrawn tier is reported until it is acknowledged', async () => {
+  const { store, services } = await startStore(createFakeServices({ tier: 2 }));
+  services.billing.update({ entitlement: { ...BASE_ENTITLEMENT, tier: 1 } });
+  const endedTierBefore = selectEndedTier(store.getState());
+  store.dispatch(acknowledgeTierEnd());
+  expect([endedTierBefore, selectEndedTier(store.getState())]).toEqual([2, null]);
 });
