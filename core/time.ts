@@ -8,6 +8,10 @@ export type TimeDisplay = 'local' | 'utc';
 /** An ISO 8601 string or epoch milliseconds. */
 export type TimeInput = string | number;
 
+export function floorTime(timeMs: number, stepMs: number): number {
+  return Math.floor(timeMs / stepMs) * stepMs;
+}
+
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 const FORMAT_OPTIONS = {
   /** 3:16 PM CDT */
@@ -39,6 +43,16 @@ export function formatTime(time: TimeInput, display: TimeDisplay, format: TimeFo
     formatters.get(key) ?? new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[format], ...zoneOptions });
   formatters.set(key, formatter);
   return formatter.format(new Date(time));
+}
+
+/** As in "2013-05-20". */
+export function formatUtcDate(time: TimeInput): string {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
+/** As in "06Z", the name of a model run or a balloon launch. */
+export function formatUtcHour(time: TimeInput): string {
+  return `${String(new Date(time).getUTCHours()).padStart(2, '0')}Z`;
 }
 
 export function formatDuration(durationMs: number): string {

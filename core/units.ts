@@ -58,6 +58,11 @@ export function formatNumber(value: number, decimalCount = 0): string {
   return sign + digits.replace(/^\d+/, (integer) => integer.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
+/** As in "1 warning" and "1,200 strikes", for a noun whose plural adds an s. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 export function formatValue(value: number | null | undefined, unit: DisplayUnit): FormattedValue {
   if (value == null || !Number.isFinite(value)) return { value: MISSING_VALUE, unit: '' };
   return { value: formatNumber(convertToDisplay(value, unit), unit.decimalCount), unit: unit.symbol };

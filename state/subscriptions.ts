@@ -2,6 +2,7 @@ import type { SubscriptionOptions } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
+import { isTransientFailure } from '@/services/api/failure';
 
 import { getQueryFailure } from './api';
 import type { AppStore, RootState } from './store';
@@ -91,10 +92,9 @@ export function pollQuery<Argument>(
     const selectResult = endpoint.select(argument);
     const selectIntervalMs = (state: RootState) => {
       if (!state.api.config.focused) return 0;
-      const failureKind = getQueryFailure(selectResult(state).error)?.kind;
-      const isTransient = failureKind === 'offline' || failureKind === 'unavailable';
-      if (isTransient) return Math.min(RETRY_INTERVAL_MS, intervalMs);
-      return failureKind === undefined && selectRevision(state) !== null ? 0 : intervalMs;
+      const failure = getQueryFailure(selectResult(state).error);
+      if (isTransientFailure(failure)) return Math.min(RETRY_INTERVAL_MS, intervalMs);
+      return !failure && selectRevision(state) !== null ? 0 : intervalMs;
     };
     const stopWatchingInterval = watchState(store, selectIntervalMs, (pollingInterval) =>
       subscription.updateSubscriptionOptions({ pollingInterval }),

@@ -16,7 +16,7 @@ interface Radar extends LatLon {
   rangeM: number;
 }
 
-export const getCountryName = (country: string): string => NAMES_BY_COUNTRY[country]?.name ?? country;
+export const getFeedCountryName = (country: string): string => NAMES_BY_COUNTRY[country]?.name ?? country;
 export const getCountryAdjective = (country: string): string =>
   NAMES_BY_COUNTRY[country]?.adjective ?? country;
 

@@ -1,6 +1,6 @@
 import { type ProductCode, PRODUCTS } from '../radar/products';
 import { formatSiteId } from '../sites/sites';
-import { formatTime } from '../time';
+import { formatTime, formatUtcDate } from '../time';
 
 interface DatedSite {
   id: string;
@@ -32,7 +32,7 @@ export const isRefusalCode = (code: string | null | undefined): code is RefusalC
 
 /** The refusals that the device can determine without a request. */
 export function findRefusalCode(site: DatedSite, timeMs: number, nowMs: number): RefusalCode | null {
-  const date = new Date(timeMs).toISOString().slice(0, 10);
+  const date = formatUtcDate(timeMs);
   if (timeMs > nowMs) return 'future_date';
   if (site.validFrom !== null && date < site.validFrom) return 'before_site_opened';
   return site.validUntil !== null && date > site.validUntil ? 'after_site_closed' : null;

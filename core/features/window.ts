@@ -35,10 +35,6 @@ export interface FeatureWindow<Content> {
   content: Content;
 }
 
-export function floorTime(timeMs: number, stepMs: number): number {
-  return Math.floor(timeMs / stepMs) * stepMs;
-}
-
 export function coversRequest(window: FeatureWindow<unknown>, request: WindowRequest): boolean {
   return (
     window.metadata.isComplete &&

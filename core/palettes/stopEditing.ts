@@ -9,7 +9,7 @@ export interface StopSelection {
 
 export type Transition = 'blend' | 'solid' | 'twoColors';
 
-const NUDGE_COUNT = 100;
+const VALUE_STEP_COUNT = 100;
 
 export function getTransition({ rgba, endRgba }: PaletteStop): Transition {
   if (!endRgba) return 'blend';
@@ -54,7 +54,7 @@ export function removeStop({ stops, index }: StopSelection): StopSelection {
 }
 
 /** A round amount by which one press moves a stop: about a hundredth of the palette's span. */
-export function getNudgeStep(stops: PaletteStop[]): number {
+export function getValueStep(stops: PaletteStop[]): number {
   const span = getMeanSpacing(stops) * (stops.length - 1);
-  return 10 ** Math.round(Math.log10(span / NUDGE_COUNT));
+  return 10 ** Math.round(Math.log10(span / VALUE_STEP_COUNT));
 }

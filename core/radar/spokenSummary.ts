@@ -1,6 +1,6 @@
 import { formatSiteId } from '../sites/sites';
 import { formatAge } from '../time';
-import { convertToDisplay, formatNumber, QUANTITIES, type UnitSystem } from '../units';
+import { convertToDisplay, formatCount, formatNumber, QUANTITIES, type UnitSystem } from '../units';
 import { hasTilts, type ProductCode, PRODUCTS } from './products';
 
 const DIRECTIONS = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'];
@@ -44,7 +44,7 @@ function describeDistance(distanceM: number, units: UnitSystem): string {
   const distance = convertToDisplay(distanceM, QUANTITIES.distance[units]);
   const unitName = DISTANCE_UNIT_NAMES[units];
   if (distance < 1) return `less than 1 ${unitName}`;
-  return `${formatNumber(distance)} ${unitName}${Math.round(distance) === 1 ? '' : 's'}`;
+  return formatCount(Math.round(distance), unitName);
 }
 
 export function describeNearestWarning(warning: WarningSummary, units: UnitSystem): string {

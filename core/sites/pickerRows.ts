@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo/greatCircle';
+import { formatCount } from '../units';
 import { type PickerItem, searchItems, sortItems } from './search';
 
 export type PickerRow<Item> =
@@ -33,8 +34,7 @@ export function createPickerRows<Item extends PickerItem>(
   { query, origin, favoriteIds, title }: RowOptions,
 ): PickerRow<Item>[] {
   const sorted = sortItems(searchItems(items, query), origin);
-  if (query.trim() !== '')
-    return createSection(sorted.length === 1 ? '1 result' : `${sorted.length} results`, sorted);
+  if (query.trim() !== '') return createSection(formatCount(sorted.length, 'result'), sorted);
   const favorites = sorted.filter(({ id }) => favoriteIds.includes(id));
   return [...createSection('Favorites', favorites), ...createSection(title, sorted)];
 }

@@ -24,6 +24,10 @@ export function isSiteOperating({ validFrom, validUntil }: Validity, date: strin
 /** European ids are in lower case in the API. */
 export const formatSiteId = (id: string): string => id.toUpperCase();
 
+/** As in "KTLX Oklahoma City". */
+export const formatSiteTitle = ({ id, name }: { id: string; name: string }): string =>
+  `${formatSiteId(id)} ${name}`;
+
 /** A TDWR serves one airport, with a shorter range and fewer products than a national network's radar. */
 export function isTerminalRadar(site: { network: string }): boolean {
   return site.network === 'TDWR';

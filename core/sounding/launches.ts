@@ -19,11 +19,6 @@ export interface LaunchSlot {
 
 export const isRoutineTime = (timeMs: number): boolean => timeMs % ROUTINE_INTERVAL_MS === 0;
 
-/** The nominal hour as forecasters name it, such as 00Z. */
-export function formatLaunchHour(timeMs: number): string {
-  return `${String(new Date(timeMs).getUTCHours()).padStart(2, '0')}Z`;
-}
-
 /** Every launch, and every routine time that is overdue without one, oldest first. */
 export function createLaunchSlots(listing: LaunchListing): LaunchSlot[] {
   const launchTimesMs = new Set(listing.times.map(Date.parse));

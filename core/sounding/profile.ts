@@ -64,7 +64,7 @@ export function createSeries<Row extends { pressureHpa: number }>(
 }
 
 /** Interpolates in log pressure. Returns null in a gap and beyond the ends. */
-export function interpolateSeries(series: Series, pressureHpa: number): number | null {
+function interpolateSeries(series: Series, pressureHpa: number): number | null {
   for (const run of series) {
     const index = run.findIndex((point) => point.pressureHpa <= pressureHpa);
     const [below, above] = [run[index - 1], run[index]];

@@ -8,7 +8,7 @@ export interface Viewport {
 }
 
 export const FULL_VIEWPORT: Viewport = { scale: 1, offsetX: 0, offsetY: 0 };
-export const MAX_SCALE = 5;
+const MAX_SCALE = 5;
 const THINNING_SCALES = [1, 2, 4];
 
 export function toPlotPoint(viewport: Viewport, screenPoint: Point): Point {

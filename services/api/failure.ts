@@ -12,6 +12,11 @@ export interface ApiFailure {
   code: string | null;
 }
 
+/** Whether the same request can succeed later. */
+export function isTransientFailure(failure: ApiFailure | null | undefined): boolean {
+  return failure?.kind === 'offline' || failure?.kind === 'unavailable';
+}
+
 function getFailureKind(status: number): FailureKind {
   if (status === 403) return 'locked';
   if (status === 404) return 'gap';

@@ -3,7 +3,7 @@ import type { AxiosResponse } from 'axios';
 import { isRefusalCode } from '@/core/archive/refusals';
 import { SECOND_MS } from '@/core/time';
 import type { ApiClient } from '@/services/api/client';
-import { toApiFailure } from '@/services/api/failure';
+import { isTransientFailure, toApiFailure } from '@/services/api/failure';
 
 import { selectIsConnected, selectIsForeground } from '../device';
 import type { PaneIndex } from '../panes/slice';
@@ -52,7 +52,7 @@ function loadWindow(
     } catch (error) {
       if (signal.aborted) return;
       const failure = toApiFailure(error);
-      const isTransient = ['offline', 'unavailable'].includes(failure.kind) && !isRefusalCode(failure.code);
+      const isTransient = isTransientFailure(failure) && !isRefusalCode(failure.code);
       if (isTransient) timer = setTimeout(() => void requestScans(), RETRY_INTERVAL_MS);
       store.dispatch(setPollFailure({ paneIndex, failure: { ...failure, key } }));
     }

@@ -1,8 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { appendStrikes, NO_STRIKES, sliceStrikes, type Strikes } from '@/core/features/strikes';
-import { floorTime } from '@/core/features/window';
-import { MINUTE_MS, SECOND_MS } from '@/core/time';
+import { floorTime, MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { Schemas } from '@/services/api/types';
 
 import { selectNow } from '../device';

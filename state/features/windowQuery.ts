@@ -3,12 +3,11 @@ import { shallowEqual } from 'react-redux';
 import {
   coversRequest,
   type FeatureWindow,
-  floorTime,
   mergePeriods,
   type ResponseMetadata,
   type WindowRequest,
 } from '@/core/features/window';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
+import { floorTime, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 import { type ApiFailure, toApiFailure } from '@/services/api/failure';
 import type { Services } from '@/services/types';
 

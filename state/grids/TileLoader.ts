@@ -77,7 +77,7 @@ export class TileLoader {
     return selectTileStatuses(this.store.getState(), template)?.[getTileKey(tile)];
   }
 
-  /** Prefetching waits until the frame on the map has the connection no longer, and stops while it fails. */
+  /** Prefetching starts once the displayed frame has loaded, and stops while that frame fails. */
   private startLoads(): void {
     const missingTiles = this.plan.filter((planned) => this.getStatus(planned) !== 'loaded');
     const urgentTiles = missingTiles.filter((planned) => !planned.isPrefetch);

@@ -1,9 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { floorTime } from '@/core/features/window';
 import type { GridKind } from '@/core/grids/kinds';
-import { HOUR_MS, MINUTE_MS } from '@/core/time';
+import { floorTime, HOUR_MS, MINUTE_MS } from '@/core/time';
 
 import { getQueryFailure } from '../api';
 import { selectArchiveWindow } from '../archive/slice';

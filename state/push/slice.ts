@@ -6,7 +6,7 @@ import type { RootState } from '../store';
 
 const DISCONNECTED: Schemas['PushStatus'] = { revisions: null, scanTimes: {} };
 
-/** The server's last status. Whatever it does not vouch for is polled. */
+/** The server's last status. The app polls each part that has no value. */
 export const pushSlice = createSlice({
   name: 'push',
   initialState: DISCONNECTED,

@@ -4,6 +4,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { getRegions } from '@/core/billing/entitlement';
 import bundledSites from '@/core/generated/sites.json';
 import { isSiteOperating } from '@/core/sites/sites';
+import { formatUtcDate } from '@/core/time';
 import type { Schemas } from '@/services/api/types';
 
 import { selectArchiveWindow } from '../archive/slice';
@@ -56,8 +57,6 @@ export const selectSite = createSelector(
   (sites, selectedId): RadarSite | null => sites.find((site) => site.id === selectedId) ?? null,
 );
 
-const getUtcDate = (timeMs: number) => new Date(timeMs).toISOString().slice(0, 10);
-
 const selectSitesOfDate = createSelector(
   [selectSites, (_: RootState, date: string) => date, (state: RootState) => getRegions(selectTier(state))],
   (sites, date, regions) =>
@@ -66,7 +65,7 @@ const selectSitesOfDate = createSelector(
 
 /** The sites that are in service on the date of `timeMs`, in the regions that the tier grants. */
 export const selectSitesAt = (state: RootState, timeMs: number): RadarSite[] =>
-  selectSitesOfDate(state, getUtcDate(timeMs));
+  selectSitesOfDate(state, formatUtcDate(timeMs));
 
 /** The sites that are in service today. Some may be down. */
 export const selectOperatingSites = (state: RootState): RadarSite[] => selectSitesAt(state, selectNow(state));

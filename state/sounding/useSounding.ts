@@ -2,8 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
 
 import { createLaunchSlots, findAdjacentTimes, type LaunchSlot } from '@/core/sounding/launches';
-import { DAY_MS, MINUTE_MS } from '@/core/time';
-import type { ApiFailure } from '@/services/api/failure';
+import { DAY_MS, floorTime, MINUTE_MS } from '@/core/time';
+import { type ApiFailure, isTransientFailure } from '@/services/api/failure';
 
 import { getQueryFailure } from '../api';
 import { useAppDispatch, useAppSelector } from '../hooks';
@@ -51,7 +51,7 @@ export function useSounding(timeMs: number | null): SoundingResult {
   const failure = getQueryFailure(activeQuery.error);
   const canUseLastViewed =
     lastViewed !== null &&
-    (failure?.kind === 'offline' || failure?.kind === 'unavailable') &&
+    isTransientFailure(failure) &&
     (chosenStationId === null || chosenStationId === lastViewed.stationId) &&
     (timeMs === null || timeMs === Date.parse(lastViewed.time));
   const sounding = currentData ?? (canUseLastViewed ? lastViewed : null);
@@ -76,7 +76,7 @@ export interface LaunchSlotsResult {
 /** The launches and gaps around `timeMs`, or the newest ones. */
 export function useLaunchSlots(stationId: string | null, timeMs: number | null): LaunchSlotsResult {
   const polling = usePolling(POLL_INTERVAL_MS);
-  const centerMs = timeMs === null ? null : Math.floor(timeMs / LISTING_BLOCK_MS) * LISTING_BLOCK_MS;
+  const centerMs = timeMs === null ? null : floorTime(timeMs, LISTING_BLOCK_MS);
   const query = useListSoundingTimesQuery(stationId ? { stationId, timeMs: centerMs } : skipToken, polling);
   const { data, currentData } = query;
   // The last listing overlaps the next one, which keeps the stepper usable while that loads.

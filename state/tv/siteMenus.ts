@@ -1,6 +1,7 @@
 import { getDistanceM } from '@/core/geo/greatCircle';
 import { getCountryName, getRegionName } from '@/core/sites/regionNames';
-import { formatSiteId } from '@/core/sites/sites';
+import { formatSiteTitle } from '@/core/sites/sites';
+import { formatCount } from '@/core/units';
 
 import { selectPickerItems } from '../sites/pickerItems';
 import { showSite } from '../sites/showSite';
@@ -19,7 +20,7 @@ function createSiteItem(state: RootState, site: PickerSite): TvMenuItem {
   return {
     kind: 'choice',
     id: site.id,
-    title: `${formatSiteId(site.id)} ${site.name}`,
+    title: formatSiteTitle(site),
     subtitle: site.problem ? `${site.problem} · ${site.description}` : site.description,
     isSelected: site.id === selectSite(state)?.id,
     action: showSite(site),
@@ -37,7 +38,7 @@ export function selectSiteMenu(state: RootState): TvMenu {
   const regionNames = sites.map(getGroupName);
   const regionItems = [...new Set(regionNames)].sort().map((regionName): TvMenuItem => {
     const siteCount = regionNames.filter((name) => name === regionName).length;
-    const subtitle = siteCount === 1 ? '1 radar' : `${siteCount} radars`;
+    const subtitle = formatCount(siteCount, 'radar');
     return {
       kind: 'link',
       id: regionName,

@@ -88,7 +88,7 @@ describe('push', () => {
     expect(server.getRequests(path)).not.toEqual([]);
   });
 
-  test('a loop that the server cannot vouch for is polled', async () => {
+  test('a loop without a pushed scan time is polled', async () => {
     const { server, sendStatus } = await startPush();
     await sendStatus(null);
     expect(server.getRequests('/scan')).toHaveLength(1);

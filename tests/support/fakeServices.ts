@@ -19,7 +19,7 @@ export type FakeResponse = { status?: number; data?: unknown; headers?: Record<s
 export type FakeHandler = (request: InternalAxiosRequestConfig) => FakeResponse | Promise<FakeResponse>;
 
 /** Answers by exact path. A path without a handler, or a handler that throws, is a network failure. */
-export function createFakeServer() {
+function createFakeServer() {
   const handlers = new Map<string, FakeHandler>();
   const requests: InternalAxiosRequestConfig[] = [];
   async function adapter(config: InternalAxiosRequestConfig) {

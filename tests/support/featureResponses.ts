@@ -8,7 +8,7 @@ export const CENTER: LatLon = { lat: 35.4, lon: -97.6 };
 export const VIEWPORT = { ...toMercator(CENTER), zoom: 8, width: 200, height: 200 };
 
 export const getPastTime = (ageMin: number) => NOW_MS - ageMin * MINUTE_MS;
-const formatPastTime = (ageMin: number) => new Date(getPastTime(ageMin)).toISOString();
+export const formatPastTime = (ageMin: number) => new Date(getPastTime(ageMin)).toISOString();
 
 /** Each period is [age of its start, age of its end] in minutes, oldest first. */
 export function createMetadata(periods = [[90, 0]], overrides: object = {}) {

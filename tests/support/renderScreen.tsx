@@ -13,6 +13,9 @@ const METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
+/** Advances the fake timers and applies the renders that they cause. */
+export const advanceTime = (durationMs = 100) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
 /** Renders one screen on the real store with fake timers. */
 export async function renderScreen(screen: ReactElement, services = createFakeServices()) {
   jest.useFakeTimers();
@@ -25,6 +28,6 @@ export async function renderScreen(screen: ReactElement, services = createFakeSe
       </AppProviders>
     </SafeAreaProvider>,
   );
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime();
   return { store, services };
 }

@@ -4,12 +4,10 @@ import { type PaidLayerId, setLayerEnabled } from '@/state/layers';
 import { setViewport } from '@/state/map';
 
 import { createFakeServices } from './fakeServices';
-import { CENTER, getPastTime, NOW_MS, VIEWPORT } from './featureResponses';
+import { CENTER, formatPastTime, NOW_MS, VIEWPORT } from './featureResponses';
 import { startStore } from './startStore';
 
-export const formatPastTime = (ageMin: number) => new Date(getPastTime(ageMin)).toISOString();
-
-export function createSquare(radiusDeg: number) {
+function createSquare(radiusDeg: number) {
   const corners = [-1, 1, 1, -1, -1].map((east, index): [number, number] => [
     CENTER.lon + radiusDeg * east,
     CENTER.lat + radiusDeg * (index === 2 || index === 3 ? 1 : -1),

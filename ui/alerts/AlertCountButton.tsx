@@ -2,7 +2,7 @@ import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { StyleSheet } from 'react-native';
 
-import { MISSING_VALUE } from '@/core/units';
+import { formatCount, MISSING_VALUE } from '@/core/units';
 import {
   countNearbyAlerts,
   isWarning,
@@ -29,7 +29,7 @@ function useAppearance() {
     return { icon: WarningIcon, color: 'caution', text: `${count || ''}?`, label: outageText } as const;
   }
   if (count > 0) {
-    const label = count === 1 ? '1 warning' : `${count} warnings`;
+    const label = formatCount(count, 'warning');
     return { icon: WarningIcon, color: 'danger', text: String(count), label } as const;
   }
   if (hasUnlocatedWarning) {

@@ -3,7 +3,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { type ReactNode, useState } from 'react';
 
-import { getCountryAdjective, getCountryName } from '@/core/alerts/countries';
+import { getCountryAdjective, getFeedCountryName } from '@/core/alerts/countries';
 import { UNSUPPORTED_TEXT } from '@/core/alerts/status';
 import type { Alert, AlertList } from '@/state/alerts/types';
 import { formatAge } from '@/core/time';
@@ -70,7 +70,7 @@ function AlertSection({ title, alerts, children }: { title: string; alerts: Aler
 const UNSUPPORTED_MESSAGE = 'Check the national weather service for warnings around this radar.';
 
 function describeCoverage(feeds: AlertList['feeds']): string {
-  const names = feeds.filter((feed) => feed.isEnabled).map((feed) => getCountryName(feed.country));
+  const names = feeds.filter((feed) => feed.isEnabled).map((feed) => getFeedCountryName(feed.country));
   const disabledNotices = feeds
     .filter((feed) => !feed.isEnabled)
     .map((feed) => `${getCountryAdjective(feed.country)} warnings are unavailable.`);
@@ -102,7 +102,7 @@ function AlertSections({ alerts }: { alerts: Alert[] }) {
       {countries.map((country) => (
         <AlertSection
           key={country}
-          title={`Elsewhere · ${getCountryName(country)}`}
+          title={`Elsewhere · ${getFeedCountryName(country)}`}
           alerts={others.filter((alert) => alert.country === country)}
         />
       ))}

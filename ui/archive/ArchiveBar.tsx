@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { TimeSpan } from '@/core/radar/timeline';
 import { formatTime } from '@/core/time';
+import { formatCount } from '@/core/units';
 import { moveArchiveWindow, setLoadCancelled } from '@/state/archive/actions';
 import {
   selectArchiveSpan,
@@ -32,7 +33,7 @@ function useStatusText({ startMs, endMs }: TimeSpan, percentage: number, isCance
   if (percentage < 100) return `${isCancelled ? 'Stopped at' : 'Loading scans ·'} ${percentage}%`;
   const period = `${formatTime(startMs, timeDisplay, 'clock')} to ${formatTime(endMs, timeDisplay)}`;
   if (unreadableCount === 0) return period;
-  return `${period}\n${unreadableCount} unreadable ${unreadableCount === 1 ? 'scan' : 'scans'} skipped`;
+  return `${period}\n${formatCount(unreadableCount, 'unreadable scan')} skipped`;
 }
 
 function WindowControls({ span }: { span: TimeSpan }) {

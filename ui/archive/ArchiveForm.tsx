@@ -8,9 +8,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeRefusal, findRefusalCode } from '@/core/archive/refusals';
 import { DEFAULT_WINDOW_DURATION_MS, getDurationMs } from '@/core/archive/window';
-import { floorTime } from '@/core/features/window';
-import { formatSiteId } from '@/core/sites/sites';
-import { DAY_MS, formatDuration, formatTime, HOUR_MS, MINUTE_MS, type TimeDisplay } from '@/core/time';
+import { formatSiteTitle } from '@/core/sites/sites';
+import {
+  DAY_MS,
+  floorTime,
+  formatDuration,
+  formatTime,
+  HOUR_MS,
+  MINUTE_MS,
+  type TimeDisplay,
+} from '@/core/time';
 import { openArchive } from '@/state/archive/actions';
 import { selectArchiveWindow, setDraftSite } from '@/state/archive/slice';
 import { selectNow } from '@/state/device';
@@ -25,10 +32,10 @@ import { Banner } from '../primitives/Banner';
 import { Button } from '../primitives/Button';
 import { ChipGroup } from '../primitives/ChipGroup';
 import { ChoiceRow } from '../primitives/ChoiceRow';
+import { DateTimePickers } from '../primitives/DateTimePickers';
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 import { returnToMap } from '../primitives/Sheet';
-import { useHost } from '../root/HostContext';
 
 const DURATION_OPTIONS = [1, 2, 4].map((hourCount) => ({
   value: hourCount * HOUR_MS,
@@ -38,31 +45,20 @@ const ZONE_OPTIONS = [
   { value: 'local', label: 'Local time' },
   { value: 'utc', label: 'UTC' },
 ] as const;
-const PICKERS = [
-  { mode: 'date', label: 'Date' },
-  { mode: 'time', label: 'Time' },
-] as const;
 
 const selectDraftSite = (state: RootState) =>
   selectSites(state).find(({ id }) => id === state.archive.draftSiteId) ?? selectSite(state);
 
 function TimeRow({ timeMs, onChange }: { timeMs: number; onChange: (timeMs: number) => void }) {
-  const { DatePicker } = useHost();
   const [zone, setZone] = useState<TimeDisplay>(useAppSelector(selectTimeDisplay));
   const subtitle = `Same as ${formatTime(timeMs, zone === 'utc' ? 'local' : 'utc', 'full')}`;
   return (
     <ListRow title="Date and time" subtitle={subtitle} icon={CalendarBlankIcon}>
-      <View style={styles.pickers}>
-        {PICKERS.map((picker) => (
-          <DatePicker
-            key={picker.mode}
-            {...picker}
-            value={new Date(timeMs)}
-            timeDisplay={zone}
-            onChange={(date) => onChange(date.getTime())}
-          />
-        ))}
-      </View>
+      <DateTimePickers
+        value={new Date(timeMs)}
+        timeDisplay={zone}
+        onChange={(date) => onChange(date.getTime())}
+      />
       <ChipGroup label="Time zone" options={ZONE_OPTIONS} value={zone} onChange={setZone} />
     </ListRow>
   );
@@ -90,7 +86,7 @@ export function ArchiveForm() {
       <Section title="Replay a day">
         <TimeRow timeMs={timeMs} onChange={setTimeMs} />
         <ListRow
-          title={site ? `${formatSiteId(site.id)} ${site.name}` : 'Choose a radar'}
+          title={site ? formatSiteTitle(site) : 'Choose a radar'}
           subtitle="Radar"
           icon={BroadcastIcon}
           onPress={() => router.push({ pathname: '/archive/sites', params: { time: timeMs } })}
@@ -112,5 +108,4 @@ export function ArchiveForm() {
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.md },
-  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
 });

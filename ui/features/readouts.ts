@@ -3,7 +3,7 @@ import { findNearestReport } from '@/core/features/stations';
 import { findStormAt, getPercent, HAZARD_NAMES } from '@/core/features/storms';
 import { countStrikesNear } from '@/core/features/strikes';
 import type { LatLon } from '@/core/geo/greatCircle';
-import { convertFromDisplay, formatNumber, formatValue, formatValueWithUnit, QUANTITIES } from '@/core/units';
+import { convertFromDisplay, formatCount, formatValue, formatValueWithUnit, QUANTITIES } from '@/core/units';
 import { selectDisplayedStrikes } from '@/state/features/lightning';
 import { selectObservationFrame } from '@/state/features/observations';
 import { selectHazard, selectStrikeHistoryMin } from '@/state/features/options';
@@ -57,6 +57,6 @@ export function selectLightningReadout(state: RootState, position: LatLon): Read
     : 0;
   return {
     label: `Within ${distance} ${unit.symbol}, last ${selectStrikeHistoryMin(state)} min`,
-    value: count === 0 ? 'No strikes' : `${formatNumber(count)} ${count === 1 ? 'strike' : 'strikes'}`,
+    value: count === 0 ? 'No strikes' : formatCount(count, 'strike'),
   };
 }

@@ -1,6 +1,5 @@
-import { formatRunHour } from '@/core/grids/frames';
 import type { GridKind } from '@/core/grids/kinds';
-import { formatTime } from '@/core/time';
+import { formatTime, formatUtcHour } from '@/core/time';
 import type { GridLayer } from '@/state/grids/endpoints';
 import { selectGridLayer } from '@/state/grids/frames';
 import { selectArchiveTime } from '@/state/grids/options';
@@ -10,10 +9,10 @@ import type { RootState } from '@/state/store';
 
 export function describeIncompleteRun(forecast: GridLayer['forecast'] | undefined): string | null {
   if (!forecast) return null;
-  const runHour = formatRunHour(forecast.run.time);
+  const runHour = formatUtcHour(forecast.run.time);
   if (!forecast.run.isComplete) return `${runHour} run incomplete, later hours missing`;
   const { incompleteRunTime } = forecast;
-  return incompleteRunTime && `${formatRunHour(incompleteRunTime)} run incomplete, showing ${runHour}`;
+  return incompleteRunTime && `${formatUtcHour(incompleteRunTime)} run incomplete, showing ${runHour}`;
 }
 
 /** Says how the map differs from what the user would assume. */

@@ -49,8 +49,8 @@ export function DataPlanSection({ form }: { form: SignInForms['dataPlan'] }) {
             name="key"
             label="Key"
             autoComplete="off"
-            returnKeyType="go"
-            onSubmitEditing={form.submit}
+            enterKeyHint="go"
+            onSubmitEditing={form.submitForm}
           />
         </SignInFields>
       </ListRow>

@@ -5,7 +5,7 @@ import { Banner } from '../primitives/Banner';
 import { Button } from '../primitives/Button';
 
 interface SignInFieldsProps {
-  form: { error?: string; isSubmitting: boolean; submit: () => void };
+  form: { error?: string; isSubmitting: boolean; submitForm: () => void };
   submitLabel: string;
   /** Why an earlier sign-in has ended. */
   notice: { title: string; message: string } | false;
@@ -18,7 +18,7 @@ export function SignInFields({ form, submitLabel, notice, children }: SignInFiel
       {notice && <Banner icon={WarningCircleIcon} {...notice} />}
       {children}
       {form.error && <Banner tone="danger" icon={WarningCircleIcon} title={form.error} />}
-      <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
+      <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
     </>
   );
 }

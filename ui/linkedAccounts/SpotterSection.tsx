@@ -59,8 +59,8 @@ export function SpotterSection({ form }: { form: SignInForms['spotter'] }) {
             name="password"
             label="Password"
             autoComplete="current-password"
-            returnKeyType="go"
-            onSubmitEditing={form.submit}
+            enterKeyHint="go"
+            onSubmitEditing={form.submitForm}
           />
         </SignInFields>
       </ListRow>

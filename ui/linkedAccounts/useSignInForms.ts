@@ -31,10 +31,10 @@ function bindSignIn<Values extends FieldValues>(
     else form.reset();
   });
   const { isDirty, isSubmitting, errors } = form.formState;
-  function submit() {
+  function submitForm() {
     if (!isSubmitting) void submitValues();
   }
-  return { control: form.control, isDirty, isSubmitting, error: errors.root?.message, submit };
+  return { control: form.control, isDirty, isSubmitting, error: errors.root?.message, submitForm };
 }
 
 /** The page owns both forms, so that one question guards the input of either. */

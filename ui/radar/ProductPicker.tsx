@@ -4,7 +4,7 @@ import { Fragment } from 'react';
 
 import { isRefusalCode } from '@/core/archive/refusals';
 import { getProductGroups, hasTilts, type ProductCode } from '@/core/radar/products';
-import { formatSiteId } from '@/core/sites/sites';
+import { formatSiteTitle } from '@/core/sites/sites';
 import type { ApiFailure } from '@/services/api/failure';
 import { getQueryFailure } from '@/state/api';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -72,7 +72,7 @@ export function ProductPicker({ paneIndex = 0 }: { paneIndex?: PaneIndex }) {
   const tilts = products?.find((product) => product.code === productCode)?.tilts;
   const hasTiltSelector = site && !failure && hasTilts(productCode) && (!products || tilts);
   return (
-    <Sheet isPartial title={title} subtitle={site ? `${formatSiteId(site.id)} ${site.name}` : undefined}>
+    <Sheet isPartial title={title} subtitle={site ? formatSiteTitle(site) : undefined}>
       {failure && (
         <Banner
           icon={CloudSlashIcon}

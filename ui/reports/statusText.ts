@@ -2,7 +2,7 @@ import { DESTINATION_NAMES, MAX_AGE_MS, MAX_ATTEMPT_COUNT, type ReportTarget } f
 import { formatDuration } from '@/core/time';
 import type { ReportFailure, ReportRecord } from '@/state/reports/types';
 
-export function explainFailure(failure: ReportFailure, target: ReportTarget): string {
+function explainFailure(failure: ReportFailure, target: ReportTarget): string {
   const name = DESTINATION_NAMES[target];
   const explanations: Record<ReportFailure, string> = {
     too_old: `Too old to send. Reports to ${name} can be up to ${formatDuration(MAX_AGE_MS[target])} old.`,

@@ -3,8 +3,8 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { formatLaunchHour, isRoutineTime } from '@/core/sounding/launches';
-import { DAY_MS } from '@/core/time';
+import { isRoutineTime } from '@/core/sounding/launches';
+import { DAY_MS, formatUtcHour } from '@/core/time';
 import { selectNow } from '@/state/device';
 import { useAppStore } from '@/state/hooks';
 import { useLaunchSlots } from '@/state/sounding/useSounding';
@@ -42,7 +42,7 @@ function DayLaunches({ stationId, timeMs, onChange, dayMs }: LaunchPickerProps &
     ?.filter((slot) => slot.isAvailable && Math.floor(slot.timeMs / DAY_MS) === Math.floor(dayMs / DAY_MS))
     .map(({ timeMs: value }) => ({
       value,
-      label: formatLaunchHour(value) + (isRoutineTime(value) ? '' : ' special'),
+      label: formatUtcHour(value) + (isRoutineTime(value) ? '' : ' special'),
     }));
   if (options?.length)
     return <ChipGroup label="Launch" options={options} value={timeMs} onChange={onChange} />;

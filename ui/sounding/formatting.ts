@@ -1,6 +1,5 @@
-import { formatLaunchHour } from '@/core/sounding/launches';
 import { getDirectionDeg, getSpeedMps, type Wind } from '@/core/sounding/profile';
-import { formatTime } from '@/core/time';
+import { formatTime, formatUtcHour } from '@/core/time';
 import { type FormattedValue, formatValue, MISSING_VALUE, QUANTITIES, type UnitSystem } from '@/core/units';
 import type { ParcelKind, SoundingIndices, SoundingStation } from '@/state/sounding/endpoints';
 
@@ -29,7 +28,7 @@ export function formatWind(wind: Wind | null | undefined, units: UnitSystem): Fo
 }
 
 export function formatLaunchTime(timeMs: number): string {
-  return `${formatLaunchHour(timeMs)} ${formatTime(timeMs, 'utc', 'date')}`;
+  return `${formatUtcHour(timeMs)} ${formatTime(timeMs, 'utc', 'date')}`;
 }
 
 export function formatStationName({ name, state }: SoundingStation): string {

@@ -8,7 +8,7 @@ import { Badge } from '../primitives/Badge';
 import { ListRow, type ListRowProps } from '../primitives/ListRow';
 import { openStore } from './useStoreRedirect';
 
-export function TierBadge({ tier }: { tier: Tier }) {
+function TierBadge({ tier }: { tier: Tier }) {
   return <Badge label={`Tier ${tier}`} icon={LockSimpleIcon} />;
 }
 

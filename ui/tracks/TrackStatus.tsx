@@ -2,6 +2,7 @@ import { PathIcon } from 'phosphor-react-native/src/icons/Path';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { formatCount } from '@/core/units';
 import { selectIsArchive } from '@/state/archive/slice';
 import { useAppSelector } from '@/state/hooks';
 import { selectIsLayerActive } from '@/state/layers';
@@ -25,7 +26,7 @@ function useTrackSummary() {
   const { text, color } = useLayerStatusText(status);
   if (status.kind === 'outOfCoverage') return { text: 'This radar does not publish tracks', color };
   if (status.kind !== 'ready') return { text, color };
-  const count = cellCount === 0 ? 'No storms' : `${cellCount} ${cellCount === 1 ? 'cell' : 'cells'}`;
+  const count = cellCount === 0 ? 'No storms' : formatCount(cellCount, 'cell');
   return { text: `${count} · ${text}`, color };
 }
 

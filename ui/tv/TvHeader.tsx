@@ -4,7 +4,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { View } from 'react-native';
 
 import { formatTilt } from '@/core/radar/products';
-import { formatSiteId } from '@/core/sites/sites';
+import { formatSiteTitle } from '@/core/sites/sites';
 import { formatAge, formatTime } from '@/core/time';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
@@ -64,7 +64,7 @@ export function TvHeader({ site }: { site: RadarSite }) {
   return (
     <View testID="tv-header" style={[surface, styles.header]}>
       <TvText variant="title" role="heading">
-        {formatSiteId(site.id)} {site.name}
+        {formatSiteTitle(site)}
       </TvText>
       <TvText color="accent">{tilt === null ? productLabel : `${productLabel} · ${formatTilt(tilt)}`}</TvText>
       {scan && <ScanTime scan={scan} />}

@@ -2,6 +2,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { View } from 'react-native';
 
+import { formatCount } from '@/core/units';
 import { selectFeedState } from '@/state/alerts/selectors';
 import type { Alert } from '@/state/alerts/types';
 import { useAppSelector } from '@/state/hooks';
@@ -66,7 +67,7 @@ export function TvWarningPanel() {
       ))}
       {omittedCount > 0 && (
         <TvText color="textSecondary" style={styles.omitted}>
-          {omittedCount === 1 ? '1 more warning' : `${omittedCount} more warnings`}
+          {formatCount(omittedCount, 'more warning')}
         </TvText>
       )}
     </View>

@@ -8,9 +8,9 @@ function createMarker(id: string, lon: number, fields: Partial<Marker> = {}): Ma
   return { id, lat: 35, lon, isSelected: false, minZoom: 0, labelMinZoom: 0, ...fields };
 }
 
-const place = (...markers: Marker[]) =>
+const placeTestMarkers = (...markers: Marker[]) =>
   placeMarkers(markers, VIEWPORT, { measureText: () => 30, marginPt: 0 });
-const getShapes = (...markers: Marker[]) => place(...markers).map(({ shape }) => shape);
+const getShapes = (...markers: Marker[]) => placeTestMarkers(...markers).map(({ shape }) => shape);
 
 test('a marker without room for its pill becomes a dot', () => {
   expect(getShapes(createMarker('KTLX', -97), createMarker('TOKC', -97.2))).toEqual(['pill', 'dot']);
@@ -25,15 +25,15 @@ test('a marker is hidden below its minimum zoom', () => {
 });
 
 test('a tap finds the nearest marker', () => {
-  const placed = place(createMarker('KTLX', -97), createMarker('TOKC', -97.2));
+  const placed = placeTestMarkers(createMarker('KTLX', -97), createMarker('TOKC', -97.2));
   expect(findTappedMarker(placed, { x: 176, y: 400 })?.id).toBe('TOKC');
 });
 
 test('a tap away from every marker finds none', () => {
-  expect(findTappedMarker(place(createMarker('KTLX', -97)), { x: 200, y: 440 })).toBeUndefined();
+  expect(findTappedMarker(placeTestMarkers(createMarker('KTLX', -97)), { x: 200, y: 440 })).toBeUndefined();
 });
 
 test('the ring of the selected site leaves a tap to the layers below', () => {
-  const placed = place(createMarker('KTLX', -97, { isSelected: true, labelMinZoom: Infinity }));
+  const placed = placeTestMarkers(createMarker('KTLX', -97, { isSelected: true, labelMinZoom: Infinity }));
   expect(findTappedMarker(placed, { x: 200, y: 400 })).toBeUndefined();
 });

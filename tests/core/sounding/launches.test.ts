@@ -1,10 +1,11 @@
-import { createLaunchSlots, findNearestStation, formatLaunchHour } from '@/core/sounding/launches';
+import { createLaunchSlots, findNearestStation } from '@/core/sounding/launches';
+import { formatUtcHour } from '@/core/time';
 
 import { STATIONS } from '../../support/soundings';
 
 function describeSlots(endTime: string, times: string[]) {
   return createLaunchSlots({ startTime: '2026-05-19T21:00:00Z', endTime, times }).map(
-    (slot) => formatLaunchHour(slot.timeMs) + (slot.isAvailable ? '' : ' gap'),
+    (slot) => formatUtcHour(slot.timeMs) + (slot.isAvailable ? '' : ' gap'),
   );
 }
 

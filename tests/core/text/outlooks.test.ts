@@ -1,7 +1,7 @@
 import { findOutlookAt, findRisksAt, getRiskAreas, summarizeRisk } from '@/core/text/outlooks';
 
-import { CENTER, NOW_MS } from '../../support/featureResponses';
-import { createOutlook, formatPastTime } from '../../support/textResponses';
+import { CENTER, formatPastTime, NOW_MS } from '../../support/featureResponses';
+import { createOutlook } from '../../support/textResponses';
 
 const HAIL_AREAS = getRiskAreas('hail', createOutlook({ CIG2: 0.2, '0.30': 0.5, CIG1: 1, '0.05': 2 }));
 

@@ -9,14 +9,19 @@ import { selectOutlookKey, setReportHistory, updateOutlookKey } from '@/state/te
 import { selectOutlookStatus, selectRiskAreas } from '@/state/text/outlooks';
 import { selectDisplayedReports, selectStormReportStatus } from '@/state/text/stormReports';
 
-import { createMetadata, createStrikeBody, getPastTime, NOW_MS } from '../../support/featureResponses';
+import {
+  createMetadata,
+  createStrikeBody,
+  formatPastTime,
+  getPastTime,
+  NOW_MS,
+} from '../../support/featureResponses';
 import { startFeatureLayer } from '../../support/startFeatureLayer';
 import {
   createDiscussion,
   createOutlook,
   createOutlookBody,
   createStormReport,
-  formatPastTime,
   startTextLayer,
 } from '../../support/textResponses';
 

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AccountPage } from '@/ui/account/AccountPage';
 import { DeleteAccountPage } from '@/ui/account/DeleteAccountPage';
 import { NewCredentialsPage } from '@/ui/account/NewCredentialsPage';
 
 import { createFakeServices } from '../../support/fakeServices';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 import { createError, signIn } from '../../support/storeBilling';
 
 jest.mock('@/ui/primitives/useDiscardGuard', () => ({
@@ -18,7 +18,7 @@ async function submitForm(values: Record<string, string>, buttonName: string) {
   for (const [label, value] of Object.entries(values))
     fireEvent.changeText(screen.getByLabelText(label), value);
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime();
 }
 
 test('a wrong password is shown beside its field', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Share } from 'react-native';
 
@@ -9,7 +9,7 @@ import { AlertListSheet } from '@/ui/alerts/AlertListSheet';
 
 import { createAlert, createAlertList, FAILED_FEEDS, getTimeAfter, NOW_MS } from '../../support/alerts';
 import { createFakeServices } from '../../support/fakeServices';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 
 async function renderWithList(element: ReactElement, data: AlertList) {
   const services = { ...createFakeServices(), getTime: () => NOW_MS + performance.now() };
@@ -18,8 +18,6 @@ async function renderWithList(element: ReactElement, data: AlertList) {
   await renderScreen(element, services);
   return serve;
 }
-
-const advanceOneMinute = () => act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
 
 test('an empty list from a working feed says that there are no warnings', async () => {
   await renderWithList(<AlertListSheet />, createAlertList([]));
@@ -40,7 +38,7 @@ test('a warning that expires while open keeps its text', async () => {
     createAlertList([createAlert({ expires: getTimeAfter(0.5) })]),
   );
 
-  await advanceOneMinute();
+  await advanceTime(MINUTE_MS);
 
   expect(screen.getByText('This warning has expired')).toBeOnTheScreen();
   expect(screen.getByText('A tornado was located near Moore.')).toBeOnTheScreen();
@@ -50,7 +48,7 @@ test('a warning that is cancelled while open says that it ended early', async ()
   const serve = await renderWithList(<AlertDetailSheet id="tornado" />, createAlertList([createAlert()]));
   serve(createAlertList([]));
 
-  await advanceOneMinute();
+  await advanceTime(MINUTE_MS);
 
   expect(screen.getByText('This warning was ended early')).toBeOnTheScreen();
 });

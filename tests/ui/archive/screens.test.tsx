@@ -16,13 +16,11 @@ import { usePaneLayout } from '@/ui/panes/usePaneLayout';
 import { createAlert, createThunderstormWarning, MOORE } from '../../support/alerts';
 import { createFakeServices } from '../../support/fakeServices';
 import { VIEWPORT } from '../../support/featureResponses';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 
 const HOME_CONTROLS = <HomeControls isWide={false} margins={{ top: 0, right: 0, bottom: 0, left: 0 }} />;
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
 
 test('the form refuses a radar that had closed by the chosen date', async () => {
   const { store } = await renderScreen(<ArchivePage />, createFakeServices({ tier: 2 }));
@@ -43,7 +41,7 @@ test.each([
     store.dispatch(setArchiveWindow(createArchiveWindow(Date.UTC(2005, 7, 28), HOUR_MS, Date.now())));
     store.dispatch(setSite('KLIX'));
   });
-  await settle();
+  await advanceTime(500);
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
@@ -57,7 +55,7 @@ test('collapsed chips keep only the layer that has failed', async () => {
     store.dispatch(setLayerEnabled({ id: 'lightning', isEnabled: true }));
     store.dispatch(setLayerEnabled({ id: 'observation', isEnabled: true }));
   });
-  await settle();
+  await advanceTime(500);
   fireEvent.press(screen.getByRole('button', { name: 'Hide the legends of 2 layers' }));
   const chipIds = screen.getAllByTestId(/^layer-status-/).map((chip) => chip.props.testID);
   expect(chipIds).toEqual(['layer-status-lightning']);

@@ -8,9 +8,7 @@ import { updateSettings } from '@/state/settings';
 import { GridOptionsSheet } from '@/ui/grids/options/GridOptionsSheet';
 
 import { createGridLayer, createGridServices, NOW_MS, VIEWPORT } from '../../support/gridLayers';
-import { renderScreen } from '../../support/renderScreen';
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 
 async function renderOptions(layer: Schemas['GridLayer'], tier: Tier = 2, failingPrefix = '/none') {
   const server = createGridServices([layer], tier);
@@ -22,7 +20,7 @@ async function renderOptions(layer: Schemas['GridLayer'], tier: Tier = 2, failin
     store.dispatch(setViewport(VIEWPORT));
     store.dispatch(setLayerEnabled({ id: layer.kind, isEnabled: true }));
   });
-  await settle();
+  await advanceTime();
   return server;
 }
 
@@ -54,7 +52,7 @@ test('Retry loads a failed layer at once', async () => {
   );
   failures.clear();
   fireEvent.press(screen.getByText('Retry'));
-  await settle();
+  await advanceTime();
 
   expect(screen.getByText(/· 2 min ago$/)).toBeOnTheScreen();
 });

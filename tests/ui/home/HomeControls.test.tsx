@@ -13,14 +13,12 @@ import { FrameCache } from '@/ui/radar/FrameCache';
 
 import { createFakeRadar } from '../../support/fakeRadar';
 import { createFakeServices } from '../../support/fakeServices';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 import type { SweepOptions } from '../../support/scans';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 
 const MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
 
 async function renderControls(sweeps: SweepOptions[] = [{}]) {
   jest.useFakeTimers({ now: Date.parse('2026-05-20T21:00:00Z') });
@@ -34,14 +32,14 @@ async function renderControls(sweeps: SweepOptions[] = [{}]) {
     store.dispatch(updateSettings({ timeDisplay: 'utc' }));
     store.dispatch(setSite('KTLX'));
   });
-  await settle();
+  await advanceTime();
   const inspectRange = async (rangeM: number) => {
     act(
       () =>
         void store.dispatch(setInspectedPosition(getDestination(selectSite(store.getState())!, 90, rangeM))),
     );
-    await settle();
-    await settle();
+    await advanceTime();
+    await advanceTime();
   };
   return { services, inspectRange };
 }
@@ -61,7 +59,7 @@ describe('header and panel', () => {
   test('the last-used product is one tap away', async () => {
     await renderControls([{}, { productCode: 'VEL' }]);
     fireEvent.press(screen.getByLabelText('Switch to Velocity'));
-    await settle();
+    await advanceTime();
     expect(screen.getByLabelText('Switch to Reflectivity')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Legend.*mph/)).toBeOnTheScreen();
   });
@@ -85,7 +83,7 @@ describe('header and panel', () => {
   test('saved frames are not called live while offline', async () => {
     const { services } = await renderControls();
     act(() => services.connectivity.emit(false));
-    await settle();
+    await advanceTime();
     expect(screen.queryByText('Live')).toBeNull();
   });
 

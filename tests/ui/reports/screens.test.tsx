@@ -13,7 +13,7 @@ import { ReviewPage } from '@/ui/reports/form/ReviewPage';
 import { TypePage } from '@/ui/reports/form/TypePage';
 import { HistoryPage } from '@/ui/reports/history/HistoryPage';
 
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 import { createCrowdDraft, createReportServices, CREDENTIALS } from '../../support/reports';
 
 const PAGES: Record<string, ComponentType> = {
@@ -33,8 +33,6 @@ function ReportRoutes() {
     </ReportFormProvider>
   );
 }
-
-const advanceTime = (durationMs = 100) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function press(...texts: string[]) {
   for (const text of texts) {

@@ -9,7 +9,7 @@ import { WidgetConfigurationScreen } from '@/ui/widgets/native/WidgetConfigurati
 
 import { createAlert, createAlertList } from '../../support/alerts';
 import { createFakeServices } from '../../support/fakeServices';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 import { HOME, WORK } from '../../support/savedLocations';
 
 // The preview draws a full-size image on the CPU; tests/ui/widgets covers its snapshot.
@@ -52,7 +52,7 @@ test('no row reads "No warnings" after the feed has failed', async () => {
   const { services } = await renderScreen(<LocationsPage />, await createServices());
   services.server.handlers.delete('/alerts');
 
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await advanceTime(MINUTE_MS);
 
   expect(screen.queryByText('No warnings')).toBeNull();
   expect(screen.getAllByText(/^Warnings unavailable since/)).toHaveLength(2);

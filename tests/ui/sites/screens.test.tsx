@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { selectFavoriteSiteIds, selectSite } from '@/state/sites/slice';
@@ -8,7 +8,7 @@ import { PickRadarHint } from '@/ui/sites/PickRadarHint';
 import { RadarPickerScreen } from '@/ui/sites/RadarPickerScreen';
 
 import { createFakeServices } from '../../support/fakeServices';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 
 // FlashList renders no row until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -25,11 +25,9 @@ const LOCATION_CONTROLS = (
   </>
 );
 
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
 async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
+  await advanceTime();
 }
 
 async function searchRadars(query: string) {
@@ -37,7 +35,7 @@ async function searchRadars(query: string) {
   services.location.allow({ lat: 35.2226, lon: -97.4395 });
   const { store } = await renderScreen(<RadarPickerScreen />, services);
   fireEvent.changeText(screen.getByLabelText('Search by ID, name or region'), query);
-  await advanceTime(100);
+  await advanceTime();
   return store;
 }
 

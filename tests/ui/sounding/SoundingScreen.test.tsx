@@ -5,10 +5,8 @@ import { setSite } from '@/state/sites/slice';
 import { updateSoundingState } from '@/state/sounding/slice';
 
 import { createFakeServices } from '../../support/fakeServices';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 import { createIndices, createLevels, createSounding, STATIONS } from '../../support/soundings';
-
-const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(200));
 
 function createServices(sounding = createSounding(), tier: 1 | 2 = 2) {
   const services = createFakeServices({ tier });
@@ -25,7 +23,7 @@ function createServices(sounding = createSounding(), tier: 1 | 2 = 2) {
 
 async function openScreen(services = createServices()) {
   const result = await renderScreen(<SoundingRoute />, services);
-  await flushTimers();
+  await advanceTime(200);
   return result;
 }
 
@@ -37,10 +35,10 @@ test('opens the station nearest the radar', async () => {
 test('a chosen station lasts until another radar is chosen', async () => {
   const { store } = await openScreen();
   act(() => void store.dispatch(updateSoundingState({ chosenStationId: 'KOAX' })));
-  await flushTimers();
+  await advanceTime(200);
   expect(screen.getByText('Omaha, NE')).toBeVisible();
   act(() => void store.dispatch(setSite('KFDR')));
-  await flushTimers();
+  await advanceTime(200);
   expect(screen.getByText('Norman, OK')).toBeVisible();
 });
 
@@ -63,7 +61,7 @@ test('the stored sounding is not shown for another chosen station', async () => 
   const { services, store } = await openScreen();
   services.server.handlers.clear();
   act(() => void store.dispatch(updateSoundingState({ chosenStationId: 'KOAX' })));
-  await flushTimers();
+  await advanceTime(200);
   expect(screen.getByText('You are offline')).toBeVisible();
 });
 
@@ -73,7 +71,7 @@ test('a server error can be retried', async () => {
   await openScreen(services);
   services.server.handlers.set('/sounding', () => ({ data: createSounding() }));
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await flushTimers();
+  await advanceTime(200);
   expect(screen.getByTestId('skew-t')).toBeVisible();
 });
 
@@ -105,6 +103,6 @@ test('a screen reader moves the cursor of both charts', async () => {
   fireEvent(screen.getByLabelText('Skew-T level'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  await flushTimers();
+  await advanceTime(200);
   expect(screen.getAllByText(/^946 hPa/)).toHaveLength(2);
 });

@@ -5,11 +5,11 @@ import { selectTier } from '@/state/entitlement';
 import { StorePage } from '@/ui/store/StorePage';
 
 import { createFakeServices } from '../../support/fakeServices';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 
 async function pressAndWait(text: string, durationMs = 100) {
   fireEvent.press(screen.getByText(text));
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await advanceTime(durationMs);
 }
 
 test('a purchase unlocks its tier', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import type { Tier } from '@/core/billing/entitlement';
@@ -9,13 +9,12 @@ import { TextProductsPage } from '@/ui/text/products/TextProductsPage';
 
 import { createFakeServices, type FakeResponse } from '../../support/fakeServices';
 import { NOW_MS } from '../../support/featureResponses';
-import { renderScreen } from '../../support/renderScreen';
+import { advanceTime, renderScreen } from '../../support/renderScreen';
 import { createProduct } from '../../support/textResponses';
 
 const createList = (products: object[], unavailableSources: string[] = []) => ({
   data: { products, unavailableSources },
 });
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function renderPage(page: ReactElement, response: FakeResponse, tier: Tier = 2) {
   const services = { ...createFakeServices({ tier }), getTime: () => NOW_MS };
@@ -45,14 +44,14 @@ test('a failed list loads on retry', async () => {
   const { setResponse } = await renderPage(<TextProductsPage />, { status: 502 });
   setResponse(createList([]));
   fireEvent.press(screen.getByText('Try again'));
-  await advanceTime(100);
+  await advanceTime();
   expect(screen.getByText('No current text products')).toBeOnTheScreen();
 });
 
 test('a search for forecast discussions waits for an office', async () => {
   const { getParams } = await renderPage(<BulletinArchivePage />, createList([]));
   fireEvent.press(screen.getByText('Forecast discussions'));
-  await advanceTime(100);
+  await advanceTime();
   expect(screen.getByRole('button', { name: 'Choose an office' })).toBeOnTheScreen();
   expect(getParams()).toEqual([{ type: 'discussion', date: '2026-05-20' }]);
 });

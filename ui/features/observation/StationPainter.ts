@@ -40,8 +40,8 @@ export const PLOT_SIZES: Record<StationProduct, Size> = {
   dewpoint: { width: 34, height: 24 },
 };
 
-export const CIRCLE_RADIUS = 5;
-export const STAFF_LENGTH = 24;
+const CIRCLE_RADIUS = 5;
+const STAFF_LENGTH = 24;
 export const COVER_FRACTIONS = { CLR: 0, FEW: 0.25, SCT: 0.5, BKN: 0.75, OVC: 1, OVX: 0 } satisfies Record<
   SkyCover,
   number

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { floorTime } from '@/core/features/window';
 import { clampToContourArchive, CONTOUR_ARCHIVE_MS } from '@/core/grids/frames';
-import { MINUTE_MS } from '@/core/time';
+import { floorTime, MINUTE_MS } from '@/core/time';
 import { selectNow } from '@/state/device';
 import { selectArchiveTime, setArchiveTime } from '@/state/grids/options';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -10,22 +9,17 @@ import { selectTimeDisplay } from '@/state/settings';
 import { SPACING } from '@/theme/tokens';
 
 import { ChipGroup } from '../../primitives/ChipGroup';
+import { DateTimePickers } from '../../primitives/DateTimePickers';
 import { ListRow } from '../../primitives/ListRow';
 import { Section } from '../../primitives/Section';
-import { useHost } from '../../root/HostContext';
 
 const SOURCE_OPTIONS = [
   { value: false, label: 'With the radar' },
   { value: true, label: 'Archive' },
 ];
-const PICKERS = [
-  { mode: 'date', label: 'Date' },
-  { mode: 'time', label: 'Time' },
-] as const;
 
 export function ArchiveSection() {
   const dispatch = useAppDispatch();
-  const { DatePicker } = useHost();
   const timeMs = useAppSelector((state) => selectArchiveTime(state, 'contour'));
   const nowMs = useAppSelector((state) => floorTime(selectNow(state), MINUTE_MS));
   const timeDisplay = useAppSelector(selectTimeDisplay);
@@ -39,19 +33,14 @@ export function ArchiveSection() {
           onChange={(isArchive) => dispatch(setArchiveTime(isArchive ? (timeMs ?? nowMs) : null))}
         />
         {timeMs !== null && (
-          <View style={styles.pickers}>
-            {PICKERS.map((picker) => (
-              <DatePicker
-                key={picker.mode}
-                {...picker}
-                value={new Date(timeMs)}
-                minimumDate={new Date(nowMs - CONTOUR_ARCHIVE_MS)}
-                maximumDate={new Date(nowMs)}
-                timeDisplay={timeDisplay}
-                onChange={(date) => dispatch(setArchiveTime(clampToContourArchive(date.getTime(), nowMs)))}
-              />
-            ))}
-          </View>
+          <DateTimePickers
+            style={styles.pickers}
+            value={new Date(timeMs)}
+            minimumDate={new Date(nowMs - CONTOUR_ARCHIVE_MS)}
+            maximumDate={new Date(nowMs)}
+            timeDisplay={timeDisplay}
+            onChange={(date) => dispatch(setArchiveTime(clampToContourArchive(date.getTime(), nowMs)))}
+          />
         )}
       </ListRow>
     </Section>
@@ -59,5 +48,5 @@ export function ArchiveSection() {
 }
 
 const styles = StyleSheet.create({
-  pickers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  pickers: { justifyContent: 'center', gap: SPACING.sm },
 });

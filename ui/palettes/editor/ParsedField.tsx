@@ -23,7 +23,7 @@ export function ParsedField<Value>({
       {...props}
       autoCorrect={false}
       selectTextOnFocus
-      returnKeyType="done"
+      enterKeyHint="done"
       value={typed?.text ?? value}
       error={typed && !typed.isValid ? errorMessage : undefined}
       onChangeText={(text) => {

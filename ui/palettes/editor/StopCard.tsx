@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { MAX_STOP_COUNT, MIN_STOP_COUNT, type PaletteStop } from '@/core/palettes/paletteTable';
 import {
   addStop,
-  getNudgeStep,
+  getValueStep,
   removeStop,
   replaceStop,
   type StopSelection,
@@ -63,7 +63,7 @@ export function StopCard({ selection, unitSymbol, onChange }: StopCardProps) {
       />
       <StopValueField
         value={stop.value}
-        step={getNudgeStep(stops)}
+        step={getValueStep(stops)}
         unitSymbol={unitSymbol}
         onChange={(value) => changeStop({ ...stop, value })}
       />

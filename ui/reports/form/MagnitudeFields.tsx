@@ -69,7 +69,7 @@ export function WindSpeedField() {
           name="windSpeed"
           label={`Peak gust (${unit.symbol})`}
           inputMode="decimal"
-          returnKeyType="done"
+          enterKeyHint="done"
         />
       </Card>
       {!values.isWindMeasured && (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatLaunchHour } from '@/core/sounding/launches';
+import { formatUtcHour } from '@/core/time';
 import { useAppSelector } from '@/state/hooks';
 import { selectUnits } from '@/state/settings';
 import { SPACING } from '@/theme/tokens';
@@ -29,7 +29,7 @@ export function SkewTCard(props: SkewTProps) {
   const previousItems: LegendItem[] = previous
     ? [
         {
-          label: `Previous, ${formatLaunchHour(Date.parse(previous.time))}`,
+          label: `Previous, ${formatUtcHour(previous.time)}`,
           color: 'temperature',
           shape: 'faintLine',
         },
