@@ -43,11 +43,25 @@ export function findAdjacentTimes(slots: LaunchSlot[], timeMs: number): Adjacent
   };
 }
 
+/** The launch nearest to `timeMs`. Without one within 12 hours, the nearest routine time, which is a gap. */
+export function findNearestLaunchTime(slots: LaunchSlot[], timeMs: number): number {
+  const getOffsetMs = (slot: LaunchSlot) => Math.abs(slot.timeMs - timeMs);
+  const [nearest] = slots
+    .filter((slot) => slot.isAvailable && getOffsetMs(slot) <= ROUTINE_INTERVAL_MS)
+    .sort((first, second) => getOffsetMs(first) - getOffsetMs(second));
+  return nearest?.timeMs ?? Math.round(timeMs / ROUTINE_INTERVAL_MS) * ROUTINE_INTERVAL_MS;
+}
+
+/** Among the stations that had not closed by `timeMs`; null means the present. */
 export function findNearestStation<Station extends LatLon & { lastLaunchDate: string | null }>(
   stations: Station[],
   position: LatLon,
+  timeMs: number | null = null,
 ): Station | null {
-  const operating = stations.filter((station) => station.lastLaunchDate === null);
+  const operating = stations.filter(
+    ({ lastLaunchDate }) =>
+      lastLaunchDate === null || (timeMs !== null && timeMs < Date.parse(lastLaunchDate)),
+  );
   return (
     operating.sort((first, second) => getDistanceM(first, position) - getDistanceM(second, position))[0] ??
     null

@@ -2,6 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import { findNearestStation } from '@/core/sounding/launches';
 
+import { selectArchiveWindow } from '../archive/slice';
 import { selectSite, setSite } from '../sites/slice';
 import type { RootState } from '../store';
 import { type ParcelKind, type Sounding, soundingApi, type SoundingStation } from './endpoints';
@@ -47,8 +48,8 @@ export const selectSoundingState = (state: RootState): SoundingState => state.so
 export const selectStations = (state: RootState): SoundingStation[] => state.sounding.stations;
 
 const selectNearestStation = createSelector(
-  [selectStations, selectSite],
-  (stations, site) => site && findNearestStation(stations, site),
+  [selectStations, selectSite, (state: RootState) => selectArchiveWindow(state)?.timeMs],
+  (stations, site, timeMs) => site && findNearestStation(stations, site, timeMs),
 );
 
 /** The user's choice, which lasts until another radar is chosen, or else the station nearest the radar. */

@@ -1,12 +1,19 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { createLaunchSlots, findAdjacentTimes, type LaunchSlot } from '@/core/sounding/launches';
+import {
+  createLaunchSlots,
+  findAdjacentTimes,
+  findNearestLaunchTime,
+  type LaunchSlot,
+} from '@/core/sounding/launches';
 import { DAY_MS, floorTime, MINUTE_MS } from '@/core/time';
 import { type ApiFailure, isTransientFailure } from '@/services/api/failure';
 
 import { getQueryFailure } from '../api';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { selectIsArchive } from '../archive/slice';
+import { useAppDispatch, useAppSelector, useAppStore } from '../hooks';
+import { selectMapClock } from '../radar/frameTime';
 import { usePolling } from '../usePolling';
 import {
   type Sounding,
@@ -31,15 +38,18 @@ export interface SoundingResult {
   retry: () => void;
 }
 
-/** Loads the selected station's launch at `timeMs`, or its newest, and stores it for offline use. */
-export function useSounding(timeMs: number | null): SoundingResult {
+/**
+ * Loads the selected station's launch at `timeMs`, or its newest, and stores it for offline use.
+ * While `isTimePending`, it requests no launch.
+ */
+export function useSounding(timeMs: number | null, isTimePending: boolean): SoundingResult {
   const polling = usePolling(POLL_INTERVAL_MS);
   const dispatch = useAppDispatch();
   const { chosenStationId, lastViewed } = useAppSelector(selectSoundingState);
   const stationId = useAppSelector(selectStationId);
   const stationsQuery = useListSoundingStationsQuery();
   const query = useGetSoundingQuery(
-    stationId ? { stationId, timeMs } : skipToken,
+    stationId && !isTimePending ? { stationId, timeMs } : skipToken,
     timeMs === null ? polling : {},
   );
   const { currentData } = query;
@@ -55,7 +65,7 @@ export function useSounding(timeMs: number | null): SoundingResult {
     (chosenStationId === null || chosenStationId === lastViewed.stationId) &&
     (timeMs === null || timeMs === Date.parse(lastViewed.time));
   const sounding = currentData ?? (canUseLastViewed ? lastViewed : null);
-  const isLoading = !sounding && activeQuery.isFetching;
+  const isLoading = !sounding && (activeQuery.isFetching || isTimePending);
   return {
     stationId: sounding?.stationId ?? stationId,
     sounding,
@@ -88,6 +98,23 @@ export function useLaunchSlots(stationId: string | null, timeMs: number | null):
   const listing = currentData ?? (overlaps ? data : undefined);
   const slots = useMemo(() => (listing ? createLaunchSlots(listing) : null), [listing]);
   return { slots, failure: getQueryFailure(query.error), retry: () => void query.refetch() };
+}
+
+/** The user's choice, where null is the newest launch. Until then, the radar archive's frame decides. */
+export function useLaunchTime() {
+  const store = useAppStore();
+  const stationId = useAppSelector(selectStationId);
+  const [{ timeMs, isApproximate }, setChoice] = useState(() => {
+    const isArchive = selectIsArchive(store.getState());
+    return { timeMs: isArchive ? selectMapClock(store.getState()) : null, isApproximate: isArchive };
+  });
+  const { slots, failure } = useLaunchSlots(stationId, timeMs);
+  return {
+    timeMs: isApproximate && timeMs !== null ? findNearestLaunchTime(slots ?? [], timeMs) : timeMs,
+    isPending: isApproximate && stationId !== null && !slots && !failure,
+    slots,
+    setTime: (value: number | null) => setChoice({ timeMs: value, isApproximate: false }),
+  };
 }
 
 export interface PreviousLaunch {

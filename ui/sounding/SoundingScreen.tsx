@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector } from '@/state/hooks';
 import { selectStations } from '@/state/sounding/slice';
-import { useLaunchSlots, useSounding } from '@/state/sounding/useSounding';
+import { useLaunchTime, useSounding } from '@/state/sounding/useSounding';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
@@ -24,17 +24,16 @@ const openStationPicker = () => router.push('/sounding/stations');
 export function SoundingScreen() {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const [selectedTimeMs, setSelectedTimeMs] = useState<number | null>(null);
+  const { timeMs: selectedTimeMs, isPending, slots, setTime } = useLaunchTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const result = useSounding(selectedTimeMs);
+  const result = useSounding(selectedTimeMs, isPending);
   const { stationId, sounding } = result;
-  const { slots } = useLaunchSlots(stationId, selectedTimeMs);
   const station = useAppSelector(selectStations).find(({ id }) => id === stationId);
   const timeMs = sounding ? Date.parse(sounding.time) : selectedTimeMs;
   const isStepperInline = width / fontScale >= MIN_INLINE_STEPPER_WIDTH;
   const selectTime = (value: number | null) => {
     setIsPickerOpen(false);
-    setSelectedTimeMs(value);
+    setTime(value);
   };
   const stepper = stationId && (
     <TimeStepper

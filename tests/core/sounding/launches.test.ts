@@ -1,4 +1,4 @@
-import { createLaunchSlots, findNearestStation } from '@/core/sounding/launches';
+import { createLaunchSlots, findNearestLaunchTime, findNearestStation } from '@/core/sounding/launches';
 import { formatUtcHour } from '@/core/time';
 
 import { STATIONS } from '../../support/soundings';
@@ -20,4 +20,15 @@ test('a launch that is still in the air is not a gap', () => {
 
 test('the nearest station is one that still launches', () => {
   expect(findNearestStation(STATIONS, { lat: 35.33, lon: -97.28 })?.id).toBe('KOUN');
+});
+
+test('a station that has closed since is the nearest for an earlier date', () => {
+  expect(findNearestStation(STATIONS, { lat: 35.33, lon: -97.28 }, Date.parse('1988-05-01'))?.id).toBe(
+    'KOKC',
+  );
+});
+
+test('a time without a launch within 12 hours resolves to a gap', () => {
+  const slots = [{ timeMs: Date.parse('2013-05-19T12:00:00Z'), isAvailable: true }];
+  expect(findNearestLaunchTime(slots, Date.parse('2013-05-20T20:16:00Z'))).toBe(Date.parse('2013-05-21'));
 });

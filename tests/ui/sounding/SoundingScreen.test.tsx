@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import SoundingRoute from '@/app/sounding';
+import { selectIsArchive, setArchiveWindow } from '@/state/archive/slice';
+import { useAppSelector } from '@/state/hooks';
 import { setSite } from '@/state/sites/slice';
 import { updateSoundingState } from '@/state/sounding/slice';
 
@@ -27,9 +29,27 @@ async function openScreen(services = createServices()) {
   return result;
 }
 
+function ArchiveSounding() {
+  return useAppSelector(selectIsArchive) && <SoundingRoute />;
+}
+
 test('opens the station nearest the radar', async () => {
   await openScreen();
   expect(screen.getByText('Norman, OK')).toBeVisible();
+});
+
+test('in the radar archive, only the launch nearest to the frame is requested', async () => {
+  const services = createServices();
+  const times = ['2013-05-20T12:00:00.000Z', '2013-05-20T18:00:00.000Z', '2013-05-21T00:00:00.000Z'];
+  services.server.handlers.set('/sounding/times', () => ({
+    data: { stationId: 'KOUN', startTime: times[0], endTime: times[2], times },
+  }));
+  const { store } = await renderScreen(<ArchiveSounding />, services);
+  const timeMs = Date.parse('2013-05-20T20:16:00Z');
+  act(() => void store.dispatch(setArchiveWindow({ startMs: timeMs - 1, endMs: timeMs + 1, timeMs })));
+  await flushTimers();
+  await flushTimers();
+  expect(services.server.getRequests('/sounding').map(({ params }) => params.time)).toEqual([times[1]]);
 });
 
 test('a chosen station lasts until another radar is chosen', async () => {
