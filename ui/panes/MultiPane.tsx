@@ -10,6 +10,7 @@ import {
   setInspectedPosition,
   UNITED_STATES_CAMERA,
 } from '@/state/map';
+import { closePanes } from '@/state/panes/actions';
 import { PANE_INDICES, type PaneIndex, setPaneCount } from '@/state/panes/slice';
 import { useColors } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
@@ -56,7 +57,8 @@ function PaneGrid() {
 function CloseButton() {
   const dispatch = useAppDispatch();
   const isInspecting = useAppSelector((state) => selectInspectedPosition(state) !== null);
-  const close = () => dispatch(isInspecting ? setInspectedPosition(null) : setPaneCount(1));
+  const { mapInsets } = useHomeLayout();
+  const close = () => (isInspecting ? dispatch(setInspectedPosition(null)) : dispatch(closePanes(mapInsets)));
   useBackButton(close);
   const label = isInspecting ? 'Close Inspector' : 'Close Multi-pane';
   return <IconButton variant="muted" icon={XIcon} label={label} onPress={close} />;

@@ -49,7 +49,8 @@ export function useShareImage() {
             left: mapInsets.left - SPACING.gutter,
           },
     );
-    const scale = Math.min(MAX_SCALE, Math.ceil(IMAGE_SIDE_PX / Math.max(viewport.width, viewport.height)));
+    const sidePt = Math.max(viewport.width, viewport.height) * (hasPanes ? 2 : 1);
+    const scale = Math.min(MAX_SCALE, Math.ceil(IMAGE_SIDE_PX / sidePt));
     const image = await renderShareImage(dependencies, viewport, scale, onlineCredits, columnCount);
     return image ? { status: 'ready', image } : { status: 'empty' };
   });

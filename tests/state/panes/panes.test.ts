@@ -1,6 +1,8 @@
 import { BASE_ENTITLEMENT, type Tier } from '@/core/billing/entitlement';
+import { fromMercator, toMercator, unprojectPoint } from '@/core/geo/mercator';
 import { MINUTE_MS } from '@/core/time';
-import { openPanes, setPaneProduct, setPaneTilt } from '@/state/panes/actions';
+import { selectCamera, setViewport } from '@/state/map';
+import { closePanes, openPanes, setPaneProduct, setPaneTilt } from '@/state/panes/actions';
 import { selectPaneCount } from '@/state/panes/slice';
 import { seekToScan } from '@/state/radar/playback';
 import { PANE_SELECTORS, selectLoadedScans, selectRadarProblem } from '@/state/radar/selectors';
@@ -99,4 +101,27 @@ test('in the archive each pane loads the same window', async () => {
   store.dispatch(openPanes(2));
   await advanceTime();
   expect(SECOND_PANE.selectDisplayedScan(store.getState())).toEqual(velocity);
+});
+
+describe('a single map whose lower half is covered by controls', () => {
+  const viewport = { ...toMercator({ lat: 35, lon: -97 }), zoom: 9, width: 400, height: 800 };
+  const insets = { top: 0, right: 0, bottom: 400, left: 0 };
+
+  async function openOverViewport() {
+    const { store } = await startRadar(createRadarServices({ tier: 1 }).services);
+    store.dispatch(setViewport(viewport));
+    store.dispatch(openPanes(2, insets));
+    return store;
+  }
+
+  test('opens the panes on its visible centre', async () => {
+    const camera = selectCamera((await openOverViewport()).getState())!;
+    expect(fromMercator(camera).lat).toBeCloseTo(unprojectPoint(viewport, { x: 200, y: 200 }).lat, 6);
+  });
+
+  test('returns to the same view when they close', async () => {
+    const store = await openOverViewport();
+    store.dispatch(closePanes(insets));
+    expect(selectCamera(store.getState())!.y).toBeCloseTo(viewport.y, 9);
+  });
 });
