@@ -36,7 +36,7 @@ test('Zoom on a distant warning changes the radar and the camera', async ({ app,
 test('a warning over the user shows its banner once, whichever radar is selected', async ({ app, page }) => {
   const { center } = await fetchWarning(app, 'US-KLZK-FF-W');
   await app.launch({ position: center });
-  await expect(page.getByTestId('warning-banner')).toContainText('For your location');
+  await expect(page.getByTestId('warning-banner')).toContainText('Over you');
 
   await page.reload();
 
@@ -78,7 +78,7 @@ test('a Canadian warning over the user shows its risk level and credit', async (
   const { center } = await fetchWarning(app, 'CA-');
   await app.launch({ position: center });
 
-  await app.pressButton(/(Yellow|Orange|Red) .*Warning.*For your location/);
+  await app.pressButton(/(Yellow|Orange|Red) .*Warning.*Over you/);
 
   await expect(page.getByText('Risk level')).toBeVisible();
   await expect(page.getByText('Source: simulated weather')).toBeAttached();

@@ -64,7 +64,7 @@ defineScene('alerts-national', async (app) => {
 
 defineScene('alerts-detail', async (app) => {
   await launchInsideWarning(app);
-  await app.pressButton(/Tornado.*For your location/);
+  await app.pressButton(/Tornado.*Over you/);
 });
 
 defineScene('alerts-detail-watch-without-outline', async (app) => {
@@ -126,7 +126,7 @@ defineScene('alerts-world-canada-detail', async (app) => {
     position: center,
     camera: { ...center, lat: center.lat - 0.6, zoom: 7.5 },
   });
-  await app.pressButton(/Warning.*For your location/);
+  await app.pressButton(/Warning.*Over you/);
 });
 
 defineScene('alerts-world-canada-outage', async (app) => {

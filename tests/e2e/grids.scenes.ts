@@ -90,3 +90,9 @@ for (const [name, status, code, text] of FAILURES) {
 }
 
 defineScene('grid-state-locked', (app) => app.launch({ path: '/layers/satellite' }));
+
+defineScene('grid-chips-expanded', async (app) => {
+  await showGrids(app, THREE_LAYERS, { isolineKinds: ['analysis'] });
+  await app.page.getByRole('button', { name: /^Hide the legends/ }).click();
+  await app.page.getByRole('button', { name: /^Show the legends/ }).click();
+});

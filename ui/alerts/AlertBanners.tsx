@@ -45,13 +45,13 @@ function WarningBanner({ alert, isUpgrade }: { alert: Alert; isUpgrade: boolean 
           openAlertDetail(alert);
         }}
       >
-        <Glyph icon={PHENOMENON_ICONS[alert.phenomenon]} size={26} color={color} weight="bold" />
+        <Glyph icon={PHENOMENON_ICONS[alert.phenomenon]} size={24} color={color} weight="bold" />
         <View style={styles.text}>
           <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.5}>
             {isArchive ? `Right now: ${title}` : title}
           </Text>
           <Text variant="caption" color={color} maxFontSizeMultiplier={1.5}>
-            For your location until {expiryText}
+            Over you until {expiryText}
           </Text>
         </View>
       </Touchable>
@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: SPACING.xs,
     borderRadius: RADIUS.card,
     boxShadow: SHADOW.floating,
   },
@@ -89,9 +88,9 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.gutter,
-    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.sm + 2,
   },
   text: { flex: 1 },
 });

@@ -79,8 +79,7 @@ const styles = StyleSheet.create({
   fullWidth: { flex: 1 },
   header: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
   overlays: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
-  // Expanded chips can be taller than the map, and must not cover a warning.
-  banners: { zIndex: 1, width: '100%', maxWidth: 460, gap: SPACING.sm, pointerEvents: 'box-none' },
+  banners: { width: '100%', maxWidth: 460, gap: SPACING.sm, pointerEvents: 'box-none' },
   footer: {
     flex: 1,
     flexDirection: 'row',

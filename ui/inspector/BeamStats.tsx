@@ -16,16 +16,16 @@ export function BeamStats({ site, position }: { site: RadarSite; position: Polar
       <StatGrid stats={stats} />
       {heightM !== null && site.elevationM === null && (
         <Text variant="caption" color="textSecondary">
-          above the antenna, whose elevation is not known
+          Height is above the antenna, whose elevation is not known
         </Text>
       )}
       {heightM !== null && site.elevationM !== null && (
         <Text variant="caption" color="textSecondary">
-          {'above sea level, '}
+          {'Height is above sea level; '}
           <Text variant="captionStrong">
             {formatValueWithUnit(heightM + (site.towerHeightM ?? 0), heightUnit)}
           </Text>
-          {site.towerHeightM === null ? ' above the antenna' : ' above ground at the radar'}
+          {site.towerHeightM === null ? ' above the antenna' : ' above the site'}
         </Text>
       )}
     </View>

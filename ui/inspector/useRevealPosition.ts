@@ -9,6 +9,8 @@ import { selectIsLongPressActive, selectViewport, setCameraTarget } from '@/stat
 import { useHomeLayout } from '../home/useHomeLayout';
 import { CROSSHAIR_RADIUS } from './crosshairLayer';
 
+const MAX_ROUNDING_ERROR = 2;
+
 /** Moves the map when a control covers `position`. `panel` is the Inspector's, relative to the home controls. */
 export function useRevealPosition(
   position: LatLon | null,
@@ -23,8 +25,12 @@ export function useRevealPosition(
   useEffect(() => {
     const viewport = selectViewport(store.getState());
     if (!position || !viewport || !panel || isPressing) return;
-    const { x, y } = projectPosition(viewport, position);
     const panelTop = margins.top + panel.y;
+    // A move that is computed from the size before a rotation would end in the wrong place.
+    const isViewportStale =
+      Math.abs(panelTop + panel.height + margins.bottom - viewport.height) > MAX_ROUNDING_ERROR;
+    if (isViewportStale) return;
+    const { x, y } = projectPosition(viewport, position);
     const panelRight = margins.left + panel.x + panel.width;
     const bannerBottom = mapInsets.top + bannerHeight;
     const isUnderPanel = y + CROSSHAIR_RADIUS > panelTop && x - CROSSHAIR_RADIUS < panelRight;

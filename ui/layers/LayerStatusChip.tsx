@@ -32,7 +32,7 @@ export function LayerStatusChip({ id, title, status, legend, hasNotice }: LayerS
   if (isCollapsed && statusText.color !== 'caution') return null;
   const hasLegend = Boolean(legend) && !isCollapsed;
   return (
-    <Touchable testID={`layer-status-${id}`} onPress={() => openLayerOptions(id)}>
+    <Touchable testID={`layer-status-${id}`} onPress={() => openLayerOptions(id)} style={styles.target}>
       <FloatingSurface style={[styles.chip, hasLegend && styles.withLegend]}>
         <View style={styles.heading}>
           <Glyph icon={FEATURE_DESCRIPTIONS[id].icon} size={18} color="accent" />
@@ -52,6 +52,7 @@ export function LayerStatusChip({ id, title, status, legend, hasNotice }: LayerS
 }
 
 const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
   chip: {
     minHeight: MIN_TOUCH_SIZE,
     gap: SPACING.xs,
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs + 2,
     borderRadius: RADIUS.control,
   },
-  withLegend: { width: LEGEND_WIDTH },
+  withLegend: { width: LEGEND_WIDTH, maxWidth: '100%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flexShrink: 1 },
 });

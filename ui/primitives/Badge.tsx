@@ -14,7 +14,7 @@ export function Badge({ label, icon, tone = 'accent' }: { label: string; icon?: 
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Muted`] }]}>
       {icon && <Glyph icon={icon} size={13} color={tone} weight="fill" />}
-      <Text variant="captionStrong" color={tone}>
+      <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </View>

@@ -9,6 +9,7 @@ import type { Tone } from './Badge';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface BannerProps {
   title: string;
@@ -22,6 +23,14 @@ interface BannerProps {
 
 export function Banner({ title, message, icon, tone = 'caution', action, control }: BannerProps) {
   const colors = useColors();
+  const isStacked = useHasLargeText();
+  const actionButton = action && (
+    <Touchable onPress={action.onPress} style={[styles.action, !isStacked && styles.trailingAction]}>
+      <Text variant="label" color={tone}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Muted`] }]}>
       <Glyph icon={icon} size={20} color={tone} />
@@ -32,14 +41,9 @@ export function Banner({ title, message, icon, tone = 'caution', action, control
             {message}
           </Text>
         )}
+        {isStacked && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={tone}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isStacked && actionButton}
       {control}
     </View>
   );
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   text: { flex: 1, paddingVertical: SPACING.sm },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  trailingAction: { paddingHorizontal: SPACING.sm },
 });

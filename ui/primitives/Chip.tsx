@@ -13,9 +13,10 @@ interface ChipProps extends TouchableProps {
   isSelected?: boolean;
   icon?: Icon;
   trailingIcon?: Icon;
+  maxFontScale?: number;
 }
 
-export function Chip({ label, isSelected, icon, trailingIcon, style, ...props }: ChipProps) {
+export function Chip({ label, isSelected, icon, trailingIcon, maxFontScale, style, ...props }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
@@ -26,6 +27,7 @@ export function Chip({ label, isSelected, icon, trailingIcon, style, ...props }:
         variant="label"
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
         style={trailingIcon ? styles.wideLabel : styles.label}
       >
         {label}

@@ -9,6 +9,7 @@ import { type Colors, SPACING } from '@/theme/tokens';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface ListRowProps {
   title: string;
@@ -39,9 +40,11 @@ export function ListRow(props: ListRowProps) {
     onPress,
   } = props;
   const styles = useStyles();
+  // Large text needs the width of the icon, which is only decoration.
+  const hasIcon = !useHasLargeText();
   const content = (
     <>
-      {leading ?? (icon && <Glyph icon={icon} color="accent" />)}
+      {leading ?? (hasIcon && icon && <Glyph icon={icon} color="accent" />)}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle && (

@@ -92,6 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
   background: { borderRadius: RADIUS.sheet, backgroundColor: colors.background, boxShadow: SHADOW.floating },
   handle: { width: 40, height: 5, backgroundColor: colors.track },
   content: { gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
-  dock: { position: 'absolute', width: DOCK_WIDTH + SPACING.sm, overflow: 'hidden' },
+  dock: { position: 'absolute', width: DOCK_WIDTH + SPACING.xs, overflow: 'hidden' },
   dockContent: { paddingVertical: SPACING.gutter },
 }));

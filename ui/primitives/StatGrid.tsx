@@ -3,6 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/theme/tokens';
 
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
+
+const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
+/** A value is large already, and above this scale it overflows its column. */
+const MAX_VALUE_FONT_SCALE = 1.4;
 
 export interface Stat {
   label: string;
@@ -10,9 +15,10 @@ export interface Stat {
   unit?: string;
 }
 
-/** Labelled values in three columns, or two at large text sizes. */
+/** Labelled values in three columns, or two at large text sizes. On a narrow screen, three fit only in a single row. */
 export function StatGrid({ stats }: { stats: readonly Stat[] }) {
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_THREE_COLUMNS;
+  const hasTwoColumns = useHasLargeText() || (isNarrow && stats.length > 3);
   return (
     <View style={styles.grid}>
       {stats.map(({ label, value, unit }) => (
@@ -20,14 +26,20 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }) {
           key={label}
           accessible
           testID={`stat-${label}`}
-          style={hasLargeText ? styles.half : styles.third}
+          style={hasTwoColumns ? styles.half : styles.third}
         >
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
-          <Text variant="value">
+          <Text variant="value" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
             {value}
-            {unit ? <Text variant="caption" color="textSecondary">{` ${unit}`}</Text> : null}
+            {unit ? (
+              <Text
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+              >{` ${unit}`}</Text>
+            ) : null}
           </Text>
         </View>
       ))}

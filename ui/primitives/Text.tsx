@@ -8,11 +8,17 @@ export interface TextProps extends NativeTextProps {
   color?: keyof Colors;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  maxFontSizeMultiplier = 2,
+  style,
+  ...props
+}: TextProps) {
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[TEXT_STYLES[variant], styles.tabular, { color: colors[color] }, style]}
       {...props}
     />

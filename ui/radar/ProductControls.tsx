@@ -17,19 +17,23 @@ import { setProduct } from '@/state/radar/slice';
 import { SPACING } from '@/theme/tokens';
 
 import { Chip } from '../primitives/Chip';
+import { useHasLargeText } from '../primitives/useHasLargeText';
 import { openProductPicker } from './navigation';
 import { ProductLegend } from './ProductLegend';
 
 /** The padding, icons and spacing of the three chips. */
 const CHIP_CHROME_WIDTH = 144;
 const MEAN_CHARACTER_WIDTH = 6.9;
+/** Above it, the chips wrap and the panel takes a third of the map. */
+const MAX_FONT_SCALE = 1.4;
 /** In a narrower panel, a longer label needs the room of the icons. */
 const NARROW_PANEL = { width: 300, maxLabelLength: 12 };
 
 /** The product, the last-used product and the tilt, above the legend. */
 export function ProductControls() {
   const dispatch = useAppDispatch();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const hasLargeText = useHasLargeText();
   const [width, setWidth] = useState(Infinity);
   const productCode = useAppSelector(selectProductCode);
   const label = useAppSelector(selectProductLabel);
@@ -44,15 +48,17 @@ export function ProductControls() {
     <View style={styles.controls} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={styles.chips}>
         <Chip
+          maxFontScale={MAX_FONT_SCALE}
           isSelected
           label={label}
           aria-label={`Product: ${label}`}
           trailingIcon={hasIcons ? CaretDownIcon : undefined}
           onPress={() => openProductPicker(0)}
-          style={[styles.product, fontScale <= 1.3 && styles.unwrapped]}
+          style={[styles.product, !hasLargeText && styles.unwrapped]}
         />
         {!isPreviousMissing && (
           <Chip
+            maxFontScale={MAX_FONT_SCALE}
             label={CHIP_CHROME_WIDTH + textWidth <= width ? previous.shortName : previousCode}
             aria-label={`Switch to ${previous.name}`}
             onPress={() => dispatch(setProduct(previousCode))}
@@ -60,6 +66,7 @@ export function ProductControls() {
         )}
         {hasTilts(productCode) && (
           <Chip
+            maxFontScale={MAX_FONT_SCALE}
             icon={hasIcons ? AngleIcon : undefined}
             label={tiltLabel}
             aria-label={`Tilt: ${tiltLabel}`}

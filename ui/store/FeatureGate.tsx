@@ -18,7 +18,7 @@ export function FeatureGate({ feature, children }: { feature: Feature; children:
   return (
     <StateView
       icon={LockSimpleIcon}
-      title={`${title}: part of Tier ${tier}`}
+      title={`${title}: part of Tier\u00A0${tier}`}
       message={`${summary}.`}
       action={{ label: `See Tier ${tier}`, onPress: () => openStore(tier) }}
     />

@@ -52,7 +52,9 @@ function StormDetails({ storm, history }: { storm: Storm; history: Storm[] }) {
     <>
       <Card>
         <View style={styles.summary}>
-          <Text variant="display">{formatValueWithUnit(getPercent(storm, 'severe'), PERCENT)}</Text>
+          <Text variant="display" maxFontSizeMultiplier={1.3}>
+            {formatValueWithUnit(getPercent(storm, 'severe'), PERCENT)}
+          </Text>
           <View style={styles.summaryText}>
             <Text variant="bodyStrong">Any severe, next hour</Text>
             <Text variant="caption" color="textSecondary">

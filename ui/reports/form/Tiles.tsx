@@ -6,8 +6,8 @@ import { RADIUS, SHADOW, SPACING } from '@/theme/tokens';
 
 import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
+import { useHasLargeText } from '../../primitives/useHasLargeText';
 
-const LARGE_FONT_SCALE = 1.3;
 const BORDER_WIDTH = 2;
 /** Three rows of large tiles reach the bottom of a phone, where the thumb is. */
 const LARGE_TILE = { windowFraction: 0.18, minHeight: 84, maxHeight: 152 };
@@ -62,7 +62,7 @@ interface TileGridProps {
 
 export function TileGrid({ title, columnCount, isRadioGroup, children }: TileGridProps) {
   const styles = useStyles();
-  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const isTextLarge = useHasLargeText();
   const width = `${100 / (isTextLarge ? columnCount - 1 : columnCount)}%` as const;
   return (
     <View style={styles.section}>

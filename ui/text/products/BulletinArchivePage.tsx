@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatTime } from '@/core/time';
 import { selectNow } from '@/state/device';
@@ -13,6 +13,7 @@ import { ListRow } from '../../primitives/ListRow';
 import { Page } from '../../primitives/Page';
 import { Section } from '../../primitives/Section';
 import { StateView } from '../../primitives/StateView';
+import { useHasLargeText } from '../../primitives/useHasLargeText';
 import { useHost } from '../../root/HostContext';
 import { FEATURE_DESCRIPTIONS } from '../../store/featureDescriptions';
 import { FeatureGate } from '../../store/FeatureGate';
@@ -35,7 +36,7 @@ function SearchForm({ date, today }: { date: string; today: string }) {
   const { type, office } = useAppSelector(selectBulletinSearch);
   const officeUse = TEXT_TYPES[type].office;
   const noOfficeText = officeUse === 'required' ? 'Choose one' : 'All offices';
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const hasLargeText = useHasLargeText();
   const datePicker = (
     <DatePicker
       label="Date"

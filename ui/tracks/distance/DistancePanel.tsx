@@ -36,13 +36,17 @@ function Measurement({ start, end }: { start: LatLon; end: LatLon }) {
   return (
     <>
       <View accessible testID="distance-value" style={styles.measurement}>
-        <Text variant="display">
+        <Text variant="display" maxFontSizeMultiplier={1.3}>
           {value}
-          <Text color="textSecondary" style={styles.unit}>{` ${unit}`}</Text>
+          <Text color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.unit}>{` ${unit}`}</Text>
         </Text>
-        <Text variant="heading">
+        <Text variant="heading" maxFontSizeMultiplier={1.3}>
           {Math.round(bearingDeg) % 360}°
-          <Text color="textSecondary" style={styles.unit}>{` ${getCompassPoint(bearingDeg)}`}</Text>
+          <Text
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}
+            style={styles.unit}
+          >{` ${getCompassPoint(bearingDeg)}`}</Text>
         </Text>
       </View>
       {storm && <ApproachStats storm={storm} target={end} />}
