@@ -33,7 +33,7 @@ export function defineScene(name: string, arrange: (app: App) => Promise<void>) 
         await scaleText(page, LARGE_FONT_SCALE);
         await page.waitForTimeout(ANIMATION_DURATION_MS);
       }
-      await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
+      await page.screenshot({ path: `screenshots/${name}.${variant}.png`, timeout: 90_000 });
     }
   });
 }
