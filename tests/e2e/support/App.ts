@@ -10,6 +10,7 @@ export const NORMAN: LatLon = { lat: 35.2226, lon: -97.4395 };
 /** For a flow that taps near a storm, where a track symbol would take the tap. */
 export const WITHOUT_TRACKS = { layers: { enabled: { warnings: true, watches: true } } };
 
+const BASE_LAYERS_OFF = { warnings: false, watches: false, tracks: false };
 const STORAGE_PREFIX = 'simulated:';
 
 export interface LaunchOptions {
@@ -20,7 +21,7 @@ export interface LaunchOptions {
   /** The site of an earlier launch; null is a new install. */
   site?: string | null;
   camera?: LatLon & { zoom: number };
-  /** Further persisted state, by slice name. */
+  /** Further persisted state, by slice name. A layer that `layers.enabled` leaves out is off. */
   state?: Record<string, Record<string, unknown>>;
 }
 
@@ -44,6 +45,7 @@ export class App {
     if (position) await context.setGeolocation({ latitude: position.lat, longitude: position.lon });
 
     const entitlement = { ...BASE_ENTITLEMENT, tier };
+    const layers = options.state?.layers;
     const slices = {
       entitlement: { cached: entitlement },
       ...(site && {
@@ -51,6 +53,9 @@ export class App {
         map: { camera: { ...toMercator(camera), zoom: camera.zoom } },
       }),
       ...options.state,
+      ...(layers?.enabled
+        ? { layers: { ...layers, enabled: { ...BASE_LAYERS_OFF, ...layers.enabled } } }
+        : {}),
     };
     const records = [['fake-billing', JSON.stringify({ entitlement })]];
     for (const [name, slice] of Object.entries(slices)) {
