@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, formatUtcHour, MINUTE_MS, SECOND_MS } from '../time';
 
 const LOOP_STEP_MS = 5 * MINUTE_MS;
 // The margin keeps a chosen time inside the server's range while it is being viewed.
@@ -37,13 +37,8 @@ export function clampToContourArchive(timeMs: number, nowMs: number): number {
   return Math.max(nowMs - CONTOUR_ARCHIVE_MS, Math.min(nowMs, timeMs));
 }
 
-/** Names a model run by its UTC hour, as in "06Z". */
-export function formatRunHour(runTime: string): string {
-  return `${String(new Date(runTime).getUTCHours()).padStart(2, '0')}Z`;
-}
-
 /** As in "Wed 06Z". The weekday is that of UTC. */
 export function formatRun(runTime: string): string {
   const weekday = new Date(runTime).toUTCString().slice(0, 3);
-  return `${weekday} ${formatRunHour(runTime)}`;
+  return `${weekday} ${formatUtcHour(runTime)}`;
 }

@@ -1,5 +1,5 @@
-import { formatRunHour } from '@/core/grids/frames';
 import type { GridKind } from '@/core/grids/kinds';
+import { formatUtcHour } from '@/core/time';
 
 import type { RootState } from '../store';
 import { selectGridLayer } from './frames';
@@ -9,7 +9,7 @@ import { selectDrawnFrame } from './status';
 export function selectSourceName(state: RootState, kind: GridKind): string | undefined {
   const [layer, frame] = [selectGridLayer(state, kind), selectDrawnFrame(state, kind)];
   if (layer?.forecast && frame) {
-    return `${layer.sourceLabel} ${formatRunHour(layer.forecast.run.time)} +${frame.forecastHour} h`;
+    return `${layer.sourceLabel} ${formatUtcHour(layer.forecast.run.time)} +${frame.forecastHour} h`;
   }
   return (
     layer?.sourceLabel ?? (kind === 'model' ? selectGridOptions(state).modelId?.toUpperCase() : undefined)

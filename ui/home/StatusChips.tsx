@@ -4,6 +4,7 @@ import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { formatCount } from '@/core/units';
 import { useAppSelector } from '@/state/hooks';
 import { getLayerFeature, type LayerId, selectIsLayerActive } from '@/state/layers';
 import { selectPaneCount } from '@/state/panes/slice';
@@ -62,7 +63,7 @@ export function StatusChips() {
     chipCount > MAX_EXPANDED_CHIP_COUNT ||
     expandedHeight + MIN_CLEAR_MAP_HEIGHT > availableHeight;
   const isCollapsed = isCollapsible && (isCollapsedByUser ?? startsCollapsed);
-  const countText = chipCount === 1 ? '1 layer' : `${chipCount} layers`;
+  const countText = formatCount(chipCount, 'layer');
   const chips = (
     <View
       style={styles.chips}

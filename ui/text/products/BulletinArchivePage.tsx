@@ -3,7 +3,7 @@ import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { StyleSheet, View } from 'react-native';
 
-import { formatTime } from '@/core/time';
+import { formatTime, formatUtcDate } from '@/core/time';
 import { selectNow } from '@/state/device';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import type { TextType } from '@/state/text/endpoints';
@@ -27,7 +27,6 @@ const TYPE_OPTIONS = Object.entries(TEXT_TYPES).map(([type, { name }]) => ({
   label: name,
 }));
 
-const formatUtcDay = (time: Date | number) => new Date(time).toISOString().slice(0, 10);
 const openOfficePicker = () => router.push('/text/offices');
 
 function SearchForm({ date, today }: { date: string; today: string }) {
@@ -45,7 +44,7 @@ function SearchForm({ date, today }: { date: string; today: string }) {
       value={new Date(`${date}T12:00Z`)}
       minimumDate={new Date(Date.UTC(new Date(today).getUTCFullYear() - ARCHIVE_YEAR_COUNT, 0))}
       maximumDate={new Date(`${today}T23:59Z`)}
-      onChange={(value) => dispatch(updateBulletinSearch({ date: formatUtcDay(value) }))}
+      onChange={(value) => dispatch(updateBulletinSearch({ date: formatUtcDate(value.getTime()) }))}
     />
   );
   return (
@@ -74,7 +73,7 @@ function SearchForm({ date, today }: { date: string; today: string }) {
 }
 
 function ArchiveBrowser() {
-  const today = useAppSelector((state) => formatUtcDay(selectNow(state)));
+  const today = useAppSelector((state) => formatUtcDate(selectNow(state)));
   const search = useAppSelector(selectBulletinSearch);
   const { name, office: officeUse } = TEXT_TYPES[search.type];
   const office = officeUse === 'unused' ? null : search.office;
