@@ -12,6 +12,7 @@ import {
   waitForData,
 } from './support/featureLayers';
 import { expect, test } from './support/fixtures';
+import { waitForLoop } from './support/radar';
 
 async function switchOnAndChoose(app: App, title: string, choice: string) {
   await app.pressButton('Layers');
@@ -98,7 +99,7 @@ test('a failing layer leaves the others working', async ({ app }) => {
 
 test('the layers follow the radar loop without a request', async ({ app }) => {
   await launchWithLayers(app, ['probability'], { position: null });
-  await expect(app.page.getByRole('button', { name: 'Play' })).toBeEnabled();
+  await waitForLoop(app);
   await findStorm(app);
   const requestCount = app.getRequests(LAYER_PATHS.probability).length;
   await app.pressButton('Play');

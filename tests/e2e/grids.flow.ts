@@ -64,7 +64,7 @@ test('contour: toggle, options, archive, inspector and gap', async ({ app, page 
   await switchOnAndChoose(app, 'Hail and rotation', ['1 h hail swath', 'Archive']);
   await page.getByLabel('Date', { exact: true }).fill('2026-04-25');
   await closeOptions(app, 'contour');
-  await expect(getGridChip(app, 'contour')).toContainText(/25 days ago.*Archive: Apr 25/);
+  await expect(getGridChip(app, 'contour')).toContainText(/Apr 25, 2026.*Archive: Apr 25/);
   await expectValueThenGap(app, 'contour', /\d in|No hail/);
 });
 
