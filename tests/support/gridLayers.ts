@@ -16,7 +16,7 @@ export const CENTER = { lat: 35.3, lon: -97.3 };
 export const VIEWPORT = { ...toMercator(CENTER), zoom: 7, width: 390, height: 844 };
 /** The value of a code is half of the code. */
 export const VALUE_TABLE = Array.from({ length: 256 }, (_, code) => (code < 2 ? null : code / 2));
-const TILE_CODE = 100;
+export const TILE_CODE = 100;
 
 export const getMinutesAgo = (minuteCount: number) => NOW_MS - minuteCount * MINUTE_MS;
 export const createCodes = (code: number) => new Uint8Array(TILE_SIZE ** 2).fill(code);

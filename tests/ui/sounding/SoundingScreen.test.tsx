@@ -47,8 +47,8 @@ test('in the radar archive, only the launch nearest to the frame is requested', 
   const { store } = await renderScreen(<ArchiveSounding />, services);
   const timeMs = Date.parse('2013-05-20T20:16:00Z');
   act(() => void store.dispatch(setArchiveWindow({ startMs: timeMs - 1, endMs: timeMs + 1, timeMs })));
-  await flushTimers();
-  await flushTimers();
+  await advanceTime(200);
+  await advanceTime(200);
   expect(services.server.getRequests('/sounding').map(({ params }) => params.time)).toEqual([times[1]]);
 });
 
