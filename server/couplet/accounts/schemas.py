@@ -42,7 +42,9 @@ class SessionTokens(ApiModel):
 
 class DeviceRegistration(ApiModel):
     id: UUID = Field(description="Random, and created by the app.")
-    name: Annotated[str, StringConstraints(strip_whitespace=True, max_length=60, pattern=r"^[^\x00-\x1f\x7f-\x9f]+$")]
+    name: Annotated[
+        str, StringConstraints(strip_whitespace=True, max_length=60, pattern=r"^[^\x00-\x1f\x7f-\x9f]+$")
+    ]
     platform: Literal["ios", "android"]
 
 
