@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-const MAX_CACHE_BYTE_COUNT = 300 * 1024 * 1024;
+export const MAX_CACHE_BYTE_COUNT = 300 * 1024 * 1024;
 
 export interface FileStore {
   /** Oldest first. */
