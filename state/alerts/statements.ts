@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { api } from '../api';
 import { selectIsLayerActive } from '../layers';
@@ -18,8 +18,11 @@ export const statementsEndpoint = api.injectEndpoints({
 export const selectStatementBbox = (state: RootState): string | null =>
   selectIsLayerActive(state, 'statement') ? selectAlertBbox(state) : null;
 
-const selectResultSelector = createSelector(selectStatementBbox, (bbox) =>
-  bbox === null ? null : statementsEndpoint.select(bbox),
+// The default memoizer would keep the last statements of every site that has been shown.
+const selectResultSelector = createSelector(
+  selectStatementBbox,
+  (bbox) => (bbox === null ? null : statementsEndpoint.select(bbox)),
+  { memoize: lruMemoize },
 );
 
 /** Undefined while the layer is off or locked, or no radar is selected. */

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { ProductCode } from '@/core/radar/products';
 
@@ -15,9 +15,11 @@ export const selectProductListParams = createSelector(
     site ? { site, provider, time: window ? new Date(window.timeMs).toISOString() : undefined } : null,
 );
 
+// The default memoizer would keep the last product list of every site that has been shown.
 const selectResultSelector = createSelector(
   selectProductListParams,
   (params) => params && radarApi.endpoints.getProducts.select(params),
+  { memoize: lruMemoize },
 );
 
 /** False until the site's product list has loaded. */

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { LayerStatus } from '@/core/layers/status';
@@ -22,9 +22,11 @@ import {
 const NO_CELLS: StormCell[] = [];
 const HEADING_STEP_DEG = 5;
 
+// The default memoizer would keep the last tracks of every site that has been shown.
 const selectResultSelector = createSelector(
   selectTrackRequest,
   (request) => request && trackEndpoint.select(request),
+  { memoize: lruMemoize },
 );
 
 export const selectTrackResult = (state: RootState) => selectResultSelector(state)?.(state);

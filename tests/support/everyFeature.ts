@@ -19,6 +19,7 @@ import { createTrack } from './tracks';
 
 const SCAN_INTERVAL_MS = 2 * MINUTE_MS;
 const SMALL_SWEEP: SweepOptions = { azimuthsDeg: createAzimuths(8), radialWidthDeg: 45 };
+const CELL_IDS = Array.from({ length: 20 }, (_, index) => `A${index}`);
 const FEATURE_LAYER_IDS: LayerId[] = [
   'lightning',
   'statement',
@@ -63,7 +64,10 @@ function createAlerts() {
 
 function createTrackPage(since: string) {
   const volumes = listScanTimes(30)
-    .map((timeMs) => ({ time: formatIsoTime(timeMs), tracks: [createTrack(timeMs)] }))
+    .map((timeMs) => ({
+      time: formatIsoTime(timeMs),
+      tracks: CELL_IDS.map((cellId) => createTrack(timeMs, { cellId })),
+    }))
     .filter(({ time }) => time > since);
   return { provider: 'NOAA', volumes, nextSince: volumes.at(-1)?.time ?? since, hasMore: false };
 }
