@@ -38,7 +38,8 @@ export function findRefusalCode(site: DatedSite, timeMs: number, nowMs: number):
   return site.validUntil !== null && date > site.validUntil ? 'after_site_closed' : null;
 }
 
-const formatDate = (date: string | null) => (date ? ` on ${formatTime(date, 'utc', 'date')}` : '');
+// A site's dates are bounds: for some, only the year is known.
+const formatDate = (date: string | null) => date && formatTime(date, 'utc', 'date');
 
 export function describeRefusal(code: RefusalCode, site: DatedSite, productCode: ProductCode): Refusal {
   const siteLabel = formatSiteId(site.id);
@@ -46,11 +47,11 @@ export function describeRefusal(code: RefusalCode, site: DatedSite, productCode:
     future_date: { title: 'That time is in the future', message: 'Choose an earlier date or time.' },
     before_site_opened: {
       title: `${siteLabel} didn’t exist yet`,
-      message: `It opened${formatDate(site.validFrom) || ' later'}. Choose a later date or another radar.`,
+      message: `It has no scans before ${formatDate(site.validFrom) ?? 'it opened'}. Choose a later date or another radar.`,
     },
     after_site_closed: {
       title: `${siteLabel} had closed by then`,
-      message: `It closed${formatDate(site.validUntil) || ' earlier'}. Choose an earlier date or another radar.`,
+      message: `It has no scans after ${formatDate(site.validUntil) ?? 'it closed'}. Choose an earlier date or another radar.`,
     },
     beyond_archive_depth: {
       title: 'The archive doesn’t go back that far',
