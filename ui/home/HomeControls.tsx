@@ -5,7 +5,7 @@ import type { Insets } from '@/core/geo/camera';
 import { useAppSelector } from '@/state/hooks';
 import { selectInspectedPosition } from '@/state/map';
 import { selectIsMeasuring } from '@/state/tracks/distance';
-import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
+import { DOCK_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { AlertBanners } from '../alerts/AlertBanners';
 import { AlertCountButton } from '../alerts/AlertCountButton';
@@ -23,13 +23,16 @@ import { StatusChips } from './StatusChips';
 
 interface MapOverlaysProps {
   isInspecting: boolean;
+  bannerHeight: number;
   onBannerHeightChange: (height: number) => void;
 }
 
 /** Banners at the top, then the layer chips and the locate button at the bottom of the visible map. */
-function MapOverlays({ isInspecting, onBannerHeightChange }: MapOverlaysProps) {
+function MapOverlays({ isInspecting, bannerHeight, onBannerHeightChange }: MapOverlaysProps) {
+  // On a short screen the panel shrinks and scrolls, so that it never covers a banner.
+  const minHeight = bannerHeight + (isInspecting ? 0 : SPACING.sm + MIN_TOUCH_SIZE);
   return (
-    <View style={styles.overlays}>
+    <View style={[styles.overlays, { minHeight }]}>
       <View
         style={styles.banners}
         onLayout={({ nativeEvent }) => onBannerHeightChange(nativeEvent.layout.height)}
@@ -56,7 +59,13 @@ export function HomeControls({ isWide, margins }: { isWide: boolean; margins: In
   const isInspecting = useAppSelector((state) => selectInspectedPosition(state) !== null);
   const mapPanel = useAppSelector(selectIsMeasuring) ? <DistancePanel /> : <ControlPanel />;
   const [bannerHeight, setBannerHeight] = useState(0);
-  const overlays = <MapOverlays isInspecting={isInspecting} onBannerHeightChange={setBannerHeight} />;
+  const overlays = (
+    <MapOverlays
+      isInspecting={isInspecting}
+      bannerHeight={bannerHeight}
+      onBannerHeightChange={setBannerHeight}
+    />
+  );
   return (
     <View style={[styles.controls, margins]}>
       <View style={[styles.column, isWide ? styles.dock : styles.fullWidth]}>

@@ -1,7 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LayerStatus } from '@/core/layers/status';
+import type { LayerStatus, LayerStatusKind } from '@/core/layers/status';
 import type { PaidLayerId } from '@/state/layers';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
@@ -15,6 +15,12 @@ import { openLayerOptions } from './PaidLayerRow';
 import { useLayerStatusText } from './useLayerStatusText';
 
 const LEGEND_WIDTH = 270;
+const COLLAPSED_PROBLEM_TEXTS: Partial<Record<LayerStatusKind, string>> = {
+  gap: 'No data',
+  outOfCoverage: 'Not here',
+  offline: 'Offline',
+  error: 'Unavailable',
+};
 
 interface LayerStatusChipProps {
   id: PaidLayerId;
@@ -29,19 +35,27 @@ interface LayerStatusChipProps {
 export function LayerStatusChip({ id, title, status, legend, hasNotice }: LayerStatusChipProps) {
   const statusText = useLayerStatusText(status);
   const isCollapsed = use(ChipsCollapsedContext) && !hasNotice;
-  if (isCollapsed && statusText.color !== 'caution') return null;
+  const detail = isCollapsed ? COLLAPSED_PROBLEM_TEXTS[status.kind] : statusText.text;
+  if (detail === undefined) return null;
   const hasLegend = Boolean(legend) && !isCollapsed;
   return (
-    <Touchable testID={`layer-status-${id}`} onPress={() => openLayerOptions(id)} style={styles.target}>
+    <Touchable
+      testID={`layer-status-${id}`}
+      aria-label={isCollapsed ? `${title}: ${statusText.text}` : undefined}
+      onPress={() => openLayerOptions(id)}
+      style={styles.target}
+    >
       <FloatingSurface style={[styles.chip, hasLegend && styles.withLegend]}>
         <View style={styles.heading}>
           <Glyph icon={FEATURE_DESCRIPTIONS[id].icon} size={18} color="accent" />
           <View style={styles.text}>
-            <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {title}
-            </Text>
+            {!isCollapsed && (
+              <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {title}
+              </Text>
+            )}
             <Text variant="caption" color={statusText.color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {statusText.text}
+              {detail}
             </Text>
           </View>
         </View>
@@ -55,6 +69,7 @@ const styles = StyleSheet.create({
   target: { maxWidth: '100%' },
   chip: {
     minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs + 2,

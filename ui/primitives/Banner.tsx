@@ -11,6 +11,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from './useHasLargeText';
 
+/** Several banners can stack over the map. */
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.5 };
+
 interface BannerProps {
   title: string;
   message?: string;
@@ -26,18 +29,23 @@ export function Banner({ title, message, icon, tone = 'caution', action, control
   const isStacked = useHasLargeText();
   const actionButton = action && (
     <Touchable onPress={action.onPress} style={[styles.action, !isStacked && styles.trailingAction]}>
-      <Text variant="label" color={tone}>
+      <Text variant="label" color={tone} {...TEXT_PROPS}>
         {action.label}
       </Text>
     </Touchable>
   );
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Muted`] }]}>
+    <View
+      role="alert"
+      style={[styles.banner, { backgroundColor: colors[`${tone}Muted`], borderColor: `${colors[tone]}40` }]}
+    >
       <Glyph icon={icon} size={20} color={tone} />
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" {...TEXT_PROPS}>
+          {title}
+        </Text>
         {message && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" {...TEXT_PROPS}>
             {message}
           </Text>
         )}
@@ -58,6 +66,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.card,
+    borderWidth: StyleSheet.hairlineWidth,
   },
   text: { flex: 1, paddingVertical: SPACING.sm },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },

@@ -28,6 +28,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.4}
         style={styles.input}
         {...props}
       />

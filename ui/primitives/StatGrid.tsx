@@ -6,8 +6,8 @@ import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
 
 const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
-/** A value is large already, and above this scale it overflows its column. */
-const MAX_VALUE_FONT_SCALE = 1.4;
+/** Above this scale a value overflows its column. */
+export const STAT_TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
 
 export interface Stat {
   label: string;
@@ -28,17 +28,13 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }) {
           testID={`stat-${label}`}
           style={hasTwoColumns ? styles.half : styles.third}
         >
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
             {label}
           </Text>
-          <Text variant="value" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
+          <Text variant="value" {...STAT_TEXT_PROPS}>
             {value}
             {unit ? (
-              <Text
-                variant="caption"
-                color="textSecondary"
-                maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
-              >{` ${unit}`}</Text>
+              <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>{` ${unit}`}</Text>
             ) : null}
           </Text>
         </View>

@@ -3,6 +3,14 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { useColors } from '@/theme/ThemeContext';
 import { type Colors, TEXT_STYLES } from '@/theme/tokens';
 
+/** Large styles grow less than body text, so that a title stays the largest text and fits its line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
+  title: 1.4,
+  heading: 1.4,
+  value: 1.6,
+  section: 1.6,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
   color?: keyof Colors;
@@ -11,7 +19,7 @@ export interface TextProps extends NativeTextProps {
 export function Text({
   variant = 'body',
   color = 'text',
-  maxFontSizeMultiplier = 2,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
   style,
   ...props
 }: TextProps) {

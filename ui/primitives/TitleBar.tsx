@@ -17,7 +17,7 @@ export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps) 
     <View style={styles.bar}>
       {leading}
       <View style={styles.text}>
-        <Text role="heading" variant={subtitle || leading ? 'heading' : 'title'} maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant={subtitle || leading ? 'heading' : 'title'}>
           {title}
         </Text>
         {subtitle && (

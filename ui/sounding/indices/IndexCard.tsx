@@ -6,6 +6,7 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { Card } from '../../primitives/Card';
+import { STAT_TEXT_PROPS } from '../../primitives/StatGrid';
 import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
 import type { IndexEntry } from './indexGroups';
@@ -46,12 +47,14 @@ export function IndexCard({ title, entries, children }: IndexCardProps) {
               label === explainedLabel && styles.selectedCell,
             ]}
           >
-            <Text variant="caption" color="textSecondary" style={styles.label}>
+            <Text variant="caption" color="textSecondary" style={styles.label} {...STAT_TEXT_PROPS}>
               {label}
             </Text>
-            <Text variant="value">
+            <Text variant="value" {...STAT_TEXT_PROPS}>
               {value}
-              {unit !== '' && <Text variant="caption" color="textSecondary">{` ${unit}`}</Text>}
+              {unit !== '' && (
+                <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>{` ${unit}`}</Text>
+              )}
             </Text>
           </Touchable>
         ))}
