@@ -16,6 +16,7 @@ import { LocationBanners } from '../location/LocationBanners';
 import { RadarBanner } from '../radar/RadarBanner';
 import { RevokedKeyBanner } from '../radarOptions/RevokedKeyBanner';
 import { PickRadarHint } from '../sites/PickRadarHint';
+import { TierEndedBanner } from '../store/TierEndedBanner';
 import { DistancePanel } from '../tracks/distance/DistancePanel';
 import { ControlPanel } from './ControlPanel';
 import { SiteHeader } from './SiteHeader';
@@ -41,6 +42,7 @@ function MapOverlays({ isInspecting, bannerHeight, onBannerHeightChange }: MapOv
         <AlertBanners />
         <RadarBanner />
         <RevokedKeyBanner />
+        <TierEndedBanner />
         <LocationBanners />
         <PickRadarHint />
       </View>
