@@ -3,6 +3,7 @@
 import asyncio
 from contextlib import ExitStack
 from datetime import datetime
+from functools import lru_cache
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
@@ -11,7 +12,7 @@ from couplet.billing.access import check_feature
 from couplet.billing.tokens import verify_tier_token
 from couplet.errors import BodyTooLargeError, InvalidParameterError, RateLimitedError
 from couplet.push.hub import PushHub
-from couplet.push.schemas import PushStatus, PushSubscription
+from couplet.push.schemas import AlertRevisions, PushStatus, PushSubscription
 from couplet.push.topics import Topic
 
 HEARTBEAT_INTERVAL_S = 15.0
@@ -75,10 +76,17 @@ class PushConnection:
             while True:
                 await self.is_status_due.wait()
                 self.is_status_due.clear()
-                scan_times = {key: topic.value for key, topic in self.scan_topics.items()}
-                status = PushStatus(revisions=alert_topic.value, scan_times=scan_times)
+                scan_times = tuple((key, topic.value) for key, topic in self.scan_topics.items())
                 async with asyncio.timeout(SEND_TIMEOUT_S):
-                    await self.socket.send_text(status.model_dump_json())
+                    await self.socket.send_text(encode_status(alert_topic.value, scan_times))
+
+
+# The clients that watch the same loops get the same text.
+@lru_cache(maxsize=1024)
+def encode_status(
+    revisions: AlertRevisions | None, scan_times: tuple[tuple[str, datetime | None], ...]
+) -> str:
+    return PushStatus(revisions=revisions, scan_times=dict(scan_times)).model_dump_json()
 
 
 def parse_subscription(text: str) -> PushSubscription:

@@ -18,7 +18,7 @@ class PushSubscription(ApiModel):
     )
 
 
-class AlertRevisions(ApiModel):
+class AlertRevisions(ApiModel, frozen=True):
     """Each value changes whenever that part of `/alerts` does, feed status included."""
 
     alerts: str
