@@ -5,20 +5,14 @@ const AUSTRALIA_BOUNDS = { west: 112, south: -44, east: 154, north: -10 };
 /** The Canadian Arctic is up to this far from a radar. */
 const MAX_RADAR_DISTANCE_M = 2_500_000;
 
-const NAMES_BY_COUNTRY: Record<string, { name: string; adjective: string }> = {
-  US: { name: 'United States', adjective: 'US' },
-  CA: { name: 'Canada', adjective: 'Canadian' },
-  AU: { name: 'Australia', adjective: 'Australian' },
-};
+const ADJECTIVES_BY_COUNTRY: Record<string, string> = { US: 'US', CA: 'Canadian', AU: 'Australian' };
 
 interface Radar extends LatLon {
   country: string;
   rangeM: number;
 }
 
-export const getFeedCountryName = (country: string): string => NAMES_BY_COUNTRY[country]?.name ?? country;
-export const getCountryAdjective = (country: string): string =>
-  NAMES_BY_COUNTRY[country]?.adjective ?? country;
+export const getCountryAdjective = (country: string): string => ADJECTIVES_BY_COUNTRY[country] ?? country;
 
 /** The countries of the radars that cover `position`, which are two near a border, or else of the nearest. */
 export function getCountriesAround(position: LatLon, radars: readonly Radar[]): string[] {

@@ -55,6 +55,7 @@ const US_STATE_NAMES: Record<string, string> = {
 };
 
 const COUNTRY_NAMES: Record<string, string> = {
+  AU: 'Australia',
   CA: 'Canada',
   DE: 'Germany',
   DK: 'Denmark',

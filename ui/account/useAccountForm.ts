@@ -8,26 +8,29 @@ import { type ApiFailure, toApiFailure } from '@/services/api/failure';
 interface AccountFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
-  send: (values: Values) => Promise<void>;
+  /** Fails by rejecting, as a service does, or by resolving to the failure, as a thunk does. */
+  send: (values: Values) => Promise<ApiFailure | null | void>;
+  /** For a form that outlives its sign-in, so that it does not keep the secret. */
+  resetsOnSuccess?: boolean;
   /** The server error that belongs beside a field. Every other one becomes `failure`. */
   fieldError?: { code: string; name: FieldPath<Values>; message: string };
 }
 
 export function useAccountForm<Values extends FieldValues>(options: AccountFormOptions<Values>) {
-  const { schema, defaultValues, send, fieldError } = options;
+  const { schema, defaultValues, send, resetsOnSuccess, fieldError } = options;
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, isDirty } = form.formState;
   const [failure, setFailure] = useState<ApiFailure | null>(null);
 
   async function sendValues(values: Values) {
     setFailure(null);
-    try {
-      await send(values);
-    } catch (error) {
-      const newFailure = toApiFailure(error);
-      if (fieldError?.code === newFailure.code)
-        form.setError(fieldError.name, { message: fieldError.message });
-      else setFailure(newFailure);
+    const newFailure = await send(values).catch(toApiFailure);
+    if (!newFailure) {
+      if (resetsOnSuccess) form.reset();
+    } else if (fieldError?.code === newFailure.code) {
+      form.setError(fieldError.name, { message: fieldError.message });
+    } else {
+      setFailure(newFailure);
     }
   }
 

@@ -3,7 +3,8 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { type ReactNode, useState } from 'react';
 
-import { getCountryAdjective, getFeedCountryName } from '@/core/alerts/countries';
+import { getCountryAdjective } from '@/core/alerts/countries';
+import { getCountryName } from '@/core/sites/regionNames';
 import { UNSUPPORTED_TEXT } from '@/core/alerts/status';
 import type { Alert, AlertList } from '@/state/alerts/types';
 import { formatAge } from '@/core/time';
@@ -70,7 +71,7 @@ function AlertSection({ title, alerts, children }: { title: string; alerts: Aler
 const UNSUPPORTED_MESSAGE = 'Check the national weather service for warnings around this radar.';
 
 function describeCoverage(feeds: AlertList['feeds']): string {
-  const names = feeds.filter((feed) => feed.isEnabled).map((feed) => getFeedCountryName(feed.country));
+  const names = feeds.filter((feed) => feed.isEnabled).map((feed) => getCountryName(feed.country));
   const disabledNotices = feeds
     .filter((feed) => !feed.isEnabled)
     .map((feed) => `${getCountryAdjective(feed.country)} warnings are unavailable.`);
@@ -102,7 +103,7 @@ function AlertSections({ alerts }: { alerts: Alert[] }) {
       {countries.map((country) => (
         <AlertSection
           key={country}
-          title={`Elsewhere · ${getFeedCountryName(country)}`}
+          title={`Elsewhere · ${getCountryName(country)}`}
           alerts={others.filter((alert) => alert.country === country)}
         />
       ))}

@@ -1,11 +1,14 @@
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 
+import type { ApiFailure } from '@/services/api/failure';
+
 import { Banner } from '../primitives/Banner';
 import { Button } from '../primitives/Button';
+import { explainSignInFailure } from './notices';
 
 interface SignInFieldsProps {
-  form: { error?: string; isSubmitting: boolean; submitForm: () => void };
+  form: { failure: ApiFailure | null; isSubmitting: boolean; submitForm: () => void };
   submitLabel: string;
   /** Why an earlier sign-in has ended. */
   notice: { title: string; message: string } | false;
@@ -17,7 +20,7 @@ export function SignInFields({ form, submitLabel, notice, children }: SignInFiel
     <>
       {notice && <Banner icon={WarningCircleIcon} {...notice} />}
       {children}
-      {form.error && <Banner tone="danger" icon={WarningCircleIcon} title={form.error} />}
+      {form.failure && <Banner tone="danger" icon={WarningCircleIcon} title={explainSignInFailure(form.failure)} />}
       <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
     </>
   );
