@@ -50,7 +50,12 @@ export const PRIMARY_GRADIENT = ['#1487BD', '#0B6190'] as const;
 export const SPACING = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 20, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 16, card: 24, sheet: 30, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
-export const SHADOW = { card: '0 6px 16px #12233F14', floating: '0 6px 20px #00000038' } as const;
+export const SHADOW = {
+  card: '0 6px 16px #12233F14',
+  floating: '0 6px 20px #00000038',
+  /** The edge of a map on a page, which can have the same colour. */
+  inlineMap: '0 0 0 1px #8296B440',
+} as const;
 
 /** Width of a panel or sheet that is docked to the side. */
 export const DOCK_WIDTH = 380;

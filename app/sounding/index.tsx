@@ -1,10 +1,10 @@
-import { SoundingGate } from '@/ui/sounding/SoundingGate';
 import { SoundingScreen } from '@/ui/sounding/SoundingScreen';
+import { PageGate } from '@/ui/store/PageGate';
 
 export default function SoundingRoute() {
   return (
-    <SoundingGate>
+    <PageGate feature="sounding" title="Sounding">
       <SoundingScreen />
-    </SoundingGate>
+    </PageGate>
   );
 }

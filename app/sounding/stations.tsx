@@ -1,10 +1,10 @@
-import { SoundingGate } from '@/ui/sounding/SoundingGate';
 import { StationPickerScreen } from '@/ui/sounding/StationPickerScreen';
+import { PageGate } from '@/ui/store/PageGate';
 
 export default function SoundingStationsRoute() {
   return (
-    <SoundingGate>
+    <PageGate feature="sounding" title="Sounding">
       <StationPickerScreen />
-    </SoundingGate>
+    </PageGate>
   );
 }

@@ -76,7 +76,7 @@ function createEntry(input: Input, startMs: number, warnings: WidgetStatus[]) {
     isStale,
     status,
     warnings,
-    notice: warnings[0] && feedProblem ? feedProblem.title : null,
+    notice: warnings[0] && feedProblem ? 'Warnings may be missing' : null,
   };
 }
 

@@ -59,3 +59,11 @@ defineScene('account-deleted', async (app) => {
   await app.page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await app.pressButton('Delete my account');
 });
+
+defineScene('account-devices-failed', async (app) => {
+  await app.page.route(`${app.api.url}/devices`, (route) =>
+    route.request().method() === 'GET' ? route.abort() : route.continue(),
+  );
+  await signInWithDevices(app, []);
+  await app.page.getByText('Your devices could not be loaded').waitFor();
+});

@@ -67,3 +67,9 @@ defineScene('sounding-stations', async (app) => {
   await app.pressButton(/^Station KOUN/);
   await app.page.getByText('Fort Worth').first().waitFor();
 });
+
+defineScene('sounding-stations-offline', async (app) => {
+  await app.failRequests('/sounding', null);
+  await app.launch({ tier: 2, path: '/sounding/stations' });
+  await app.page.getByText('You are offline').waitFor();
+});

@@ -43,6 +43,19 @@ defineScene('text-unavailable', async (app) => {
   await app.failRequests('/text', 502);
   await app.launch({ tier: 1, path: '/text' });
 });
+defineScene('text-loading', async (app) => {
+  await app.page.route(`${app.api.url}/text`, () => {});
+  await app.launch({ tier: 1, path: '/text' });
+});
+defineScene('text-empty', async (app) => {
+  const json = { products: [], unavailableSources: [] };
+  await app.page.route(`${app.api.url}/text`, (route) => route.fulfill({ json }));
+  await app.launch({ tier: 1, path: '/text?type=statement' });
+});
+defineScene('text-offline', async (app) => {
+  await app.failRequests('/text', null);
+  await app.launch({ tier: 2, path: '/text/offices' });
+});
 defineScene('text-incomplete', async (app) => {
   const json = { products: [], unavailableSources: ['Discussions', 'Canadian statements'] };
   await app.page.route(`${app.api.url}/text`, (route) => route.fulfill({ json }));

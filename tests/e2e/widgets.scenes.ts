@@ -29,6 +29,10 @@ const STATES: Record<string, (app: App) => Promise<void>> = {
     await transformAlertList(app, () => ({ feeds: FAILED_FEEDS }));
     await launchAtWarning(app);
   },
+  async 'feed-failed-empty'(app) {
+    await transformAlertList(app, () => ({ alerts: [], feeds: FAILED_FEEDS }));
+    await launchAtWarning(app);
+  },
   async stale(app) {
     await transformAlertList(app, () => ({ alerts: [] }));
     const api = { ...app.api, clockOffsetMs: app.api.clockOffsetMs + 20 * MINUTE_MS };

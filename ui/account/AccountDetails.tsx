@@ -9,7 +9,6 @@ import { useAppSelector } from '@/state/hooks';
 
 import { Columns } from '../primitives/Columns';
 import { ConfirmDialog } from '../primitives/ConfirmDialog';
-import { Glyph } from '../primitives/Glyph';
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 import { useHost } from '../root/HostContext';
@@ -31,27 +30,29 @@ export function AccountDetails({ email }: { email: string }) {
     <>
       <Columns
         first={
-          <>
-            <Section footer={sharing === 'noSubscription' ? NO_SUBSCRIPTION_TEXT : undefined}>
-              <ListRow title={email} subtitle="Signed in" icon={UserCircleIcon} />
-              <CurrentPlan />
-            </Section>
-            <DeviceList />
-          </>
+          <Section title="Account" footer={sharing === 'noSubscription' ? NO_SUBSCRIPTION_TEXT : undefined}>
+            <ListRow title="Signed in" subtitle={email} icon={UserCircleIcon} />
+            <CurrentPlan />
+          </Section>
         }
         second={
-          <Section>
-            <ListRow
-              title={signOutStep === 'sending' ? 'Signing out…' : 'Sign out'}
-              icon={SignOutIcon}
-              onPress={signOutStep === 'sending' ? undefined : () => setSignOutStep('confirming')}
-            />
-            <ListRow
-              title="Delete account"
-              leading={<Glyph icon={TrashIcon} color="danger" />}
-              onPress={() => router.push('/account/delete')}
-            />
-          </Section>
+          <>
+            <DeviceList />
+            <Section>
+              <ListRow
+                title={signOutStep === 'sending' ? 'Signing out…' : 'Sign out'}
+                icon={SignOutIcon}
+                accessory={false}
+                onPress={signOutStep === 'sending' ? undefined : () => setSignOutStep('confirming')}
+              />
+              <ListRow
+                title="Delete account"
+                icon={TrashIcon}
+                iconColor="danger"
+                onPress={() => router.push('/account/delete')}
+              />
+            </Section>
+          </>
         }
       />
       <ConfirmDialog

@@ -63,6 +63,7 @@ export function CodeForm({ purpose, credentials, onChangeEmail, onDone }: CodeFo
               title="Send a new code"
               subtitle={RESEND_TEXTS[resendStep]}
               icon={ArrowClockwiseIcon}
+              accessory={false}
               onPress={resendStep === 'sending' ? undefined : () => void resendCode()}
             />
             <ListRow title="Use another address" icon={PencilSimpleIcon} onPress={onChangeEmail} />

@@ -11,7 +11,10 @@ import { Card } from '../primitives/Card';
 import { Columns } from '../primitives/Columns';
 import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
+import { useIsShortWindow } from '../primitives/useIsShortWindow';
 import { FailureBanner } from './FailureBanner';
+
+const MAX_COLUMN_WIDTH = 440;
 
 interface FormCardProps {
   icon: Icon;
@@ -38,42 +41,47 @@ export function FormCard({
   footer,
 }: FormCardProps) {
   const styles = useStyles();
+  const isShort = useIsShortWindow();
+  const introduction = (
+    <View style={styles.introduction}>
+      <View style={[styles.circle, isDestructive && styles.destructiveCircle]}>
+        <Glyph icon={icon} size={28} color={isDestructive ? 'danger' : 'accent'} />
+      </View>
+      <Text role="heading" variant="value" style={styles.centered}>
+        {heading}
+      </Text>
+      <Text color="textSecondary" style={styles.centered}>
+        {message}
+      </Text>
+    </View>
+  );
+  const fields = (
+    <>
+      <Card style={styles.card}>
+        {children}
+        <FailureBanner failure={form.failure} />
+        <Button
+          label={submitLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isBusy={form.isSubmitting}
+          disabled={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </Card>
+      {footer}
+    </>
+  );
+  if (isShort) return <Columns first={introduction} second={fields} />;
   return (
-    <Columns
-      first={
-        <View style={styles.introduction}>
-          <View style={[styles.circle, isDestructive && styles.destructiveCircle]}>
-            <Glyph icon={icon} size={28} color={isDestructive ? 'danger' : 'accent'} />
-          </View>
-          <Text role="heading" variant="value" style={styles.centered}>
-            {heading}
-          </Text>
-          <Text color="textSecondary" style={styles.centered}>
-            {message}
-          </Text>
-        </View>
-      }
-      second={
-        <>
-          <Card style={styles.card}>
-            {children}
-            <FailureBanner failure={form.failure} />
-            <Button
-              label={submitLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              isBusy={form.isSubmitting}
-              disabled={form.isSubmitting}
-              onPress={form.submitForm}
-            />
-          </Card>
-          {footer}
-        </>
-      }
-    />
+    <View style={styles.column}>
+      {introduction}
+      {fields}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center', gap: SPACING.lg },
   introduction: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
   circle: {
     width: 56,
@@ -83,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentMuted,
   },
-  destructiveCircle: { backgroundColor: colors.dangerMuted },
+  destructiveCircle: { backgroundColor: `${colors.danger}1F` },
   centered: { maxWidth: '100%', width: 340, textAlign: 'center' },
   card: { gap: SPACING.gutter },
 }));

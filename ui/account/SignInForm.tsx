@@ -27,7 +27,7 @@ export function SignInForm() {
   return (
     <FormCard
       icon={DevicesIcon}
-      heading={`One subscription, ${ACCOUNT_RULES.maxDeviceCount} devices`}
+      heading={`One subscription, ${ACCOUNT_RULES.maxDeviceCount}\u00A0devices`}
       message="An account is optional. It only shares Tier 2 between your iOS and Android devices."
       form={form}
       submitLabel="Sign in"

@@ -4,8 +4,8 @@ import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { type ReactNode, useState } from 'react';
 
 import { getCountryAdjective } from '@/core/alerts/countries';
-import { getCountryName } from '@/core/sites/regionNames';
 import { UNSUPPORTED_TEXT } from '@/core/alerts/status';
+import { getCountryName } from '@/core/sites/regionNames';
 import type { Alert, AlertList } from '@/state/alerts/types';
 import { formatAge } from '@/core/time';
 import {

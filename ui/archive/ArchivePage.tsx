@@ -1,14 +1,14 @@
 import { Columns } from '../primitives/Columns';
 import { Page } from '../primitives/Page';
-import { FeatureGate } from '../store/FeatureGate';
+import { PageGate } from '../store/PageGate';
 import { ArchiveForm } from './ArchiveForm';
 import { NotableEvents } from './NotableEvents';
 import { ShareLinkSection } from './ShareLinkSection';
 
 export function ArchivePage() {
   return (
-    <Page title="Archive">
-      <FeatureGate feature="archive">
+    <PageGate feature="archive" title="Archive">
+      <Page title="Archive">
         <Columns
           first={
             <>
@@ -18,7 +18,7 @@ export function ArchivePage() {
           }
           second={<NotableEvents />}
         />
-      </FeatureGate>
-    </Page>
+      </Page>
+    </PageGate>
   );
 }

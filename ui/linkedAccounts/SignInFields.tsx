@@ -20,7 +20,9 @@ export function SignInFields({ form, submitLabel, notice, children }: SignInFiel
     <>
       {notice && <Banner icon={WarningCircleIcon} {...notice} />}
       {children}
-      {form.failure && <Banner tone="danger" icon={WarningCircleIcon} title={explainSignInFailure(form.failure)} />}
+      {form.failure && (
+        <Banner tone="danger" icon={WarningCircleIcon} title={explainSignInFailure(form.failure)} />
+      )}
       <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
     </>
   );

@@ -6,7 +6,6 @@ import { signOut } from '@/state/linkedAccounts/signIn';
 import type { LinkedService } from '@/state/linkedAccounts/slice';
 
 import { ConfirmDialog } from '../primitives/ConfirmDialog';
-import { Glyph } from '../primitives/Glyph';
 import { ListRow } from '../primitives/ListRow';
 
 const TEXTS = {
@@ -30,7 +29,8 @@ export function SignOutRow({ service }: { service: LinkedService }) {
     <>
       <ListRow
         title={label}
-        leading={<Glyph icon={SignOutIcon} color="danger" />}
+        icon={SignOutIcon}
+        iconColor="danger"
         accessory={false}
         onPress={() => setIsAsking(true)}
       />

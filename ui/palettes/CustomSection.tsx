@@ -33,7 +33,7 @@ export function CustomSection({ targetId, onImport }: { targetId: TargetId; onIm
         feature={feature}
         icon={FileArrowDownIcon}
         title="Import a file"
-        subtitle="A .pal color table, as used by GRLevelX and RadarScope"
+        subtitle="Color tables (.pal) from GRLevelX or RadarScope"
         onPress={onImport}
       />
     </Section>

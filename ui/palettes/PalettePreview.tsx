@@ -111,7 +111,7 @@ export function PalettePreview({ targetId }: { targetId: TargetId }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card, boxShadow: SHADOW.card },
+  card: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card, boxShadow: SHADOW.inlineMap },
   map: { flex: 1 },
   overlay: {
     ...StyleSheet.absoluteFill,

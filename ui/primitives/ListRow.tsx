@@ -16,6 +16,7 @@ export interface ListRowProps {
   subtitle?: string;
   subtitleColor?: keyof Colors;
   icon?: Icon;
+  iconColor?: keyof Colors;
   /** Shown in place of `icon`. */
   leading?: ReactNode;
   /** Shown inside the pressable area. A pressable row without it or a `control` shows a caret. */
@@ -34,6 +35,7 @@ export function ListRow(props: ListRowProps) {
     subtitle,
     subtitleColor = 'textSecondary',
     icon,
+    iconColor = 'accent',
     leading,
     accessory,
     control,
@@ -44,7 +46,7 @@ export function ListRow(props: ListRowProps) {
   const hasIcon = !useHasLargeText();
   const content = (
     <>
-      {leading ?? (hasIcon && icon && <Glyph icon={icon} color="accent" />)}
+      {leading ?? (hasIcon && icon && <Glyph icon={icon} color={iconColor} />)}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle && (

@@ -49,5 +49,5 @@ export function Page({ children, isScrollable = true, ...titleProps }: PageProps
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
   header: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
 }));

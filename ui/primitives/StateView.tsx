@@ -1,4 +1,5 @@
 import type { Icon } from 'phosphor-react-native';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
@@ -13,11 +14,12 @@ interface StateViewProps {
   message?: string;
   /** Without an icon, the view shows a progress indicator. */
   icon?: Icon;
+  badge?: ReactNode;
   action?: { label: string; onPress: () => void };
 }
 
 /** The loading, empty, error, offline or locked state of a page or sheet. */
-export function StateView({ title, message, icon, action }: StateViewProps) {
+export function StateView({ title, message, icon, badge, action }: StateViewProps) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -33,6 +35,7 @@ export function StateView({ title, message, icon, action }: StateViewProps) {
           {message}
         </Text>
       )}
+      {badge}
       {action && <Button label={action.label} onPress={action.onPress} style={styles.button} />}
     </View>
   );
@@ -40,10 +43,12 @@ export function StateView({ title, message, icon, action }: StateViewProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   container: {
+    flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.xxl,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.gutter,
   },
   circle: {
     width: 64,
@@ -55,5 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentMuted,
   },
   centered: { maxWidth: 340, textAlign: 'center' },
-  button: { marginTop: SPACING.md },
+  button: { minWidth: 160, marginTop: SPACING.md },
 }));

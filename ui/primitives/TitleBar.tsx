@@ -5,6 +5,9 @@ import { SPACING } from '@/theme/tokens';
 
 import { Text } from './Text';
 
+/** The bar does not scroll, so its height is taken from the content. */
+const MAX_SUBTITLE_FONT_SCALE = 1.4;
+
 export interface TitleBarProps {
   title: string;
   subtitle?: ReactNode;
@@ -21,7 +24,7 @@ export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps) 
           {title}
         </Text>
         {subtitle && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}>
             {subtitle}
           </Text>
         )}

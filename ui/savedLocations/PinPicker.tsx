@@ -6,7 +6,7 @@ import type { LatLon } from '@/core/geo/greatCircle';
 import { fromMercator, toMercator } from '@/core/geo/mercator';
 import { useAppSelector } from '@/state/hooks';
 import { selectCamera, UNITED_STATES_CAMERA } from '@/state/map';
-import { COLORS, RADIUS } from '@/theme/tokens';
+import { COLORS, RADIUS, SHADOW } from '@/theme/tokens';
 
 import { createLabelLayer } from '../basemap/labelLayer';
 import { createGroundLayer, createLineLayer } from '../basemap/shapeLayers';
@@ -62,7 +62,7 @@ export function PinPicker({ initialPosition, onChange, style }: PinPickerProps) 
 }
 
 const styles = StyleSheet.create({
-  picker: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card },
+  picker: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card, boxShadow: SHADOW.inlineMap },
   pin: {
     position: 'absolute',
     top: '50%',

@@ -78,7 +78,7 @@ function ShareForm({ image }: { image: ShareImage }) {
 export function SharePage() {
   const { result, retry } = useShareImage();
   return (
-    <Page title="Share image" isScrollable={false}>
+    <Page title="Share image" isScrollable={result.status !== 'ready'}>
       {result.status === 'drawing' && <StateView title="Drawing the image" />}
       {result.status === 'empty' && (
         <StateView
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   form: { flex: 1, gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
   wideForm: { flexDirection: 'row', gap: SPACING.xl },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  frame: { position: 'absolute', borderRadius: RADIUS.control, boxShadow: SHADOW.floating },
+  frame: { position: 'absolute', borderRadius: RADIUS.control, boxShadow: SHADOW.inlineMap },
   image: { width: '100%', height: '100%', borderRadius: RADIUS.control },
   controls: { gap: SPACING.md },
   wideControls: { width: '32%', justifyContent: 'center' },

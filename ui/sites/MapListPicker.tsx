@@ -9,7 +9,7 @@ import { formatSiteId } from '@/core/sites/sites';
 import { useAppSelector } from '@/state/hooks';
 import { selectUserPosition } from '@/state/location/slice';
 import { selectSite } from '@/state/sites/slice';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SHADOW, SPACING } from '@/theme/tokens';
 
 import { SearchField } from '../primitives/SearchField';
 import { StateView } from '../primitives/StateView';
@@ -106,7 +106,7 @@ export function MapListPicker<Item extends PickerItem>(props: MapListPickerProps
 const styles = StyleSheet.create({
   picker: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.gutter },
   widePicker: { flexDirection: 'row', gap: SPACING.gutter },
-  map: { flex: 2, overflow: 'hidden', borderRadius: RADIUS.card },
+  map: { flex: 2, overflow: 'hidden', borderRadius: RADIUS.card, boxShadow: SHADOW.inlineMap },
   wideMap: { flex: 4 },
   hidden: { display: 'none' },
   list: { flex: 3.4, gap: SPACING.xs },

@@ -24,6 +24,7 @@ import { SkewTCard } from './skewT/SkewTCard';
 
 // The server computes no CAPE for a profile that ends below this level.
 const CAPE_REQUIRED_TOP_HPA = 300;
+const MOTION_CELL_WIDTH = 124;
 const PARCEL_OPTIONS = Object.entries(PARCEL_NAMES).map(([value, label]) => ({
   value: value as ParcelKind,
   label,
@@ -97,7 +98,7 @@ export const SoundingDetails = memo(function SoundingDetails({ sounding, slots }
           <>
             <HodographCard {...chartProps} />
             <IndexCard title="Shear and helicity" entries={groups.shear} />
-            <IndexCard title="Storm motion" entries={groups.motion} />
+            <IndexCard title="Storm motion" entries={groups.motion} minCellWidth={MOTION_CELL_WIDTH} />
             <IndexCard title="Composite parameters" entries={groups.composites} />
             <IndexCard title="Temperature and moisture" entries={groups.environment} />
           </>

@@ -49,6 +49,7 @@ export function SoundingScreen() {
       <Chip
         icon={MapPinIcon}
         label={stationId}
+        maxFontScale={1.4}
         aria-label={`Station ${stationId}, choose another`}
         onPress={openStationPicker}
         style={styles.station}

@@ -19,6 +19,8 @@ import { Touchable } from '../primitives/Touchable';
 import { formatLaunchTime } from './formatting';
 
 const MAX_SHOWN_AGE_MS = 30 * DAY_MS;
+/** Keeps the launch time on one line between the buttons. */
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
 
 function LaunchCaption({ timeMs }: { timeMs: number }) {
   const styles = useStyles();
@@ -34,7 +36,7 @@ function LaunchCaption({ timeMs }: { timeMs: number }) {
     age,
   ];
   return (
-    <Text variant="caption" color="textSecondary" style={styles.centered}>
+    <Text variant="caption" color="textSecondary" style={styles.centered} {...TEXT_PROPS}>
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );
@@ -72,7 +74,7 @@ export function TimeStepper({ timeMs, slots, onOpenPicker, onChange }: TimeStepp
       >
         <View style={styles.title}>
           <Glyph icon={CalendarBlankIcon} size={16} color="accent" />
-          <Text variant="bodyStrong" style={styles.centered}>
+          <Text variant="bodyStrong" style={styles.centered} {...TEXT_PROPS}>
             {timeMs === null ? 'Newest launch' : formatLaunchTime(timeMs)}
           </Text>
         </View>

@@ -52,7 +52,7 @@ export function StorePage({ initialTier }: { initialTier: PaidTier }) {
               <ListRow
                 title="Restore purchases"
                 icon={ArrowCounterClockwiseIcon}
-                accessory={pendingAction === 'restore' ? progress : undefined}
+                accessory={pendingAction === 'restore' && progress}
                 onPress={isWaiting ? undefined : actions.restore}
               />
               {entitlement.tier > 0 && entitlement.source === 'store' && (

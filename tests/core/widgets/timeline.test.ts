@@ -117,5 +117,5 @@ test.each<[string, Partial<TimelineInput<Alert>>, number, string]>([
 test('a known warning stays during an outage, with a notice', () => {
   const entry = createTimeline({ warnings: [createAlert()], feedHealth: FAILED_FEED }).getEntry();
 
-  expect(entry).toMatchObject({ status: { title: 'Tornado Warning' }, notice: 'Warnings unavailable' });
+  expect(entry).toMatchObject({ status: { title: 'Tornado Warning' }, notice: 'Warnings may be missing' });
 });

@@ -9,7 +9,7 @@ import { selectCanCustomize } from '@/state/palettes/selectors';
 
 import { Page } from '../../primitives/Page';
 import { StateView } from '../../primitives/StateView';
-import { FeatureGate } from '../../store/FeatureGate';
+import { PageGate } from '../../store/PageGate';
 import { FULL_NOTICE } from '../ImportNotice';
 import { returnToPalettes } from '../navigation';
 import { PaletteEditor } from './PaletteEditor';
@@ -24,14 +24,14 @@ export function PaletteEditorPage(source: DraftSource) {
   const canCustomize = useAppSelector((state) => selectCanCustomize(state, targetId));
   if (draft && hasRoom && canCustomize) return <PaletteEditor initialDraft={draft} />;
   return (
-    <Page title="Edit palette">
-      <FeatureGate feature={getTarget(targetId).feature}>
+    <PageGate feature={getTarget(targetId).feature} title="Edit palette">
+      <Page title="Edit palette">
         <StateView
           {...(draft ? FULL_NOTICE : MISSING_NOTICE)}
           icon={PaletteIcon}
           action={{ label: 'Back to palettes', onPress: () => returnToPalettes(targetId) }}
         />
-      </FeatureGate>
-    </Page>
+      </Page>
+    </PageGate>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Size } from '@/core/geo/mercator';
 
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../primitives/useIsShortWindow';
 
 // Room for the title bar and the readout, which stay visible together with the whole chart.
 const RESERVED_HEIGHT = { short: 150, tall: 240 };

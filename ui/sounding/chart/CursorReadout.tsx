@@ -8,13 +8,13 @@ import { SPACING } from '@/theme/tokens';
 
 import { Text } from '../../primitives/Text';
 import type { ReadoutValue } from '../readoutValues';
+import { useIsShortWindow } from '../../primitives/useIsShortWindow';
 import { type Cursor, useCursorSample } from './cursor';
-import { useIsShortWindow } from './useIsShortWindow';
 
 const ACCESSIBILITY_STEP_HPA = 25;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // A readout that wrapped would move the chart under the finger.
-const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 } as const;
 
 function ReadoutCell({ label, value, unit, detail }: ReadoutValue) {
   const isShort = useIsShortWindow();
@@ -25,7 +25,7 @@ function ReadoutCell({ label, value, unit, detail }: ReadoutValue) {
       </Text>
       <Text variant={isShort ? 'bodyStrong' : 'value'} {...SINGLE_LINE}>
         {value}
-        <Text variant="caption" color="textSecondary">{` ${unit}`}</Text>
+        <Text variant="caption" color="textSecondary" {...SINGLE_LINE}>{` ${unit}`}</Text>
       </Text>
       {!isShort && (
         <Text variant="caption" color="textSecondary" {...SINGLE_LINE}>
@@ -72,7 +72,7 @@ export function CursorReadout({ title, cursor, getValues }: CursorReadoutProps) 
     >
       {!isShort && (
         <View style={styles.row}>
-          <Text variant="section" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <Text variant="section" color="textSecondary" {...SINGLE_LINE}>
             {title}
           </Text>
           <Text variant="label" color="accent" style={styles.position} {...SINGLE_LINE}>

@@ -23,7 +23,7 @@ export function Legend({ items }: { items: LegendItem[] }) {
               {swatch}
               {shape === 'dashes' && swatch}
             </View>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
               {label}
             </Text>
           </View>

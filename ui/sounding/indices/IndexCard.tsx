@@ -11,22 +11,22 @@ import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
 import type { IndexEntry } from './indexGroups';
 
-const MIN_CELL_WIDTH = 104;
-
 interface IndexCardProps {
   title: string;
   entries: IndexEntry[];
+  /** In points, at the standard text size. */
+  minCellWidth?: number;
   /** Shown between the title and the values. */
   children?: ReactNode;
 }
 
-export function IndexCard({ title, entries, children }: IndexCardProps) {
+export function IndexCard({ title, entries, minCellWidth = 104, children }: IndexCardProps) {
   const styles = useStyles();
   const [explainedLabel, setExplainedLabel] = useState<string | null>(null);
   const explained = entries.find((entry) => entry.label === explainedLabel);
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
-  const hasTwoColumns = width / fontScale < 3 * MIN_CELL_WIDTH || entries.length === 2;
+  const hasTwoColumns = width / fontScale < 3 * minCellWidth || entries.length === 2;
   return (
     <Card>
       <Text role="heading" variant="section" color="textSecondary">

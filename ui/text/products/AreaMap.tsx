@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getAreaPositions } from '@/core/text/areas';
 import { UNITED_STATES_CAMERA } from '@/state/map';
 import { selectMapStyle } from '@/state/settings';
-import { type ColorScheme, RADIUS } from '@/theme/tokens';
+import { type ColorScheme, RADIUS, SHADOW } from '@/theme/tokens';
 
 import { createLabelLayer } from '../../basemap/labelLayer';
 import { createGroundLayer, createLineLayer } from '../../basemap/shapeLayers';
@@ -53,5 +53,11 @@ export function AreaMap({ areas, label }: { areas: ColoredArea[]; label: string 
 }
 
 const styles = StyleSheet.create({
-  frame: { height: MAP_HEIGHT, borderRadius: RADIUS.card, overflow: 'hidden', pointerEvents: 'none' },
+  frame: {
+    height: MAP_HEIGHT,
+    borderRadius: RADIUS.card,
+    boxShadow: SHADOW.inlineMap,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });

@@ -16,7 +16,7 @@ import { StateView } from '../../primitives/StateView';
 import { useHasLargeText } from '../../primitives/useHasLargeText';
 import { useHost } from '../../root/HostContext';
 import { FEATURE_DESCRIPTIONS } from '../../store/featureDescriptions';
-import { FeatureGate } from '../../store/FeatureGate';
+import { PageGate } from '../../store/PageGate';
 import { ScrollingChips } from '../ScrollingChips';
 import { ProductBrowser } from './ProductBrowser';
 import { TEXT_TYPES } from './textTypes';
@@ -104,11 +104,11 @@ function ArchiveBrowser() {
 
 export function BulletinArchivePage() {
   return (
-    <Page title={FEATURE_DESCRIPTIONS.bulletinArchive.title} isScrollable={false}>
-      <FeatureGate feature="bulletinArchive">
+    <PageGate feature="bulletinArchive" title={FEATURE_DESCRIPTIONS.bulletinArchive.title}>
+      <Page title={FEATURE_DESCRIPTIONS.bulletinArchive.title} isScrollable={false}>
         <ArchiveBrowser />
-      </FeatureGate>
-    </Page>
+      </Page>
+    </PageGate>
   );
 }
 

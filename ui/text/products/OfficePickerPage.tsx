@@ -17,7 +17,7 @@ import { ListRow } from '../../primitives/ListRow';
 import { Page } from '../../primitives/Page';
 import { SearchField } from '../../primitives/SearchField';
 import { StateView } from '../../primitives/StateView';
-import { FeatureGate } from '../../store/FeatureGate';
+import { PageGate } from '../../store/PageGate';
 import { CardRow } from './CardRow';
 import { PendingView } from './ProductStates';
 import { TEXT_TYPES } from './textTypes';
@@ -83,11 +83,11 @@ function OfficeList() {
 
 export function OfficePickerPage() {
   return (
-    <Page title="Forecast office" isScrollable={false}>
-      <FeatureGate feature="bulletinArchive">
+    <PageGate feature="bulletinArchive" title="Forecast office">
+      <Page title="Forecast office" isScrollable={false}>
         <OfficeList />
-      </FeatureGate>
-    </Page>
+      </Page>
+    </PageGate>
   );
 }
 

@@ -12,6 +12,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 import { Glyph } from '../../primitives/Glyph';
 import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
+import { useHasLargeText } from '../../primitives/useHasLargeText';
 import { TEXT_TYPES } from './textTypes';
 
 interface ProductRowProps {
@@ -22,6 +23,7 @@ interface ProductRowProps {
 
 export function ProductRow({ product, isArchived, onPress }: ProductRowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const timeDisplay = useAppSelector(selectTimeDisplay);
   const timeText = useAppSelector((state) =>
     isArchived
@@ -33,13 +35,15 @@ export function ProductRow({ product, isArchived, onPress }: ProductRowProps) {
   const isWatchSummary = product.type === 'discussion' && product.areaNames !== '' && product.summary !== '';
   return (
     <Touchable testID="text-product" onPress={onPress} style={styles.row}>
-      <View style={[styles.disc, hasExpired && styles.expiredDisc]}>
-        <Glyph
-          icon={TEXT_TYPES[product.type].icon}
-          size={20}
-          color={hasExpired ? 'textSecondary' : 'accent'}
-        />
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.disc, hasExpired && styles.expiredDisc]}>
+          <Glyph
+            icon={TEXT_TYPES[product.type].icon}
+            size={20}
+            color={hasExpired ? 'textSecondary' : 'accent'}
+          />
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="bodyStrong">{product.title}</Text>
         {description !== '' && (

@@ -1,20 +1,17 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { TextType } from '@/state/text/endpoints';
-import { SPACING } from '@/theme/tokens';
 
-import { Card } from '../../primitives/Card';
 import { Page } from '../../primitives/Page';
 import { Section } from '../../primitives/Section';
 import { StateView } from '../../primitives/StateView';
 import { FEATURE_DESCRIPTIONS } from '../../store/featureDescriptions';
-import { FeatureGate } from '../../store/FeatureGate';
+import { PageGate } from '../../store/PageGate';
 import { GatedRow } from '../../store/GatedRow';
-import { ScrollingChips } from '../ScrollingChips';
 import { ProductBrowser } from './ProductBrowser';
 import { TEXT_TYPES } from './textTypes';
+import { TypeFilter } from './TypeFilter';
 
 const CURRENT_QUERY = {};
 const FILTERS: { value: TextType | undefined; label: string; emptyTitle: string }[] = [
@@ -42,9 +39,7 @@ export function TextProductsPage({ initialType }: { initialType?: string }) {
           onPress={() => router.push('/text/archive')}
         />
       </Section>
-      <Card style={styles.filters}>
-        <ScrollingChips label="Type" options={FILTERS} value={type} onChange={setType} />
-      </Card>
+      <TypeFilter label="Type" options={FILTERS} value={type} onChange={setType} />
     </>
   );
   const emptyState = (
@@ -55,12 +50,10 @@ export function TextProductsPage({ initialType }: { initialType?: string }) {
     />
   );
   return (
-    <Page title={textProducts.title} isScrollable={false}>
-      <FeatureGate feature="textProducts">
+    <PageGate feature="textProducts" title={textProducts.title}>
+      <Page title={textProducts.title} isScrollable={false}>
         <ProductBrowser query={CURRENT_QUERY} typeFilter={type} controls={controls} emptyState={emptyState} />
-      </FeatureGate>
-    </Page>
+      </Page>
+    </PageGate>
   );
 }
-
-const styles = StyleSheet.create({ filters: { paddingVertical: SPACING.md } });
