@@ -1,5 +1,7 @@
 """Production entry: `uvicorn couplet.main:app` and `celery --app couplet.main:worker`."""
 
+import gc
+
 # These imports take seconds, which the first Level III or sounding request would otherwise wait for.
 import metpy.calc
 import metpy.io  # noqa: F401
@@ -19,3 +21,5 @@ sources = create_upstream_sources(http, get_system_time)
 context = create_context(settings, get_system_time, sources, create_integrations(http, get_system_time))
 app = create_app(context)
 worker = create_worker(context)
+# A full collection would otherwise scan every imported module, and pause the requests meanwhile.
+gc.freeze()

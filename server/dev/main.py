@@ -1,5 +1,6 @@
 """Development entry: the production app and worker with simulated, replayed or live weather."""
 
+import gc
 from datetime import datetime, timedelta
 
 from fastapi.middleware.cors import CORSMiddleware
@@ -35,3 +36,5 @@ app.add_middleware(
     allow_headers=["*"],
     expose_headers=["*"],
 )
+# As in the production entry.
+gc.freeze()

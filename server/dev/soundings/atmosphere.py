@@ -4,7 +4,6 @@ import math
 from datetime import datetime
 
 import numpy as np
-from scipy.ndimage import gaussian_filter1d
 
 from couplet.soundings.launch import ReportedLevel
 from couplet.soundings.profile import SCALE_HEIGHT_M_PER_K, ZERO_CELSIUS_K, Floats
@@ -28,8 +27,15 @@ HODOGRAPH = np.array(
 )
 
 
+def smooth_profile(values: Floats, sigma: float) -> Floats:
+    # SciPy is slow to import, and every development process imports this module.
+    from scipy.ndimage import gaussian_filter1d
+
+    return np.asarray(gaussian_filter1d(values, sigma))
+
+
 def create_noise(generator: np.random.Generator, amplitude: float) -> Floats:
-    noise: Floats = gaussian_filter1d(generator.normal(0, 2 * amplitude, len(HEIGHTS_AGL_M)), 1.1)
+    noise = smooth_profile(generator.normal(0, 2 * amplitude, len(HEIGHTS_AGL_M)), 1.1)
     noise *= np.clip(HEIGHTS_AGL_M / 2500, 0, 1)
     return noise
 
@@ -69,7 +75,7 @@ def create_winds(generator: np.random.Generator) -> tuple[Floats, Floats]:
     """Return (direction in degrees, speed in m/s)."""
     speed_factor = generator.uniform(0.9, 1.1)
     u_mps, v_mps = (
-        gaussian_filter1d(np.interp(HEIGHTS_AGL_M, HODOGRAPH[:, 0], component), 0.8)
+        smooth_profile(np.interp(HEIGHTS_AGL_M, HODOGRAPH[:, 0], component), 0.8)
         + create_noise(generator, 0.8)
         for component in speed_factor * HODOGRAPH[:, 1:].T
     )

@@ -4,7 +4,6 @@ import contourpy
 import numpy as np
 import shapely
 from numpy.typing import NDArray
-from scipy.ndimage import gaussian_filter
 
 from couplet.layers.grids.mercator import Tile, Window
 from couplet.layers.grids.products import Product
@@ -29,6 +28,9 @@ def sample_values(pyramid: Pyramid, product: Product, window: Window) -> NDArray
     values = product.table.decode(codes)
     if product.keeps_maxima:
         return values
+    # SciPy is slow to import, and most processes never trace an isoline.
+    from scipy.ndimage import gaussian_filter
+
     is_covered = codes != NO_COVERAGE_CODE
     weights = gaussian_filter(is_covered.astype(float), SMOOTHING_SIGMA)
     smoothed = np.full_like(values, np.nan)
