@@ -5,6 +5,8 @@ import struct
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
+from functools import cached_property
+from itertools import accumulate
 
 import numpy as np
 from numpy.typing import ArrayLike
@@ -42,10 +44,18 @@ class CutSpec:
     # Moments whose block is present with a gate count of zero.
     empty_moments: Sequence[str] = ()
 
+    @cached_property
+    def rows_by_moment(self) -> dict[str, list[bytes]]:
+        rows_by_moment, shape = {}, (len(self.azimuths_deg), self.gate_count)
+        for moment in self.moments:
+            codes = np.broadcast_to(self.codes.get(moment, DEFAULT_CODE), shape)
+            word_type = f">u{MOMENT_ENCODINGS[moment][0] // 8}"
+            rows_by_moment[moment] = [row.tobytes() for row in codes.astype(word_type)]
+        return rows_by_moment
+
     def get_row(self, moment: str, radial_index: int) -> bytes:
-        shape = (len(self.azimuths_deg), self.gate_count)
-        row = np.broadcast_to(self.codes.get(moment, DEFAULT_CODE), shape)[radial_index]
-        return bytes(row.astype(f">u{MOMENT_ENCODINGS[moment][0] // 8}").data)
+        """The row of a moment that the cut lacks is empty."""
+        return self.rows_by_moment[moment][radial_index] if moment in self.moments else b""
 
 
 @dataclass(frozen=True)
@@ -114,27 +124,27 @@ def build_radial(volume: VolumeSpec, cut_index: int, radial_index: int) -> bytes
         struct.pack(">4sH10xH2x", b"RRAD", 20, round(cut.nyquist_velocity_mps * 100)),
     ]
     for moment in (*cut.moments, *cut.empty_moments):
-        row = cut.get_row(moment, radial_index) if moment in cut.moments else b""
+        row = cut.get_row(moment, radial_index)
         geometry = (cut.gate_count if row else 0, cut.first_gate_center_m, cut.gate_size_m)
         name = f"D{moment:3}".encode()
         blocks.append(struct.pack(">4s4xHhH5xBff", name, *geometry, *MOMENT_ENCODINGS[moment]) + row)
-    offsets = np.cumsum([32 + 4 * len(blocks), *map(len, blocks)])
+    *offsets, byte_count = accumulate(map(len, blocks), initial=32 + 4 * len(blocks))
     day, time_ms = encode_time(volume.start_time + cut_index * CUT_DURATION)
     header = struct.pack(
         ">4sIHHf2xHBBBxf2xH",
         *(volume.site_id.encode(), time_ms + radial_index, day, radial_index + 1),
-        *(cut.azimuths_deg[radial_index], offsets[-1], round(cut.radial_width_deg * 2)),
+        *(cut.azimuths_deg[radial_index], byte_count, round(cut.radial_width_deg * 2)),
         *(get_radial_status(volume, cut_index, radial_index), cut_index + 1, cut.elevation_deg % 360),
         len(blocks),
     )
-    return build_message(31, header + offsets[:-1].astype(">u4").tobytes() + b"".join(blocks))
+    return build_message(31, header + struct.pack(f">{len(offsets)}I", *offsets) + b"".join(blocks))
 
 
 def build_legacy_radial(volume: VolumeSpec, cut_index: int, radial_index: int) -> bytes:
     """Reflectivity gates are 1000 m from 0 m; Doppler gates follow the cut."""
     cut = volume.cuts[cut_index]
-    rows = [cut.get_row(moment, radial_index) if moment in cut.moments else b"" for moment in DOPPLER_MOMENTS]
-    offsets = np.cumsum([100, len(rows[0]), len(rows[1])])
+    rows = [cut.get_row(moment, radial_index) for moment in DOPPLER_MOMENTS]
+    offsets = accumulate([100, len(rows[0]), len(rows[1])])
     day, time_ms = encode_time(volume.start_time + cut_index * CUT_DURATION)
     header = struct.pack(
         ">IH2xHHHHHhhHHHH6xHHHHH14xH38x",

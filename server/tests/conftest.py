@@ -1,7 +1,9 @@
+import gc
 import os
 import subprocess
 import tempfile
 import time
+from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
@@ -9,9 +11,10 @@ import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 
-from couplet.app import create_app
+from couplet.app import create_api
 from couplet.billing.tokens import issue_tier_token
 from couplet.context import create_context
+from couplet.database import create_database_engine
 from couplet.sources import create_upstream_sources
 from couplet.upstream.http import create_http_client
 from couplet.worker import create_worker
@@ -34,6 +37,11 @@ hypothesis.settings.load_profile("seeded")
 def pytest_make_parametrize_id(val, argname):
     """Compressed bytes hold a timestamp, and parallel workers must agree on every test id."""
     return argname if isinstance(val, bytes) else None
+
+
+def pytest_collection_finish():
+    """The modules and test items stay alive, so the garbage collector need not scan them again."""
+    gc.freeze()
 
 
 class ManualClock:
@@ -84,6 +92,19 @@ def database_url():
         yield url
 
 
+@pytest.fixture(scope="session")
+def database_engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def api():
+    """Shared, because FastAPI analyses each route at its first request."""
+    return create_api()
+
+
 @pytest.fixture
 def clock():
     return ManualClock(datetime(2026, 5, 20, 21, 0, tzinfo=UTC))
@@ -117,20 +138,24 @@ def integrations(settings, clock):
 
 
 @pytest.fixture
-def context(settings, clock, sources, integrations):
+def context(settings, clock, sources, integrations, database_engine):
     """Real PostgreSQL and Redis. Tasks that are started with `apply_async` or `delay` run inline."""
-    context = create_context(settings, clock, sources, integrations)
-    create_worker(context).conf.update(
-        broker_url="memory://", task_always_eager=True, task_eager_propagates=True
-    )
+    # This copy of the engine shares its connections, but neither its listeners nor its cached sites.
+    database = database_engine.execution_options()
+    context = replace(create_context(settings, clock, sources, integrations), database=database)
+    context.task_queue.conf.update(broker_url="memory://", task_always_eager=True, task_eager_propagates=True)
+    # Celery finalizes at the first lookup of a task, so a test without one does not build the tasks.
+    context.task_queue.on_after_finalize.connect(lambda **_: create_worker(context), weak=False)
     context.redis.flushall()
-    yield context
-    context.database.dispose()
+    return context
 
 
 @pytest.fixture
-def client(context):
-    with TestClient(create_app(context)) as client:
+def client(api, context):
+    api.state.context = context
+    # The middleware is rebuilt, which resets its request counts.
+    api.middleware_stack = None
+    with TestClient(api) as client:
         yield client
 
 
