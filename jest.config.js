@@ -7,6 +7,9 @@ const sharedConfig = {
   clearMocks: true,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   roots: ['<rootDir>/tests'],
+  // Reading a global is slow in Jest's sandbox, and reducers and selectors read these on every action.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/limitStackTraces.js'],
 };
 
 const createScreenProject = (platform) => ({
@@ -30,7 +33,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: '<rootDir>/tests/support/nodeEnvironment.js',
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}|expo/virtual))`],
-      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNodeTests.js'],
+      setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/tests/support/setUpNodeTests.js'],
       testMatch: ['<rootDir>/tests/**/*.test.ts'],
     },
     createScreenProject('ios'),
