@@ -5,6 +5,7 @@ export const MAX_CACHE_BYTE_COUNT = 300 * 1024 * 1024;
 export interface FileStore {
   /** Oldest first. */
   listFiles(): Promise<{ name: string; byteCount: number }[]>;
+  /** Rejects when the file does not exist. */
   readFile(name: string): Promise<Uint8Array>;
   writeFile(name: string, bytes: Uint8Array): Promise<void>;
   deleteFile(name: string): Promise<void>;
@@ -26,18 +27,25 @@ export function createFileCache(store: FileStore, maxByteCount = MAX_CACHE_BYTE_
     noDisposeOnSet: true,
     dispose: (_, name) => void store.deleteFile(name).catch(() => {}),
   });
-  const indexLoaded = store.listFiles().then(
-    (files) => files.forEach((file) => byteCounts.set(file.name, file.byteCount)),
-    () => {},
-  );
+  let indexLoaded: Promise<void> | undefined;
+
+  async function loadIndex(): Promise<void> {
+    const files = await store.listFiles().catch(() => []);
+    const readNames = [...byteCounts.rkeys()];
+    for (const { name, byteCount } of files) byteCounts.set(name, byteCount);
+    for (const name of readNames) byteCounts.get(name);
+  }
+
   return {
     async read(key) {
-      await indexLoaded;
       const name = getFileName(key);
-      return byteCounts.get(name) === undefined ? null : store.readFile(name).catch(() => null);
+      const bytes = await store.readFile(name).catch(() => null);
+      if (bytes) byteCounts.set(name, bytes.length);
+      return bytes;
     },
     async write(key, bytes) {
-      await indexLoaded;
+      // Only eviction needs the index, and listing thousands of files would delay the first frame of a launch.
+      await (indexLoaded ??= loadIndex());
       const name = getFileName(key);
       await store.writeFile(name, bytes).then(
         () => byteCounts.set(name, bytes.length),

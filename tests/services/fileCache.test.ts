@@ -21,3 +21,12 @@ test('a full disk is a cache miss', async () => {
   await cache.write('a', new Uint8Array(4));
   expect(await cache.read('a')).toBeNull();
 });
+
+test('a read does not wait for the listing of the files', async () => {
+  const bytes = new Uint8Array(4);
+  const cache = createFileCache({
+    ...createMemoryFileStore(new Map([['a', bytes]])),
+    listFiles: () => new Promise(() => {}),
+  });
+  expect(await cache.read('a')).toBe(bytes);
+});
