@@ -7,6 +7,9 @@ const executablePath =
   process.env.CHROMIUM_PATH ??
   execSync('command -v chromium-headless-shell || command -v chromium', { encoding: 'utf8' }).trim();
 
+// A page that lives for seconds spends more on optimising Skia's WebAssembly than it gains.
+const shortLivedPages = { launchOptions: { executablePath, args: ['--js-flags=--liftoff-only'] } };
+
 export default defineConfig({
   testDir: 'tests/e2e',
   outputDir: '.cache/playwright',
@@ -27,8 +30,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'flows', testMatch: '**/*.flow.ts' },
-    { name: 'screenshots', testMatch: '**/*.scenes.ts', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    { name: 'flows', testMatch: '**/*.flow.ts', use: shortLivedPages },
+    {
+      name: 'screenshots',
+      testMatch: '**/*.scenes.ts',
+      timeout: 300_000,
+      use: { ...shortLivedPages, deviceScaleFactor: 2 },
+    },
     { name: 'benchmarks', testMatch: '**/*.bench.ts', timeout: 300_000 },
   ],
 });
