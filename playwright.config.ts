@@ -35,7 +35,7 @@ export default defineConfig({
       name: 'screenshots',
       testMatch: '**/*.scenes.ts',
       timeout: 300_000,
-      use: { ...shortLivedPages, deviceScaleFactor: 2 },
+      use: { ...shortLivedPages, deviceScaleFactor: Number(process.env.SCALE ?? 1) },
     },
     { name: 'benchmarks', testMatch: '**/*.bench.ts', timeout: 300_000 },
   ],
