@@ -1,7 +1,7 @@
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, SecretStr, model_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 
 from couplet.schemas import ApiModel, UtcTime
 
@@ -86,6 +86,16 @@ class CrowdMenu(ApiModel):
 class SpotterCredentials(ApiModel):
     username: str = Field(min_length=1, max_length=254)
     password: SecretStr = Field(min_length=1, max_length=254)
+
+    @field_validator("password")
+    @classmethod
+    def check_encoding(cls, password: SecretStr) -> SecretStr:
+        """Pydantic refuses an unpaired surrogate in a constrained `str`, but not in a SecretStr."""
+        try:
+            password.get_secret_value().encode()
+        except UnicodeEncodeError:
+            raise ValueError("is not valid Unicode") from None
+        return password
 
 
 class SpotterSession(ApiModel):
