@@ -1,9 +1,10 @@
 from dataclasses import dataclass
-from typing import Annotated
+from typing import Annotated, Any
 
 from celery import Celery
 from fastapi import Depends, Request
-from redis import Redis
+from redis import BlockingConnectionPool, Redis
+from redis.asyncio import BlockingConnectionPool as AsyncBlockingConnectionPool
 from redis.asyncio import Redis as AsyncRedis
 from sqlalchemy import Engine
 
@@ -15,6 +16,12 @@ from couplet.sources import Sources
 from couplet.task_queue import create_task_queue
 
 REDIS_TIMEOUT_S = 3
+# A command waits for a free connection. The default pool fails the 101st concurrent one.
+REDIS_POOL_OPTIONS: dict[str, Any] = {
+    "max_connections": 100,
+    "timeout": REDIS_TIMEOUT_S,
+    "socket_timeout": REDIS_TIMEOUT_S,
+}
 
 
 @dataclass(frozen=True)
@@ -39,8 +46,10 @@ def create_context(settings: Settings, clock: Clock, sources: Sources, integrati
         sources=sources,
         integrations=integrations,
         database=create_database_engine(settings.database_url),
-        redis=Redis.from_url(settings.redis_url, socket_timeout=REDIS_TIMEOUT_S),
-        async_redis=AsyncRedis.from_url(settings.redis_url, socket_timeout=REDIS_TIMEOUT_S),
+        redis=Redis.from_pool(BlockingConnectionPool.from_url(settings.redis_url, **REDIS_POOL_OPTIONS)),
+        async_redis=AsyncRedis.from_pool(
+            AsyncBlockingConnectionPool.from_url(settings.redis_url, **REDIS_POOL_OPTIONS)
+        ),
         task_queue=create_task_queue(settings.redis_url),
     )
 

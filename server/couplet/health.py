@@ -5,9 +5,10 @@ from sqlalchemy import select
 
 from couplet import VERSION
 from couplet.context import ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.schemas import ApiModel
 
-router = APIRouter(tags=["health"])
+router = APIRouter(tags=["health"], route_class=IsolatedRoute)
 
 
 class Health(ApiModel):

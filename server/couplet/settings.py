@@ -2,7 +2,7 @@ import os
 from pathlib import Path
 from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, Field, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, PositiveFloat, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
@@ -28,6 +28,7 @@ class Settings(BaseSettings):
     cache_directory: Path
     token_secret: Annotated[SecretStr, Field(min_length=32), AfterValidator(check_secret_strength)]
     operator_contact: str = Field(description="Mail address or URL that upstreams see in the User-Agent.")
+    response_timeout_s: PositiveFloat = Field(9, description="Shorter than the app's 10 s timeout.")
 
 
 def read_environment(settings_type: type[SettingsType]) -> SettingsType:

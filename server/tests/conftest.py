@@ -128,7 +128,13 @@ def sources(http, clock):
 
 @pytest.fixture
 def settings(database_url, redis_url, tmp_path):
-    return DevSettings(database_url=database_url, redis_url=redis_url, cache_directory=tmp_path / "cache")
+    # Inline tasks make a request slow, and no test may depend on the speed of the machine.
+    return DevSettings(
+        database_url=database_url,
+        redis_url=redis_url,
+        cache_directory=tmp_path / "cache",
+        response_timeout_s=600,
+    )
 
 
 @pytest.fixture

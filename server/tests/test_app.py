@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import replace
 
 import pytest
@@ -46,3 +47,10 @@ def test_short_token_secret_stops_startup(monkeypatch):
 def test_migrations_match_the_models(context):
     with context.database.connect() as connection:
         assert compare_metadata(MigrationContext.configure(connection), Base.metadata) == []
+
+
+def test_redis_commands_beyond_the_pool_size_wait_for_a_connection(client, context):
+    async def send_commands():
+        return await asyncio.gather(*(context.async_redis.blpop("couplet:empty", 0.01) for _ in range(150)))
+
+    assert client.portal.call(send_commands) == [None] * 150

@@ -19,6 +19,7 @@ from couplet.accounts.schemas import (
 from couplet.accounts.sessions import SessionDependency, end_session, refresh_session
 from couplet.accounts.tasks import enqueue_code_mail
 from couplet.context import Context, ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.rate_limits import check_rate_limit, get_client_address
 
 # By action: the limit for one client address, and the limits for one email address.
@@ -29,7 +30,7 @@ ATTEMPT_LIMITS = {
 }
 REGISTRATION_LIMIT = "120/hour"
 
-router = APIRouter(tags=["accounts"])
+router = APIRouter(tags=["accounts"], route_class=IsolatedRoute)
 
 
 def count_attempt(context: Context, request: Request, action: str, identity: str) -> None:

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Header, Path, Query, Response
+from fastapi import APIRouter, Depends, Header, Path, Query, Request, Response
 
 from couplet.alerts.archive.documents import PRODUCT_ID_PATTERN
 from couplet.alerts.archive.service import load_alert_history, load_alert_text, load_past_alert_list
@@ -10,9 +10,18 @@ from couplet.bbox import BoundingBox, parse_bbox
 from couplet.billing.access import BearerCredentials, check_feature, get_tier, require_feature
 from couplet.context import ContextDependency
 from couplet.errors import CoupletError
+from couplet.isolation import IsolatedRoute
 from couplet.schemas import UtcTime
 
-router = APIRouter(tags=["alerts"])
+
+class AlertRoute(IsolatedRoute):
+    max_concurrent_count = 40
+
+    def get_upstream_group(self, request: Request) -> str:
+        return "archive" if "time" in request.query_params else "live"
+
+
+router = APIRouter(tags=["alerts"], route_class=AlertRoute)
 
 
 async def get_permitted_kinds(

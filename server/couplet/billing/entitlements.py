@@ -17,8 +17,9 @@ from couplet.billing.subscriptions import (
 )
 from couplet.billing.tokens import issue_tier_token
 from couplet.context import Context
-from couplet.errors import UpstreamUnavailableError
+from couplet.errors import DecodeError, UpstreamUnavailableError
 from couplet.rate_limits import check_rate_limit
+from couplet.upstream.slots import hold_upstream_slot
 
 BASE_ENTITLEMENT = Entitlement(tier=0, period=None, expires_at=None, source="store")
 # Notifications keep the stored state current; this bounds the effect of a lost one.
@@ -44,8 +45,10 @@ def verify_google_receipt(context: Context, purchase_token: str, client_address:
     if not is_active:
         check_rate_limit(context, "google_lookup", client_address, GOOGLE_LOOKUP_LIMIT)
     try:
-        record_state(context, context.integrations.stores.get_google_client().verify_purchase(purchase_token))
-    except UpstreamUnavailableError:
+        with hold_upstream_slot("Google Play"):
+            state = context.integrations.stores.get_google_client().verify_purchase(purchase_token)
+        record_state(context, state)
+    except (UpstreamUnavailableError, DecodeError):
         # A subscriber keeps the period that was paid for while Google is down.
         if not is_active:
             raise

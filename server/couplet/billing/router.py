@@ -8,9 +8,10 @@ from couplet.billing.notifications import apply_apple_notification, apply_google
 from couplet.billing.purchases import InvalidNotificationError
 from couplet.billing.schemas import AppleNotificationRequest, EntitlementRequest, EntitlementResponse
 from couplet.context import ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.rate_limits import get_client_address
 
-router = APIRouter(tags=["billing"])
+router = APIRouter(tags=["billing"], route_class=IsolatedRoute)
 
 
 @router.post("/entitlement")

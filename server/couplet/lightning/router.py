@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends, Response
 from couplet.bbox import BoundingBox
 from couplet.billing.access import require_feature
 from couplet.context import ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.layers.features.layers import LIGHTNING_LAYER, FeatureLayer
 from couplet.layers.features.query import QueryDependency
 from couplet.layers.features.responses import create_metadata, create_window_response
@@ -12,7 +13,7 @@ from couplet.layers.features.window import Window
 from couplet.lightning.schemas import LightningStrikes
 from couplet.lightning.strikes import select_strikes
 
-router = APIRouter(tags=["lightning"])
+router = APIRouter(tags=["lightning"], route_class=IsolatedRoute)
 
 
 def serialize_strikes(layer: FeatureLayer, window: Window, bbox: BoundingBox) -> bytes:

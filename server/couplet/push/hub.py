@@ -1,11 +1,13 @@
 import asyncio
 import logging
+from collections import defaultdict
 from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import AbstractContextManager, asynccontextmanager, contextmanager
 from datetime import datetime
 from functools import partial
 from typing import Any
 
+from anyio import CapacityLimiter
 from fastapi import FastAPI
 from redis import RedisError
 
@@ -13,12 +15,15 @@ from couplet.context import Context
 from couplet.push.notices import ALERT_SUBJECT, CHANNEL
 from couplet.push.schemas import AlertRevisions
 from couplet.push.topics import Topic, Value, create_scan_time_loader, load_alert_revisions
+from couplet.radar.isolation import get_feed_group
 from couplet.radar.queries import SelectionQuery
 
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_S = 1.0
 PING_INTERVAL_S = 15.0
+# For each feed, so that the topics of one that hangs delay no others.
+MAX_LOAD_THREAD_COUNT = 40
 
 
 class PushHub:
@@ -27,25 +32,34 @@ class PushHub:
     def __init__(self, context: Context) -> None:
         self.context = context
         self.topics: dict[str, Topic[Any]] = {}
+        self.limiters: dict[str | None, CapacityLimiter] = defaultdict(
+            lambda: CapacityLimiter(MAX_LOAD_THREAD_COUNT)
+        )
         self.notice_task: asyncio.Task[None] | None = None
 
     def watch_alerts(self, listener: asyncio.Event) -> AbstractContextManager[Topic[AlertRevisions]]:
         load_revisions = partial(load_alert_revisions, self.context)
-        return self._watch_topic(ALERT_SUBJECT, ALERT_SUBJECT, load_revisions, listener)
+        return self._watch_topic(ALERT_SUBJECT, ALERT_SUBJECT, ALERT_SUBJECT, load_revisions, listener)
 
     def watch_scans(
         self, query: SelectionQuery, listener: asyncio.Event
     ) -> AbstractContextManager[Topic[datetime | None]]:
         load_scan_time = create_scan_time_loader(self.context, query)
-        return self._watch_topic(query.model_dump_json(), query.site, load_scan_time, listener)
+        group = get_feed_group(query.site, query.product)
+        return self._watch_topic(query.model_dump_json(), query.site, group, load_scan_time, listener)
 
     @contextmanager
     def _watch_topic(
-        self, key: str, subject: str, load_value: Callable[[], Value], listener: asyncio.Event
+        self,
+        key: str,
+        subject: str,
+        group: str | None,
+        load_value: Callable[[], Value],
+        listener: asyncio.Event,
     ) -> Iterator[Topic[Value]]:
         self.notice_task = self.notice_task or asyncio.create_task(self._receive_notices())
         if key not in self.topics:
-            self.topics[key] = Topic(subject, load_value)
+            self.topics[key] = Topic(subject, load_value, self.limiters[group])
         topic = self.topics[key]
         topic.listeners.append(listener)
         try:

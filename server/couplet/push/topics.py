@@ -7,7 +7,7 @@ from contextlib import suppress
 from datetime import datetime
 from typing import Generic, TypeVar
 
-from fastapi.concurrency import run_in_threadpool
+from anyio import CapacityLimiter, to_thread
 
 from couplet.alerts.schemas import AlertKind
 from couplet.alerts.service import AlertQuery, get_alert_list
@@ -28,8 +28,8 @@ LOAD_TIMEOUT_S = 10.0
 
 
 class Topic(Generic[Value]):
-    def __init__(self, subject: str, load_value: Callable[[], Value]) -> None:
-        self.subject = subject
+    def __init__(self, subject: str, load_value: Callable[[], Value], limiter: CapacityLimiter) -> None:
+        self.subject, self.limiter = subject, limiter
         self.value: Value | None = None
         # Each is set when `value` changes.
         self.listeners: list[asyncio.Event] = []
@@ -42,7 +42,7 @@ class Topic(Generic[Value]):
             # A thread cannot be cancelled, so a load that hangs only withdraws the value.
             timer = asyncio.get_running_loop().call_later(LOAD_TIMEOUT_S, self._set_value, None)
             try:
-                self._set_value(await run_in_threadpool(load_value))
+                self._set_value(await to_thread.run_sync(load_value, limiter=self.limiter))
             except Exception as error:
                 logger.warning("Loading the push topic of %s failed with %r", self.subject, type(error))
                 self._set_value(None)

@@ -9,7 +9,6 @@ from cachetools import TTLCache
 from fastapi import FastAPI, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.datastructures import QueryParams
-from fastapi.routing import APIRoute
 from pydantic import ValidationError
 
 from couplet.context import Context
@@ -17,6 +16,7 @@ from couplet.errors import CoupletError
 from couplet.radar.catalog import find_nearest_tilt
 from couplet.radar.data_plan.service import DATA_PLAN_PROVIDER_ID
 from couplet.radar.index import PollState, get_poll_state_key
+from couplet.radar.isolation import RadarRoute
 from couplet.radar.queries import ScanQuery
 from couplet.radar.routing import MAX_PROVIDER_LAG, list_feed_ids
 from couplet.radar.schemas import ProductCode, ProviderId
@@ -95,7 +95,7 @@ def parse_scan_query(query_string: bytes) -> ScanQuery:
     return query
 
 
-class UnchangedScanRoute(APIRoute):
+class UnchangedScanRoute(RadarRoute):
     """Answers 204 before FastAPI resolves the parameters, which costs more than the rest of the request."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:

@@ -7,7 +7,7 @@ from typing import cast
 
 from pydantic import BaseModel, TypeAdapter
 
-from couplet.cache.locks import load_once
+from couplet.cache.locks import is_loading, load_once
 from couplet.context import Context
 from couplet.errors import DecodeError, NotFoundError, UpstreamUnavailableError
 from couplet.push.notices import publish_notice
@@ -76,12 +76,18 @@ class CutIndex:
         return None if stored is None else PollState.model_validate_json(stored)
 
     def has_failed_recently(self) -> bool:
-        """Before the first poll of this site, a recent timeout at any other site counts."""
-        if (state := self.read_state()) is None:
-            return bool(self.context.redis.exists(self._get_timeout_key()))
-        return (
-            state.error_message is not None and self.context.get_time() - state.attempt_time < FAILURE_MEMORY
-        )
+        """Without a fresh poll of this site, a recent timeout at any other site counts."""
+        state, now = self.read_state(), self.context.get_time()
+        if (
+            state is not None
+            and state.error_message is not None
+            and now - state.attempt_time < FAILURE_MEMORY
+        ):
+            return True
+        if state is not None and state.is_fresh(now):
+            return False
+        timestamp = self.context.redis.get(self._get_timeout_key())
+        return timestamp is not None and now - datetime.fromtimestamp(float(timestamp), UTC) < FAILURE_MEMORY
 
     def seek_cuts(self, product_code: ProductCode, tilt_deg: float | None) -> list[CutEntry]:
         """Find and index the cuts of one frame before the first poll. Empty when only a poll can."""
@@ -109,7 +115,10 @@ class CutIndex:
 
     def poll(self, max_age: timedelta = MAX_POLL_AGE) -> PollState:
         """Poll the feed unless another caller did so within `max_age`. The state records a failure."""
-        oldest_time = self.context.get_time() - max_age
+        key, oldest_time = self._get_key("poll"), self.context.get_time() - max_age
+        # The retry of a failed feed may hang, so only the caller that started it waits.
+        if is_loading(self.context.redis, key) and (last := self.read_state()) and last.error_message:
+            return last
 
         def read_recent_state() -> PollState | None:
             state = self.read_state()
@@ -118,7 +127,7 @@ class CutIndex:
             is_backing_off = state.error_message is not None and state.is_fresh(self.context.get_time())
             return state if state.attempt_time > oldest_time or is_backing_off else None
 
-        return load_once(self.context.redis, self._get_key("poll"), read_recent_state, self._poll_feed)
+        return load_once(self.context.redis, key, read_recent_state, self._poll_feed)
 
     def get_history_start(self, state: PollState) -> datetime:
         """Return the time since which no cut is missing from the index."""
@@ -174,7 +183,7 @@ class CutIndex:
             state.cursor, state.restart_time = result.cursor, result.restart_time or previous.restart_time
         state.attempt_time = self.context.get_time()
         if state.error_message is not None and state.attempt_time - now > MIN_TIMEOUT_DURATION:
-            self.context.redis.set(self._get_timeout_key(), 1, ex=FAILURE_MEMORY)
+            self.context.redis.set(self._get_timeout_key(), state.attempt_time.timestamp(), ex=FAILURE_MEMORY)
         state.newest_times = self.read_catalog(RECENT_CUT_COUNT).newest_times
         key = get_poll_state_key(self.site_id, self.feed_id)
         self.context.redis.set(key, state.model_dump_json(), ex=MAX_CURSOR_AGE)

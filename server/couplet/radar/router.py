@@ -12,6 +12,7 @@ from couplet.radar.data_plan.access import AccessDependency, RadarAccess
 from couplet.radar.data_plan.router import router as data_plan_router
 from couplet.radar.frames import DATA_PATH_PREFIX, get_frame_cache
 from couplet.radar.freshness import UnchangedScanRoute, provide_freshness_checker
+from couplet.radar.isolation import RadarRoute
 from couplet.radar.loop_headers import LOOP_HEADERS, RETRY_AFTER_S, create_progress_headers
 from couplet.radar.outages import load_outages
 from couplet.radar.queries import (
@@ -31,7 +32,7 @@ from couplet.responses import create_immutable_response
 
 SITE_LIST = TypeAdapter(list[RadarSite])
 
-router = APIRouter(tags=["radar"], lifespan=provide_freshness_checker)
+router = APIRouter(tags=["radar"], lifespan=provide_freshness_checker, route_class=RadarRoute)
 poll_router = APIRouter(route_class=UnchangedScanRoute)
 
 

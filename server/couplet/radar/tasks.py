@@ -14,6 +14,7 @@ from couplet.radar.settings import get_radar_settings
 from couplet.radar.sites import load_site
 from couplet.radar.store import FeedStore, get_download_cache
 from couplet.radar.watches import Selection, list_watched_feeds
+from couplet.upstream.slots import UpstreamStalledError, hold_upstream_slot
 
 logger = logging.getLogger(__name__)
 
@@ -98,7 +99,10 @@ def register_radar_tasks(context: Context) -> None:
         if not lock.acquire(blocking=False):
             return
         try:
-            open_feed_store(context, site_id, feed_id).poll_and_encode(timedelta(seconds=poll_interval_s / 4))
+            store = open_feed_store(context, site_id, feed_id)
+            # The next interval tries again.
+            with suppress(UpstreamStalledError), hold_upstream_slot(feed_id):
+                store.poll_and_encode(timedelta(seconds=poll_interval_s / 4))
         except CoupletError as error:
             logger.warning("Encoding the frames of %s from %s failed: %s", site_id, feed_id, error)
         finally:

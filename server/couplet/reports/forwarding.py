@@ -10,6 +10,7 @@ from couplet.context import Context
 from couplet.reports import store
 from couplet.reports.errors import DeliveryError
 from couplet.reports.payload import decrypt_payload
+from couplet.upstream.slots import UpstreamStalledError, hold_upstream_slot
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +30,7 @@ def enqueue_report(context: Context, report_id: UUID) -> None:
 
 
 def deliver_report(context: Context, encrypted_payload: bytes) -> None:
-    """Return when the destination has accepted the report, or raise DeliveryError."""
+    """Return when the destination has accepted the report, or raise DeliveryError or UpstreamStalledError."""
     try:
         payload = decrypt_payload(context.settings, encrypted_payload)
     except InvalidToken:
@@ -40,10 +41,11 @@ def deliver_report(context: Context, encrypted_payload: bytes) -> None:
         raise DeliveryError("too_old")
     if age < -MAX_CLOCK_SKEW:
         raise DeliveryError("time_in_future")
-    if report.target == "spotter":
-        destinations.spotter_network.send_report(report, payload.token)
-    else:
-        destinations.mping.send_report(report)
+    with hold_upstream_slot(f"{report.target} reports"):
+        if report.target == "spotter":
+            destinations.spotter_network.send_report(report, payload.token)
+        else:
+            destinations.mping.send_report(report)
 
 
 def forward_report(context: Context, report_id: UUID) -> None:
@@ -51,6 +53,8 @@ def forward_report(context: Context, report_id: UUID) -> None:
         return
     try:
         deliver_report(context, claimed.encrypted_payload)
+    except UpstreamStalledError:
+        store.release_report(context, report_id)
     except DeliveryError as error:
         logger.warning("Attempt %d of a report failed with %s", claimed.attempt_count, error.failure)
         if error.failure == "destination_unreachable" and claimed.attempt_count < MAX_ATTEMPT_COUNT:

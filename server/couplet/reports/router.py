@@ -6,6 +6,7 @@ from fastapi import APIRouter, Path, Request
 
 from couplet.billing.access import BearerCredentials
 from couplet.context import ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.rate_limits import check_rate_limit, get_client_address
 from couplet.reports import service, store
 from couplet.reports.errors import SpotterTokenError
@@ -28,7 +29,7 @@ POSITIONS_PER_ADDRESS = "600/minute"
 POSITIONS_PER_TOKEN = "12/minute"
 MAX_TOKEN_LENGTH = 512
 
-router = APIRouter()
+router = APIRouter(route_class=IsolatedRoute)
 
 
 def get_spotter_token(credentials: BearerCredentials) -> str:

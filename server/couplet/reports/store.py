@@ -72,6 +72,17 @@ def requeue_report(context: Context, report_id: UUID, delay: timedelta) -> None:
     _update_claimed(context, StoredReport.id == report_id, status="queued", due_at=context.get_time() + delay)
 
 
+def release_report(context: Context, report_id: UUID) -> None:
+    """Undo a claim that sent nothing. The next sweep enqueues the report again."""
+    _update_claimed(
+        context,
+        StoredReport.id == report_id,
+        status="queued",
+        attempt_count=StoredReport.attempt_count - 1,
+        due_at=context.get_time(),
+    )
+
+
 def finish_report(context: Context, report_id: UUID, failure: ReportFailure | None) -> None:
     _finish_claimed(context, StoredReport.id == report_id, failure)
 

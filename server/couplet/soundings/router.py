@@ -4,13 +4,17 @@ from fastapi import APIRouter, Depends, Query, Response
 
 from couplet.billing.access import require_feature
 from couplet.context import ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.schemas import UtcTime
 from couplet.soundings.catalog import get_stations, get_times
 from couplet.soundings.schemas import Sounding, SoundingStation, SoundingTimes
 from couplet.soundings.service import get_body, get_newest_body
 
 router = APIRouter(
-    prefix="/sounding", tags=["soundings"], dependencies=[Depends(require_feature("sounding"))]
+    prefix="/sounding",
+    tags=["soundings"],
+    dependencies=[Depends(require_feature("sounding"))],
+    route_class=IsolatedRoute,
 )
 
 

@@ -7,6 +7,7 @@ from pydantic import BaseModel
 
 from couplet.billing.access import TierDependency, check_feature, require_feature
 from couplet.context import Context, ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.layers.features.query import QueryDependency
 from couplet.schemas import UtcTime
 from couplet.text.catalog import CURRENT_TYPES
@@ -27,7 +28,7 @@ from couplet.text.store import load_compressed
 
 RESPONSE_LIFETIME = timedelta(seconds=10)
 
-router = APIRouter(tags=["text"])
+router = APIRouter(tags=["text"], route_class=IsolatedRoute)
 
 
 def create_shared_response(context: Context, name: str, create: Callable[[], BaseModel]) -> Response:

@@ -4,12 +4,13 @@ from fastapi import APIRouter, Depends, Query
 
 from couplet.billing.access import BearerCredentials, check_feature, get_tier
 from couplet.context import ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.radar.sites import load_site
 from couplet.schemas import UtcTime
 from couplet.tracks.schemas import TrackPage
 from couplet.tracks.service import get_track_page
 
-router = APIRouter(tags=["tracks"])
+router = APIRouter(tags=["tracks"], route_class=IsolatedRoute)
 
 
 async def get_archive_end_time(

@@ -1,5 +1,6 @@
 import logging
-from collections.abc import Mapping
+import time
+from collections.abc import Iterator, Mapping
 
 import httpx
 
@@ -9,6 +10,31 @@ from couplet.errors import NotFoundError, SizeLimitError, UpstreamUnavailableErr
 # Shorter than the app's 10 s timeout, so that the app receives the typed error.
 UPSTREAM_TIMEOUT_S = 8
 MEBIBYTE = 1 << 20
+# Each received block extends a body's deadline by the time that it takes at this rate.
+MIN_BYTES_PER_SECOND = 32 * 1024
+
+
+class DeadlineStream(httpx.SyncByteStream):
+    """httpx applies its timeout to each read, so a body that trickles would never time out."""
+
+    def __init__(self, stream: httpx.SyncByteStream, timeout_s: float) -> None:
+        self.stream, self.timeout_s = stream, timeout_s
+
+    def __iter__(self) -> Iterator[bytes]:
+        deadline = time.monotonic() + self.timeout_s
+        for block in self.stream:
+            deadline += len(block) / MIN_BYTES_PER_SECOND
+            if time.monotonic() > deadline:
+                raise httpx.ReadTimeout(f"the body arrives slower than {MIN_BYTES_PER_SECOND} bytes a second")
+            yield block
+
+    def close(self) -> None:
+        self.stream.close()
+
+
+def add_body_deadline(response: httpx.Response) -> None:
+    assert isinstance(response.stream, httpx.SyncByteStream)
+    response.stream = DeadlineStream(response.stream, response.request.extensions["timeout"]["read"])
 
 
 def create_http_client(operator_contact: str, transport: httpx.BaseTransport | None = None) -> httpx.Client:
@@ -18,6 +44,9 @@ def create_http_client(operator_contact: str, transport: httpx.BaseTransport | N
     return httpx.Client(
         headers={"User-Agent": f"Couplet/{VERSION} ({operator_contact})"},
         timeout=UPSTREAM_TIMEOUT_S,
+        # All upstreams share the pool, so with a limit one that hangs would block the others.
+        limits=httpx.Limits(max_connections=None, max_keepalive_connections=20),
+        event_hooks={"response": [add_body_deadline]},
         transport=transport,
     )
 

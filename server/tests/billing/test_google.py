@@ -5,12 +5,14 @@ import httpx
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 
+from couplet.billing.google.authentication import SIGNING_KEYS_URL
 from couplet.billing.purchases import InvalidReceiptError
 from couplet.billing.stores import create_store_clients
 from dev.billing.fakes import create_fake_store_clients
 from dev.billing.google_play import PURCHASES_URL
 from tests.billing.stores import GooglePlay, fetch_entitlement, fetch_tier, post_receipts
 from tests.responses import get_error
+from tests.upstream.stalls import stall_upstream
 
 
 @pytest.fixture
@@ -122,6 +124,28 @@ def test_subscriber_keeps_the_tier_while_google_is_down(client, clock, upstream,
     fail_requests(upstream)
     clock.advance(days=1)
     assert fetch_tier(client, receipt) == 2
+
+
+def test_subscriber_keeps_the_tier_while_google_sends_garbage(client, clock, upstream, play):
+    receipt = play.buy_product()
+    post_receipts(client, receipt)
+    upstream.add_handler(PURCHASES_URL, lambda _: httpx.Response(200, text="<html>"))
+    clock.advance(days=1)
+    assert fetch_tier(client, receipt) == 2
+
+
+def test_subscriber_does_not_wait_for_a_stalled_google(client, clock, upstream, play):
+    receipt = play.buy_product()
+    post_receipts(client, receipt)
+    clock.advance(days=1)
+    with stall_upstream("Google Play"):
+        assert (fetch_tier(client, receipt), count_lookups(upstream)) == (2, 1)
+
+
+@pytest.mark.parametrize("content", [b"\xff", b"<html>", b"[]", b"{}"])
+def test_unreadable_signing_keys_are_an_upstream_error(upstream, play, content):
+    upstream.add_handler(SIGNING_KEYS_URL, lambda _: httpx.Response(200, content=content))
+    assert get_error(play.post_notification(play.buy_product())) == (502, "invalid_upstream_data")
 
 
 def test_new_purchase_is_not_called_invalid_while_google_is_down(client, upstream, play):

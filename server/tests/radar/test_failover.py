@@ -4,6 +4,7 @@ import httpx
 import pytest
 
 from couplet.radar.settings import get_radar_settings
+from tests.upstream.stalls import stall_upstream
 
 
 def get_provider_id(radar, **params):
@@ -163,3 +164,32 @@ def test_hanging_provider_does_not_delay_the_next(radar, upstream, monkeypatch):
         assert radar.request().json()["providerId"] == "nws"
     finally:
         is_answered.set()
+
+
+def test_worker_does_not_wait_for_a_stalled_provider(mirrored_radar):
+    mirrored_radar.request()
+    mirrored_radar.upstream.requests.clear()
+    with stall_upstream("noaa"):
+        mirrored_radar.run_worker()
+    assert mirrored_radar.upstream.requests == []
+
+
+def test_timeout_at_one_site_counts_for_a_site_whose_poll_is_overdue(mirrored_radar):
+    def time_out(request):
+        mirrored_radar.clock.advance(seconds=8)
+        raise httpx.ReadTimeout("no answer")
+
+    mirrored_radar.request()
+    for url in (get_radar_settings().archive_url, get_radar_settings().chunks_url):
+        mirrored_radar.upstream.add_handler(f"{url}/", time_out)
+    mirrored_radar.request(site="KINX")
+    request_time = mirrored_radar.clock()
+    assert (get_provider_id(mirrored_radar), mirrored_radar.clock()) == ("nws", request_time)
+
+
+def test_request_does_not_wait_for_the_retry_of_a_failed_feed(radar, context):
+    fail_noaa(radar)
+    radar.request()
+    radar.clock.advance(seconds=30)
+    with context.redis.lock("couplet:lock:couplet:radar:KTLX:noaa:poll"):
+        assert radar.request().status_code == 502

@@ -15,6 +15,7 @@ from couplet.reports.forwarding import forward_report, sweep_reports
 from couplet.reports.models import StoredReport
 from dev.reports.fakes import SPOTTER_URL
 from dev.reports.spotter_network import OUTAGE_KEYWORD, TIMEOUT_KEYWORD
+from tests.upstream.stalls import stall_upstream
 
 SPOTTER_REPORT_URL = f"{SPOTTER_URL}/report/severe"
 
@@ -176,3 +177,16 @@ def test_a_failed_attempt_logs_no_token_or_position(post_report, caplog):
     post_report(notes=TIMEOUT_KEYWORD)
     assert "may_have_been_received" in caplog.text
     assert [text for text in ("test-token", "35.22", "97.43") if text in caplog.text] == []
+
+
+def test_report_for_a_stalled_destination_uses_no_attempt(context, post_report):
+    with stall_upstream("spotter reports"):
+        post_report()
+    sweep_reports(context)
+    assert (read_row(context).status, read_row(context).attempt_count) == ("sent", 1)
+
+
+def test_stalled_destination_does_not_delay_the_other(context, post_report):
+    with stall_upstream("crowd reports"):
+        post_report()
+    assert get_outcome(context) == ("sent", None)

@@ -10,7 +10,7 @@ from cachetools import TTLCache, cached
 from couplet.billing.google.documents import AccessToken, ServiceAccountKey
 from couplet.billing.purchases import InvalidNotificationError
 from couplet.clock import Clock
-from couplet.errors import UpstreamUnavailableError
+from couplet.errors import DecodeError, UpstreamUnavailableError
 from couplet.upstream.http import MEBIBYTE, fetch_bytes
 
 TOKEN_URL = "https://oauth2.googleapis.com/token"
@@ -55,7 +55,11 @@ class GoogleAuthenticator:
             raise InvalidNotificationError("the bearer token is not from GOOGLE_PLAY_PUSH_EMAIL")
 
     def _fetch_signing_keys(self) -> jwt.PyJWKSet:
-        return jwt.PyJWKSet.from_json(fetch_bytes(self.http, SIGNING_KEYS_URL, MEBIBYTE).decode())
+        content = fetch_bytes(self.http, SIGNING_KEYS_URL, MEBIBYTE)
+        try:
+            return jwt.PyJWKSet.from_json(content.decode())
+        except (ValueError, AttributeError, jwt.PyJWTError) as error:
+            raise DecodeError(f"{SIGNING_KEYS_URL} did not answer with a JWK set") from error
 
     def _fetch_access_token(self) -> str:
         now = self.get_time()

@@ -2,12 +2,13 @@ from fastapi import APIRouter, Depends, Response
 
 from couplet.billing.access import require_feature
 from couplet.context import ContextDependency
+from couplet.isolation import IsolatedRoute
 from couplet.layers.features.layers import OBSERVATION_LAYER, PROBABILITY_LAYER
 from couplet.layers.features.query import QueryDependency
 from couplet.layers.features.responses import create_window_response, serialize_features
 from couplet.layers.features.schemas import ObservationCollection, ProbabilityCollection
 
-router = APIRouter(tags=["features"])
+router = APIRouter(tags=["features"], route_class=IsolatedRoute)
 
 
 @router.get(

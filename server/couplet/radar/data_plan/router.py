@@ -2,12 +2,13 @@ from fastapi import APIRouter, Response
 
 from couplet.context import ContextDependency
 from couplet.errors import NotFoundError
+from couplet.isolation import IsolatedRoute
 from couplet.radar.data_plan.access import SubscriptionDependency
 from couplet.radar.frames import SUBSCRIBER_DATA_PATH_PREFIX, get_frame_cache
 from couplet.radar.schemas import DataPlanAccount
 from couplet.responses import create_immutable_response
 
-router = APIRouter()
+router = APIRouter(route_class=IsolatedRoute)
 
 
 @router.get("/data-plan/account")
