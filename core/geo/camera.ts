@@ -21,6 +21,8 @@ export interface Insets {
   left: number;
 }
 
+export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+
 /** Either a centre, at the current zoom by default, or positions that must all be visible. */
 export type CameraTarget = { center: LatLon; zoom?: number } | { positions: LatLon[] };
 
@@ -51,6 +53,16 @@ function fitPositions(positions: LatLon[], size: Size): Camera {
   return { x: (left + right) / 2, y: (top + bottom) / 2, zoom };
 }
 
+/** Returns the camera that centres, within the insets `to`, what `camera` centres within the insets `from`. */
+export function shiftCameraForInsets({ x, y, zoom }: Camera, from: Insets, to: Insets): Camera {
+  const factor = 1 / 2 / getWorldSize(zoom);
+  return {
+    x: x + (from.left - from.right - to.left + to.right) * factor,
+    y: y + (from.top - from.bottom - to.top + to.bottom) * factor,
+    zoom,
+  };
+}
+
 /** Returns the camera that shows `target` in the part of the viewport that `insets` leave free. */
 export function getTargetCamera(target: CameraTarget, viewport: Viewport, insets: Insets): Camera {
   const freeSize = {
@@ -61,11 +73,6 @@ export function getTargetCamera(target: CameraTarget, viewport: Viewport, insets
     'center' in target
       ? { ...toMercator(target.center), zoom: target.zoom ?? viewport.zoom }
       : fitPositions(target.positions, freeSize);
-  const zoom = clampZoom(fitted.zoom);
-  const worldSize = getWorldSize(zoom);
-  return {
-    x: getNearestWorldCopy(fitted.x, viewport.x) - (insets.left - insets.right) / 2 / worldSize,
-    y: fitted.y - (insets.top - insets.bottom) / 2 / worldSize,
-    zoom,
-  };
+  const camera = { x: getNearestWorldCopy(fitted.x, viewport.x), y: fitted.y, zoom: clampZoom(fitted.zoom) };
+  return shiftCameraForInsets(camera, NO_INSETS, insets);
 }

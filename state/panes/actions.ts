@@ -1,5 +1,4 @@
-import type { Insets } from '@/core/geo/camera';
-import { getWorldSize } from '@/core/geo/mercator';
+import { type Insets, NO_INSETS, shiftCameraForInsets } from '@/core/geo/camera';
 import type { ProductCode } from '@/core/radar/products';
 
 import { selectViewport, setViewport } from '../map';
@@ -13,14 +12,11 @@ export const setPaneProduct = (index: PaneIndex, productCode: ProductCode) =>
 export const setPaneTilt = (index: PaneIndex, tilt: number | null) =>
   index === 0 ? setTilt(tilt) : updateExtraPane({ index, choice: { tilt } });
 
-/** The single map's controls cover `insets`, so its visible centre is not the camera's, as a pane's is. */
-function shiftCamera({ top, right, bottom, left }: Insets, direction: -1 | 1): AppThunk {
+/** The single map's controls cover part of it, so its visible centre is not the camera's, as a pane's is. */
+function shiftCamera(from: Insets, to: Insets): AppThunk {
   return (dispatch, getState) => {
     const viewport = selectViewport(getState());
-    if (!viewport) return;
-    const factor = direction / 2 / getWorldSize(viewport.zoom);
-    const [x, y] = [viewport.x + (left - right) * factor, viewport.y + (top - bottom) * factor];
-    dispatch(setViewport({ ...viewport, x, y }));
+    if (viewport) dispatch(setViewport({ ...viewport, ...shiftCameraForInsets(viewport, from, to) }));
   };
 }
 
@@ -31,14 +27,14 @@ export function openPanes(count: PaneCount, mapInsets?: Insets): AppThunk {
     if (first.productCode === second.productCode && first.tilt === second.tilt) {
       dispatch(setPaneProduct(1, getState().radar.previousProductCode));
     }
-    if (mapInsets) dispatch(shiftCamera(mapInsets, 1));
+    if (mapInsets) dispatch(shiftCamera(mapInsets, NO_INSETS));
     dispatch(setPaneCount(count));
   };
 }
 
 export function closePanes(mapInsets: Insets): AppThunk {
   return (dispatch) => {
-    dispatch(shiftCamera(mapInsets, -1));
+    dispatch(shiftCamera(NO_INSETS, mapInsets));
     dispatch(setPaneCount(1));
   };
 }

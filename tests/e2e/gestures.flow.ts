@@ -1,6 +1,6 @@
 import { getWorldSize, unprojectPoint } from '@/core/geo/mercator';
 
-import type { App } from './support/App';
+import { type App, KTLX } from './support/App';
 import { expect, test } from './support/fixtures';
 import { createDrag, createPinch } from './support/radar';
 
@@ -62,4 +62,9 @@ test('a double tap zooms in by one level around the tap', async ({ app, page }) 
   await page.mouse.dblclick(FOCUS.x, FOCUS.y);
   await expect.poll(async () => (await app.getCamera()).zoom).toBeCloseTo(START_ZOOM + 1);
   expect(await getDistance()).toBeLessThan(2);
+});
+
+test('rotating to landscape keeps the middle of the map clear of the docked panel', async ({ app, page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(async () => (await app.getScreenPoint(KTLX)).x).toBeGreaterThan(550);
 });

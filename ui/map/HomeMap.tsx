@@ -1,8 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Insets } from '@/core/geo/camera';
+import { type Insets, shiftCameraForInsets } from '@/core/geo/camera';
 import { useAppStore } from '@/state/hooks';
 import {
   selectCamera,
@@ -20,13 +20,23 @@ import { placeDistancePoint, selectDistancePoints } from '@/state/tracks/distanc
 
 import { getPaneLayers } from './homeLayers';
 import { type MapHandle, MapView } from './MapView';
-import type { SharedCamera } from './useCamera';
+import { moveCamera, readCamera, type SharedCamera, useCamera } from './useCamera';
 
 interface HomeMapProps {
   /** The areas that controls cover. */
   insets: Insets;
   paneIndex?: PaneIndex;
   sharedCamera?: SharedCamera;
+}
+
+/** Rotation moves the controls. What was in the middle of the uncovered map stays there. */
+function useInsetCompensation(camera: SharedCamera, insets: Insets): void {
+  const appliedInsetsRef = useRef(insets);
+  useEffect(() => {
+    if (appliedInsetsRef.current === insets) return;
+    moveCamera(camera, shiftCameraForInsets(readCamera(camera), appliedInsetsRef.current, insets), 0);
+    appliedInsetsRef.current = insets;
+  }, [camera, insets]);
 }
 
 /** The map of the home screen or of one pane. It reads the store outside React. */
@@ -36,6 +46,9 @@ export const HomeMap = memo(function HomeMap({ insets, paneIndex = 0, sharedCame
   const layers = useMemo(() => getPaneLayers(paneIndex), [paneIndex]);
   // The panes have one camera and one size, so the first one reports and moves for all.
   const isFirstPane = paneIndex === 0;
+  const initialCamera = selectCamera(store.getState()) ?? UNITED_STATES_CAMERA;
+  const ownCamera = useCamera(initialCamera);
+  useInsetCompensation(ownCamera, insets);
 
   useEffect(() => {
     if (!map || !isFirstPane) return;
@@ -51,8 +64,8 @@ export const HomeMap = memo(function HomeMap({ insets, paneIndex = 0, sharedCame
       ref={setMap}
       label={sharedCamera ? `Radar map, pane ${paneIndex + 1}` : 'Radar map'}
       layers={layers}
-      sharedCamera={sharedCamera}
-      initialCamera={selectCamera(store.getState()) ?? UNITED_STATES_CAMERA}
+      sharedCamera={sharedCamera ?? ownCamera}
+      initialCamera={initialCamera}
       style={StyleSheet.absoluteFill}
       onSettle={(viewport) => isFirstPane && store.dispatch(setViewport(viewport))}
       interceptTap={(position) => {

@@ -1,4 +1,4 @@
-import { getTargetCamera, zoomAroundPoint } from '@/core/geo/camera';
+import { getTargetCamera, shiftCameraForInsets, zoomAroundPoint } from '@/core/geo/camera';
 import { MAX_ZOOM, projectPosition, toMercator, unprojectPoint } from '@/core/geo/mercator';
 import { getSnappedBbox } from '@/core/geo/tiles';
 
@@ -17,6 +17,13 @@ test('a target is centred in the area that the insets leave free', () => {
   const center = { lat: 41, lon: -93 };
   const viewport = { ...getTargetCamera({ center }, OKLAHOMA, INSETS), ...SIZE };
   expect(projectPosition(viewport, center)).toEqual({ x: expect.closeTo(200), y: expect.closeTo(300) });
+});
+
+test('the middle of the free area keeps its position when the insets change', () => {
+  const position = unprojectPoint(OKLAHOMA, { x: 200, y: 300 });
+  const camera = shiftCameraForInsets(OKLAHOMA, INSETS, { top: 0, right: 0, bottom: 0, left: 300 });
+  const point = projectPosition({ ...camera, width: 800, height: 400 }, position);
+  expect(point).toEqual({ x: expect.closeTo(550), y: expect.closeTo(200) });
 });
 
 test('positions on both sides of the antimeridian are fitted as one area', () => {

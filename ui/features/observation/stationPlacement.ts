@@ -14,7 +14,14 @@ import { PLOT_SIZES } from './StationPainter';
 // Thinning at the step below the zoom can only leave more room, and survives a small pinch.
 const ZOOM_STEP = 0.25;
 // The values and the circle of a plot. A place name may cross a barb, but not these.
-const VALUE_EXTENT_PT = { left: 26, right: 24, vertical: 15 };
+const PLOT_EXTENT_PT = { left: 26, right: 24, vertical: 15 };
+const SINGLE_VALUE_EXTENT_PT = { left: 12, right: 12, vertical: 6 };
+const VALUE_EXTENTS_PT = {
+  plot: PLOT_EXTENT_PT,
+  wind: PLOT_EXTENT_PT,
+  temperature: SINGLE_VALUE_EXTENT_PT,
+  dewpoint: SINGLE_VALUE_EXTENT_PT,
+};
 
 const getThinnedStations = lruMemoize(thinStations);
 
@@ -40,9 +47,9 @@ export const STATION_OBSTACLES: ObstacleSource<ReturnType<typeof selectPlottedSt
   selectInput: selectPlottedStations,
   getBoxes: (viewport, { stations, product }) =>
     projectStations(viewport, stations, product).map(({ x, y }) => ({
-      minX: x - VALUE_EXTENT_PT.left,
-      maxX: x + VALUE_EXTENT_PT.right,
-      minY: y - VALUE_EXTENT_PT.vertical,
-      maxY: y + VALUE_EXTENT_PT.vertical,
+      minX: x - VALUE_EXTENTS_PT[product].left,
+      maxX: x + VALUE_EXTENTS_PT[product].right,
+      minY: y - VALUE_EXTENTS_PT[product].vertical,
+      maxY: y + VALUE_EXTENTS_PT[product].vertical,
     })),
 };
