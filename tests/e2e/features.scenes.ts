@@ -1,6 +1,7 @@
 import type { FeatureLayerId } from '@/state/features/windowQuery';
 
 import { type App, type LaunchOptions, NORMAN } from './support/App';
+import { collapseChips, expandChips, readChips } from './support/chips';
 import {
   findStation,
   findStorm,
@@ -19,7 +20,9 @@ const STORM_CAMERA = { ...STORM_AREA, zoom: 8.6 };
 
 async function showLayers(app: App, ids: FeatureLayerId[], options: LaunchOptions = {}) {
   await launchWithLayers(app, ids, { camera: STORM_CAMERA, ...options });
-  for (const id of ids) await waitForData(app, id);
+  await readChips(app, ids.length, async () => {
+    for (const id of ids) await waitForData(app, id);
+  });
 }
 
 defineScene('features-map', (app) => showLayers(app, ALL_LAYERS));
@@ -61,8 +64,11 @@ defineScene('probability-detail', async (app) => {
 });
 
 defineScene('features-inspector', async (app) => {
-  await showLayers(app, ALL_LAYERS);
-  await app.longPressMap(await findStorm(app));
+  await launchWithLayers(app, ALL_LAYERS, { camera: STORM_CAMERA });
+  await expandChips(app);
+  const storm = await findStorm(app);
+  await collapseChips(app);
+  await app.longPressMap(storm);
 });
 
 defineScene('features-offline-gap-error', async (app) => {
@@ -76,6 +82,7 @@ defineScene('features-offline-gap-error', async (app) => {
 defineScene('features-loading-out-of-coverage', async (app) => {
   await app.page.route(`**${LAYER_PATHS.observation}?*`, () => {});
   await launchWithLayers(app, ALL_LAYERS, { site: 'PGUA', camera: { lat: 13.45, lon: 144.8, zoom: 8 } });
+  await expandChips(app);
   await expect(getChip(app, 'probability')).toContainText('Not available in this area');
 });
 

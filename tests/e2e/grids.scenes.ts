@@ -2,6 +2,7 @@ import type { GridKind } from '@/core/grids/kinds';
 import type { ProductId } from '@/core/grids/products';
 
 import { type App, KTLX, NORMAN } from './support/App';
+import { expandChips } from './support/chips';
 import { expect } from './support/fixtures';
 import { getGridChip, launchWithGrids, showGrids, waitForGrid } from './support/gridLayers';
 import { defineScene } from './support/scenes';
@@ -93,6 +94,5 @@ defineScene('grid-state-locked', (app) => app.launch({ path: '/layers/satellite'
 
 defineScene('grid-chips-expanded', async (app) => {
   await showGrids(app, THREE_LAYERS, { isolineKinds: ['analysis'] });
-  await app.page.getByRole('button', { name: /^Hide the legends/ }).click();
-  await app.page.getByRole('button', { name: /^Show the legends/ }).click();
+  await expandChips(app);
 });

@@ -1,6 +1,7 @@
 import { getDestination } from '@/core/geo/greatCircle';
 import { PRODUCT_CODES } from '@/core/radar/products';
 
+import { openTool } from './support/archive';
 import { replaySamples } from './support/fixtures';
 import { MOORE_DEBRIS, readNumber, waitForFrame } from './support/radar';
 import { defineScene } from './support/scenes';
@@ -26,6 +27,17 @@ for (const productCode of PRODUCT_CODES) {
 defineScene('moore-smoothed', async (app) => {
   await app.launch({ camera: HOOK_CAMERA, state: { settings: { smoothing: true } } });
   await waitForFrame(app);
+});
+
+defineScene('moore-panes', async (app) => {
+  await app.launch({
+    tier: 1,
+    position: null,
+    camera: { ...getDestination(MOORE_DEBRIS, 180, 5000), zoom: 10.4 },
+  });
+  await waitForFrame(app);
+  await openTool(app, /^Multi-pane/);
+  await app.page.getByRole('button', { name: /^Pane 2: .*\d:\d\d/ }).waitFor({ timeout: 80_000 });
 });
 
 defineScene('inspector', async (app) => {

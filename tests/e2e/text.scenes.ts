@@ -1,4 +1,5 @@
 import { type App, KTLX, type LaunchOptions } from './support/App';
+import { expandChips, readChips } from './support/chips';
 import { expect } from './support/fixtures';
 import { defineScene } from './support/scenes';
 import { findTornadoReport, getTextChip, launchWithTextLayers, waitForTextLayer } from './support/textLayers';
@@ -83,12 +84,13 @@ defineScene('text-layers-map', async (app) => {
   await launchWithTextLayers(app, ['outlook', 'discussion', 'stormReport'], {
     camera: { ...KTLX, zoom: 7.3 },
   });
-  await waitForTextLayer(app, 'stormReport');
+  await readChips(app, 3, () => waitForTextLayer(app, 'stormReport'));
 });
 defineScene('text-layers-archive', async (app) => {
   const path = '/radar?site=KTLX&product=REF&time=2013-05-20T20:16Z';
   const state = { settings: { frames: 2 } };
   await launchWithTextLayers(app, ['discussion', 'stormReport', 'outlook'], { tier: 2, path, state });
+  await expandChips(app);
   await expect(getTextChip(app, 'stormReport')).toContainText('May 20, 2013', { timeout: 60_000 });
 });
 defineScene('text-layers-failures', async (app) => {

@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs + 2,
-    paddingHorizontal: SPACING.md + 2,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
   },
 });

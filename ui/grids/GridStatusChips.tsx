@@ -7,6 +7,7 @@ import { selectIsLayerActive } from '@/state/layers';
 import { SPACING } from '@/theme/tokens';
 
 import { LayerStatusChip } from '../layers/LayerStatusChip';
+import { useLegendWidth } from '../layers/useLegendWidth';
 import { FloatingSurface } from '../primitives/FloatingSurface';
 import { Text } from '../primitives/Text';
 import { GridLegend } from './GridLegend';
@@ -14,13 +15,14 @@ import { GridTimeline, useHasTimeline } from './GridTimeline';
 import { useGridStatus, useGridTitle } from './hooks';
 import { selectNotice } from './notices';
 
-const TIMELINE_WIDTH = 270;
-
 function GridStatusChip({ kind }: { kind: GridKind }) {
   const status = useGridStatus(kind);
   const notice = useAppSelector((state) => selectNotice(state, kind));
-  const hasLegend = useAppSelector((state) => selectIsFilled(state, kind));
+  const isFilled = useAppSelector((state) => selectIsFilled(state, kind));
+  // A layer that has a problem and no frame draws nothing for a legend to explain.
+  const hasLegend = isFilled && (status.validTimeMs !== null || status.kind === 'loading');
   const hasTimeline = useHasTimeline(kind);
+  const width = useLegendWidth();
   const details = (
     <>
       {notice !== '' && (
@@ -41,7 +43,7 @@ function GridStatusChip({ kind }: { kind: GridKind }) {
         legend={notice || hasLegend ? details : undefined}
       />
       {hasTimeline && (
-        <FloatingSurface style={styles.timeline}>
+        <FloatingSurface style={[styles.timeline, { width }]}>
           <GridTimeline kind={kind} />
         </FloatingSurface>
       )}
@@ -58,5 +60,5 @@ export function GridStatusChips() {
 }
 
 const styles = StyleSheet.create({
-  timeline: { width: TIMELINE_WIDTH, maxWidth: '100%', padding: SPACING.xs, paddingRight: SPACING.md },
+  timeline: { maxWidth: '100%', padding: SPACING.xs, paddingRight: SPACING.md },
 });

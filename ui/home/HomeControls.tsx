@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -61,6 +62,8 @@ export function HomeControls({ isWide, margins }: { isWide: boolean; margins: In
   const isInspecting = useAppSelector((state) => selectInspectedPosition(state) !== null);
   const mapPanel = useAppSelector(selectIsMeasuring) ? <DistancePanel /> : <ControlPanel />;
   const [bannerHeight, setBannerHeight] = useState(0);
+  // A docked sheet is only as tall as its content, so it would leave a part of the column visible.
+  const isReplacedBySheet = !useIsFocused() && isWide;
   const overlays = (
     <MapOverlays
       isInspecting={isInspecting}
@@ -70,13 +73,15 @@ export function HomeControls({ isWide, margins }: { isWide: boolean; margins: In
   );
   return (
     <View style={[styles.controls, margins]}>
-      <View style={[styles.column, isWide ? styles.dock : styles.fullWidth]}>
-        <View style={styles.header}>
-          <SiteHeader />
-          <AlertCountButton />
+      <View style={isWide ? styles.dock : styles.fullWidth}>
+        <View style={[styles.column, isReplacedBySheet && styles.hidden]}>
+          <View style={styles.header}>
+            <SiteHeader />
+            <AlertCountButton />
+          </View>
+          {!isWide && overlays}
+          {isInspecting ? <InspectorPanel bannerHeight={bannerHeight} /> : mapPanel}
         </View>
-        {!isWide && overlays}
-        {isInspecting ? <InspectorPanel bannerHeight={bannerHeight} /> : mapPanel}
       </View>
       {isWide && overlays}
     </View>
@@ -85,9 +90,10 @@ export function HomeControls({ isWide, margins }: { isWide: boolean; margins: In
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
-  column: { justifyContent: 'space-between', gap: SPACING.sm, pointerEvents: 'box-none' },
-  dock: { width: DOCK_WIDTH, maxWidth: '60%' },
-  fullWidth: { flex: 1 },
+  column: { flex: 1, justifyContent: 'space-between', gap: SPACING.sm, pointerEvents: 'box-none' },
+  dock: { width: DOCK_WIDTH, maxWidth: '60%', pointerEvents: 'box-none' },
+  fullWidth: { flex: 1, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   header: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
   overlays: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
   banners: { width: '100%', maxWidth: 460, gap: SPACING.sm, pointerEvents: 'box-none' },

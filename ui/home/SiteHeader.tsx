@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { formatSiteId } from '@/core/sites/sites';
 import { selectIsLoadCancelled } from '@/state/archive/selectors';
@@ -15,21 +15,22 @@ import { FloatingSurface } from '../primitives/FloatingSurface';
 import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsCompactWidth } from '../primitives/useIsCompactWidth';
 import { HEADER_MAX_FONT_SCALE, ScanStatus } from '../radar/ScanStatus';
 
 export const HEADER_HEIGHT = 52;
 const ICON_SIZE = 22;
-const MIN_WIDTH_FOR_ICON = 360;
 
 /** The site, provider, scan time and data age. It opens the Radar Picker. */
 export function SiteHeader() {
   const styles = useStyles();
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
   const site = useAppSelector(selectSite);
   const scan = useAppSelector(selectDisplayedScan);
   const isCancelled = useAppSelector(selectIsLoadCancelled);
   const isLoading = useAppSelector(selectRadarProblem) === null && site !== null && !scan && !isCancelled;
+  // The site's name then needs the room of the icons.
+  const isCompact = useIsCompactWidth();
   const emptyText = site ? 'No radar data' : 'No radar selected';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
   return (
@@ -40,7 +41,7 @@ export function SiteHeader() {
         onPress={() => router.push('/sites')}
         style={styles.header}
       >
-        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+        {!isCompact && (
           <View style={styles.icon}>
             {isLoading ? (
               <ActivityIndicator color={colors.accent} />
@@ -54,11 +55,22 @@ export function SiteHeader() {
             <Text variant="bodyStrong" style={styles.title} {...textProps}>
               {site ? formatSiteId(site.id) : 'Choose a radar'}
               {site && (
-                <Text color="textSecondary" style={styles.name} {...textProps}>{` ${site.name}`}</Text>
+                <Text
+                  variant={isCompact ? 'caption' : 'body'}
+                  color="textSecondary"
+                  style={styles.name}
+                  {...textProps}
+                >{` ${site.name}`}</Text>
               )}
             </Text>
             {scan && (
-              <Text variant="caption" color="textSecondary" style={styles.provider} {...textProps}>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                style={styles.provider}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
                 {scan.providerName}
               </Text>
             )}
@@ -71,7 +83,7 @@ export function SiteHeader() {
             </Text>
           )}
         </View>
-        <Glyph icon={CaretDownIcon} size={16} />
+        {!isCompact && <Glyph icon={CaretDownIcon} size={16} />}
       </Touchable>
     </FloatingSurface>
   );
@@ -90,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   icon: { width: ICON_SIZE, marginRight: SPACING.xs + 2, alignItems: 'center' },
   lines: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1, fontFamily: FONT_FAMILY.bold },
   name: { lineHeight: 20 },
   provider: {

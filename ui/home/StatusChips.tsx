@@ -26,8 +26,9 @@ import { TrackStatusChip } from '../tracks/TrackStatus';
 import { ChipsCollapsedContext } from './ChipsCollapsedContext';
 
 /** More chips than this would cover much of a phone's map. */
-const MAX_EXPANDED_CHIP_COUNT = 3;
-const MIN_CLEAR_MAP_HEIGHT = 120;
+const MAX_EXPANDED_CHIP_COUNT = 2;
+/** The share of the visible map's height that the chips may take before they start collapsed. */
+const MAX_EXPANDED_FRACTION = 0.45;
 
 /** Each paid layer has a chip. */
 const selectChipCount = (state: RootState) =>
@@ -61,7 +62,7 @@ export function StatusChips() {
   const startsCollapsed =
     hasPanes ||
     chipCount > MAX_EXPANDED_CHIP_COUNT ||
-    expandedHeight + MIN_CLEAR_MAP_HEIGHT > availableHeight;
+    expandedHeight > MAX_EXPANDED_FRACTION * availableHeight;
   const isCollapsed = isCollapsible && (isCollapsedByUser ?? startsCollapsed);
   const countText = formatCount(chipCount, 'layer');
   const chips = (

@@ -14,6 +14,7 @@ import { selectSite } from '@/state/sites/slice';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { Chip } from '../primitives/Chip';
+import { STAT_TEXT_PROPS } from '../primitives/StatGrid';
 import { Text } from '../primitives/Text';
 import { ProductCaption } from '../radar/ProductCaption';
 import { useMotionText } from '../radarOptions/useMotionText';
@@ -31,7 +32,7 @@ function OptionNotes() {
   ].filter(Boolean);
   if (notes.length === 0) return null;
   return (
-    <Text variant="caption" color="textSecondary">
+    <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
       {notes.join('\n')}
     </Text>
   );
@@ -58,6 +59,7 @@ export function RadarReadouts({ position, children }: { position: LatLon; childr
       {!isProfileShown && children}
       {sweep && (
         <Chip
+          maxFontScale={STAT_TEXT_PROPS.maxFontSizeMultiplier}
           icon={ChartLineIcon}
           label={isProfileOpen ? 'Hide vertical profile' : 'Load vertical profile'}
           trailingIcon={isProfileOpen ? CaretUpIcon : CaretDownIcon}

@@ -13,11 +13,11 @@ import { Touchable } from '../primitives/Touchable';
 import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
 import { openLayerOptions } from './PaidLayerRow';
 import { useLayerStatusText } from './useLayerStatusText';
+import { useLegendWidth } from './useLegendWidth';
 
-const LEGEND_WIDTH = 270;
 const COLLAPSED_PROBLEM_TEXTS: Partial<Record<LayerStatusKind, string>> = {
   gap: 'No data',
-  outOfCoverage: 'Not here',
+  outOfCoverage: 'No coverage',
   offline: 'Offline',
   error: 'Unavailable',
 };
@@ -34,6 +34,7 @@ interface LayerStatusChipProps {
 /** Names an active layer on the map, with its valid time or problem and its legend. It opens the options. */
 export function LayerStatusChip({ id, title, status, legend, hasNotice }: LayerStatusChipProps) {
   const statusText = useLayerStatusText(status);
+  const legendWidth = useLegendWidth();
   const isCollapsed = use(ChipsCollapsedContext) && !hasNotice;
   const detail = isCollapsed ? COLLAPSED_PROBLEM_TEXTS[status.kind] : statusText.text;
   if (detail === undefined) return null;
@@ -45,16 +46,16 @@ export function LayerStatusChip({ id, title, status, legend, hasNotice }: LayerS
       onPress={() => openLayerOptions(id)}
       style={styles.target}
     >
-      <FloatingSurface style={[styles.chip, hasLegend && styles.withLegend]}>
+      <FloatingSurface style={[styles.chip, hasLegend && { width: legendWidth }]}>
         <View style={styles.heading}>
           <Glyph icon={FEATURE_DESCRIPTIONS[id].icon} size={18} color="accent" />
           <View style={styles.text}>
             {!isCollapsed && (
-              <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
             )}
-            <Text variant="caption" color={statusText.color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color={statusText.color} maxFontSizeMultiplier={1.3}>
               {detail}
             </Text>
           </View>
@@ -68,6 +69,7 @@ export function LayerStatusChip({ id, title, status, legend, hasNotice }: LayerS
 const styles = StyleSheet.create({
   target: { maxWidth: '100%' },
   chip: {
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     gap: SPACING.xs,
@@ -75,7 +77,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs + 2,
     borderRadius: RADIUS.control,
   },
-  withLegend: { width: LEGEND_WIDTH, maxWidth: '100%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flexShrink: 1 },
 });

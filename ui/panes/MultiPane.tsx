@@ -61,7 +61,7 @@ function CloseButton() {
   const close = () => (isInspecting ? dispatch(setInspectedPosition(null)) : dispatch(closePanes(mapInsets)));
   useBackButton(close);
   const label = isInspecting ? 'Close Inspector' : 'Close Multi-pane';
-  return <IconButton variant="muted" icon={XIcon} label={label} onPress={close} />;
+  return <IconButton icon={XIcon} label={label} onPress={close} />;
 }
 
 /** The home screen with several maps. In a wide layout the header shares the row of the playback controls. */

@@ -31,7 +31,9 @@ function ScanReadout({ paneIndex, site, scan, position }: ScanReadoutProps) {
         {color && <GateSwatch color={color} />}
         <Text variant="value" color={color ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
           {text}
-          {suffix ? <Text variant="caption" color="textSecondary">{` ${suffix}`}</Text> : null}
+          {suffix ? (
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>{` ${suffix}`}</Text>
+          ) : null}
         </Text>
       </View>
       <Text

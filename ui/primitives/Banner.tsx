@@ -10,6 +10,7 @@ import { Glyph } from './Glyph';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from './useHasLargeText';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 /** Several banners can stack over the map. */
 const TEXT_PROPS = { maxFontSizeMultiplier: 1.5 };
@@ -27,6 +28,8 @@ interface BannerProps {
 export function Banner({ title, message, icon, tone = 'caution', action, control }: BannerProps) {
   const colors = useColors();
   const isStacked = useHasLargeText();
+  // On a small phone, an action at the side leaves the text too little room beside an icon.
+  const hasIcon = !useIsCompactWidth() || isStacked || !action;
   const actionButton = action && (
     <Touchable onPress={action.onPress} style={[styles.action, !isStacked && styles.trailingAction]}>
       <Text variant="label" color={tone} {...TEXT_PROPS}>
@@ -39,7 +42,11 @@ export function Banner({ title, message, icon, tone = 'caution', action, control
       role="alert"
       style={[styles.banner, { backgroundColor: colors[`${tone}Muted`], borderColor: `${colors[tone]}40` }]}
     >
-      <Glyph icon={icon} size={20} color={tone} />
+      {hasIcon && (
+        <View style={styles.icon}>
+          <Glyph icon={icon} size={20} color={tone} />
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="label" {...TEXT_PROPS}>
           {title}
@@ -52,7 +59,7 @@ export function Banner({ title, message, icon, tone = 'caution', action, control
         {isStacked && actionButton}
       </View>
       {!isStacked && actionButton}
-      {control}
+      {control && <View style={styles.control}>{control}</View>}
     </View>
   );
 }
@@ -62,13 +69,14 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.card,
     borderWidth: StyleSheet.hairlineWidth,
   },
+  icon: { marginRight: SPACING.md },
   text: { flex: 1, paddingVertical: SPACING.sm },
+  control: { marginRight: -SPACING.xs },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   trailingAction: { paddingHorizontal: SPACING.sm },
 });

@@ -1,14 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorStop, formatColor, getScaleColor } from '@/core/palettes/colorScale';
 import { getLegendTicks } from '@/core/palettes/legendTicks';
 import type { DisplayUnit } from '@/core/units';
+import { useColors } from '@/theme/ThemeContext';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { Text } from './Text';
 
 const TICK_WIDTH = 64;
+const DIGIT_WIDTH = 8;
 
 interface ColorLegendProps {
   stops: readonly ColorStop[];
@@ -40,14 +43,25 @@ export function ColorBar({ stops, range: [min, max], style }: ColorBarProps) {
 export function ColorLegend({ stops, unit, range }: ColorLegendProps) {
   const [min, max] = range ?? [stops[0]?.value ?? 0, stops.at(-1)?.value ?? 1];
   const ticks = getLegendTicks(min, max, unit);
+  const { divider } = useColors();
+  const [width, setWidth] = useState(Infinity);
+  const [symbolWidth, setSymbolWidth] = useState(0);
+  const visibleTicks = ticks.filter(
+    ({ label, fraction }) => fraction * width - (label.length * DIGIT_WIDTH) / 2 > symbolWidth + SPACING.xs,
+  );
   return (
     <View accessible aria-label={`Legend, ${ticks[0]?.label} to ${ticks.at(-1)?.label} ${unit.symbol}`}>
-      <ColorBar stops={stops} range={[min, max]} style={styles.bar} />
-      <View>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+      <ColorBar stops={stops} range={[min, max]} style={[styles.bar, { borderColor: divider }]} />
+      <View style={styles.labels} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.2}
+          onLayout={({ nativeEvent }) => setSymbolWidth(nativeEvent.layout.width)}
+        >
           {unit.symbol || ' '}
         </Text>
-        {ticks.map(({ label, fraction }) => (
+        {visibleTicks.map(({ label, fraction }) => (
           <Text
             key={label}
             variant="caption"
@@ -64,7 +78,14 @@ export function ColorLegend({ stops, unit, range }: ColorLegendProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 8, marginBottom: SPACING.xs, borderRadius: RADIUS.pill },
+  // The border outlines a colour that equals the background.
+  bar: {
+    height: 8,
+    marginBottom: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  labels: { alignItems: 'flex-start' },
   tick: { position: 'absolute', width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2, textAlign: 'center' },
   lastTick: { right: 0, textAlign: 'right' },
 });

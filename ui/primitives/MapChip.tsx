@@ -20,9 +20,9 @@ interface MapChipProps {
 
 /** Names a state over the map, and opens the screen that changes it. */
 export function MapChip({ icon, title, detail, href, tone = 'accent' }: MapChipProps) {
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+  const textProps = { maxFontSizeMultiplier: 1.3 };
   return (
-    <Touchable onPress={() => router.push(href)}>
+    <Touchable onPress={() => router.push(href)} style={styles.target}>
       <FloatingSurface style={styles.chip}>
         <Glyph icon={icon} size={18} color={tone} />
         <View style={styles.text}>
@@ -39,6 +39,7 @@ export function MapChip({ icon, title, detail, href, tone = 'accent' }: MapChipP
 }
 
 const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
   chip: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -11,9 +11,11 @@ import { DOCK_WIDTH, RADIUS, SHADOW, SPACING, SPRING } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { TitleBar, type TitleBarProps } from './TitleBar';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsWideLayout } from './useIsWideLayout';
 
-const MIN_VISIBLE_MAP_HEIGHT = 56;
+/** A sheet at its tallest leaves the map's header visible, which is taller at large text sizes. */
+const HEADER_CLEARANCE = { regular: 60, largeText: 74 };
 const PARTIAL_SNAP_POINTS = ['58%'];
 
 interface SheetProps extends TitleBarProps {
@@ -35,6 +37,7 @@ export function Sheet({ children, isPartial, hasBackButton, leading, trailing, .
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isWide = useIsWideLayout();
+  const headerClearance = HEADER_CLEARANCE[useHasLargeText() ? 'largeText' : 'regular'];
   const isFocused = useIsFocused();
   const backButton = <IconButton icon={CaretLeftIcon} label="Back" onPress={() => router.back()} />;
   const content = (
@@ -54,24 +57,30 @@ export function Sheet({ children, isPartial, hasBackButton, leading, trailing, .
   );
   const dockPosition = {
     top: insets.top + SPACING.sm,
-    bottom: insets.bottom + SPACING.sm,
     left: insets.left + SPACING.sm,
+    maxHeight: height - insets.top - insets.bottom - 2 * SPACING.sm,
   };
   return (
     <View style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>
       <Pressable aria-hidden tabIndex={-1} onPress={returnToMap} style={StyleSheet.absoluteFill} />
       {isWide ? (
         <View style={[styles.background, styles.dock, dockPosition]}>
-          <ScrollView contentContainerStyle={[styles.content, styles.dockContent]}>{content}</ScrollView>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, styles.dockContent]}
+          >
+            {content}
+          </ScrollView>
         </View>
       ) : (
         <BottomSheet
           accessible={false}
           enablePanDownToClose
           snapPoints={isPartial ? PARTIAL_SNAP_POINTS : undefined}
-          maxDynamicContentSize={height - insets.top - MIN_VISIBLE_MAP_HEIGHT}
+          maxDynamicContentSize={height - Math.max(insets.top, SPACING.sm) - headerClearance}
           animationConfigs={SPRING}
-          backgroundStyle={styles.background}
+          backgroundStyle={[styles.background, styles.bottomBackground]}
           handleIndicatorStyle={styles.handle}
           onClose={returnToMap}
         >
@@ -89,7 +98,20 @@ export function Sheet({ children, isPartial, hasBackButton, leading, trailing, .
 
 const useStyles = createThemedStyles((colors) => ({
   hidden: { opacity: 0 },
-  background: { borderRadius: RADIUS.sheet, backgroundColor: colors.background, boxShadow: SHADOW.floating },
+  background: {
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+    boxShadow: SHADOW.floating,
+  },
+  // Only the top of the border is on the screen.
+  bottomBackground: {
+    marginHorizontal: -1,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderBottomWidth: 0,
+  },
   handle: { width: 40, height: 5, backgroundColor: colors.track },
   content: { gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
   dock: { position: 'absolute', width: DOCK_WIDTH + SPACING.xs, overflow: 'hidden' },

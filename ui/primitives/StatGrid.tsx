@@ -44,7 +44,8 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  // The margin cancels the padding of the last column.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.md },
   third: { minWidth: '33.3%', maxWidth: '100%', paddingRight: SPACING.md },
   half: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.md },
 });

@@ -20,6 +20,7 @@ const THUMB_WIDTH = 18;
 const SEGMENT_HEIGHT = 8;
 /** The share of a segment that separates it from the next one. */
 const SEGMENT_SPACING = 0.14;
+const MAX_SPACING_PT = 3;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const toPercentage = (fraction: number): DimensionValue => `${100 * fraction}%`;
@@ -76,7 +77,12 @@ export function FrameSlider() {
             style={[
               styles.segment,
               loadedTimesMs.includes(timeMs) ? styles.loaded : styles.loading,
-              { left: toPercentage(start), width: toPercentage((end - start) * (1 - SEGMENT_SPACING)) },
+              {
+                left: toPercentage(start),
+                width: toPercentage(
+                  end - start - Math.min((end - start) * SEGMENT_SPACING, MAX_SPACING_PT / width),
+                ),
+              },
             ]}
           />
         ))}

@@ -26,7 +26,7 @@ const CHIP_CHROME_WIDTH = 144;
 const MEAN_CHARACTER_WIDTH = 6.9;
 /** Above it, the chips wrap and the panel takes a third of the map. */
 const MAX_FONT_SCALE = 1.4;
-/** In a narrower panel, a longer label needs the room of the icons. */
+/** In a narrower panel, after division by the font scale, a longer label needs the room of the icons. */
 const NARROW_PANEL = { width: 300, maxLabelLength: 12 };
 
 /** The product, the last-used product and the tilt, above the legend. */
@@ -43,7 +43,7 @@ export function ProductControls() {
   const tiltLabel = tilt === null ? MISSING_VALUE : formatTilt(tilt);
   const previous = PRODUCTS[previousCode];
   const textWidth = (label + previous.shortName + tiltLabel).length * MEAN_CHARACTER_WIDTH * fontScale;
-  const hasIcons = width >= NARROW_PANEL.width || label.length <= NARROW_PANEL.maxLabelLength;
+  const hasIcons = width / fontScale >= NARROW_PANEL.width || label.length <= NARROW_PANEL.maxLabelLength;
   return (
     <View style={styles.controls} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={styles.chips}>

@@ -37,7 +37,7 @@ export function ProductLegend({ productCode }: { productCode: ProductCode }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm + 2, rowGap: 1 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: 1 },
   category: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: 11, height: 11, borderRadius: 4, borderWidth: 1, borderColor: colors.divider },
 }));

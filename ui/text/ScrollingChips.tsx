@@ -15,7 +15,7 @@ export function ScrollingChips<Value>(props: ChipGroupProps<Value>) {
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
-      <ChipGroup {...props} />
+      <ChipGroup {...props} isScrolling />
     </ScrollView>
   );
 }

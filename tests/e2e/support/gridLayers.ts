@@ -2,6 +2,7 @@ import type { GridKind } from '@/core/grids/kinds';
 import type { ProductId } from '@/core/grids/products';
 
 import type { App, LaunchOptions } from './App';
+import { readChips } from './chips';
 import { expect } from './fixtures';
 
 const READY_PATTERN = /\d:\d\d [AP]M [A-Z]+ · |Valid /;
@@ -63,6 +64,9 @@ export async function waitForGridRequests(app: App) {
 
 export async function showGrids(...[app, products, options]: Parameters<typeof launchWithGrids>) {
   await launchWithGrids(app, products, options);
-  for (const kind of Object.keys(products) as GridKind[]) await waitForGrid(app, kind);
+  const kinds = Object.keys(products) as GridKind[];
+  await readChips(app, kinds.length, async () => {
+    for (const kind of kinds) await waitForGrid(app, kind);
+  });
   await waitForGridRequests(app);
 }

@@ -61,6 +61,17 @@ test('collapsed chips keep only the layer that has failed', async () => {
   expect(chipIds).toEqual(['layer-status-lightning']);
 });
 
+test('the chips of three layers start collapsed', async () => {
+  const { store } = await renderScreen(HOME_CONTROLS, createFakeServices({ tier: 2 }));
+  act(() => {
+    for (const id of ['lightning', 'observation', 'probability'] as const) {
+      store.dispatch(setLayerEnabled({ id, isEnabled: true }));
+    }
+  });
+  await advanceTime();
+  expect(screen.getByRole('button', { name: 'Show the legends of 3 layers' })).toBeOnTheScreen();
+});
+
 test('the Inspector shows the less severe alerts on request', async () => {
   const { store } = await renderScreen(<CoveringAlerts position={MOORE} />);
   const expires = new Date(Date.now() + HOUR_MS).toISOString();

@@ -13,6 +13,8 @@ import { STATION_COLORS } from './StationPainter';
 import { SkyCoverSymbol, WindBarbSymbol } from './StationSymbols';
 
 const BARB_SPEEDS_MPS = [0, 5, 10, 20, 50].map((knots) => knots * MPS_PER_KNOT);
+/** Above it, five labels do not fit on a line. */
+const MAX_FONT_SCALE = 1.3;
 const COVER_LABELS = [
   ['CLR', 'Clear'],
   ['FEW', 'Few'],
@@ -25,7 +27,7 @@ function LegendEntry({ label, children }: { label: string; children: ReactNode }
   return (
     <View style={styles.entry}>
       {children}
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </View>
@@ -60,7 +62,7 @@ export function StationLegend() {
           .filter(({ isShown }) => isShown)
           .map(({ label, symbol, color }) => (
             <LegendEntry key={label} label={label}>
-              <Text variant="bodyStrong" style={{ color }}>
+              <Text variant="bodyStrong" style={{ color }} maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {symbol}
               </Text>
             </LegendEntry>
@@ -93,6 +95,6 @@ export function StationLegend() {
 
 const styles = StyleSheet.create({
   legend: { gap: SPACING.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  entry: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: 2 },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  entry: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
 });

@@ -64,6 +64,18 @@ function ReportDetails({ report }: { report: Observation }) {
       <Card>
         <StatGrid stats={getStats(report, units)} />
       </Card>
+      {(weather !== null || skyCover !== null) && (
+        <Section>
+          {weather !== null && <ListRow icon={CloudRainIcon} title={describeWeather(weather)} />}
+          {skyCover !== null && (
+            <ListRow
+              leading={<SkyCoverSymbol cover={skyCover} size={22} />}
+              title={(cloudLayers.length === 1 && cloudLayers[0]) || SKY_COVER_NAMES[skyCover]}
+              subtitle={cloudLayers.length > 1 ? cloudLayers.join('\n') : undefined}
+            />
+          )}
+        </Section>
+      )}
       <Card>
         <Text role="heading" variant="section" color="textSecondary">
           Raw report
@@ -72,18 +84,6 @@ function ReportDetails({ report }: { report: Observation }) {
           {raw}
         </Text>
       </Card>
-      {(weather !== null || skyCover !== null) && (
-        <Section>
-          {weather !== null && <ListRow icon={CloudRainIcon} title={describeWeather(weather)} />}
-          {skyCover !== null && (
-            <ListRow
-              leading={<SkyCoverSymbol cover={skyCover} size={22} />}
-              title={SKY_COVER_NAMES[skyCover]}
-              subtitle={cloudLayers.join('\n') || undefined}
-            />
-          )}
-        </Section>
-      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useColors } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
 import { Card } from '../../primitives/Card';
-import { type Stat, StatGrid } from '../../primitives/StatGrid';
+import { type Stat, STAT_TEXT_PROPS, StatGrid } from '../../primitives/StatGrid';
 import { Text } from '../../primitives/Text';
 import { FeatureDetailSheet } from '../FeatureDetailSheet';
 import { SeriesSwatch, TrendChart } from './TrendChart';
@@ -47,6 +47,7 @@ function StormDetails({ storm, history }: { storm: Storm; history: Storm[] }) {
     value: formatValueWithUnit(getPercent(storm, hazard), PERCENT),
     samples: getTrend(history, storm, hazard),
   }));
+  const hasTrend = series.some(({ samples }) => samples.length > 1);
   const chartLabel = series.map(({ name, samples }) => `${name}: ${describeTrend(samples)}`).join('. ');
   return (
     <>
@@ -66,16 +67,20 @@ function StormDetails({ storm, history }: { storm: Storm; history: Storm[] }) {
           {series.map(({ name, value, color, dashes }) => (
             <View key={name} accessible testID={`hazard-${name}`} style={styles.hazard}>
               <View style={styles.hazardName}>
-                <SeriesSwatch color={color} dashes={dashes} />
-                <Text variant="caption" color="textSecondary">
+                {hasTrend && <SeriesSwatch color={color} dashes={dashes} />}
+                <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
                   {name}
                 </Text>
               </View>
-              <Text variant="value">{value}</Text>
+              <Text variant="value" {...STAT_TEXT_PROPS}>
+                {value}
+              </Text>
             </View>
           ))}
         </View>
-        <TrendChart series={series} endMs={storm.timeMs} label={`Trend over 30 minutes. ${chartLabel}`} />
+        {hasTrend && (
+          <TrendChart series={series} endMs={storm.timeMs} label={`Trend over 30 minutes. ${chartLabel}`} />
+        )}
       </Card>
       <Card>
         <Text role="heading" variant="section" color="textSecondary">

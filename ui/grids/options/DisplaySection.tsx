@@ -22,7 +22,7 @@ export function DisplaySection({ kind }: { kind: FieldKind }) {
       {PRODUCT_STYLES[productId].hasIsolines && (
         <ChoiceRow
           label="Draw as"
-          subtitle="Isolines can lie over another layer's fill."
+          subtitle="Isolines can lie over another layer’s fill."
           options={DISPLAY_OPTIONS}
           value={fieldOptions.display}
           onChange={(display) => dispatch(updateFieldOptions({ kind, display }))}

@@ -38,7 +38,7 @@ export function OutlookOptions() {
       legend={areas.length > 0 && <RiskLegend levels={areas} />}
       credit={credit && `Data: ${credit}`}
     >
-      <Section footer={outlook?.note ? `Forecaster's note: ${outlook.note.toLowerCase()}.` : undefined}>
+      <Section footer={outlook?.note ? `Forecaster’s note: ${outlook.note.toLowerCase()}.` : undefined}>
         <ListRow title="Type">
           <OutlookTypeChips />
         </ListRow>

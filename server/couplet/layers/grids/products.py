@@ -59,11 +59,11 @@ PRODUCTS: dict[GridProductId, Product] = {
     "cape": Product("Surface-based CAPE", tables.CAPE, levels.CAPE),
     "mucape": Product("Most-unstable CAPE", tables.CAPE, levels.CAPE),
     "cin": Product("Surface-based CIN", tables.CIN, levels.CIN),
-    "helicity-1km": Product("0-1 km helicity", tables.HELICITY, levels.HELICITY),
-    "helicity-3km": Product("0-3 km helicity", tables.HELICITY, levels.HELICITY),
-    "shear-6km": Product("0-6 km shear", tables.SPEED, levels.SPEED, is_vector=True),
+    "helicity-1km": Product("0\N{EN DASH}1 km helicity", tables.HELICITY, levels.HELICITY),
+    "helicity-3km": Product("0\N{EN DASH}3 km helicity", tables.HELICITY, levels.HELICITY),
+    "shear-6km": Product("0\N{EN DASH}6 km shear", tables.SPEED, levels.SPEED, is_vector=True),
     "updraft-helicity": Product(
-        "2-5 km updraft helicity", tables.UPDRAFT_HELICITY, keeps_maxima=True, is_interval=True
+        "2\N{EN DASH}5 km updraft helicity", tables.UPDRAFT_HELICITY, keeps_maxima=True, is_interval=True
     ),
     "hail-size": create_hail_product("Hail size"),
     "hail-swath-1h": create_hail_product("1-hour hail swath"),
@@ -71,8 +71,8 @@ PRODUCTS: dict[GridProductId, Product] = {
     "hail-probability": Product(
         "Severe hail probability", tables.PROBABILITY, levels.HAIL_PROBABILITY, keeps_maxima=True
     ),
-    "low-level-rotation": create_rotation_product("0-2 km azimuthal shear"),
-    "mid-level-rotation": create_rotation_product("3-6 km azimuthal shear"),
+    "low-level-rotation": create_rotation_product("0\N{EN DASH}2 km azimuthal shear"),
+    "mid-level-rotation": create_rotation_product("3\N{EN DASH}6 km azimuthal shear"),
     "rotation-track-1h": create_rotation_product("1-hour rotation track"),
     "rotation-track-24h": create_rotation_product("24-hour rotation track", timedelta(hours=1)),
 }
