@@ -1,4 +1,5 @@
 import logging
+import math
 from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import suppress
 from datetime import timedelta
@@ -23,6 +24,8 @@ MAX_ATTEMPT_AGE = 3 * POLL_INTERVAL
 OVERDUE_POLL_TIMEOUT_S = 6
 SUPPLEMENT_TASK_NAME = "live.alerts.load_supplements"
 SUPPLEMENT_LOCK_TIMEOUT_S = 120
+# A publication rebuilds every alert, so one for each supplement would take quadratic time.
+MAX_SUPPLEMENT_PUBLICATION_COUNT = 4
 
 
 def fetch_snapshot(feed: AlertFeed) -> FeedSnapshot | None:
@@ -91,26 +94,30 @@ def fetch_watch_text(context: Context, watch_number: int) -> str:
 
 
 def load_supplements(context: Context) -> None:
-    """Download missing watch texts and zones, and publish after each. Only one call runs at a time."""
+    """Download missing watch texts and zones, and publish in batches. Only one call runs at a time."""
     lock = context.redis.lock("couplet:lock:alerts:supplements", timeout=SUPPLEMENT_LOCK_TIMEOUT_S)
     if not lock.acquire(blocking=False):
         return
     store = AlertStore(context.redis)
 
-    def publish_progress() -> None:
-        with create_publishing_lock(context):
-            publish_alerts(context)
-        lock.reacquire()
+    def load_watch_text(watch_number: int) -> None:
+        store.write_watch_text(watch_number, fetch_watch_text(context, watch_number))
+
+    def load_area(area_key: str, zone_ids: list[str]) -> None:
+        store.write_area(area_key, load_zone_area(context, zone_ids))
 
     # A call that outlives its lock stops, because another call may have started.
     with suppress(LockNotOwnedError):
         try:
             _, missing = read_supplements(context, read_messages(context))
-            for watch_number in missing.watch_numbers:
-                store.write_watch_text(watch_number, fetch_watch_text(context, watch_number))
-                publish_progress()
-            for area_key, zone_ids in missing.zone_ids_by_area_key.items():
-                store.write_area(area_key, load_zone_area(context, zone_ids))
-                publish_progress()
+            loads = [partial(load_watch_text, number) for number in missing.watch_numbers]
+            loads += [partial(load_area, *item) for item in missing.zone_ids_by_area_key.items()]
+            batch_size = math.ceil(len(loads) / MAX_SUPPLEMENT_PUBLICATION_COUNT)
+            for loaded_count, load in enumerate(loads, 1):
+                load()
+                if loaded_count % batch_size == 0 or loaded_count == len(loads):
+                    with create_publishing_lock(context):
+                        publish_alerts(context)
+                lock.reacquire()
         finally:
             lock.release()

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Header, Path, Query, Request, Response
 
 from couplet.alerts.archive.documents import PRODUCT_ID_PATTERN
-from couplet.alerts.archive.service import load_alert_history, load_alert_text, load_past_alert_list
+from couplet.alerts.archive.service import load_alert_text, load_history_body, load_past_alert_list
 from couplet.alerts.schemas import AlertHistory, AlertKind, AlertList, AlertText
 from couplet.alerts.service import AlertQuery, get_alert_list
 from couplet.bbox import BoundingBox, parse_bbox
@@ -74,15 +74,18 @@ def list_alerts(
     return Response(alert_list.model_dump_json(), media_type="application/json", headers=headers)
 
 
-@router.get("/alerts/history", dependencies=[Depends(require_feature("archive"))])
+@router.get(
+    "/alerts/history", response_model=AlertHistory, dependencies=[Depends(require_feature("archive"))]
+)
 def get_alert_history(
     context: ContextDependency,
     start: UtcTime,
     end: UtcTime,
     bbox: Annotated[BoundingBox | None, Depends(get_bbox)],
-) -> AlertHistory:
+) -> Response:
     """Return each revision of the warnings and watches in `bbox` during a window of at most 6 hours."""
-    return load_alert_history(context, start, end, bbox)
+    body = load_history_body(context, start, end, bbox)
+    return Response(body, media_type="application/json", headers={"Content-Encoding": "gzip"})
 
 
 @router.get("/alerts/text/{text_id}", dependencies=[Depends(require_feature("archive"))])

@@ -1,6 +1,9 @@
+from unittest.mock import Mock
+
 import httpx
 import shapely
 
+from couplet.alerts import polling
 from couplet.alerts.geometry import convert_to_area
 from couplet.alerts.nws.client import NwsSettings
 from couplet.alerts.store import AlertStore
@@ -115,3 +118,19 @@ def test_spc_text_of_another_watch_is_ignored(poll_alerts, nws):
     [watch] = poll_alerts(nws.create_message("Tornado Watch", number=27))
 
     assert watch["title"] == "Tornado Watch 27"
+
+
+def test_outlines_of_many_watches_are_published_in_a_few_batches(poll_alerts, nws, monkeypatch):
+    publish_alerts = Mock(wraps=polling.publish_alerts)
+    monkeypatch.setattr(polling, "publish_alerts", publish_alerts)
+    nws.zones = {f"OKC{number:03}": nws.create_box(-98, 35, -97, 36) for number in range(1, 14)}
+    messages = [
+        nws.create_message("Tornado Watch", number=number, zones=[zone])
+        for number, zone in enumerate(nws.zones, 1)
+    ]
+
+    watches = poll_alerts(*messages)
+
+    assert [watch["isPolygonComplete"] for watch in watches] == [True] * 13
+    # Each feed's poll also publishes once.
+    assert publish_alerts.call_count <= polling.MAX_SUPPLEMENT_PUBLICATION_COUNT + 2

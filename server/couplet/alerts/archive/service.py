@@ -1,4 +1,4 @@
-import zlib
+import gzip
 from collections.abc import Callable
 from datetime import datetime, timedelta
 
@@ -15,25 +15,22 @@ PROVISIONAL_CACHE_LIFETIME = timedelta(seconds=30)
 
 
 def load_cached(context: Context, name: str, fetch: Callable[[], tuple[str, timedelta]]) -> bytes:
-    """`fetch` returns the content and its lifetime in the cache."""
-    key = f"couplet:alerts:archive:{name}"
-
-    def read_content() -> bytes | None:
-        stored = read_bytes(context.redis, key)
-        return None if stored is None else zlib.decompress(stored)
+    """Return the content compressed with gzip. `fetch` returns it with its lifetime in the cache."""
+    key = f"couplet:alerts:archive:gzip:{name}"
 
     def store_content() -> bytes:
         text, lifetime = fetch()
-        content = text.encode()
-        context.redis.set(key, zlib.compress(content), ex=lifetime)
+        content = gzip.compress(text.encode(), compresslevel=6)
+        context.redis.set(key, content, ex=lifetime)
         return content
 
-    return load_once(context.redis, key, read_content, store_content)
+    return load_once(context.redis, key, lambda: read_bytes(context.redis, key), store_content)
 
 
-def load_alert_history(
+def load_history_body(
     context: Context, start_time: datetime, end_time: datetime, bbox: BoundingBox | None
-) -> AlertHistory:
+) -> bytes:
+    """Return an AlertHistory as gzip-compressed JSON."""
     archive, now = context.sources.alerts.archive, context.get_time()
     check_window(start_time, end_time, now)
     check_depth(end_time, archive.start_time)
@@ -58,13 +55,13 @@ def load_alert_history(
         return AlertHistory(revisions=revisions, feeds=[status]).model_dump_json(), lifetime
 
     name = f"{start_time.isoformat()}:{end_time.isoformat()}:{bbox}"
-    return AlertHistory.model_validate_json(load_cached(context, name, fetch_history))
+    return load_cached(context, name, fetch_history)
 
 
 def load_past_alert_list(
     context: Context, time: datetime, bbox: BoundingBox | None, kinds: set[AlertKind]
 ) -> AlertList:
-    history = load_alert_history(context, time, time, bbox)
+    history = AlertHistory.model_validate_json(gzip.decompress(load_history_body(context, time, time, bbox)))
     alerts = [revision.alert for revision in history.revisions if revision.alert.kind in kinds]
     return AlertList(version=0, alerts=alerts, unchanged_ids=[], feeds=history.feeds)
 
@@ -72,4 +69,4 @@ def load_past_alert_list(
 def load_alert_text(context: Context, text_id: str) -> AlertText:
     archive = context.sources.alerts.archive
     content = load_cached(context, f"text:{text_id}", lambda: (archive.fetch_text(text_id), CACHE_LIFETIME))
-    return AlertText(text=content.decode())
+    return AlertText(text=gzip.decompress(content).decode())
