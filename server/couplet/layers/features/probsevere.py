@@ -4,6 +4,7 @@ import re
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from threading import Lock
 from typing import Any
 
 from pydantic import BaseModel, Field
@@ -21,6 +22,8 @@ from couplet.upstream.s3 import S3Bucket
 MAX_FILE_BYTE_COUNT = 32 * MEBIBYTE
 MRMS_CONUS = BoundingBox(-130, 20, -60, 55)
 KEY_PATTERN = re.compile(r"_(\d{8}_\d{6})\.json$")
+# Threads that decode share one core, so concurrent decoding would only multiply the peak memory.
+DECODE_LOCK = Lock()
 
 
 class StormFile(BaseModel):
@@ -107,4 +110,5 @@ class ProbSevereSource:
 
     def fetch_records(self, segment: Segment) -> Records:
         content = self.bucket.fetch_object(segment.key, MAX_FILE_BYTE_COUNT)
-        return create_feature_records(decode_probsevere(content))
+        with DECODE_LOCK:
+            return create_feature_records(decode_probsevere(content))
