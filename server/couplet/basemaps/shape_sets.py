@@ -36,11 +36,13 @@ def project_coordinates(coordinates: NDArray[np.float64]) -> NDArray[np.float64]
 
 def encode_shape_set(geometries: Sequence[BaseGeometry], properties: Sequence[object]) -> bytes:
     """`geometries` are in degrees, and `properties` has one JSON value for each."""
-    projected = shapely.simplify(shapely.transform(geometries, project_coordinates), SIMPLIFY_TOLERANCE)
-    return json.dumps([shapely.to_wkb(projected, hex=True).tolist(), properties]).encode()
+    projected = shapely.transform(geometries, project_coordinates)
+    simplified = shapely.simplify(projected, SIMPLIFY_TOLERANCE, preserve_topology=False)
+    # Python converts to and from hexadecimal many times faster than GEOS.
+    return json.dumps([[wkb.hex() for wkb in shapely.to_wkb(simplified)], properties]).encode()
 
 
 @lru_cache(CACHED_SET_COUNT)
 def read_shape_set(path: Path) -> ShapeSet:
     geometries, properties = json.loads(path.read_bytes())
-    return ShapeSet(shapely.STRtree(shapely.from_wkb(geometries)), properties)
+    return ShapeSet(shapely.STRtree(shapely.from_wkb(list(map(bytes.fromhex, geometries)))), properties)

@@ -6,10 +6,13 @@ import struct
 import zipfile
 import zlib
 from dataclasses import dataclass
+from itertools import chain
 from typing import Any
 
 import httpx
+import numpy as np
 import shapefile
+import shapely
 from shapely.geometry import shape
 from shapely.geometry.base import BaseGeometry
 
@@ -27,6 +30,13 @@ SECONDARY_ROAD_LAYERS: dict[str, RoadLayer] = {"I": "primary", "U": "primary", "
 ROUTE_NAME_PATTERN = re.compile(r"(?!Old |Bus |Alt )\D*(\d{1,3}[A-Z]?)( [NSEW])?")
 
 
+def convert_shape(geometry: shapefile.Shape) -> BaseGeometry:
+    """Nearly every road is one line. `shape` would convert each of its vertices in Python."""
+    if geometry.shapeType == shapefile.POLYLINE and len(geometry.parts) == 1:
+        return shapely.LineString(np.fromiter(chain.from_iterable(geometry.points), float).reshape(-1, 2))
+    return shape(geometry)
+
+
 def read_shapefile(archive: bytes, field_names: list[str]) -> list[tuple[BaseGeometry, list[Any]]]:
     """Return each shape of a zipped shapefile with the values of `field_names`."""
     try:
@@ -37,7 +47,7 @@ def read_shapefile(archive: bytes, field_names: list[str]) -> list[tuple[BaseGeo
             shapes, table = (io.BytesIO(files.read(names[extension])) for extension in ("shp", "dbf"))
         with shapefile.Reader(shp=shapes, dbf=table, encodingErrors="replace") as reader:
             return [
-                (shape(geometry), [record[name] for name in field_names])
+                (convert_shape(geometry), [record[name] for name in field_names])
                 for geometry, record in zip(reader.iterShapes(), reader.iterRecords(), strict=True)
                 if geometry and record and geometry.points
             ]
