@@ -13,6 +13,7 @@ from couplet.layers.features.router import router as feature_router
 from couplet.layers.grids.router import router as grid_router
 from couplet.lightning.router import router as lightning_router
 from couplet.push.router import router as push_router
+from couplet.radar.router import poll_router
 from couplet.radar.router import router as radar_router
 from couplet.rate_limits import MAX_BODY_BYTE_COUNT, RequestLimitMiddleware
 from couplet.reports.router import router as report_router
@@ -23,6 +24,8 @@ from couplet.tracks.router import router as track_router
 
 # text_router and feature_router precede grid_router: their /layer/ paths must match before /layer/{kind}.
 ROUTERS = [
+    # The most frequent request is matched first.
+    poll_router,
     radar_router,
     alert_router,
     text_router,
@@ -48,7 +51,8 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         docs=None,
     )
-    api.add_middleware(GZipMiddleware, compresslevel=5)
+    # The middleware parses its list of excluded types on every request, and the default list is long.
+    api.add_middleware(GZipMiddleware, compresslevel=5, exclude_content_types=("image/*",))
     api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTE_COUNT)
     api.add_middleware(RequestLimitMiddleware)
     add_error_handlers(api)

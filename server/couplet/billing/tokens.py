@@ -1,7 +1,8 @@
 """The server's own JWTs. A tier token carries a subscription tier and nothing about the user."""
 
 from datetime import datetime, timedelta
-from typing import TypeVar
+from functools import lru_cache
+from typing import Any, TypeVar
 
 import jwt
 from pydantic import BaseModel, ValidationError
@@ -16,6 +17,7 @@ Claims = TypeVar("Claims", bound=BaseModel)
 ALGORITHM = "HS256"
 AUDIENCE = "couplet-tier"
 TOKEN_LIFETIME = timedelta(minutes=15)
+MAX_CACHED_TOKEN_COUNT = 4096
 
 
 class InvalidTokenError(CoupletError):
@@ -36,22 +38,25 @@ class TierClaims(BaseModel):
     tier: Tier
 
 
-def load_signing_key(context: Context) -> jwt.Key:
-    return jwt.Key.load(context.settings.token_secret.get_secret_value(), ALGORITHM)
-
-
 def encode_token(context: Context, audience: str, claims: BaseModel, expires_at: datetime) -> str:
     payload = {**claims.model_dump(mode="json"), "aud": audience, "exp": expires_at}
-    return jwt.encode(payload, load_signing_key(context), ALGORITHM)
+    key = jwt.Key.load(context.settings.token_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, key, ALGORITHM)
+
+
+# A client sends one token with every tile. A refused token raises, so it is never cached.
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
+def verify_signature(secret: str, audience: str, token: str) -> dict[str, Any]:
+    """Return the payload. The caller compares `exp` with the context's clock."""
+    key = jwt.Key.load(secret, ALGORITHM)
+    return jwt.decode(
+        token, key, [ALGORITHM], audience=audience, options={"verify_exp": False, "require": ["exp"]}
+    )
 
 
 def decode_token(context: Context, audience: str, claims_type: type[Claims], token: str) -> Claims:
-    key = load_signing_key(context)
     try:
-        # PyJWT compares exp with the system time; the context's clock is used below instead.
-        payload = jwt.decode(
-            token, key, [ALGORITHM], audience=audience, options={"verify_exp": False, "require": ["exp"]}
-        )
+        payload = verify_signature(context.settings.token_secret.get_secret_value(), audience, token)
         claims = claims_type.model_validate(payload)
     except (jwt.InvalidTokenError, ValidationError, UnicodeError) as error:
         raise InvalidTokenError(f"the token is not a valid {audience} token") from error

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
 
-import aiofiles
+import aiofiles.os
 
 
 @dataclass(frozen=True)
@@ -30,11 +30,9 @@ class DiskCache:
             return None
 
     async def read_async(self, key: str) -> bytes | None:
-        try:
-            async with aiofiles.open(self.get_path(key), "rb") as file:
-                return await file.read()
-        except FileNotFoundError:
-            return None
+        """Takes one thread switch, where `aiofiles.open` takes three."""
+        content: bytes | None = await aiofiles.os.wrap(self.read)(key)
+        return content
 
     def write(self, key: str, content: bytes) -> None:
         self.directory.mkdir(parents=True, exist_ok=True)

@@ -32,8 +32,8 @@ from couplet.responses import create_immutable_response
 
 SITE_LIST = TypeAdapter(list[RadarSite])
 
-router = APIRouter(tags=["radar"], lifespan=provide_freshness_checker, route_class=RadarRoute)
-poll_router = APIRouter(route_class=UnchangedScanRoute)
+router = APIRouter(tags=["radar"], route_class=RadarRoute)
+poll_router = APIRouter(tags=["radar"], lifespan=provide_freshness_checker, route_class=UnchangedScanRoute)
 
 
 @poll_router.get(
@@ -49,7 +49,6 @@ def get_scan(
     return scan or Response(status_code=204)
 
 
-router.include_router(poll_router)
 router.include_router(data_plan_router)
 
 

@@ -2,6 +2,8 @@
 
 from collections.abc import Callable
 from datetime import datetime, timedelta
+from functools import lru_cache
+from itertools import dropwhile
 from typing import cast
 
 from pydantic import TypeAdapter
@@ -39,13 +41,22 @@ def get_cached_json(context: Context, name: str, ttl: timedelta, fetch_json: Cal
     return load_once(context.redis, key, lambda: cast(bytes | None, context.redis.get(key)), load)
 
 
+# Every request for a newest sounding reads both listings.
+@lru_cache(maxsize=1)
+def parse_stations(content: bytes) -> list[SoundingStation]:
+    return STATIONS_ADAPTER.validate_json(content)
+
+
+@lru_cache(maxsize=128)
+def parse_times(content: bytes) -> list[datetime]:
+    return sorted(TIMES_ADAPTER.validate_json(content), reverse=True)
+
+
 def get_stations(context: Context) -> list[SoundingStation]:
     def fetch_json() -> bytes:
         return STATIONS_ADAPTER.dump_json(context.sources.soundings.provider.fetch_stations())
 
-    return STATIONS_ADAPTER.validate_json(
-        get_cached_json(context, "stations", STABLE_LISTING_TTL, fetch_json)
-    )
+    return parse_stations(get_cached_json(context, "stations", STABLE_LISTING_TTL, fetch_json))
 
 
 def get_station(context: Context, station_id: str) -> SoundingStation:
@@ -56,7 +67,7 @@ def get_station(context: Context, station_id: str) -> SoundingStation:
 
 
 def get_year_times(context: Context, station_id: str, year: int) -> list[datetime]:
-    """One upstream request lists a whole year, special launches included."""
+    """Newest first. One upstream request lists a whole year, special launches included."""
     now = context.get_time()
     if not FIRST_YEAR <= year <= now.year:
         return []
@@ -67,9 +78,7 @@ def get_year_times(context: Context, station_id: str, year: int) -> list[datetim
         return TIMES_ADAPTER.dump_json(context.sources.soundings.provider.fetch_times(station_id, year))
 
     ttl = RECENT_LISTING_TTL if year == now.year else STABLE_LISTING_TTL
-    return TIMES_ADAPTER.validate_json(
-        get_cached_json(context, f"times:{station_id}:{year}", ttl, fetch_json)
-    )
+    return parse_times(get_cached_json(context, f"times:{station_id}:{year}", ttl, fetch_json))
 
 
 def find_newest_times(context: Context, station_id: str) -> list[datetime]:
@@ -78,8 +87,8 @@ def find_newest_times(context: Context, station_id: str) -> list[datetime]:
     last_year = (get_station(context, station_id).last_launch_date or context.get_time()).year
     for year in range(last_year, last_year - NEWEST_SEARCH_YEAR_COUNT, -1):
         times = get_year_times(context, station_id, year)
-        if released_times := [time for time in times if time <= latest_time]:
-            return sorted(released_times, reverse=True)
+        if released_times := list(dropwhile(lambda time: time > latest_time, times)):
+            return released_times
     return []
 
 

@@ -23,6 +23,14 @@ def test_token_expires_after_15_minutes(context, clock):
         verify_tier_token(context, token)
 
 
+def test_token_that_was_accepted_still_expires(context, clock):
+    token = issue_tier_token(context, 2).token
+    verify_tier_token(context, token)
+    clock.advance(minutes=15)
+    with pytest.raises(ExpiredTokenError):
+        verify_tier_token(context, token)
+
+
 def test_token_does_not_outlive_the_entitlement(context, clock):
     entitlement_expiry = clock() + timedelta(minutes=1)
     assert issue_tier_token(context, 1, entitlement_expiry).expires_at == entitlement_expiry

@@ -1,6 +1,7 @@
 """Proves this server to the Play API, and Pub/Sub's pushes to this server."""
 
 from datetime import timedelta
+from functools import cache
 from threading import Lock
 
 import httpx
@@ -19,6 +20,12 @@ SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 ISSUERS = ["https://accounts.google.com", "accounts.google.com"]
 # An access token lasts an hour, and Google publishes a signing key long before it uses it.
 CACHE_DURATION_S = 30 * 60
+
+
+@cache
+def load_private_key(pem: str) -> jwt.Key:
+    """Cached, because OpenSSL's check of an RSA key costs far more than a signature."""
+    return jwt.Key.load(pem, "RS256")
 
 
 class GoogleAuthenticator:
@@ -70,9 +77,7 @@ class GoogleAuthenticator:
             "iat": now,
             "exp": now + timedelta(hours=1),
         }
-        assertion = jwt.encode(
-            claims, jwt.Key.load(self.key.private_key.get_secret_value(), "RS256"), "RS256"
-        )
+        assertion = jwt.encode(claims, load_private_key(self.key.private_key.get_secret_value()), "RS256")
         form = {"grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer", "assertion": assertion}
         try:
             response = self.http.post(TOKEN_URL, data=form).raise_for_status()

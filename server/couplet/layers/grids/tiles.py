@@ -20,8 +20,7 @@ async def get_tile_body(
     """Return the cached body, or the result of `render` for the frame's pyramid file."""
     cache = get_tile_cache(context)
     key = f"{get_cache_key(context, frame)}/{content_name}/{tile.zoom}/{tile.x}/{tile.y}"
-    # One thread switch, where `read_async` takes three.
-    if (cached_body := await asyncio.to_thread(cache.read, key)) is not None:
+    if (cached_body := await cache.read_async(key)) is not None:
         return cached_body
 
     def render_once(pyramid_path: Path) -> bytes:
