@@ -5,6 +5,8 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import cache
+from typing import Any
+from uuid import uuid4
 
 import jwt
 from cryptography import x509
@@ -15,6 +17,7 @@ from cryptography.hazmat.primitives.serialization import Encoding
 from couplet.billing.apple.signed_data import INTERMEDIATE_OID, LEAF_OID
 from dev.billing.purchases import APP_ID, FakePurchase
 
+APP_APPLE_ID = 1234567890
 # Covers every replay time.
 VALIDITY_START = datetime(1990, 1, 1, tzinfo=UTC)
 VALIDITY_END = datetime(2100, 1, 1, tzinfo=UTC)
@@ -94,4 +97,23 @@ def create_transaction(purchase: FakePurchase, signed_at: datetime) -> dict[str,
         "purchaseDate": get_epoch_ms(purchase.purchased_at),
         "expiresDate": get_epoch_ms(purchase.expires_at),
         "signedDate": get_epoch_ms(signed_at),
+    }
+
+
+def create_notification(
+    notification_type: str, signed_transaction: str, signed_at: datetime, grace_end: datetime | None = None
+) -> dict[str, Any]:
+    signed_date = {"signedDate": get_epoch_ms(signed_at)}
+    grace = {"gracePeriodExpiresDate": get_epoch_ms(grace_end)} if grace_end else {}
+    return {
+        "notificationType": notification_type,
+        "notificationUUID": str(uuid4()),
+        **signed_date,
+        "data": {
+            "bundleId": APP_ID,
+            "appAppleId": APP_APPLE_ID,
+            "environment": "Production",
+            "signedTransactionInfo": signed_transaction,
+            "signedRenewalInfo": get_signing_chain().sign_payload(signed_date | grace),
+        },
     }

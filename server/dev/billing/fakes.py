@@ -5,12 +5,10 @@ from couplet.billing.stores import StoreClients
 from couplet.clock import Clock
 from couplet.settings import Settings
 from couplet.upstream.http import create_http_client
-from dev.billing.app_store import get_signing_chain
+from dev.billing.app_store import APP_APPLE_ID, get_signing_chain
 from dev.billing.google_play import PUSH_AUDIENCE, PUSH_EMAIL, add_google_handlers, get_service_account_key
 from dev.billing.purchases import APP_ID, PurchaseLedger
 from dev.fake_upstream import FakeUpstream
-
-APP_APPLE_ID = 1234567890
 
 
 def get_ledger(settings: Settings) -> PurchaseLedger:

@@ -1,6 +1,9 @@
 """Answers as Google's token endpoint, its signing key list and the Play API do."""
 
+import json
+from base64 import b64encode
 from dataclasses import dataclass
+from datetime import datetime, timedelta
 from functools import cache
 from urllib.parse import parse_qs
 
@@ -56,6 +59,24 @@ def issue_access_token(request: httpx.Request) -> httpx.Response:
 def list_signing_keys(_: httpx.Request) -> httpx.Response:
     key = RSAAlgorithm.to_jwk(get_private_key().public_key(), as_dict=True)
     return httpx.Response(200, json={"keys": [{**key, "kid": SIGNING_KEY_ID, "alg": "RS256", "use": "sig"}]})
+
+
+def create_push_token(now: datetime, key: rsa.RSAPrivateKey | None = None, **claims: object) -> str:
+    """Return the OIDC token of a Pub/Sub push. `claims` replace those of a valid token."""
+    valid_claims = {
+        "iss": "https://accounts.google.com",
+        "aud": PUSH_AUDIENCE,
+        "email": PUSH_EMAIL,
+        "email_verified": True,
+        "exp": now + timedelta(hours=1),
+    }
+    signing_key = jwt.Key.load(key or get_private_key(), "RS256")
+    return jwt.encode(valid_claims | claims, signing_key, "RS256", {"kid": SIGNING_KEY_ID})
+
+
+def create_push_body(kind: str, purchase_token: str, message_id: str) -> dict[str, object]:
+    data = {"version": "1.0", "packageName": APP_ID, kind: {"purchaseToken": purchase_token}}
+    return {"message": {"messageId": message_id, "data": b64encode(json.dumps(data).encode()).decode()}}
 
 
 def describe_purchase(purchase: FakePurchase) -> dict[str, object]:

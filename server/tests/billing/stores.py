@@ -1,19 +1,15 @@
 """Test doubles for the two stores, and shortcuts for a subscriber's requests."""
 
-import json
-from base64 import b64encode
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import uuid4
 
-import jwt
 from fastapi.testclient import TestClient
 
 from couplet.context import Context
-from dev.billing.app_store import create_transaction, get_epoch_ms, get_signing_chain
-from dev.billing.fakes import APP_APPLE_ID, get_ledger
-from dev.billing.google_play import PUSH_AUDIENCE, PUSH_EMAIL, SIGNING_KEY_ID, get_private_key
-from dev.billing.purchases import APP_ID, create_purchase
+from dev.billing.app_store import create_notification, create_transaction, get_epoch_ms, get_signing_chain
+from dev.billing.fakes import get_ledger
+from dev.billing.google_play import create_push_body, create_push_token
+from dev.billing.purchases import create_purchase
 
 
 def post_receipts(client, *receipts, headers=None):
@@ -45,21 +41,10 @@ class AppleSubscription:
         return {"store": "apple", "value": (chain or get_signing_chain()).sign_payload(transaction)}
 
     def create_notification(self, notification_type, grace_period=None, data=None, chain=None, **fields):
-        signed_date = {"signedDate": get_epoch_ms(self.clock())}
-        grace = {"gracePeriodExpiresDate": get_epoch_ms(self.clock() + grace_period)} if grace_period else {}
-        payload = {
-            "notificationType": notification_type,
-            "notificationUUID": str(uuid4()),
-            **signed_date,
-            "data": {
-                "bundleId": APP_ID,
-                "appAppleId": APP_APPLE_ID,
-                "environment": "Production",
-                "signedTransactionInfo": self.create_receipt(**fields)["value"],
-                "signedRenewalInfo": get_signing_chain().sign_payload(signed_date | grace),
-                **(data or {}),
-            },
-        }
+        grace_end = self.clock() + grace_period if grace_period else None
+        transaction = self.create_receipt(**fields)["value"]
+        payload = create_notification(notification_type, transaction, self.clock(), grace_end)
+        payload["data"].update(data or {})
         return {"signedPayload": (chain or get_signing_chain()).sign_payload(payload)}
 
     def create_refund(self, notification_type="REFUND", **fields):
@@ -89,26 +74,9 @@ class GooglePlay:
         get_ledger(self.context.settings).save_purchase(self.get_purchase(receipt).model_copy(update=fields))
 
     def create_push_headers(self, key=None, **claims):
-        default_claims = {
-            "iss": "https://accounts.google.com",
-            "aud": PUSH_AUDIENCE,
-            "email": PUSH_EMAIL,
-            "email_verified": True,
-            "exp": self.context.get_time() + timedelta(hours=1),
-        }
-        token = jwt.encode(
-            default_claims | claims,
-            jwt.Key.load(key or get_private_key(), "RS256"),
-            "RS256",
-            {"kid": SIGNING_KEY_ID},
-        )
-        return {"Authorization": f"Bearer {token}"}
+        return {"Authorization": f"Bearer {create_push_token(self.context.get_time(), key, **claims)}"}
 
     def post_notification(self, receipt, kind="subscriptionNotification", message_id=None, headers=None):
-        data = {"version": "1.0", "packageName": APP_ID, kind: {"purchaseToken": receipt["value"]}}
-        message = {
-            "messageId": message_id or uuid4().hex,
-            "data": b64encode(json.dumps(data).encode()).decode(),
-        }
+        body = create_push_body(kind, receipt["value"], message_id or uuid4().hex)
         headers = self.create_push_headers() if headers is None else headers
-        return self.client.post("/notifications/google", json={"message": message}, headers=headers)
+        return self.client.post("/notifications/google", json=body, headers=headers)
