@@ -1,6 +1,7 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   getTarget,
@@ -9,6 +10,7 @@ import {
   type TargetGroup,
   type TargetId,
 } from '@/core/palettes/targets';
+import { SPACING } from '@/theme/tokens';
 
 import { ChipGroup } from '../primitives/ChipGroup';
 import { Glyph } from '../primitives/Glyph';
@@ -37,7 +39,7 @@ export function TargetRow({ value, onChange, groups = TARGET_GROUPS }: TargetRow
     >
       {isOpen &&
         groups.flatMap(({ source, label, targetIds }) => [
-          <Text key={`${source}-title`} variant="section" color="textSecondary">
+          <Text key={`${source}-title`} variant="section" color="textSecondary" style={styles.groupTitle}>
             {label}
           </Text>,
           <ChipGroup
@@ -51,3 +53,5 @@ export function TargetRow({ value, onChange, groups = TARGET_GROUPS }: TargetRow
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ groupTitle: { marginTop: SPACING.sm } });

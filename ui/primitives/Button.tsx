@@ -8,6 +8,7 @@ import { Glyph } from './Glyph';
 import { PrimaryFill } from './PrimaryFill';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 const LABEL_COLORS = { primary: 'onPrimary', secondary: 'accent', destructive: 'danger' } as const;
 
@@ -22,6 +23,8 @@ export function Button({ label, icon, variant = 'primary', isBusy, style, ...pro
   const styles = useStyles();
   const colors = useColors();
   const color = LABEL_COLORS[variant];
+  // Large text needs the width of the icon, which is only decoration.
+  const hasIcon = !useHasLargeText();
   return (
     <Touchable
       aria-busy={isBusy}
@@ -32,7 +35,7 @@ export function Button({ label, icon, variant = 'primary', isBusy, style, ...pro
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
       ) : (
-        icon && <Glyph icon={icon} size={20} color={color} />
+        hasIcon && icon && <Glyph icon={icon} size={20} color={color} />
       )}
       <Text variant="bodyStrong" color={color} style={styles.label}>
         {label}

@@ -42,8 +42,10 @@ export function ListRow(props: ListRowProps) {
     onPress,
   } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.content, hasLargeText && styles.largeContent];
   // Large text needs the width of the icon, which is only decoration.
-  const hasIcon = !useHasLargeText();
+  const hasIcon = !hasLargeText;
   const content = (
     <>
       {leading ?? (hasIcon && icon && <Glyph icon={icon} color={iconColor} />)}
@@ -62,11 +64,11 @@ export function ListRow(props: ListRowProps) {
     <View style={styles.row}>
       <View style={styles.line}>
         {onPress ? (
-          <Touchable aria-selected={props.isSelected} onPress={onPress} style={styles.content}>
+          <Touchable aria-selected={props.isSelected} onPress={onPress} style={contentStyle}>
             {content}
           </Touchable>
         ) : (
-          <View style={styles.content}>{content}</View>
+          <View style={contentStyle}>{content}</View>
         )}
         {control}
       </View>
@@ -91,6 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  largeContent: { paddingVertical: SPACING.md },
   text: { flex: 1 },
   children: { paddingBottom: SPACING.gutter, gap: SPACING.sm },
 }));

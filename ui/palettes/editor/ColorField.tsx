@@ -6,6 +6,7 @@ import { formatColor, parseColor } from '@/core/palettes/colorScale';
 import { normalizeColor } from '@/core/palettes/customPalette';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
+import { useHasLargeText } from '../../primitives/useHasLargeText';
 import { ParsedField } from './ParsedField';
 
 const THUMB_SIZE = 32;
@@ -19,6 +20,7 @@ export function ColorField({ color, onChange }: { color: string; onChange: (colo
   const [initialColor] = useState(color);
   const pickerRef = useRef<ColorPickerRef>(null);
   const [red, green, blue, alpha] = parseColor(color);
+  const isStacked = useHasLargeText();
 
   function applyTypedColor(typedColor: string) {
     pickerRef.current?.setColor(typedColor);
@@ -41,8 +43,8 @@ export function ColorField({ color, onChange }: { color: string; onChange: (colo
         <HueSlider accessibilityLabel="Hue" style={styles.slider} />
         <OpacitySlider accessibilityLabel="Opacity" style={styles.slider} />
       </ColorPicker>
-      <View style={styles.row}>
-        <View style={styles.field}>
+      <View style={[styles.fields, !isStacked && styles.row]}>
+        <View style={!isStacked && styles.field}>
           <ParsedField
             label="Hex color"
             autoCapitalize="characters"
@@ -52,7 +54,7 @@ export function ColorField({ color, onChange }: { color: string; onChange: (colo
             onChange={(digits) => applyTypedColor(normalizeColor(`#${digits}${color.slice(OPAQUE_LENGTH)}`))}
           />
         </View>
-        <View style={styles.field}>
+        <View style={!isStacked && styles.field}>
           <ParsedField
             label="Opacity in %"
             keyboardType="number-pad"
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
   picker: { gap: SPACING.sm, marginVertical: SPACING.xs },
   panel: { height: 112, borderRadius: RADIUS.control },
   slider: { borderRadius: RADIUS.pill },
-  row: { flexDirection: 'row', gap: SPACING.md },
+  fields: { gap: SPACING.md },
+ row: { flexDirection: 'row' },
   field: { flex: 1 },
 });
