@@ -10,6 +10,9 @@ const MAP_VIEWS = {
   guam: { site: 'PGUA', camera: { lat: 13.5, lon: 144.8, zoom: 9 } },
 };
 
+const suppressPositionUpdates = ({ page }: App) =>
+  page.addInitScript(() => (navigator.geolocation.watchPosition = () => 0));
+
 for (const [name, view] of Object.entries(MAP_VIEWS)) {
   defineScene(`map-${name}`, (app) => app.launch(view));
 }
@@ -19,7 +22,7 @@ defineScene('map-light-style', (app) => app.launch({ state: { settings: { mapSty
 defineScene('first-launch-located', (app) => app.launch({ site: null }));
 
 defineScene('first-launch-locating', async (app) => {
-  await app.page.addInitScript(() => (navigator.geolocation.watchPosition = () => 0));
+  await suppressPositionUpdates(app);
   await app.launch({ site: null });
 });
 
@@ -32,8 +35,8 @@ defineScene('location-denied', async (app) => {
 });
 
 defineScene('location-unavailable', async (app) => {
+  await suppressPositionUpdates(app);
   await app.launch();
-  await app.page.context().setGeolocation(null);
   await app.pressButton('Show my location, no signal');
   await app.page.getByText('Can’t find your location').waitFor();
 });

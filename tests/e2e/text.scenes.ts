@@ -36,7 +36,12 @@ defineScene('text-archive', async (app) => {
 });
 defineScene('text-archive-office-required', async (app) => {
   await app.launch({ tier: 2, path: '/text/archive' });
+  await app.pressButton(/^Type/);
   await app.page.getByRole('radio', { name: 'Forecast discussions' }).click();
+});
+defineScene('text-archive-types', async (app) => {
+  await app.launch({ tier: 2, path: '/text/archive' });
+  await app.pressButton(/^Type/);
 });
 defineScene('text-offices', (app) => app.launch({ tier: 2, path: '/text/offices' }));
 defineScene('text-locked', (app) => app.launch({ path: '/text' }));

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { useColors } from '@/theme/ThemeContext';
@@ -11,6 +12,9 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
   section: 1.6,
 };
 
+/** The limit of the other styles. */
+export const MaxFontScaleContext = createContext(2);
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
   color?: keyof Colors;
@@ -19,14 +23,15 @@ export interface TextProps extends NativeTextProps {
 export function Text({
   variant = 'body',
   color = 'text',
-  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps) {
   const colors = useColors();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? maxFontScale}
       style={[TEXT_STYLES[variant], styles.tabular, { color: colors[color] }, style]}
       {...props}
     />

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 /** The bar does not scroll, so its height is taken from the content. */
-const MAX_SUBTITLE_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.4;
 
 export interface TitleBarProps {
   title: string;
@@ -17,20 +17,22 @@ export interface TitleBarProps {
 
 export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps) {
   return (
-    <View style={styles.bar}>
-      {leading}
-      <View style={styles.text}>
-        <Text role="heading" variant={subtitle || leading ? 'heading' : 'title'}>
-          {title}
-        </Text>
-        {subtitle && (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}>
-            {subtitle}
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={styles.bar}>
+        {leading}
+        <View style={styles.text}>
+          <Text role="heading" variant={subtitle || leading ? 'heading' : 'title'}>
+            {title}
           </Text>
-        )}
+          {subtitle && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,8 @@ interface UndoBarProps {
 /** Floats at the bottom of its parent, so render it beside a `Page`. A new `key` restarts the timeout. */
 export function UndoBar({ message, onUndo, onTimeout }: UndoBarProps) {
   const bottom = useSafeAreaInsets().bottom + SPACING.gutter;
+  // The opposite of the page, so that the bar stands out from the cards under it.
+  const colorScheme = use(ColorSchemeContext) === 'dark' ? 'light' : 'dark';
   const reportTimeout = useEffectEvent(onTimeout);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -27,9 +29,9 @@ export function UndoBar({ message, onUndo, onTimeout }: UndoBarProps) {
     return () => clearTimeout(timer);
   }, [message]);
   return (
-    <ColorSchemeContext value="dark">
+    <ColorSchemeContext value={colorScheme}>
       <View style={[styles.container, { bottom }]}>
-        <View role="status" style={styles.bar}>
+        <View role="status" style={[styles.bar, { backgroundColor: COLORS[colorScheme].surface }]}>
           <Text variant="label" numberOfLines={2} style={styles.message}>
             {message}
           </Text>
@@ -60,7 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.sheet,
-    backgroundColor: COLORS.dark.surfaceMuted,
     boxShadow: SHADOW.floating,
   },
   message: { flex: 1 },

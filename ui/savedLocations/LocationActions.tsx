@@ -14,10 +14,12 @@ import { SPACING } from '@/theme/tokens';
 import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useHasLargeText } from '../primitives/useHasLargeText';
 
 /** The move buttons do what dragging does, for users who cannot drag. */
 export function LocationActions({ location: { id, name } }: { location: SavedLocation }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const dispatch = useAppDispatch();
   const locations = useAppSelector(selectSavedLocations);
   const index = locations.findIndex((location) => location.id === id);
@@ -45,7 +47,12 @@ export function LocationActions({ location: { id, name } }: { location: SavedLoc
   return (
     <View style={styles.actions}>
       {actions.map(({ label, icon, isDisabled, isDestructive, onPress }) => (
-        <Touchable key={label} disabled={isDisabled} onPress={onPress} style={styles.action}>
+        <Touchable
+          key={label}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={[styles.action, hasLargeText && styles.half]}
+        >
           <Glyph icon={icon} size={20} color={isDestructive ? 'danger' : 'accent'} />
           <Text variant="caption" color={isDestructive ? 'danger' : 'text'} style={styles.label}>
             {label}
@@ -59,10 +66,12 @@ export function LocationActions({ location: { id, name } }: { location: SavedLoc
 const useStyles = createThemedStyles((colors) => ({
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     marginHorizontal: SPACING.sm,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm + 2 },
+  action: { width: '25%', alignItems: 'center', gap: 2, paddingVertical: SPACING.sm + 2 },
+  half: { width: '50%' },
   label: { textAlign: 'center' },
 }));

@@ -41,14 +41,12 @@ export function LocationCard({ location }: { location: SavedLocation }) {
           </View>
         </Sortable.Handle>
         <Touchable accessibilityHint="Opens the map there" onPress={openOnMap} style={styles.content}>
-          <View style={styles.titleLine}>
-            <Text variant="bodyStrong" style={styles.name}>
-              {location.name}
-            </Text>
+          <Text variant="bodyStrong">
+            {`${location.name}  `}
             <Text variant="caption" color="textSecondary">
               {site ? formatSiteId(site.id) : 'No radar in range'}
             </Text>
-          </View>
+          </Text>
           <LocationWarnings location={location} />
         </Touchable>
         <IconButton
@@ -70,7 +68,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   handle: { width: MIN_TOUCH_SIZE, height: MIN_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   content: { flex: 1, minHeight: MIN_ROW_HEIGHT, paddingVertical: SPACING.md + 1 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  name: { flexShrink: 1 },
   options: { margin: (MIN_ROW_HEIGHT - MIN_TOUCH_SIZE) / 2 },
 });

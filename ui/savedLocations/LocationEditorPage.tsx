@@ -16,7 +16,7 @@ import { Button } from '../primitives/Button';
 import { FormField } from '../primitives/FormField';
 import { Page } from '../primitives/Page';
 import { useDiscardGuard } from '../primitives/useDiscardGuard';
-import { useIsWideLayout } from '../primitives/useIsWideLayout';
+import { useIsShortWindow } from '../primitives/useIsShortWindow';
 import { useLayerDependencies } from '../snapshot/useLayerDependencies';
 import { findDefaultName } from './findDefaultName';
 import { PinPicker } from './PinPicker';
@@ -26,7 +26,7 @@ export function LocationEditorPage({ id }: { id?: string }) {
   const dispatch = useAppDispatch();
   const dependencies = useLayerDependencies();
   const location = useAppSelector((state) => selectSavedLocation(state, id));
-  const isWide = useIsWideLayout();
+  const isShort = useIsShortWindow();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
   const [position, setPosition] = useState<LatLon | null>(location ?? null);
   const { control, handleSubmit, reset, formState } = useForm({
@@ -59,8 +59,8 @@ export function LocationEditorPage({ id }: { id?: string }) {
       isScrollable={false}
       trailing={<Button label="Save" disabled={!position} onPress={saveLocation} style={styles.save} />}
     >
-      <View style={[styles.editor, isWide && styles.wideEditor, { paddingBottom }]}>
-        <View style={isWide && styles.wideField}>
+      <View style={[styles.editor, isShort && styles.row, { paddingBottom }]}>
+        <View style={isShort && styles.sideField}>
           <FormField
             control={control}
             name="name"
@@ -81,6 +81,6 @@ export function LocationEditorPage({ id }: { id?: string }) {
 const styles = StyleSheet.create({
   save: { minHeight: MIN_TOUCH_SIZE },
   editor: { flex: 1, gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
-  wideEditor: { flexDirection: 'row' },
-  wideField: { width: '36%' },
+  row: { flexDirection: 'row' },
+  sideField: { width: '36%' },
 });

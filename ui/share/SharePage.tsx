@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', borderRadius: RADIUS.control, boxShadow: SHADOW.inlineMap },
   image: { width: '100%', height: '100%', borderRadius: RADIUS.control },
   controls: { gap: SPACING.md },
-  wideControls: { width: '32%', justifyContent: 'center' },
+  wideControls: { width: '36%', justifyContent: 'center' },
   note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   noteText: { flexShrink: 1 },
 });

@@ -5,7 +5,6 @@ import type { SoundingResult } from '@/state/sounding/useSounding';
 import { useColors } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
-import { Card } from '../primitives/Card';
 import { StateView } from '../primitives/StateView';
 import { SoundingDetails } from './SoundingDetails';
 import { FailureView, GapView, type GapViewProps, StoredCopyBanner } from './SoundingStates';
@@ -32,13 +31,7 @@ export function SoundingBody(props: SoundingBodyProps) {
   const colors = useColors();
   const { sounding, outgoingSounding, failure, isLoading, retry } = props.result;
   const visibleSounding = sounding ?? outgoingSounding;
-  if (!visibleSounding) {
-    return (
-      <Card>
-        <EmptyState {...props} />
-      </Card>
-    );
-  }
+  if (!visibleSounding) return <EmptyState {...props} />;
   return (
     <>
       {sounding && failure && <StoredCopyBanner failure={failure} onRetry={retry} />}

@@ -49,7 +49,6 @@ export function SoundingScreen() {
       <Chip
         icon={MapPinIcon}
         label={stationId}
-        maxFontScale={1.4}
         aria-label={`Station ${stationId}, choose another`}
         onPress={openStationPicker}
         style={styles.station}
@@ -81,6 +80,6 @@ export function SoundingScreen() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stack: { gap: SPACING.md },
+  stack: { flexGrow: 1, gap: SPACING.md },
   station: { backgroundColor: colors.surface },
 }));

@@ -34,7 +34,7 @@ export function FailureView({ failure, onRetry, subject }: FailureProps & { subj
       icon={isOffline ? WifiSlashIcon : WarningIcon}
       title={isOffline ? 'You are offline' : 'Soundings are unavailable'}
       message={
-        isOffline ? `Reconnect to load ${subject}.` : `The sounding archive did not deliver ${subject}.`
+        isOffline ? `Reconnect to load ${subject}.` : 'The source did not answer. Try again in a few minutes.'
       }
       action={{ label: 'Try again', onPress: onRetry }}
     />

@@ -8,19 +8,8 @@ import { Columns } from '../primitives/Columns';
 import { ListRow } from '../primitives/ListRow';
 import { Page } from '../primitives/Page';
 import { Section } from '../primitives/Section';
-import { FEATURE_DESCRIPTIONS } from './featureDescriptions';
+import { listHighlights } from './featureDescriptions';
 import { LockedView } from './FeatureGate';
-
-const HIGHLIGHTS: Feature[] = [
-  'lightning',
-  'multiPane',
-  'outlook',
-  'stormReport',
-  'satellite',
-  'model',
-  'sounding',
-  'archive',
-];
 
 interface PageGateProps {
   feature: Feature;
@@ -35,9 +24,7 @@ export function PageGate({ feature, title, children }: PageGateProps) {
   const isUnlocked = useAppSelector((state) => selectIsUnlocked(state, feature));
   if (isUnlocked) return children;
   const tier = getRequiredTier(feature);
-  const rows = HIGHLIGHTS.filter((other) => other !== feature && getRequiredTier(other) === tier).map(
-    (other) => FEATURE_DESCRIPTIONS[other],
-  );
+  const rows = listHighlights(tier, feature);
   return (
     <Page title={title}>
       <Columns

@@ -30,6 +30,8 @@ export function StorePage({ initialTier }: { initialTier: PaidTier }) {
   const { sharing } = useAppSelector(selectAccountStatus);
   const progress = <ActivityIndicator aria-label="Working" color={useColors().accent} />;
   const isWaiting = pendingAction !== null && pendingAction !== 'load';
+  const banner = outcome && <StoreOutcomeBanner outcome={outcome} onReload={actions.loadProducts} />;
+  const isOfferOutcome = outcome?.action === 'load' || outcome?.action === 'purchase';
   return (
     <Page title="Store">
       <Columns
@@ -37,17 +39,18 @@ export function StorePage({ initialTier }: { initialTier: PaidTier }) {
           <>
             <SharingBanner />
             {sharing === 'deviceLimitReached' && <DeviceList />}
-            <Section>
+            <Section title="Your plan">
               <CurrentPlan />
             </Section>
             <TierOffer
               tier={tier}
               products={products}
               pendingAction={pendingAction}
+              banner={isOfferOutcome && banner}
               onSelectTier={setTier}
               onPurchase={actions.purchase}
             />
-            {outcome && <StoreOutcomeBanner outcome={outcome} onReload={actions.loadProducts} />}
+            {!isOfferOutcome && banner}
             <Section>
               <ListRow
                 title="Restore purchases"

@@ -19,6 +19,8 @@ const TERMS = {
 };
 const PRIVACY = {
   'No tracking': 'Couplet has no ads and no analytics, and sells no data.',
+  'Your location':
+    'Your position leaves this device only in a report that you send, and while you share it with Spotter Network. Other requests show the radar and the area that you are viewing.',
   Purchases:
     'Our server keeps the product, dates and store reference of a subscription, so that it can unlock your features. We never see your payment details.',
   'Your account':

@@ -1,18 +1,21 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { BillingPeriod, Tier } from '@/core/billing/entitlement';
 import type { StoreProduct } from '@/services/billing';
 import { selectEntitlement, selectTier } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
-import { SPACING } from '@/theme/tokens';
+import { createThemedStyles, useColors } from '@/theme/ThemeContext';
+import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { Badge } from '../primitives/Badge';
 import { Button } from '../primitives/Button';
 import { Card } from '../primitives/Card';
 import { ChipGroup } from '../primitives/ChipGroup';
+import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
+import { listHighlights } from './featureDescriptions';
 import { PERIOD_TEXTS, PriceOption } from './PriceOption';
 import type { StoreAction } from './useStoreActions';
 
@@ -37,13 +40,24 @@ interface TierOfferProps {
   tier: PaidTier;
   products: StoreProduct[] | null;
   pendingAction: StoreAction | null;
+  /** Shown where the button was pressed, so that it cannot be out of view. */
+  banner: ReactNode;
   onSelectTier: (tier: PaidTier) => void;
   onPurchase: (product: StoreProduct) => void;
 }
 
 const formatPrice = ({ price, period }: StoreProduct) => `${price} ${PERIOD_TEXTS[period].interval}`;
 
-export function TierOffer({ tier, products, pendingAction, onSelectTier, onPurchase }: TierOfferProps) {
+export function TierOffer({
+  tier,
+  products,
+  pendingAction,
+  banner,
+  onSelectTier,
+  onPurchase,
+}: TierOfferProps) {
+  const styles = useStyles();
+  const colors = useColors();
   const isOwned = useAppSelector(selectTier) >= tier;
   const owned = useAppSelector(selectEntitlement);
   const [period, setPeriod] = useState<BillingPeriod>('annual');
@@ -56,6 +70,13 @@ export function TierOffer({ tier, products, pendingAction, onSelectTier, onPurch
     <Card>
       <ChipGroup<PaidTier> label="Tier" options={TIER_OPTIONS} value={tier} onChange={onSelectTier} />
       <View style={styles.pitch}>
+        <View style={styles.highlights}>
+          {listHighlights(tier).map(({ title, icon }) => (
+            <View key={title} style={styles.disc}>
+              <Glyph icon={icon} size={24} color="accent" />
+            </View>
+          ))}
+        </View>
         <Text role="heading" variant="heading" style={styles.centered}>
           {PITCHES[tier].headline}
         </Text>
@@ -64,13 +85,13 @@ export function TierOffer({ tier, products, pendingAction, onSelectTier, onPurch
         </Text>
         {isOwned && <Badge tone="success" icon={CheckCircleIcon} label="Included in your plan" />}
       </View>
-      {!isOwned && !offer && (
-        <Button
-          disabled
-          variant="secondary"
-          isBusy={pendingAction === 'load'}
-          label={pendingAction === 'load' ? 'Loading prices' : 'Prices unavailable'}
-        />
+      {!isOwned && pendingAction === 'load' && (
+        <ActivityIndicator aria-label="Loading prices" color={colors.accent} />
+      )}
+      {!isOwned && !offer && products && (
+        <Text variant="label" color="textSecondary" style={styles.centered}>
+          Prices unavailable
+        </Text>
       )}
       {!isOwned && offer && (
         <View role="radiogroup" aria-label="Billing period" style={styles.prices}>
@@ -84,6 +105,7 @@ export function TierOffer({ tier, products, pendingAction, onSelectTier, onPurch
           ))}
         </View>
       )}
+      {banner}
       {offer && (
         <>
           <Button
@@ -102,8 +124,10 @@ export function TierOffer({ tier, products, pendingAction, onSelectTier, onPurch
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   pitch: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
   prices: { gap: SPACING.sm },
   centered: { textAlign: 'center' },
-});
+  highlights: { flexDirection: 'row', gap: SPACING.sm },
+  disc: { padding: SPACING.sm + 2, borderRadius: RADIUS.pill, backgroundColor: colors.accentMuted },
+}));

@@ -23,7 +23,7 @@ import { ThermometerSimpleIcon } from 'phosphor-react-native/src/icons/Thermomet
 import { WaveSineIcon } from 'phosphor-react-native/src/icons/WaveSine';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 
-import type { Feature } from '@/core/billing/entitlement';
+import { type Feature, getRequiredTier, type Tier } from '@/core/billing/entitlement';
 
 export interface FeatureDescription {
   title: string;
@@ -76,3 +76,21 @@ export const FEATURE_DESCRIPTIONS: Record<Feature, FeatureDescription> = {
   push: { title: 'Instant updates', summary: 'Scans and warnings as they arrive', icon: CellSignalFullIcon },
   deviceSharing: { title: 'Five devices', summary: 'One subscription on iOS and Android', icon: DevicesIcon },
 };
+
+const HIGHLIGHTS: Feature[] = [
+  'lightning',
+  'multiPane',
+  'outlook',
+  'stormReport',
+  'satellite',
+  'model',
+  'sounding',
+  'archive',
+];
+
+/** The few features that advertise `tier`. */
+export function listHighlights(tier: Tier, excluded?: Feature): FeatureDescription[] {
+  return HIGHLIGHTS.filter((feature) => feature !== excluded && getRequiredTier(feature) === tier).map(
+    (feature) => FEATURE_DESCRIPTIONS[feature],
+  );
+}

@@ -50,6 +50,7 @@ test('a failed list loads on retry', async () => {
 
 test('a search for forecast discussions waits for an office', async () => {
   const { getParams } = await renderPage(<BulletinArchivePage />, createList([]));
+  fireEvent.press(screen.getByText('Type'));
   fireEvent.press(screen.getByText('Forecast discussions'));
   await advanceTime();
   expect(screen.getByRole('button', { name: 'Choose an office' })).toBeOnTheScreen();

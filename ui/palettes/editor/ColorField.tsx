@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   panel: { height: 112, borderRadius: RADIUS.control },
   slider: { borderRadius: RADIUS.pill },
   fields: { gap: SPACING.md },
- row: { flexDirection: 'row' },
+  row: { flexDirection: 'row' },
   field: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import { FirstAidIcon } from 'phosphor-react-native/src/icons/FirstAid';
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
-import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { Keyboard } from 'react-native';
 
@@ -70,22 +69,17 @@ export function DetailsPage() {
     router.push('/report/review');
   });
   const sighting = (
-    <Section>
+    <Section footer={isSpotter ? undefined : 'mPING doesn’t take notes.'}>
       <TimeRow />
       <LocationRow />
-      {!isSpotter && <ListRow title="No notes" subtitle="mPING doesn’t take notes." icon={NotePencilIcon} />}
     </Section>
   );
   return (
     <StepPage
       title={spotterType ? SPOTTER_TYPES[spotterType].name : values.crowdCategory}
       subtitle={`To ${DESTINATION_NAMES[values.target]}`}
-      footer={
-        <>
-          {firstError && <Banner tone="danger" icon={WarningCircleIcon} title={firstError} />}
-          <Button label="Review" onPress={() => void openReview()} />
-        </>
-      }
+      banner={firstError && <Banner tone="danger" icon={WarningCircleIcon} title={firstError} />}
+      button={<Button label="Review" onPress={() => void openReview()} />}
     >
       <Columns
         first={

@@ -21,7 +21,7 @@ export function PinPage() {
       title="Where was it?"
       subtitle={position ? formatCoordinates(position) : 'Drag the map under the pin'}
       isScrollable={false}
-      footer={<Button label="Use this spot" disabled={position === null} onPress={savePin} />}
+      button={<Button label="Use this spot" disabled={position === null} onPress={savePin} />}
     >
       <PinPicker initialPosition={values.position} onChange={setPosition} />
     </StepPage>

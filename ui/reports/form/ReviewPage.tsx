@@ -87,22 +87,22 @@ export function ReviewPage() {
   return (
     <StepPage
       title="Review"
-      footer={
-        <>
-          {hasSaveFailed && (
-            <Banner
-              tone="danger"
-              icon={WarningCircleIcon}
-              title="Couldn’t save the report"
-              message="Nothing was sent. Free up some storage and try again."
-            />
-          )}
-          <Button
-            label={isConnected ? 'Send report' : 'Queue report'}
-            icon={PaperPlaneTiltIcon}
-            onPress={() => void sendReport(draft)}
+      banner={
+        hasSaveFailed && (
+          <Banner
+            tone="danger"
+            icon={WarningCircleIcon}
+            title="Couldn’t save the report"
+            message="Nothing was sent. Free up some storage and try again."
           />
-        </>
+        )
+      }
+      button={
+        <Button
+          label={isConnected ? 'Send report' : 'Queue report'}
+          icon={PaperPlaneTiltIcon}
+          onPress={() => void sendReport(draft)}
+        />
       }
     >
       <Columns

@@ -5,20 +5,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
 
 import { Page } from '../../primitives/Page';
+import { useIsShortWindow } from '../../primitives/useIsShortWindow';
 
 interface StepPageProps {
   title: string;
   subtitle?: string;
   children: ReactNode;
-  /** Stays at the bottom, within reach of a thumb. */
-  footer: ReactNode;
+  /** Stays at the bottom, within reach of a thumb. A short window has room for it only in the title bar. */
+  button: ReactNode;
+  /** Stays at the bottom. */
+  banner?: ReactNode;
   isScrollable?: boolean;
 }
 
-export function StepPage({ children, footer, isScrollable = true, ...titleProps }: StepPageProps) {
+export function StepPage({ children, button, banner, isScrollable = true, ...titleProps }: StepPageProps) {
+  const isShort = useIsShortWindow();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   return (
-    <Page {...titleProps} isScrollable={false}>
+    <Page {...titleProps} trailing={isShort && button} isScrollable={false}>
       {isScrollable ? (
         <ScrollView
           automaticallyAdjustKeyboardInsets
@@ -31,7 +35,10 @@ export function StepPage({ children, footer, isScrollable = true, ...titleProps 
       ) : (
         <View style={[styles.fill, styles.content]}>{children}</View>
       )}
-      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      <View style={[styles.footer, { paddingBottom }]}>
+        {banner}
+        {!isShort && button}
+      </View>
     </Page>
   );
 }

@@ -63,7 +63,7 @@ interface TileGridProps {
 export function TileGrid({ title, columnCount, isRadioGroup, children }: TileGridProps) {
   const styles = useStyles();
   const isTextLarge = useHasLargeText();
-  const width = `${100 / (isTextLarge ? columnCount - 1 : columnCount)}%` as const;
+  const width = `${100 / (isTextLarge ? Math.max(1, columnCount - 1) : columnCount)}%` as const;
   return (
     <View style={styles.section}>
       <Text role="heading" variant="section" color="textSecondary" style={styles.title}>

@@ -1,9 +1,11 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { StyleSheet, View } from 'react-native';
 
 import { moveToNearestDay } from '@/core/reports/rules';
 import { MINUTE_MS } from '@/core/time';
 import { useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay } from '@/state/settings';
+import { SPACING } from '@/theme/tokens';
 
 import { ChipGroup } from '../../primitives/ChipGroup';
 import { ListRow } from '../../primitives/ListRow';
@@ -37,7 +39,7 @@ export function TimeRow() {
       subtitle={errors.timeMs?.message}
       subtitleColor="danger"
       icon={ClockIcon}
-      control={picker}
+      control={<View style={styles.picker}>{picker}</View>}
     >
       <ChipGroup
         label="Time"
@@ -50,3 +52,5 @@ export function TimeRow() {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ picker: { paddingVertical: SPACING.md } });

@@ -3,6 +3,7 @@ import type { Icon } from 'phosphor-react-native';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 
+import { sortCategories } from '@/core/reports/categories';
 import { getQueryFailure } from '@/state/api';
 import { useAppSelector } from '@/state/hooks';
 import { selectLinkedAccount } from '@/state/linkedAccounts/slice';
@@ -77,7 +78,7 @@ export function CrowdTypes({ onChoose }: TypesProps) {
   }
   return (
     <TileGrid title={TITLE} columnCount={COLUMN_COUNT}>
-      {menu.categories.map(({ name, options }) => (
+      {sortCategories(menu.categories).map(({ name, options }) => (
         <TypeTile
           key={name}
           name={name}

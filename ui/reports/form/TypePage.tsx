@@ -9,6 +9,7 @@ import { Columns } from '../../primitives/Columns';
 import { Glyph } from '../../primitives/Glyph';
 import { IconButton } from '../../primitives/IconButton';
 import { Page } from '../../primitives/Page';
+import { useIsWideLayout } from '../../primitives/useIsWideLayout';
 import { useHost } from '../../root/HostContext';
 import { DESTINATION_ICONS } from '../descriptions';
 import type { ReportValues } from './schema';
@@ -23,6 +24,7 @@ const DESTINATION_SUMMARIES: [ReportTarget, string][] = [
 
 export function TypePage() {
   const { services } = useHost();
+  const isWide = useIsWideLayout();
   const store = useAppStore();
   const { form, values, setValues } = useReportForm();
   // The time and position are those of the sighting, however long the details then take.
@@ -41,8 +43,9 @@ export function TypePage() {
   return (
     <Page title="New report" trailing={historyButton}>
       <Columns
+        widthRatio={2.5}
         first={
-          <TileGrid isRadioGroup title="Send to" columnCount={2}>
+          <TileGrid isRadioGroup title="Send to" columnCount={isWide ? 1 : 2}>
             {DESTINATION_SUMMARIES.map(([target, summary]) => (
               <Tile
                 key={target}

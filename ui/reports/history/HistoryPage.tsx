@@ -19,6 +19,8 @@ import { createRetryValues, hasEnteredDetails } from '../form/schema';
 import { useReportForm } from '../form/useReportForm';
 import { ReportCard } from './ReportCard';
 
+const TITLE = 'Your reports';
+
 function explainDeletion({ stage, wasSubmitted }: ReportRecord): string {
   if (stage === 'waiting') {
     return wasSubmitted ? 'Couplet stops trying, but an earlier try may have arrived.' : 'It won’t be sent.';
@@ -62,8 +64,21 @@ export function HistoryPage() {
     else openRetry(record);
   }
 
+  if (records.length === 0) {
+    return (
+      <Page title={TITLE}>
+        {' '}
+        <StateView
+          icon={MegaphoneIcon}
+          title="No reports yet"
+          message="Each report you send appears here, with its delivery status."
+          action={{ label: 'New report', onPress: () => router.dismissTo('/report') }}
+        />
+      </Page>
+    );
+  }
   return (
-    <Page title="Your reports" isScrollable={false}>
+    <Page title={TITLE} isScrollable={false}>
       <FlashList
         data={records}
         masonry
@@ -79,14 +94,6 @@ export function HistoryPage() {
             />
           </View>
         )}
-        ListEmptyComponent={
-          <StateView
-            icon={MegaphoneIcon}
-            title="No reports yet"
-            message="Your reports appear here, with whether they got through."
-            action={{ label: 'New report', onPress: () => router.dismissTo('/report') }}
-          />
-        }
       />
       {questioned && question?.action === 'delete' && (
         <ConfirmDialog

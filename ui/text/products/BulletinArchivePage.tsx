@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatTime, formatUtcDate } from '@/core/time';
 import { selectNow } from '@/state/device';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
-import type { TextType } from '@/state/text/endpoints';
 import { selectBulletinSearch, updateBulletinSearch } from '@/state/text/options';
+import { SPACING } from '@/theme/tokens';
 
 import { ListRow } from '../../primitives/ListRow';
 import { Page } from '../../primitives/Page';
@@ -17,15 +17,11 @@ import { useHasLargeText } from '../../primitives/useHasLargeText';
 import { useHost } from '../../root/HostContext';
 import { FEATURE_DESCRIPTIONS } from '../../store/featureDescriptions';
 import { PageGate } from '../../store/PageGate';
-import { ScrollingChips } from '../ScrollingChips';
 import { ProductBrowser } from './ProductBrowser';
 import { TEXT_TYPES } from './textTypes';
+import { TypeRow } from './TypeRow';
 
 const ARCHIVE_YEAR_COUNT = 20;
-const TYPE_OPTIONS = Object.entries(TEXT_TYPES).map(([type, { name }]) => ({
-  value: type as TextType,
-  label: name,
-}));
 
 const openOfficePicker = () => router.push('/text/offices');
 
@@ -49,14 +45,7 @@ function SearchForm({ date, today }: { date: string; today: string }) {
   );
   return (
     <Section footer={type === 'statement' ? 'The archive has US statements only.' : undefined}>
-      <ListRow title="Type" subtitle={TEXT_TYPES[type].name}>
-        <ScrollingChips
-          label="Type"
-          options={TYPE_OPTIONS}
-          value={type}
-          onChange={(value) => dispatch(updateBulletinSearch({ type: value }))}
-        />
-      </ListRow>
+      <TypeRow value={type} onChange={(value) => dispatch(updateBulletinSearch({ type: value }))} />
       {officeUse !== 'unused' && (
         <ListRow
           icon={BuildingsIcon}
@@ -65,7 +54,12 @@ function SearchForm({ date, today }: { date: string; today: string }) {
           onPress={openOfficePicker}
         />
       )}
-      <ListRow icon={CalendarBlankIcon} title="Date" subtitle="UTC" control={!hasLargeText && datePicker}>
+      <ListRow
+        icon={CalendarBlankIcon}
+        title="Date"
+        subtitle="UTC"
+        control={!hasLargeText && <View style={styles.control}>{datePicker}</View>}
+      >
         {hasLargeText && <View style={styles.picker}>{datePicker}</View>}
       </ListRow>
     </Section>
@@ -82,8 +76,8 @@ function ArchiveBrowser() {
   const emptyState = isOfficeMissing ? (
     <StateView
       icon={BuildingsIcon}
-      title="Choose an office"
-      message="Each forecast office writes its own."
+      title="Which office?"
+      message={`Each office issues its own ${name.toLowerCase()}.`}
       action={{ label: 'Choose an office', onPress: openOfficePicker }}
     />
   ) : (
@@ -112,4 +106,7 @@ export function BulletinArchivePage() {
   );
 }
 
-const styles = StyleSheet.create({ picker: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  control: { paddingVertical: SPACING.sm },
+  picker: { alignItems: 'flex-start' },
+});

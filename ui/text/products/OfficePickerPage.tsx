@@ -92,5 +92,12 @@ export function OfficePickerPage() {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.gutter },
+  content: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 640,
+    alignSelf: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+  },
 });

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ProductQuery, TextType } from '@/state/text/endpoints';
 import { DOCK_WIDTH, SPACING } from '@/theme/tokens';
 
+import { StateView } from '../../primitives/StateView';
 import { useIsWideLayout } from '../../primitives/useIsWideLayout';
 import { openTextProduct } from '../navigation';
 import { CardRow } from './CardRow';
@@ -31,7 +33,15 @@ export function ProductBrowser({ query, typeFilter, controls, emptyState }: Prod
   const products = list?.products.filter(({ type }) => !typeFilter || type === typeFilter) ?? [];
   const isIncomplete = failure !== null || (list?.unavailableSources.length ?? 0) > 0;
   // An incomplete list does not show that there is nothing.
-  const loadedEmptyState = isIncomplete ? null : emptyState;
+  const loadedEmptyState = isIncomplete ? (
+    <StateView
+      icon={QuestionIcon}
+      title="Nothing has loaded"
+      message="There may be bulletins that Couplet cannot show right now."
+    />
+  ) : (
+    emptyState
+  );
   return (
     <View style={styles.browser}>
       {isWide && (

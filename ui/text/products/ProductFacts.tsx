@@ -1,4 +1,5 @@
 import { BinocularsIcon } from 'phosphor-react-native/src/icons/Binoculars';
+import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 
@@ -28,7 +29,11 @@ export function ProductFacts({ product, timeMs }: { product: TextProduct; timeMs
           }
         />
       )}
-      <ListRow icon={MapPinIcon} title={areaNames || office} subtitle={areaNames ? office : undefined} />
+      <ListRow
+        icon={areaNames ? MapPinIcon : BuildingsIcon}
+        title={areaNames || office}
+        subtitle={areaNames ? office : undefined}
+      />
       {expires && (
         <ListRow
           icon={ClockIcon}

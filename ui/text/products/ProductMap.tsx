@@ -48,7 +48,7 @@ function OutlookMap({
       {areas.length > 0 && <AreaMap areas={areas} label={`Map of the ${title.toLowerCase()}`} />}
       <View style={styles.caption}>
         <Text variant="caption" color="textSecondary">
-          {outlook ? [summarizeRisk(areas), periodText].filter(Boolean).join(' · ') : missingText}
+          {outlook ? [summarizeRisk(areas), periodText].filter(Boolean).join('\n') : missingText}
         </Text>
         {areas.length > 0 && <RiskLegend levels={areas} />}
       </View>

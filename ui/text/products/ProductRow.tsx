@@ -51,11 +51,12 @@ export function ProductRow({ product, isArchived, onPress }: ProductRowProps) {
             {description}
           </Text>
         )}
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary">
           <Text variant="captionStrong" color="textSecondary">
             {hasExpired ? `Expired · issued ${timeText}` : timeText}
           </Text>
-          {` · ${isWatchSummary ? product.summary : product.office}`}
+          {isArchived ? '\n' : ' · '}
+          {isWatchSummary ? product.summary : product.office}
         </Text>
       </View>
     </Touchable>

@@ -3,6 +3,7 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-nat
 
 import { reflowBulletin } from '@/core/text/bulletin';
 import type { TextProduct } from '@/state/text/endpoints';
+import { SPACING } from '@/theme/tokens';
 
 import { Card } from '../../primitives/Card';
 import { ChipGroup } from '../../primitives/ChipGroup';
@@ -43,7 +44,7 @@ export const ProductText = memo(function ProductText({ product: { text, type } }
     <Card>
       <ChipGroup label="Layout" options={LAYOUT_OPTIONS} value={isOriginal} onChange={setIsOriginal} />
       {isOriginal ? (
-        <ScrollView horizontal>
+        <ScrollView horizontal style={styles.scroll} contentContainerStyle={styles.scrollContent}>
           <Text selectable testID="original-text" variant="caption" style={[styles.original, { maxWidth }]}>
             {text}
           </Text>
@@ -56,5 +57,7 @@ export const ProductText = memo(function ProductText({ product: { text, type } }
 });
 
 const styles = StyleSheet.create({
+  scroll: { marginHorizontal: -SPACING.gutter },
+  scrollContent: { paddingHorizontal: SPACING.gutter },
   original: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 });
