@@ -1,10 +1,12 @@
 """The layers around the message stream: a whole-file wrapper, the volume header and bzip2 records."""
 
 import bz2
+import io
 import struct
 from collections import deque
 from concurrent.futures import Future, ThreadPoolExecutor
 
+import indexed_bzip2
 from isal import igzip_lib
 
 from couplet.errors import DecodeError, SizeLimitError
@@ -42,12 +44,14 @@ def decompress_block(decompressor: Decompressor, data: bytes | bytearray, max_by
 
 
 def decompress_record(record: bytearray) -> bytes:
-    decompressor = bz2.BZ2Decompressor()
-    messages = decompress_block(decompressor, record, MAX_RECORD_BYTE_COUNT + 1)
+    # Takes a third of the time of the bz2 module, but cannot read a stream that is still arriving.
+    try:
+        with indexed_bzip2.open(io.BytesIO(record), parallelization=1) as stream:
+            messages: bytes = stream.read(MAX_RECORD_BYTE_COUNT + 1)
+    except (RuntimeError, ValueError) as error:
+        raise DecodeError("the bzip2 stream of a Level II record is truncated or corrupt") from error
     if len(messages) > MAX_RECORD_BYTE_COUNT:
         raise SizeLimitError(f"a Level II record decompresses to more than {MAX_RECORD_BYTE_COUNT} bytes")
-    if not decompressor.eof:
-        raise DecodeError("a Level II record ends before the end of its bzip2 stream")
     return messages
 
 
