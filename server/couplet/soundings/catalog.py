@@ -1,7 +1,7 @@
 """The stations and their launch times, cached in Redis."""
 
 from collections.abc import Callable
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from functools import lru_cache
 from itertools import dropwhile
 from typing import cast
@@ -96,6 +96,7 @@ def get_times(context: Context, station_id: str, center_time: datetime | None) -
     """List the launches around `center_time`, which defaults to the newest launch."""
     now = context.get_time()
     center_time = min(center_time or max(find_newest_times(context, station_id), default=now), now)
+    center_time = max(center_time, datetime(FIRST_YEAR, 1, 1, tzinfo=UTC))
     start_time = center_time - TIME_WINDOW_RADIUS
     end_time = min(center_time + TIME_WINDOW_RADIUS, now + RELEASE_LEAD)
     times = {
