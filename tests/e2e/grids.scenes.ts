@@ -6,6 +6,7 @@ import { expandChips } from './support/chips';
 import { expect } from './support/fixtures';
 import { getGridChip, launchWithGrids, showGrids, waitForGrid } from './support/gridLayers';
 import { defineScene } from './support/scenes';
+import { expandSheet } from './support/sheets';
 
 const PLAINS = { camera: { lat: 34.5, lon: -98, zoom: 5.2 } };
 const REGION = { camera: { ...KTLX, lat: 34.9, zoom: 6.8 } };
@@ -64,11 +65,13 @@ defineScene('grid-options-model', (app) => openOptions(app, 'model', 'cape'));
 
 defineScene('grid-options-model-runs', async (app) => {
   await openOptions(app, 'model', 'cape');
+  await expandSheet(app);
   await app.page.getByRole('switch', { name: 'Wind barbs' }).scrollIntoViewIfNeeded();
 });
 
 defineScene('grid-options-contour', async (app) => {
   await openOptions(app, 'contour', 'hail-swath-24h');
+  await expandSheet(app);
   await app.page.getByRole('radio', { name: 'Archive' }).click();
 });
 

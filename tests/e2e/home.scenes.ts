@@ -1,3 +1,4 @@
+import { BASE_ENTITLEMENT } from '@/core/billing/entitlement';
 import type { Schemas } from '@/services/api/types';
 
 import type { LaunchOptions } from './support/App';
@@ -29,7 +30,7 @@ defineScene('home-data-saver', async (app) => {
 });
 
 defineScene('home-tier-ended', async (app) => {
-  await app.launch({ state: { ...ONE_FRAME, entitlement: { previousTier: 2 } } });
+  await app.launch({ state: { ...ONE_FRAME, entitlement: { cached: { ...BASE_ENTITLEMENT, tier: 2 } } } });
   await app.page.getByText('Tier 2 has ended').waitFor();
   await waitForFrame(app);
 });

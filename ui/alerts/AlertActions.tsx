@@ -45,16 +45,14 @@ export function AlertActions({ alert }: { alert: Alert }) {
 
   return (
     <>
-      <View style={styles.row}>
-        <Button
-          label="Zoom"
-          icon={CornersOutIcon}
-          disabled={alert.polygon.length === 0}
-          onPress={zoomToOutline}
-          style={styles.zoom}
-        />
-        <IconButton icon={ExportIcon} label="Share" onPress={shareAlert} style={styles.share} />
-      </View>
+      {alert.polygon.length === 0 ? (
+        <Button label="Share" icon={ExportIcon} variant="secondary" onPress={shareAlert} />
+      ) : (
+        <View style={styles.row}>
+          <Button label="Zoom" icon={CornersOutIcon} onPress={zoomToOutline} style={styles.zoom} />
+          <IconButton icon={ExportIcon} label="Share" onPress={shareAlert} style={styles.share} />
+        </View>
+      )}
       {hasShareFailed && (
         <Banner
           icon={ExportIcon}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { useState } from 'react';
 
+import { getOutlineCenter } from '@/core/alerts/geometry';
 import { describeAllHazards } from '@/core/alerts/hazards';
 import { isExpired } from '@/core/alerts/list';
 import { formatTimeLeft, formatValidPeriod } from '@/core/alerts/times';
@@ -16,11 +17,13 @@ import {
 import { useAppSelector } from '@/state/hooks';
 import { selectSettings } from '@/state/settings';
 
+import { useRevealBesideSheet } from '../features/useRevealBesideSheet';
 import { Banner } from '../primitives/Banner';
 import { Card } from '../primitives/Card';
 import { Sheet } from '../primitives/Sheet';
 import { StateView } from '../primitives/StateView';
 import { StatGrid } from '../primitives/StatGrid';
+import { StrongText } from '../primitives/StrongText';
 import { Text } from '../primitives/Text';
 import { AlertActions } from './AlertActions';
 import { AlertFacts } from './AlertFacts';
@@ -51,13 +54,14 @@ function AlertDetail({ alert, hasEnded }: { alert: Alert; hasEnded: boolean }) {
   const nowMs = useAppSelector((state) => selectAlertClock(state, alert));
   const credit = useAppSelector((state) => selectAlertCredit(state, alert));
   const hazards = describeAllHazards(alert.hazards, units);
+  // A watch is larger than the map above the sheet.
+  const isRevealed = alert.kind === 'warning' && alert.polygon.length > 0;
+  useRevealBesideSheet(isRevealed ? getOutlineCenter(alert) : undefined, { isOnScreenOnly: true });
   const subtitle = (
     <>
       {alert.archive && `Archive · ${formatTime(alert.firstIssued, timeDisplay, 'date')}\n`}
       {`${alert.office}\n${formatValidPeriod(alert, nowMs, timeDisplay)}\u00A0· `}
-      <Text variant="captionStrong" color="textSecondary">
-        {hasEnded ? 'Ended' : formatTimeLeft(alert, nowMs).replaceAll(' ', '\u00A0')}
-      </Text>
+      <StrongText>{hasEnded ? 'Ended' : formatTimeLeft(alert, nowMs).replaceAll(' ', '\u00A0')}</StrongText>
     </>
   );
   return (

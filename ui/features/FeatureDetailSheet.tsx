@@ -11,6 +11,7 @@ import { selectTimeDisplay } from '@/state/settings';
 
 import { returnToMap, Sheet } from '../primitives/Sheet';
 import { StateView } from '../primitives/StateView';
+import { StrongText } from '../primitives/StrongText';
 import { Text } from '../primitives/Text';
 import { FeatureGate } from '../store/FeatureGate';
 import { useDataCredit } from './hooks';
@@ -31,7 +32,7 @@ export function ItemTime({ timeMs }: { timeMs: number }) {
   const age = useAppSelector((state) => formatAgeOrDate(timeMs, selectNow(state), timeDisplay));
   return (
     <>
-      {formatTime(timeMs, timeDisplay)} · <Text variant="captionStrong">{age}</Text>
+      {formatTime(timeMs, timeDisplay)} · <StrongText>{age}</StrongText>
     </>
   );
 }

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
   },
   icon: { marginRight: SPACING.md },
-  text: { flex: 1, paddingVertical: SPACING.sm },
+  text: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
   control: { marginRight: -SPACING.xs },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   trailingAction: { paddingHorizontal: SPACING.sm },

@@ -12,6 +12,7 @@ import { DOCK_WIDTH, RADIUS, SHADOW, SPACING, SPRING } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import { useHasLargeText } from './useHasLargeText';
+import { useIsCompactWidth } from './useIsCompactWidth';
 import { useIsWideLayout } from './useIsWideLayout';
 
 /** A sheet at its tallest leaves the map's header visible, which is taller at large text sizes. */
@@ -40,11 +41,13 @@ export function Sheet({ children, isPartial, hasBackButton, leading, trailing, .
   const headerClearance = HEADER_CLEARANCE[useHasLargeText() ? 'largeText' : 'regular'];
   const isFocused = useIsFocused();
   const backButton = <IconButton icon={CaretLeftIcon} label="Back" onPress={() => router.back()} />;
+  // `leading` is decoration, and a long title needs its room.
+  const icon = useIsCompactWidth() ? undefined : leading;
   const content = (
     <>
       <TitleBar
         {...titleProps}
-        leading={hasBackButton ? backButton : leading}
+        leading={hasBackButton ? backButton : icon}
         trailing={
           <>
             {trailing}
