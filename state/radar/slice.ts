@@ -3,6 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { getFrameCap } from '@/core/billing/entitlement';
 import { getScanTimeMs, mergeScans } from '@/core/radar/loop';
 import type { ProductCode } from '@/core/radar/products';
+import { MINUTE_MS } from '@/core/time';
 import type { ApiFailure } from '@/services/api/failure';
 import type { Schemas } from '@/services/api/types';
 
@@ -13,6 +14,8 @@ import { setSite } from '../sites/slice';
 
 const MAX_STORED_LOOP_COUNT = 16;
 const MAX_STORED_SCAN_COUNT = getFrameCap(2);
+/** A list can lack the newest scan. A stored scan that is further ahead of it has a wrong time. */
+const MAX_LIST_LAG_MS = 10 * MINUTE_MS;
 
 export type Scan = Schemas['Scan'];
 
@@ -72,11 +75,14 @@ export const radarSlice = createSlice({
     },
     /** A complete list also replaces the stored scans of the period that it covers, and those of other providers. */
     addScans(state, { payload }: PayloadAction<{ key: string; scans: Scan[]; isComplete: boolean }>) {
-      const replacedFromMs = payload.isComplete ? Math.min(...payload.scans.map(getScanTimeMs)) : Infinity;
+      const listedTimesMs = payload.isComplete ? payload.scans.map(getScanTimeMs) : [];
+      const [firstMs, lastMs] = [Math.min(...listedTimesMs), Math.max(...listedTimesMs)];
+      const isKept = (timeMs: number) =>
+        timeMs < firstMs || (timeMs > lastMs && timeMs <= lastMs + MAX_LIST_LAG_MS);
       const storedScans = state.loops.find((loop) => loop.key === payload.key)?.scans ?? [];
       const providerId = payload.isComplete ? payload.scans[0]?.providerId : undefined;
       const keptScans = storedScans.filter(
-        (scan) => getScanTimeMs(scan) < replacedFromMs && (!providerId || scan.providerId === providerId),
+        (scan) => isKept(getScanTimeMs(scan)) && (!providerId || scan.providerId === providerId),
       );
       const scans = mergeScans(keptScans, payload.scans).slice(-MAX_STORED_SCAN_COUNT);
       const otherLoops = state.loops.filter((loop) => loop.key !== payload.key);

@@ -37,6 +37,23 @@ describe('polling', () => {
     expect(selectLoadedScans(store.getState())).toEqual([...loop, ...repeats]);
   });
 
+  test('a list that lacks the newest scan does not remove it', async () => {
+    const { services, server, radar } = createRadarServices();
+    const loop = radar.publishLoop(3);
+    server.handlers.set('/scans', () => ({ data: loop.slice(0, -1) }));
+    const { store } = await startRadar(services);
+    expect(selectLoadedScans(store.getState())).toEqual(loop);
+  });
+
+  test('a list removes a scan that is an hour ahead of it', async () => {
+    const { services, server, radar } = createRadarServices();
+    const loop = radar.publishLoop(3);
+    radar.publishScan(Date.now() + HOUR_MS);
+    server.handlers.set('/scans', () => ({ data: loop }));
+    const { store } = await startRadar(services);
+    expect(selectLoadedScans(store.getState())).toEqual(loop);
+  });
+
   test('the oldest frame drops off at the cap', async () => {
     const { services, radar } = createRadarServices();
     const loop = radar.publishLoop(10);
