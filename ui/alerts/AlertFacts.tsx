@@ -8,8 +8,9 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 
 import { describeApproach, describeLocationImpact, estimateWarningApproach } from '@/core/alerts/arrival';
 import { describeUpdate } from '@/core/alerts/changes';
+import { formatAlertTime } from '@/core/alerts/times';
 import type { Alert } from '@/state/alerts/types';
-import { selectAlertsOverUser } from '@/state/alerts/selectors';
+import { selectAlertClock, selectAlertsOverUser } from '@/state/alerts/selectors';
 import { selectNow } from '@/state/device';
 import { useAppSelector } from '@/state/hooks';
 import { selectUserPosition } from '@/state/location/slice';
@@ -18,7 +19,6 @@ import { selectSettings } from '@/state/settings';
 
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
-import { useAlertTime } from './useAlertTime';
 
 const ESTIMATE_NOTE = 'An estimate from the warning’s motion.';
 
@@ -51,7 +51,8 @@ function useLocationImpacts(alert: Alert) {
 export function AlertFacts({ alert }: { alert: Alert }) {
   const { units, timeDisplay } = useAppSelector(selectSettings);
   const isOverUser = useAppSelector((state) => selectAlertsOverUser(state).includes(alert));
-  const issuedText = useAlertTime(alert.issued);
+  const clockMs = useAppSelector((state) => selectAlertClock(state, alert));
+  const issuedText = formatAlertTime(alert.issued, clockMs, timeDisplay);
   const update = describeUpdate(alert, units, timeDisplay);
   const approachText = useApproachText(alert);
   const positionTitle = isOverUser ? `You are inside this ${alert.kind}` : approachText;

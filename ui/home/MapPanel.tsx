@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 
 import { RADIUS } from '@/theme/tokens';
@@ -10,11 +10,18 @@ interface MapPanelProps extends ViewProps {
   control?: ReactNode;
 }
 
-/** The panel at the bottom or side of the map. Its content scrolls when the screen is too short for it. */
+/** The panel at the bottom or side of the map. Content that is too tall scrolls, and shows its indicator. */
 export function MapPanel({ children, control, style, ...props }: MapPanelProps) {
+  const scrollView = useRef<ScrollView>(null);
   return (
     <FloatingSurface style={[styles.panel, style]} {...props}>
-      <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
+      <ScrollView
+        ref={scrollView}
+        persistentScrollbar
+        onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+      >
         {children}
       </ScrollView>
       {control}

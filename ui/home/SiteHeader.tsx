@@ -20,6 +20,8 @@ import { HEADER_MAX_FONT_SCALE, ScanStatus } from '../radar/ScanStatus';
 
 export const HEADER_HEIGHT = 52;
 const ICON_SIZE = 22;
+/** Of the site's and the provider's names together. A longer site name is set smaller. */
+const MAX_REGULAR_NAME_LENGTH = 22;
 
 /** The site, provider, scan time and data age. It opens the Radar Picker. */
 export function SiteHeader() {
@@ -31,6 +33,7 @@ export function SiteHeader() {
   const isLoading = useAppSelector(selectRadarProblem) === null && site !== null && !scan && !isCancelled;
   // The site's name then needs the room of the icons.
   const isCompact = useIsCompactWidth();
+  const isNameLong = `${site?.name}${scan?.providerName ?? ''}`.length > MAX_REGULAR_NAME_LENGTH;
   const emptyText = site ? 'No radar data' : 'No radar selected';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
   return (
@@ -56,7 +59,7 @@ export function SiteHeader() {
               {site ? formatSiteId(site.id) : 'Choose a radar'}
               {site && (
                 <Text
-                  variant={isCompact ? 'caption' : 'body'}
+                  variant={isCompact || isNameLong ? 'caption' : 'body'}
                   color="textSecondary"
                   style={styles.name}
                   {...textProps}

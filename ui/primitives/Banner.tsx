@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   },
   icon: { marginRight: SPACING.md },
   text: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
-  control: { marginRight: -SPACING.xs },
+  control: { marginRight: -SPACING.sm },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   trailingAction: { paddingHorizontal: SPACING.sm },
 });

@@ -30,6 +30,7 @@ function getChipStyle(options: readonly { label: string }[], isNarrow: boolean) 
   if (length === 2 || (length === 4 && isNarrow && !hasShortLabels)) return styles.half;
   if (length <= 4) return styles.stretched;
   if (length <= 6 && hasShortLabels) return isNarrow ? styles.third : styles.stretched;
+  if (length <= 8 && hasShortLabels) return styles.quarter;
   return undefined;
 }
 
@@ -59,5 +60,6 @@ const styles = StyleSheet.create({
   chip: { maxWidth: '100%' },
   half: { flexGrow: 1, minWidth: '48%' },
   third: { flexGrow: 1, minWidth: '30%' },
+  quarter: { flexGrow: 1, minWidth: '22%' },
   stretched: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -51,7 +51,9 @@ export function ColorLegend({ stops, unit, range }: ColorLegendProps) {
   );
   return (
     <View accessible aria-label={`Legend, ${ticks[0]?.label} to ${ticks.at(-1)?.label} ${unit.symbol}`}>
-      <ColorBar stops={stops} range={[min, max]} style={[styles.bar, { borderColor: divider }]} />
+      <View style={[styles.outline, { borderColor: divider }]}>
+        <ColorBar stops={stops} range={[min, max]} style={styles.bar} />
+      </View>
       <View style={styles.labels} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Text
           variant="caption"
@@ -79,12 +81,12 @@ export function ColorLegend({ stops, unit, range }: ColorLegendProps) {
 
 const styles = StyleSheet.create({
   // The border outlines a colour that equals the background.
-  bar: {
-    height: 8,
+  outline: {
     marginBottom: SPACING.xs,
     borderRadius: RADIUS.pill,
     borderWidth: StyleSheet.hairlineWidth,
   },
+  bar: { height: 7, borderRadius: RADIUS.pill },
   labels: { alignItems: 'flex-start' },
   tick: { position: 'absolute', width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2, textAlign: 'center' },
   lastTick: { right: 0, textAlign: 'right' },

@@ -8,7 +8,7 @@ import { type Colors, SHADOW } from '@/theme/tokens';
 export const LAYOUT_HEIGHT = 540;
 /** Some TVs crop this much of each edge. */
 export const OVERSCAN = { horizontal: 44, vertical: 28 };
-export const WARNING_PANEL_WIDTH = 272;
+export const WARNING_PANEL_WIDTH = 296;
 
 export const useTvScale = (): number => useWindowDimensions().height / LAYOUT_HEIGHT;
 

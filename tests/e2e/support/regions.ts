@@ -11,7 +11,13 @@ export function defineRegionScene(
   camera: LatLon & { zoom: number },
 ) {
   defineScene(`region-${name}`, async (app) => {
-    await app.launch({ site, camera, position: null, state: { radar: { productCode } } });
+    const previousProductCode = productCode === 'REF' ? 'VEL' : 'REF';
+    await app.launch({
+      site,
+      camera,
+      position: null,
+      state: { radar: { productCode, previousProductCode } },
+    });
     await waitForFrame(app);
   });
 }

@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Share } from 'react-native';
 
+import { toMercator } from '@/core/geo/mercator';
 import { MINUTE_MS } from '@/core/time';
 import type { AlertList } from '@/state/alerts/types';
+import { selectCameraTarget, setViewport } from '@/state/map';
 import { AlertDetailSheet } from '@/ui/alerts/AlertDetailSheet';
 import { AlertListSheet } from '@/ui/alerts/AlertListSheet';
 
@@ -59,6 +61,23 @@ test('an alert without an outline has no Zoom', async () => {
 
   expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Zoom' })).toBeNull();
+});
+
+test.each([
+  ['moves the map when the sheet covers it', -97.45, true],
+  ['leaves the map in place when it is outside the screen', -90, false],
+])('an opened warning %s', async (_, cameraLon, isMoveExpected) => {
+  const services = { ...createFakeServices(), getTime: () => NOW_MS + performance.now() };
+  services.server.handlers.set('/alerts', () => ({ data: createAlertList([]) }));
+  const { store } = await renderScreen(<AlertDetailSheet id="tornado" />, services);
+  const camera = { ...toMercator({ lat: 35.35, lon: cameraLon }), zoom: 8 };
+  act(() => void store.dispatch(setViewport({ ...camera, width: 390, height: 844 })));
+  services.server.handlers.set('/alerts', () => ({ data: createAlertList([createAlert()]) }));
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByRole('button', { name: 'Zoom' })).toBeOnTheScreen();
+  expect(selectCameraTarget(store.getState()) !== null).toBe(isMoveExpected);
 });
 
 test('Share sends the title, the full text and the credit', async () => {
