@@ -148,3 +148,12 @@ defineScene('alerts-world-australia', async (app) => {
   await openAlertList(app);
   await app.pressButton(/Darling Downs/);
 });
+
+defineScene('alerts-list-checking', async (app) => {
+  await app.page.route(
+    (url) => url.origin === app.api.url && url.pathname === '/alerts',
+    () => {},
+  );
+  await app.launch({ position: OUTSIDE_WARNINGS, path: '/alerts' });
+  await app.page.getByText('Checking for warnings').waitFor();
+});

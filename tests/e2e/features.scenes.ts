@@ -89,3 +89,9 @@ defineScene('features-loading-out-of-coverage', async (app) => {
 defineScene('features-detail-expired', (app) => launchWithLayers(app, [], { path: '/features/storm?id=1' }));
 
 defineScene('features-locked', (app) => app.launch({ path: '/layers/lightning' }));
+
+defineScene('lightning-options-offline', async (app) => {
+  await app.failRequests(LAYER_PATHS.lightning, null);
+  await launchWithLayers(app, ['lightning'], { path: '/layers/lightning' });
+  await app.page.getByText('No connection').waitFor();
+});

@@ -61,3 +61,5 @@ for (const isDetailOpen of [false, true]) {
     await app.page.getByText('The threat level didn’t load').waitFor();
   });
 }
+
+defineScene('track-cell-out-of-date', (app) => app.launch({ path: '/tracks/cell?id=0' }));

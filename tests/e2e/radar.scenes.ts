@@ -84,3 +84,18 @@ defineScene('inspector-offline', async (app) => {
   await app.failRequests('/', null);
   await app.longPressMap(getDestination(KTLX, 20, 70_000));
 });
+
+defineScene('products-loading', async (app) => {
+  await app.page.route(`${app.api.url}/products?*`, () => {});
+  await app.launch({ position: EDMOND, path: '/products' });
+  await app.page.getByText('Loading tilts…').waitFor();
+});
+
+defineScene('inspector-profile-unavailable', async (app) => {
+  await app.failRequests('/scan/profile', 502);
+  await app.launch({ position: EDMOND });
+  await waitForFrame(app);
+  await app.longPressMap(getDestination(KTLX, 205, 30_000));
+  await app.pressButton('Load vertical profile');
+  await app.page.getByText('The other tilts are unavailable').waitFor();
+});

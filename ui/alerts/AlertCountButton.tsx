@@ -6,6 +6,7 @@ import { formatCount, MISSING_VALUE } from '@/core/units';
 import {
   countNearbyAlerts,
   isWarning,
+  selectAlertsOverUser,
   selectDisplayedNotice,
   selectOutageText,
   selectUnlocatedAlerts,
@@ -25,12 +26,19 @@ function useAppearance() {
   const hasUnlocatedWarning = useAppSelector((state) => selectUnlocatedAlerts(state).some(isWarning));
   const notice = useAppSelector(selectDisplayedNotice);
   const outageText = useAppSelector((state) => (selectIsArchive(state) ? null : selectOutageText(state)));
+  const overUserCount = useAppSelector((state) =>
+    selectIsArchive(state) ? 0 : selectAlertsOverUser(state).filter(isWarning).length,
+  );
   if (outageText) {
     return { icon: WarningIcon, color: 'caution', text: `${count || ''}?`, label: outageText } as const;
   }
   if (count > 0) {
     const label = formatCount(count, 'warning');
     return { icon: WarningIcon, color: 'danger', text: String(count), label } as const;
+  }
+  if (overUserCount > 0) {
+    const label = `${formatCount(overUserCount, 'warning')} over you`;
+    return { icon: WarningIcon, color: 'danger', text: String(overUserCount), label } as const;
   }
   if (hasUnlocatedWarning) {
     return { icon: WarningIcon, color: 'caution', text: '?', label: 'Warnings without an outline' } as const;
@@ -40,7 +48,7 @@ function useAppearance() {
     : ({ icon: ShieldCheckIcon, color: 'success', text: '0', label: 'No warnings' } as const);
 }
 
-/** Counts the warnings in the radar's range. It never shows zero unless the feed has confirmed it. */
+/** Counts the warnings in the radar's range. Zero needs a current feed, and no warning over the user. */
 export function AlertCountButton() {
   const { icon, color, text, label } = useAppearance();
   const isArchive = useAppSelector(selectIsArchive);

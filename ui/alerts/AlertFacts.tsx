@@ -20,7 +20,7 @@ import { selectSettings } from '@/state/settings';
 import { ListRow } from '../primitives/ListRow';
 import { Section } from '../primitives/Section';
 
-const ESTIMATE_NOTE = 'An estimate from the warning’s motion.';
+const ESTIMATE_NOTE = 'Arrival times are estimates from the warning’s motion.';
 
 const UPDATE_ICONS = {
   Upgraded: ArrowCircleUpIcon,
@@ -57,25 +57,21 @@ export function AlertFacts({ alert }: { alert: Alert }) {
   const approachText = useApproachText(alert);
   const positionTitle = isOverUser ? `You are inside this ${alert.kind}` : approachText;
   const impacts = useLocationImpacts(alert);
+  const hasEstimate = approachText !== null || impacts.some(({ estimate }) => estimate);
   const areTagsMissing = alert.archive?.areTagsMissing;
   const isComplete = alert.isPolygonComplete && !areTagsMissing;
   if (!positionTitle && impacts.length === 0 && !update && isComplete) return null;
   return (
-    <Section>
+    <Section footer={hasEstimate ? ESTIMATE_NOTE : undefined}>
       {positionTitle && (
         <ListRow
           icon={NavigationArrowIcon}
           title={positionTitle}
-          subtitle={approachText ? `${isOverUser ? `${approachText}. ` : ''}${ESTIMATE_NOTE}` : undefined}
+          subtitle={(isOverUser && approachText) || undefined}
         />
       )}
       {impacts.map(({ id, title, estimate }) => (
-        <ListRow
-          key={id}
-          icon={MapPinIcon}
-          title={title}
-          subtitle={estimate ? `${estimate}. ${ESTIMATE_NOTE}` : undefined}
-        />
+        <ListRow key={id} icon={MapPinIcon} title={title} subtitle={estimate ?? undefined} />
       ))}
       {update && (
         <ListRow

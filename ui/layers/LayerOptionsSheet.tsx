@@ -12,6 +12,7 @@ import { ValueSlider } from '../primitives/ValueSlider';
 import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
 import { FeatureGate } from '../store/FeatureGate';
 import { LayerToggle } from './LayerToggle';
+import { ProblemBanner } from './ProblemBanner';
 import { useLayerStatusText } from './useLayerStatusText';
 
 interface LayerOptionsSheetProps {
@@ -21,6 +22,7 @@ interface LayerOptionsSheetProps {
   credit?: string;
   /** False for a layer that is always drawn in full. */
   hasOpacity?: boolean;
+  onRetry?: () => void;
   /** The layer's own sections, such as its product choice. */
   children?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function LayerOptionsSheet({
   legend,
   credit,
   hasOpacity = true,
+  onRetry,
   children,
 }: LayerOptionsSheetProps) {
   const dispatch = useAppDispatch();
@@ -51,6 +54,7 @@ export function LayerOptionsSheet({
             {legend}
           </ListRow>
         </Section>
+        {isActive && <ProblemBanner statusKind={status.kind} onRetry={onRetry} />}
         {children}
         {hasOpacity && (
           <Section footer={credit}>

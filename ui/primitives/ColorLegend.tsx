@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorStop, formatColor, getScaleColor } from '@/core/palettes/colorScale';
-import { getLegendTicks } from '@/core/palettes/legendTicks';
+import { getRoundTicks } from '@/core/palettes/legendTicks';
 import type { DisplayUnit } from '@/core/units';
 import { useColors } from '@/theme/ThemeContext';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -42,12 +42,13 @@ export function ColorBar({ stops, range: [min, max], style }: ColorBarProps) {
 
 export function ColorLegend({ stops, unit, range }: ColorLegendProps) {
   const [min, max] = range ?? [stops[0]?.value ?? 0, stops.at(-1)?.value ?? 1];
-  const ticks = getLegendTicks(min, max, unit);
+  const ticks = getRoundTicks(min, max, unit);
   const { divider } = useColors();
   const [width, setWidth] = useState(Infinity);
   const [symbolWidth, setSymbolWidth] = useState(0);
   const visibleTicks = ticks.filter(
-    ({ label, fraction }) => fraction * width - (label.length * DIGIT_WIDTH) / 2 > symbolWidth + SPACING.xs,
+    ({ label, fraction }) =>
+      fraction * width - (label.length * DIGIT_WIDTH) / 2 > symbolWidth + SPACING.xs + 1,
   );
   return (
     <View accessible aria-label={`Legend, ${ticks[0]?.label} to ${ticks.at(-1)?.label} ${unit.symbol}`}>

@@ -15,6 +15,8 @@ const TICK_HALF_LENGTH_PT = 4;
 /** Closer ticks would merge into a bar. */
 const MIN_TICK_SPACING_PT = 6;
 const RING_RADIUS_PT = 10;
+/** From this zoom, a filled TVS symbol would hide the gates of the velocity couplet that it marks. */
+const OPEN_TVS_ZOOM = 10;
 
 /** A negative `radiusPt` points the triangle down. */
 function getTriangle({ x, y }: Point, radiusPt: number): Point[] {
@@ -52,6 +54,9 @@ export class TrackPainter {
     hail: createFillPaint(HAIL_COLOR),
     hailLine: createStrokePaint(HAIL_COLOR, 1.6),
     tvs: createFillPaint(TVS_COLOR),
+    tvsLine: createStrokePaint(TVS_COLOR, 2),
+    tvsEdge: createStrokePaint(WHITE, 4),
+    tvsCasing: createStrokePaint(`${CASING_COLOR}CC`, 6),
     halo: createStrokePaint(`${CASING_COLOR}E6`, 3),
   };
   private readonly label: LabelStyle;
@@ -71,8 +76,8 @@ export class TrackPainter {
     );
   }
 
-  drawSymbols(canvas: SkCanvas, mark: CellMark): void {
-    const { casing, line, dark, hail, hailLine, tvs } = this.paints;
+  drawSymbols(canvas: SkCanvas, mark: CellMark, zoom: number): void {
+    const { casing, line, dark, hail, hailLine, tvs, tvsLine, tvsEdge, tvsCasing } = this.paints;
     const hailLevel = getHailLevel(mark.cell);
     if (hailLevel === 'severe') drawPolygon(canvas, getTriangle(mark, 7), [casing, hail, hailLine]);
     else if (hailLevel === 'likely') drawPolygon(canvas, getTriangle(mark, 5.5), [casing, dark, hailLine]);
@@ -80,7 +85,10 @@ export class TrackPainter {
     for (const { x, y } of mark.mesocyclones) {
       for (const paint of [casing, line]) canvas.drawCircle(x, y, RING_RADIUS_PT, paint);
     }
-    for (const point of mark.vortices) drawPolygon(canvas, getTriangle(point, -9), [casing, tvs, line]);
+    for (const point of mark.vortices) {
+      if (zoom < OPEN_TVS_ZOOM) drawPolygon(canvas, getTriangle(point, -9), [casing, tvs, line]);
+      else drawPolygon(canvas, getTriangle(point, -26), [tvsCasing, tvsEdge, tvsLine]);
+    }
   }
 
   drawCellId(canvas: SkCanvas, mark: CellMark): void {

@@ -45,7 +45,7 @@ export function createCellSymbolLayer({ typefaces }: MapLayerContext): MapLayer<
       // The most dangerous cell is drawn last.
       const marks = getCellMarks(viewport, cells).reverse();
       if (viewport.zoom >= DETAIL_ZOOM) for (const mark of marks) painter.drawCellId(canvas, mark);
-      for (const mark of marks) painter.drawSymbols(canvas, mark);
+      for (const mark of marks) painter.drawSymbols(canvas, mark, viewport.zoom);
     },
     dispose: () => painter.dispose(),
   };

@@ -5,7 +5,10 @@ import { Share } from 'react-native';
 import { toMercator } from '@/core/geo/mercator';
 import { MINUTE_MS } from '@/core/time';
 import type { AlertList } from '@/state/alerts/types';
-import { selectCameraTarget, setViewport } from '@/state/map';
+import { setUserPosition } from '@/state/location/slice';
+import { selectCameraTarget, setCameraTarget, setViewport } from '@/state/map';
+import { setSite } from '@/state/sites/slice';
+import { AlertCountButton } from '@/ui/alerts/AlertCountButton';
 import { AlertDetailSheet } from '@/ui/alerts/AlertDetailSheet';
 import { AlertListSheet } from '@/ui/alerts/AlertListSheet';
 
@@ -71,13 +74,30 @@ test.each([
   services.server.handlers.set('/alerts', () => ({ data: createAlertList([]) }));
   const { store } = await renderScreen(<AlertDetailSheet id="tornado" />, services);
   const camera = { ...toMercator({ lat: 35.35, lon: cameraLon }), zoom: 8 };
-  act(() => void store.dispatch(setViewport({ ...camera, width: 390, height: 844 })));
+  act(() => {
+    store.dispatch(setViewport({ ...camera, width: 390, height: 844 }));
+    store.dispatch(setCameraTarget(null));
+  });
   services.server.handlers.set('/alerts', () => ({ data: createAlertList([createAlert()]) }));
 
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByRole('button', { name: 'Zoom' })).toBeOnTheScreen();
   expect(selectCameraTarget(store.getState()) !== null).toBe(isMoveExpected);
+});
+
+test('the count is not zero under a warning beyond the radar’s range', async () => {
+  const services = { ...createFakeServices(), getTime: () => NOW_MS + performance.now() };
+  services.server.handlers.set('/alerts', () => ({ data: createAlertList([createAlert()]) }));
+  const { store } = await renderScreen(<AlertCountButton />, services);
+
+  act(() => {
+    store.dispatch(setSite('KBUF'));
+    store.dispatch(setUserPosition({ lat: 35.35, lon: -97.45 }));
+  });
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: '1 warning over you' })).toBeOnTheScreen();
 });
 
 test('Share sends the title, the full text and the credit', async () => {

@@ -4,8 +4,9 @@ import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { type GridKind, isFieldKind } from '@/core/grids/kinds';
 import { selectIsArchive } from '@/state/archive/slice';
 import { selectGridLayer } from '@/state/grids/frames';
+import { retryGridLayer } from '@/state/grids/listing';
 import { selectIsFilled, selectProductId } from '@/state/grids/options';
-import { useAppSelector } from '@/state/hooks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
 
 import { LayerOptionsSheet } from '../../layers/LayerOptionsSheet';
 import { ListRow } from '../../primitives/ListRow';
@@ -15,11 +16,11 @@ import { GridLegend } from '../GridLegend';
 import { useGridStatus } from '../hooks';
 import { ArchiveSection } from './ArchiveSection';
 import { DisplaySection } from './DisplaySection';
-import { ProblemBanner } from './ProblemBanner';
 import { ProductSection } from './ProductSection';
 import { RunSection } from './RunSection';
 
 export function GridOptionsSheet({ kind }: { kind: GridKind }) {
+  const dispatch = useAppDispatch();
   const layer = useAppSelector((state) => selectGridLayer(state, kind));
   const isFilled = useAppSelector((state) => selectIsFilled(state, kind));
   const isArchive = useAppSelector(selectIsArchive);
@@ -36,8 +37,13 @@ export function GridOptionsSheet({ kind }: { kind: GridKind }) {
   );
   const credit = layer ? `Data: ${layer.credit} (${layer.sourceLabel})` : undefined;
   return (
-    <LayerOptionsSheet id={kind} status={useGridStatus(kind)} legend={legend} credit={credit}>
-      <ProblemBanner kind={kind} />
+    <LayerOptionsSheet
+      id={kind}
+      status={useGridStatus(kind)}
+      legend={legend}
+      credit={credit}
+      onRetry={() => dispatch(retryGridLayer(kind))}
+    >
       <ProductSection kind={kind} />
       {kind === 'model' && !isArchive && <RunSection />}
       {kind === 'contour' && !isArchive && <ArchiveSection />}

@@ -22,6 +22,7 @@ import { MapPanel } from '../../home/MapPanel';
 import { useBackButton } from '../../home/useBackButton';
 import { Chip } from '../../primitives/Chip';
 import { IconButton } from '../../primitives/IconButton';
+import { STAT_TEXT_PROPS } from '../../primitives/StatGrid';
 import { Text } from '../../primitives/Text';
 import { ApproachStats } from './ApproachStats';
 import { TrackChoices } from './TrackChoices';
@@ -63,7 +64,7 @@ function Instructions({ hasStart }: { hasStart: boolean }) {
     <>
       <View aria-live="polite">
         <Text variant="value">{hasStart ? 'Tap the second point' : 'Tap the first point'}</Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
           {!hasStart && hasCells
             ? 'Start on a storm cell to get its arrival time.'
             : 'You can drag both points.'}
@@ -71,6 +72,7 @@ function Instructions({ hasStart }: { hasStart: boolean }) {
       </View>
       {hasStart && userPosition && (
         <Chip
+          maxFontScale={STAT_TEXT_PROPS.maxFontSizeMultiplier}
           icon={NavigationArrowIcon}
           label="To my location"
           onPress={() => dispatch(setDistanceEnd(userPosition))}

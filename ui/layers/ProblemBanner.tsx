@@ -3,23 +3,20 @@ import { GlobeXIcon } from 'phosphor-react-native/src/icons/GlobeX';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 
-import type { GridKind } from '@/core/grids/kinds';
-import { retryGridLayer } from '@/state/grids/listing';
-import { selectGridStatus } from '@/state/grids/status';
-import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import type { LayerStatusKind } from '@/core/layers/status';
 
-import { Banner } from '../../primitives/Banner';
+import { Banner } from '../primitives/Banner';
 
 const PROBLEMS = {
   gap: {
     icon: ClockCountdownIcon,
     title: 'The source has a gap',
-    message: 'Try another time or product.',
+    message: 'Try another time.',
   },
   outOfCoverage: {
     icon: GlobeXIcon,
     title: 'Outside the coverage',
-    message: 'Move the map, or try another product.',
+    message: 'Move the map to an area that this layer covers.',
   },
   offline: {
     icon: WifiSlashIcon,
@@ -33,10 +30,14 @@ const PROBLEMS = {
   },
 };
 
-export function ProblemBanner({ kind }: { kind: GridKind }) {
-  const dispatch = useAppDispatch();
-  const statusKind = useAppSelector((state) => selectGridStatus(state, kind).kind);
+export function ProblemBanner({
+  statusKind,
+  onRetry,
+}: {
+  statusKind: LayerStatusKind;
+  onRetry?: () => void;
+}) {
   if (statusKind === 'ready' || statusKind === 'loading') return null;
-  const retry = { label: 'Retry', onPress: () => dispatch(retryGridLayer(kind)) };
-  return <Banner {...PROBLEMS[statusKind]} action={statusKind === 'outOfCoverage' ? undefined : retry} />;
+  const action = onRetry && statusKind !== 'outOfCoverage' ? { label: 'Retry', onPress: onRetry } : undefined;
+  return <Banner {...PROBLEMS[statusKind]} action={action} />;
 }
