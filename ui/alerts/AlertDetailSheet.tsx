@@ -23,7 +23,6 @@ import { Card } from '../primitives/Card';
 import { Sheet } from '../primitives/Sheet';
 import { StateView } from '../primitives/StateView';
 import { StatGrid } from '../primitives/StatGrid';
-import { StrongText } from '../primitives/StrongText';
 import { Text } from '../primitives/Text';
 import { AlertActions } from './AlertActions';
 import { AlertFacts } from './AlertFacts';
@@ -61,7 +60,9 @@ function AlertDetail({ alert, hasEnded }: { alert: Alert; hasEnded: boolean }) {
     <>
       {alert.archive && `Archive · ${formatTime(alert.firstIssued, timeDisplay, 'date')}\n`}
       {`${alert.office}\n${formatValidPeriod(alert, nowMs, timeDisplay)}\u00A0· `}
-      <StrongText>{hasEnded ? 'Ended' : formatTimeLeft(alert, nowMs).replaceAll(' ', '\u00A0')}</StrongText>
+      <Text variant="captionStrong" color="textSecondary">
+        {hasEnded ? 'Ended' : formatTimeLeft(alert, nowMs).replaceAll(' ', '\u00A0')}
+      </Text>
     </>
   );
   return (

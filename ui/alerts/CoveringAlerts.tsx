@@ -11,7 +11,6 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
 import { Chip } from '../primitives/Chip';
 import { Glyph } from '../primitives/Glyph';
-import { STAT_TEXT_PROPS } from '../primitives/StatGrid';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { PHENOMENON_ICONS, useHazardColor } from './AlertIcon';
@@ -25,10 +24,8 @@ function CoveringAlertRow({ alert }: { alert: Alert }) {
     <Touchable onPress={() => openAlertDetail(alert)} style={[styles.row, { backgroundColor: `${color}21` }]}>
       <PhenomenonIcon size={20} color={color} weight="bold" />
       <View style={styles.text}>
-        <Text variant="label" {...STAT_TEXT_PROPS}>
-          {alert.title}
-        </Text>
-        <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
+        <Text variant="label">{alert.title}</Text>
+        <Text variant="caption" color="textSecondary">
           until {useAlertTime(alert.expires)}
         </Text>
       </View>
@@ -52,7 +49,6 @@ export function CoveringAlerts({ position }: { position: LatLon }) {
         </View>
         {others.length > 0 && !isExpanded && (
           <Chip
-            maxFontScale={STAT_TEXT_PROPS.maxFontSizeMultiplier}
             label={`+${others.length}`}
             aria-label={`Also show ${others.map((alert) => alert.title).join(', ')}`}
             onPress={() => setIsExpanded(true)}

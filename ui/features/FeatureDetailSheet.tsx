@@ -11,7 +11,6 @@ import { selectTimeDisplay } from '@/state/settings';
 
 import { returnToMap, Sheet } from '../primitives/Sheet';
 import { StateView } from '../primitives/StateView';
-import { StrongText } from '../primitives/StrongText';
 import { Text } from '../primitives/Text';
 import { FeatureGate } from '../store/FeatureGate';
 import { useDataCredit } from './hooks';
@@ -32,7 +31,7 @@ export function ItemTime({ timeMs }: { timeMs: number }) {
   const age = useAppSelector((state) => formatAgeOrDate(timeMs, selectNow(state), timeDisplay));
   return (
     <>
-      {formatTime(timeMs, timeDisplay)} · <StrongText>{age}</StrongText>
+      {formatTime(timeMs, timeDisplay)} · <Text variant="captionStrong">{age}</Text>
     </>
   );
 }

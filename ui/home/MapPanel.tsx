@@ -4,6 +4,10 @@ import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { RADIUS } from '@/theme/tokens';
 
 import { FloatingSurface } from '../primitives/FloatingSurface';
+import { MaxFontScaleContext } from '../primitives/Text';
+
+/** The panel's height is taken from the map. */
+const MAX_FONT_SCALE = 1.4;
 
 interface MapPanelProps extends ViewProps {
   /** Stays in place while the content scrolls. */
@@ -22,7 +26,7 @@ export function MapPanel({ children, control, style, ...props }: MapPanelProps) 
         alwaysBounceVertical={false}
         style={styles.scrollView}
       >
-        {children}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
       </ScrollView>
       {control}
     </FloatingSurface>

@@ -5,7 +5,7 @@ import { formatValueWithUnit } from '@/core/units';
 import type { RadarSite } from '@/state/sites/slice';
 import { SPACING } from '@/theme/tokens';
 
-import { STAT_TEXT_PROPS, StatGrid } from '../primitives/StatGrid';
+import { StatGrid } from '../primitives/StatGrid';
 import { Text } from '../primitives/Text';
 import { useBeamStats } from './useBeamStats';
 
@@ -15,14 +15,14 @@ export function BeamStats({ site, position }: { site: RadarSite; position: Polar
     <View style={styles.stats}>
       <StatGrid stats={stats} />
       {heightM !== null && site.elevationM === null && (
-        <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
+        <Text variant="caption" color="textSecondary">
           Height is above the antenna, whose elevation is not known
         </Text>
       )}
       {heightM !== null && site.elevationM !== null && (
-        <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
+        <Text variant="caption" color="textSecondary">
           {'Height is above sea level; '}
-          <Text variant="captionStrong" {...STAT_TEXT_PROPS}>
+          <Text variant="captionStrong">
             {formatValueWithUnit(heightM + (site.towerHeightM ?? 0), heightUnit)}
           </Text>
           {site.towerHeightM === null ? ' above the antenna' : ' above the site'}

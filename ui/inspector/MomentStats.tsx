@@ -14,7 +14,7 @@ import { selectUnits } from '@/state/settings';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
-import { type Stat, STAT_TEXT_PROPS, StatGrid } from '../primitives/StatGrid';
+import { type Stat, StatGrid } from '../primitives/StatGrid';
 import { Text } from '../primitives/Text';
 import { type GateSamplers, useGateSamplers } from './useGateSamplers';
 
@@ -51,7 +51,7 @@ export function MomentStats({ scan, position }: { scan: Scan; position: PolarPos
           stats={otherScans.map((otherScan) => getMomentStat(otherScan, samplers, position, units))}
         />
       ) : (
-        <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
+        <Text variant="caption" color="textSecondary">
           {isError ? 'The other products are unavailable right now.' : 'Loading the other products…'}
         </Text>
       )}

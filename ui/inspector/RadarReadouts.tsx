@@ -14,7 +14,6 @@ import { selectSite } from '@/state/sites/slice';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { Chip } from '../primitives/Chip';
-import { STAT_TEXT_PROPS } from '../primitives/StatGrid';
 import { Text } from '../primitives/Text';
 import { ProductCaption } from '../radar/ProductCaption';
 import { useMotionText } from '../radarOptions/useMotionText';
@@ -32,7 +31,7 @@ function OptionNotes() {
   ].filter(Boolean);
   if (notes.length === 0) return null;
   return (
-    <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
+    <Text variant="caption" color="textSecondary">
       {notes.join('\n')}
     </Text>
   );
@@ -59,7 +58,6 @@ export function RadarReadouts({ position, children }: { position: LatLon; childr
       {!isProfileShown && children}
       {sweep && (
         <Chip
-          maxFontScale={STAT_TEXT_PROPS.maxFontSizeMultiplier}
           icon={ChartLineIcon}
           label={isProfileOpen ? 'Hide vertical profile' : 'Load vertical profile'}
           trailingIcon={isProfileOpen ? CaretUpIcon : CaretDownIcon}

@@ -13,7 +13,6 @@ import { useColors } from '@/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { Chip } from '../primitives/Chip';
-import { STAT_TEXT_PROPS } from '../primitives/StatGrid';
 import { Text } from '../primitives/Text';
 import { ProfileChart } from './ProfileChart';
 import { ProfileTable } from './ProfileTable';
@@ -30,12 +29,10 @@ function ProfileNotice({ text, isBusy, onRetry }: { text: string; isBusy?: boole
   return (
     <View style={styles.notice}>
       {isBusy && <ActivityIndicator color={colors.accent} />}
-      <Text variant="caption" color="textSecondary" style={styles.noticeText} {...STAT_TEXT_PROPS}>
+      <Text variant="caption" color="textSecondary" style={styles.noticeText}>
         {text}
       </Text>
-      {onRetry && (
-        <Chip label="Retry" maxFontScale={STAT_TEXT_PROPS.maxFontSizeMultiplier} onPress={onRetry} />
-      )}
+      {onRetry && <Chip label="Retry" onPress={onRetry} />}
     </View>
   );
 }

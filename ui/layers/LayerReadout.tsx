@@ -4,7 +4,6 @@ import type { PaidLayerId } from '@/state/layers';
 import { SPACING } from '@/theme/tokens';
 
 import { Glyph } from '../primitives/Glyph';
-import { STAT_TEXT_PROPS } from '../primitives/StatGrid';
 import { Text } from '../primitives/Text';
 import { FEATURE_DESCRIPTIONS } from '../store/featureDescriptions';
 
@@ -13,10 +12,10 @@ export function LayerReadout({ id, label, value }: { id: PaidLayerId; label: str
   return (
     <View accessible testID={`layer-readout-${id}`} style={styles.row}>
       <Glyph icon={FEATURE_DESCRIPTIONS[id].icon} size={18} color="accent" />
-      <Text variant="caption" color="textSecondary" style={styles.label} {...STAT_TEXT_PROPS}>
+      <Text variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </Text>
-      <Text variant="bodyStrong" style={styles.value} {...STAT_TEXT_PROPS}>
+      <Text variant="bodyStrong" style={styles.value}>
         {value}
       </Text>
     </View>

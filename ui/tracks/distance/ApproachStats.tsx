@@ -10,7 +10,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectTimeDisplay, selectUnits } from '@/state/settings';
 import { SPACING } from '@/theme/tokens';
 
-import { STAT_TEXT_PROPS, StatGrid } from '../../primitives/StatGrid';
+import { StatGrid } from '../../primitives/StatGrid';
 import { Text } from '../../primitives/Text';
 
 export function ApproachStats({ storm, target }: { storm: MovingStorm; target: LatLon }) {
@@ -26,7 +26,7 @@ export function ApproachStats({ storm, target }: { storm: MovingStorm; target: L
   return (
     <View testID="approach" style={styles.approach}>
       {hasTime ? <StatGrid stats={stats} /> : <Text variant="value">{title}</Text>}
-      <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
+      <Text variant="caption" color="textSecondary">
         Estimate from the {formatTime(storm.timeMs, display, 'clock')} scan · {describeMotion(storm, units)}
       </Text>
     </View>

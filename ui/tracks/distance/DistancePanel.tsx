@@ -22,7 +22,6 @@ import { MapPanel } from '../../home/MapPanel';
 import { useBackButton } from '../../home/useBackButton';
 import { Chip } from '../../primitives/Chip';
 import { IconButton } from '../../primitives/IconButton';
-import { STAT_TEXT_PROPS } from '../../primitives/StatGrid';
 import { Text } from '../../primitives/Text';
 import { ApproachStats } from './ApproachStats';
 import { TrackChoices } from './TrackChoices';
@@ -64,7 +63,7 @@ function Instructions({ hasStart }: { hasStart: boolean }) {
     <>
       <View aria-live="polite">
         <Text variant="value">{hasStart ? 'Tap the second point' : 'Tap the first point'}</Text>
-        <Text variant="caption" color="textSecondary" {...STAT_TEXT_PROPS}>
+        <Text variant="caption" color="textSecondary">
           {!hasStart && hasCells
             ? 'Start on a storm cell to get its arrival time.'
             : 'You can drag both points.'}
@@ -72,7 +71,6 @@ function Instructions({ hasStart }: { hasStart: boolean }) {
       </View>
       {hasStart && userPosition && (
         <Chip
-          maxFontScale={STAT_TEXT_PROPS.maxFontSizeMultiplier}
           icon={NavigationArrowIcon}
           label="To my location"
           onPress={() => dispatch(setDistanceEnd(userPosition))}

@@ -7,7 +7,6 @@ import { selectDisplayedCells } from '@/state/tracks/selectors';
 import { SPACING } from '@/theme/tokens';
 
 import { Chip } from '../../primitives/Chip';
-import { STAT_TEXT_PROPS } from '../../primitives/StatGrid';
 import { Text } from '../../primitives/Text';
 
 const MAX_CHOICE_COUNT = 3;
@@ -29,13 +28,12 @@ export function TrackChoices({ target }: { target: LatLon }) {
   };
   return (
     <View style={styles.choices}>
-      <Text variant="caption" color="textSecondary" style={styles.label} {...STAT_TEXT_PROPS}>
+      <Text variant="caption" color="textSecondary" style={styles.label}>
         Storm track
       </Text>
       {cellIds.map((cellId) => (
         <Chip
           key={cellId}
-          maxFontScale={STAT_TEXT_PROPS.maxFontSizeMultiplier}
           role="checkbox"
           aria-checked={cellId === chosenId}
           aria-label={`Cell ${cellId}`}
