@@ -61,6 +61,7 @@ test('the position leaves the device only in a report or while sharing is on', a
       state: { layers: { enabled, opacities: {} } },
     });
     await app.pressButton(/my location/i);
+    await app.pressButton('Show the legends of 3 layers');
     await waitForData(app, 'lightning');
     await waitForData(app, 'observation');
     await app.pressButton(/^More$/);
