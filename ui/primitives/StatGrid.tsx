@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
 
 const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
+const MAX_NARROW_VALUE_LENGTH = 9;
 /** Above this scale a value overflows its column. */
 export const STAT_TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
 
@@ -15,10 +16,12 @@ export interface Stat {
   unit?: string;
 }
 
-/** Labelled values in three columns, or two at large text sizes. On a narrow screen, three fit only in a single row. */
+/** Labelled values in three columns, or two for long or large text. On a narrow screen, three fit only in a single row. */
 export function StatGrid({ stats }: { stats: readonly Stat[] }) {
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_THREE_COLUMNS;
-  const hasTwoColumns = useHasLargeText() || (isNarrow && stats.length > 3);
+  const hasLongValue = stats.some(({ value }) => value.length > MAX_NARROW_VALUE_LENGTH);
+  const hasTwoColumns =
+    useHasLargeText() || hasLongValue || stats.length === 2 || (isNarrow && stats.length > 3);
   return (
     <View style={styles.grid}>
       {stats.map(({ label, value, unit }) => (
