@@ -11,10 +11,7 @@ import { Card } from '../primitives/Card';
 import { Columns } from '../primitives/Columns';
 import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
-import { useIsShortWindow } from '../primitives/useIsShortWindow';
 import { FailureBanner } from './FailureBanner';
-
-const MAX_COLUMN_WIDTH = 440;
 
 interface FormCardProps {
   icon: Icon;
@@ -41,7 +38,6 @@ export function FormCard({
   footer,
 }: FormCardProps) {
   const styles = useStyles();
-  const isShort = useIsShortWindow();
   const introduction = (
     <View style={styles.introduction}>
       <View style={[styles.circle, isDestructive && styles.destructiveCircle]}>
@@ -71,17 +67,10 @@ export function FormCard({
       {footer}
     </>
   );
-  if (isShort) return <Columns first={introduction} second={fields} />;
-  return (
-    <View style={styles.column}>
-      {introduction}
-      {fields}
-    </View>
-  );
+  return <Columns isBrief first={introduction} second={fields} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center', gap: SPACING.lg },
   introduction: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
   circle: {
     width: 56,

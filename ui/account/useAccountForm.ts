@@ -23,7 +23,6 @@ export function useAccountForm<Values extends FieldValues>(options: AccountFormO
   const [failure, setFailure] = useState<ApiFailure | null>(null);
 
   async function sendValues(values: Values) {
-    setFailure(null);
     const newFailure = await send(values).catch(toApiFailure);
     if (!newFailure) {
       if (resetsOnSuccess) form.reset();
@@ -35,7 +34,9 @@ export function useAccountForm<Values extends FieldValues>(options: AccountFormO
   }
 
   function submitForm() {
-    if (!isSubmitting) void form.handleSubmit(sendValues)();
+    if (isSubmitting) return;
+    setFailure(null);
+    void form.handleSubmit(sendValues)();
   }
 
   return { control: form.control, setFocus: form.setFocus, isSubmitting, isDirty, failure, submitForm };

@@ -28,6 +28,7 @@ export function PageGate({ feature, title, children }: PageGateProps) {
   return (
     <Page title={title}>
       <Columns
+        isBrief
         first={<LockedView feature={feature} />}
         second={
           <Section title={`Also in Tier ${tier}`}>

@@ -15,6 +15,7 @@ import { Card } from '../primitives/Card';
 import { ChipGroup } from '../primitives/ChipGroup';
 import { Glyph } from '../primitives/Glyph';
 import { Text } from '../primitives/Text';
+import { useIsShortWindow } from '../primitives/useIsShortWindow';
 import { listHighlights } from './featureDescriptions';
 import { PERIOD_TEXTS, PriceOption } from './PriceOption';
 import type { StoreAction } from './useStoreActions';
@@ -58,6 +59,7 @@ export function TierOffer({
 }: TierOfferProps) {
   const styles = useStyles();
   const colors = useColors();
+  const isShort = useIsShortWindow();
   const isOwned = useAppSelector(selectTier) >= tier;
   const owned = useAppSelector(selectEntitlement);
   const [period, setPeriod] = useState<BillingPeriod>('annual');
@@ -70,7 +72,7 @@ export function TierOffer({
     <Card>
       <ChipGroup<PaidTier> label="Tier" options={TIER_OPTIONS} value={tier} onChange={onSelectTier} />
       <View style={styles.pitch}>
-        <View style={styles.highlights}>
+        <View style={isShort ? styles.hidden : styles.highlights}>
           {listHighlights(tier).map(({ title, icon }) => (
             <View key={title} style={styles.disc}>
               <Glyph icon={icon} size={24} color="accent" />
@@ -88,7 +90,7 @@ export function TierOffer({
       {!isOwned && pendingAction === 'load' && (
         <ActivityIndicator aria-label="Loading prices" color={colors.accent} />
       )}
-      {!isOwned && !offer && products && (
+      {!isOwned && !offer && pendingAction !== 'load' && (
         <Text variant="label" color="textSecondary" style={styles.centered}>
           Prices unavailable
         </Text>
@@ -129,5 +131,6 @@ const useStyles = createThemedStyles((colors) => ({
   prices: { gap: SPACING.sm },
   centered: { textAlign: 'center' },
   highlights: { flexDirection: 'row', gap: SPACING.sm },
+  hidden: { display: 'none' },
   disc: { padding: SPACING.sm + 2, borderRadius: RADIUS.pill, backgroundColor: colors.accentMuted },
 }));
