@@ -4,7 +4,8 @@ test.each([
   ['OK', 'US', 'Oklahoma'],
   ['ON', 'CA', 'ON, Canada'],
   [null, 'DE', 'Germany'],
-  [null, 'AU', 'AU'],
+  [null, 'AU', 'Australia'],
+  [null, 'NZ', 'NZ'],
 ])('state %s of country %s is named %s', (state, country, expectedName) => {
   expect(getRegionName({ state, country })).toBe(expectedName);
 });
