@@ -5,8 +5,8 @@ export const MAX_CACHE_BYTE_COUNT = 300 * 1024 * 1024;
 export interface FileStore {
   /** Oldest first. */
   listFiles(): Promise<{ name: string; byteCount: number }[]>;
-  /** Rejects when the file does not exist. */
-  readFile(name: string): Promise<Uint8Array>;
+  /** Null for a missing file, without a turn of the event loop, in which a render could delay its download. */
+  readFile(name: string): Promise<Uint8Array | null>;
   writeFile(name: string, bytes: Uint8Array): Promise<void>;
   deleteFile(name: string): Promise<void>;
 }

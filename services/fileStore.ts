@@ -11,7 +11,10 @@ export function createDeviceFileStore(directoryName: string): FileStore {
         .map((file) => ({ name: file.name, byteCount: file.size, modifiedMs: file.lastModified ?? 0 }))
         .sort((first, second) => first.modifiedMs - second.modifiedMs);
     },
-    readFile: async (name) => new File(directory, name).bytes(),
+    async readFile(name) {
+      const file = new File(directory, name);
+      return file.exists ? file.bytes() : null;
+    },
     async writeFile(name, bytes) {
       directory.create({ idempotent: true });
       new File(directory, name).write(bytes);

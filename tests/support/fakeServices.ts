@@ -53,7 +53,7 @@ export function createMemoryStorage(records = new Map<string, string>()) {
 export function createMemoryFileStore(files = new Map<string, Uint8Array>()): FileStore {
   return {
     listFiles: async () => [...files].map(([name, bytes]) => ({ name, byteCount: bytes.length })),
-    readFile: async (name) => files.get(name) ?? Promise.reject(new Error(`${name} does not exist`)),
+    readFile: async (name) => files.get(name) ?? null,
     writeFile: async (name, bytes) => void files.set(name, bytes),
     deleteFile: async (name) => void files.delete(name),
   };
