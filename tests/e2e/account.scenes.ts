@@ -65,5 +65,5 @@ defineScene('account-devices-failed', async (app) => {
     route.request().method() === 'GET' ? route.abort() : route.continue(),
   );
   await signInWithDevices(app, []);
-  await app.page.getByText('Your devices could not be loaded').waitFor();
+  await app.page.getByText('Your devices could not be loaded').last().waitFor();
 });
