@@ -30,6 +30,10 @@ defineShareScene('share-classes-light-map', (app) =>
 
 defineShareScene('share-layers', async (app) => {
   await launchWithGrids(app, { satellite: 'infrared', model: 'temperature' }, { isolineKinds: ['model'] });
+  // The chips may collapse by themselves as they grow, until the user has chosen.
+  const toggle = app.page.getByRole('button', { name: /the legends of 2 layers/ });
+  await toggle.click();
+  if ((await toggle.getAttribute('aria-expanded')) === 'false') await toggle.click();
   await waitForGrid(app, 'satellite');
   await waitForGrid(app, 'model');
   await waitForGridRequests(app);
