@@ -38,7 +38,7 @@ class HangingHandler:
 
 
 @pytest.fixture
-def hang(upstream, clock, client):
+def hanging_handler(upstream, clock, client):
     """Every upstream hangs, except NOAA's chunks and the alert feeds."""
     handler = HangingHandler()
     buckets = NoaaBuckets(upstream)
@@ -68,7 +68,7 @@ def get_past_day(index):
     ],
 )
 def test_hanging_archive_leaves_threads_for_live_data(
-    client, hang, create_tier_headers, live_url, archive_url
+    client, hanging_handler, create_tier_headers, live_url, archive_url
 ):
     count = max(RadarRoute.max_concurrent_count, DEFAULT_THREAD_COUNT)
     with ThreadPoolExecutor(count) as executor:
@@ -76,9 +76,9 @@ def test_hanging_archive_leaves_threads_for_live_data(
             executor.submit(
                 client.get, archive_url.format(get_past_day(index)), headers=create_tier_headers(2)
             )
-        hang.wait_for_requests(count)
-        outcome = (client.get(live_url).status_code, hang.is_released.is_set())
-        hang.is_released.set()
+        hanging_handler.wait_for_requests(count)
+        outcome = (client.get(live_url).status_code, hanging_handler.is_released.is_set())
+        hanging_handler.is_released.set()
     assert outcome == (200, False)
 
 
@@ -88,17 +88,17 @@ def short_timeout(client, context, settings):
     client.app.state.context = replace(context, settings=short_settings)
 
 
-def test_request_that_waits_for_a_hanging_upstream_gets_an_error(client, hang, short_timeout):
+def test_request_that_waits_for_a_hanging_upstream_gets_an_error(client, hanging_handler, short_timeout):
     assert get_error(client.get("/scan?site=deisn&product=REF")) == (503, "service_unavailable")
 
 
 def test_timed_out_requests_keep_counting_against_their_route(
-    client, hang, short_timeout, create_tier_headers, upstream, monkeypatch
+    client, hanging_handler, short_timeout, create_tier_headers, upstream, monkeypatch
 ):
     monkeypatch.setattr(RadarRoute, "max_concurrent_count", 1)
     for index in range(2):
         client.get(f"/products?site=KTLX&time=1999-05-0{index + 1}T12:00Z", headers=create_tier_headers(2))
-    hang.wait_for_requests(1)
+    hanging_handler.wait_for_requests(1)
     assert len(upstream.requests) == 1
 
 

@@ -1,6 +1,3 @@
-import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -13,8 +10,7 @@ import {
 import { SPACING } from '@/theme/tokens';
 
 import { ChipGroup } from '../primitives/ChipGroup';
-import { Glyph } from '../primitives/Glyph';
-import { ListRow } from '../primitives/ListRow';
+import { ExpandableRow } from '../primitives/ExpandableRow';
 import { Text } from '../primitives/Text';
 
 interface TargetRowProps {
@@ -25,19 +21,12 @@ interface TargetRowProps {
 
 /** Names a product, and opens to choose another. */
 export function TargetRow({ value, onChange, groups = TARGET_GROUPS }: TargetRowProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  function chooseTarget(targetId: TargetId) {
-    setIsOpen(false);
-    onChange(targetId);
-  }
   return (
-    <ListRow
+    <ExpandableRow
       title={getTarget(value).name}
       subtitle={`${getTargetGroup(value).label} · Change product`}
-      accessory={<Glyph icon={isOpen ? CaretUpIcon : CaretDownIcon} size={16} color="textSecondary" />}
-      onPress={() => setIsOpen(!isOpen)}
-    >
-      {isOpen &&
+      onChange={onChange}
+      renderOptions={(chooseTarget) =>
         groups.flatMap(({ source, label, targetIds }) => [
           <Text key={`${source}-title`} variant="section" color="textSecondary" style={styles.groupTitle}>
             {label}
@@ -49,8 +38,9 @@ export function TargetRow({ value, onChange, groups = TARGET_GROUPS }: TargetRow
             value={value}
             onChange={chooseTarget}
           />,
-        ])}
-    </ListRow>
+        ])
+      }
+    />
   );
 }
 

@@ -19,8 +19,6 @@ export interface ChipGroupProps<Value> {
   options: readonly ChipOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** In a horizontal scroll view there is no width to share. */
-  isScrolling?: boolean;
 }
 
 /** Fills the width, in even rows where a single row would leave one or two chips for the next. */
@@ -35,7 +33,7 @@ function getChipStyle(options: readonly { label: string }[], isNarrow: boolean) 
 }
 
 /** A single choice. The chips share the width and wrap. Use it on a card. */
-export function ChipGroup<Value>({ label, options, value, onChange, isScrolling }: ChipGroupProps<Value>) {
+export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupProps<Value>) {
   const chipStyle = getChipStyle(options, useIsCompactWidth());
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -48,7 +46,7 @@ export function ChipGroup<Value>({ label, options, value, onChange, isScrolling 
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.chip, !isScrolling && chipStyle]}
+          style={[styles.chip, chipStyle]}
         />
       ))}
     </View>

@@ -98,13 +98,17 @@ def test_request_does_not_retry_a_failed_provider_itself(mirrored_radar):
     assert mirrored_radar.upstream.requests == []
 
 
-def test_timeout_at_one_site_is_not_awaited_again_at_another(mirrored_radar):
-    def time_out(request):
-        mirrored_radar.clock.advance(seconds=8)
+def create_timeout_handler(clock):
+    def raise_timeout(request):
+        clock.advance(seconds=8)
         raise httpx.ReadTimeout("no answer")
 
+    return raise_timeout
+
+
+def test_timeout_at_one_site_is_not_awaited_again_at_another(mirrored_radar):
     for url in (get_radar_settings().archive_url, get_radar_settings().chunks_url):
-        mirrored_radar.upstream.add_handler(f"{url}/", time_out)
+        mirrored_radar.upstream.add_handler(f"{url}/", create_timeout_handler(mirrored_radar.clock))
     mirrored_radar.request(site="KINX")
     request_time = mirrored_radar.clock()
     assert (get_provider_id(mirrored_radar), mirrored_radar.clock()) == ("nws", request_time)
@@ -175,13 +179,9 @@ def test_worker_does_not_wait_for_a_stalled_provider(mirrored_radar):
 
 
 def test_timeout_at_one_site_counts_for_a_site_whose_poll_is_overdue(mirrored_radar):
-    def time_out(request):
-        mirrored_radar.clock.advance(seconds=8)
-        raise httpx.ReadTimeout("no answer")
-
     mirrored_radar.request()
     for url in (get_radar_settings().archive_url, get_radar_settings().chunks_url):
-        mirrored_radar.upstream.add_handler(f"{url}/", time_out)
+        mirrored_radar.upstream.add_handler(f"{url}/", create_timeout_handler(mirrored_radar.clock))
     mirrored_radar.request(site="KINX")
     request_time = mirrored_radar.clock()
     assert (get_provider_id(mirrored_radar), mirrored_radar.clock()) == ("nws", request_time)
